@@ -1,0 +1,133 @@
+const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+
+/** A layer may import only from itself and from those after it. */
+const LAYERS = [
+  "components",
+  "hooks",
+  "providers",
+  "store",
+  "services",
+  "storage",
+  "platform",
+  "domain",
+  "registry",
+  "theme",
+  "lib",
+];
+const RUNS_IN_PLAIN_NODE = ["store", "services", "storage", "domain", "registry", "lib"];
+const TESTS = ["**/*.test.{ts,tsx}", "tests/**"];
+
+const barrels = ["lucide-react-native", "date-fns"].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: "Import the single module: the barrel adds megabytes of bytecode.",
+}));
+
+const deviceCode = {
+  regex: "^(react|expo|@react-native|@/platform/(?!.*\\.types$))",
+  message: "This layer runs in plain Node and sees the platform only as interfaces.",
+};
+
+const restrictImports = (files, patterns) => ({
+  files: [files],
+  ignores: TESTS,
+  rules: {
+    "no-restricted-imports": [
+      "error",
+      {
+        paths: barrels,
+        patterns: [{ regex: "^(\\.\\./|@tests/)", message: "Import from @/." }, ...patterns],
+      },
+    ],
+  },
+});
+
+const layerRules = LAYERS.map((layer, depth) =>
+  restrictImports(`src/${layer}/**`, [
+    ...LAYERS.slice(0, depth).map((above) => ({
+      regex: `^@/${above}/`,
+      message: `${layer} sits below ${above}.`,
+    })),
+    ...(RUNS_IN_PLAIN_NODE.includes(layer) ? [deviceCode] : []),
+  ]),
+);
+
+const missingFromHermes = [
+  { property: "toSorted" },
+  { property: "groupBy" },
+  { property: "toBase64" },
+  { property: "fromBase64" },
+  { property: "toHex" },
+  { property: "fromHex" },
+  { object: "Array", property: "fromAsync" },
+  { object: "crypto", property: "randomUUID" },
+  ...["RelativeTimeFormat", "PluralRules", "ListFormat", "Segmenter", "DisplayNames", "Locale"].map(
+    (property) => ({ object: "Intl", property }),
+  ),
+].map((entry) => ({ ...entry, message: "Hermes lacks this." }));
+
+const localDateFields = [
+  "FullYear",
+  "Month",
+  "Date",
+  "Day",
+  "Hours",
+  "Minutes",
+  "TimezoneOffset",
+].map((field) => ({
+  property: `get${field}`,
+  message: "Hermes keeps a stale zone after travel. Use domain/wall-clock.",
+}));
+
+module.exports = defineConfig([
+  { ignores: ["dist/", ".expo/", "assets/", "test-results/", "android/", "ios/"] },
+  expoConfig,
+  {
+    files: ["*.js", "plugins/**", "scripts/**"],
+    languageOptions: { globals: { __dirname: "readonly", Buffer: "readonly" } },
+  },
+  {
+    files: ["{app,src,plugins,scripts}/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-unsafe-assignment": "error",
+      "@typescript-eslint/no-floating-promises": "error",
+      "@typescript-eslint/explicit-module-boundary-types": "error",
+      "no-empty": "error",
+    },
+  },
+  {
+    files: ["{app,src}/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-properties": ["error", ...missingFromHermes, ...localDateFields],
+      "no-restricted-globals": [
+        "error",
+        { name: "Temporal", message: "Hermes lacks this." },
+        ...["fetch", "XMLHttpRequest", "WebSocket"].map((name) => ({
+          name,
+          message: "The app makes no network call.",
+        })),
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "CallExpression[callee.property.name='formatToParts']:not(:has([name='Date']))",
+          message: "Hermes on iOS has parts for dates only. Pass `new Date(…)` in the call.",
+        },
+      ],
+    },
+  },
+  restrictImports("app/**", []),
+  ...layerRules,
+  restrictImports("src/components/ui/**", [
+    {
+      regex: "^@/(?!theme/|lib/|components/ui/)",
+      message: "Primitives know nothing about vehicles.",
+    },
+  ]),
+  { files: TESTS, rules: { "@typescript-eslint/no-require-imports": "off" } },
+]);
