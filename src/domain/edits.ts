@@ -1,0 +1,138 @@
+import { indexById } from "@/lib/collections";
+import { Refusal } from "@/lib/refusal";
+
+import type { Day } from "./calendar";
+import { filePathsOf, type Household } from "./household";
+import type { Attachment, Deadline, StoredFile, Vehicle } from "./records";
+
+// Pure edits: each takes the household and returns the next one.
+
+export type VehicleFields = Omit<Vehicle, "id" | "createdAt" | "updatedAt">;
+
+export type DeadlineFields = Omit<
+  Deadline,
+  "id" | "createdAt" | "updatedAt" | "status" | "completedAt" | "nextNotNeeded"
+>;
+
+function amend<Item extends Vehicle | Deadline>(
+  items: readonly Item[],
+  id: string,
+  changes: Partial<Item>,
+  updatedAt: string,
+): Item[] {
+  if (!indexById(items).has(id)) throw new Refusal("This record no longer exists.");
+  return items.map((item) => (item.id === id ? { ...item, ...changes, updatedAt } : item));
+}
+
+export function withVehicle(
+  household: Household,
+  id: string,
+  fields: VehicleFields,
+  now: string,
+): Household {
+  const vehicle: Vehicle = { id, ...fields, createdAt: now, updatedAt: now };
+  return { ...household, vehicles: [...household.vehicles, vehicle] };
+}
+
+export function withVehicleChanges(
+  household: Household,
+  id: string,
+  changes: Partial<VehicleFields>,
+  now: string,
+): Household {
+  return { ...household, vehicles: amend<Vehicle>(household.vehicles, id, changes, now) };
+}
+
+export function withoutVehicle(household: Household, id: string): Household {
+  const vehicles = household.vehicles.filter((vehicle) => vehicle.id !== id);
+  return withoutDeadlines({ ...household, vehicles }, (deadline) => deadline.vehicleId === id);
+}
+
+export function withDeadline(
+  household: Household,
+  id: string,
+  fields: DeadlineFields,
+  now: string,
+): Household {
+  const previousId = fields.previousDeadlineId;
+  if (previousId && household.deadlines.some((other) => other.previousDeadlineId === previousId)) {
+    throw new Refusal("The next deadline has already been prepared.");
+  }
+  const deadline: Deadline = {
+    id,
+    ...fields,
+    previousDeadlineId:
+      previousId && indexById(household.deadlines).has(previousId) ? previousId : null,
+    status: "open",
+    completedAt: null,
+    nextNotNeeded: false,
+    createdAt: now,
+    updatedAt: now,
+  };
+  return { ...household, deadlines: [...household.deadlines, deadline] };
+}
+
+export function withDeadlineChanges(
+  household: Household,
+  id: string,
+  changes: Partial<Deadline>,
+  now: string,
+): Household {
+  return { ...household, deadlines: amend(household.deadlines, id, changes, now) };
+}
+
+/** Completes a deadline on a day, or reopens it when the day is null. */
+export function completionChanges(completedAt: Day | null): Partial<Deadline> {
+  return { status: completedAt ? "completed" : "open", completedAt, nextNotNeeded: false };
+}
+
+export function withoutDeadlines(
+  household: Household,
+  goes: (deadline: Deadline) => boolean,
+): Household {
+  const gone = new Map(household.deadlines.filter(goes).map((deadline) => [deadline.id, deadline]));
+  const relink = (deadline: Deadline): Deadline => {
+    const previous = gone.get(deadline.previousDeadlineId ?? "");
+    if (!previous) return deadline;
+    const earlierId = previous.previousDeadlineId;
+    return {
+      ...deadline,
+      previousDeadlineId: earlierId && !gone.has(earlierId) ? earlierId : null,
+    };
+  };
+  return {
+    ...household,
+    deadlines: household.deadlines.filter((deadline) => !gone.has(deadline.id)).map(relink),
+    attachments: household.attachments.filter((file) => !gone.has(file.deadlineId)),
+  };
+}
+
+export function withAttachmentChanges(
+  household: Household,
+  added: readonly Attachment[],
+  removedIds: readonly string[],
+): Household {
+  if (added.length + removedIds.length === 0) return household;
+  const kept = household.attachments.filter((attachment) => !removedIds.includes(attachment.id));
+  return { ...household, attachments: [...kept, ...added] };
+}
+
+/** Brings the list of files into line with the paths that the records name. */
+export function withFilesInUse(household: Household, added: readonly StoredFile[]): Household {
+  const inUse = new Set(filePathsOf(household));
+  const files = [...household.files, ...added].filter((file) => inUse.delete(file.path));
+  if (inUse.size > 0) throw new Refusal("A file is no longer there. Remove it and add it again.");
+  return { ...household, files };
+}
+
+/** Saving only what a form changed keeps another tab's edits to the other fields. */
+export function changedFields<Fields extends object>(
+  before: Fields,
+  after: Fields,
+): Partial<Fields> {
+  const changes: Partial<Fields> = {};
+  for (const key of Object.keys(after) as (keyof Fields)[]) {
+    if (JSON.stringify(before[key]) !== JSON.stringify(after[key])) changes[key] = after[key];
+  }
+  return changes;
+}

@@ -1,0 +1,24 @@
+import { FILE_TYPES, type FileExtension } from "@/registry/file-types";
+
+/** A PDF's header may stand anywhere in its first kilobyte. */
+export const SIGNATURE_BYTES = 1024;
+
+const HEIC_BRANDS = /heic|heix|heim|heis|hevc|hevx/;
+
+/** Pickers misreport names and types, so only a file's first bytes say what it is. */
+export function extensionFromBytes(start: Uint8Array): FileExtension | null {
+  const text = String.fromCharCode(...start.subarray(0, SIGNATURE_BYTES));
+  if (text.startsWith("\xff\xd8\xff")) return "jpg";
+  if (text.startsWith("\x89PNG\r\n\x1a\n")) return "png";
+  if (text.startsWith("ftyp", 4) && HEIC_BRANDS.test(text.slice(8, start[3]))) return "heic";
+  // A zip can hold an uncompressed PDF within that first kilobyte.
+  return text.includes("%PDF-") && !text.startsWith("PK") ? "pdf" : null;
+}
+
+/** The app names each stored file after its content, so the extension can be trusted. */
+export function mimeTypeOfPath(path: string): string {
+  const extension = path.slice(path.lastIndexOf(".") + 1);
+  return extension in FILE_TYPES
+    ? FILE_TYPES[extension as FileExtension].mimeType
+    : "application/octet-stream";
+}

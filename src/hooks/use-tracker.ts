@@ -1,0 +1,21 @@
+import { use } from "react";
+import { useStore } from "zustand";
+
+import type { Household } from "@/domain/household";
+import { TrackerContext } from "@/providers/tracker-context";
+import { householdOf, type TrackerState } from "@/store/state";
+import type { Tracker } from "@/store/tracker";
+
+export function useTracker(): Tracker {
+  const tracker = use(TrackerContext);
+  if (!tracker) throw new Error("No TrackerProvider is above this component.");
+  return tracker;
+}
+
+export function useTrackerState<Slice>(select: (state: TrackerState) => Slice): Slice {
+  return useStore(useTracker().state, select);
+}
+
+export function useHousehold(): Household {
+  return useTrackerState(householdOf);
+}

@@ -1,0 +1,13 @@
+const FRAME_MS = 16;
+
+export type Pacer = () => Promise<void>;
+
+/** Long work awaits the result between steps, and so yields to the interface about once a frame. */
+export function createPacer(clock: { now(): number; pause(): Promise<void> }): Pacer {
+  let resumedAt = clock.now();
+  return async () => {
+    if (Math.abs(clock.now() - resumedAt) < FRAME_MS) return;
+    await clock.pause();
+    resumedAt = clock.now();
+  };
+}

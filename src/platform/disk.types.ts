@@ -1,0 +1,53 @@
+/** A file outside app storage, as a picker or the printer hands it over. Only its bytes can be trusted. */
+export interface OutsideFile {
+  uri: string;
+  name: string | null;
+  size: number | null;
+}
+
+export interface FileSource {
+  size: number;
+  /** Returns fewer bytes than asked only at the end of the file. */
+  read(offset: number, length: number): Promise<Uint8Array>;
+  close(): void;
+}
+
+export interface FileSink {
+  /** The caller may reuse the bytes once this resolves. */
+  write(bytes: Uint8Array): Promise<void>;
+  /** Must be called after a failed write too. */
+  close(): Promise<void>;
+}
+
+/** An address for an image view, a web view or the share sheet. */
+export interface FileAddress {
+  uri: string;
+  release(): void;
+}
+
+/** Paths are relative, with "/" between names. Writing creates missing folders. */
+export interface Volume {
+  /** The names of the files and folders in a folder ("" is the top); none if it is missing. */
+  list(folder: string): Promise<string[]>;
+  /** Null if the file is missing. */
+  sizeOf(path: string): Promise<number | null>;
+  /** Rejects if the file is missing. */
+  openSource(path: string): Promise<FileSource>;
+  openSink(path: string): Promise<FileSink>;
+  readText(path: string): Promise<string>;
+  writeText(path: string, text: string): Promise<void>;
+  copyIn(file: OutsideFile, path: string): Promise<void>;
+  /** Null where the platform has no native MD5. */
+  md5(path: string): Promise<string | null>;
+  /** Removes a file, or a folder with all that it holds. A missing one is no error. */
+  remove(path: string): Promise<void>;
+  /** Null if the file is missing. */
+  addressOf(path: string): Promise<FileAddress | null>;
+}
+
+export interface Disk {
+  documents: Volume;
+  cache: Volume;
+  /** Advice only, and null where the system does not say. */
+  freeBytes(): Promise<number | null>;
+}

@@ -1,0 +1,16 @@
+import type { OutsideFile } from "./disk.types";
+
+/** A cancelled pick gives no files. A denied camera rejects with a Refusal that explains it. */
+export interface Pickers {
+  takePhoto(): Promise<OutsideFile[]>;
+  /** The limit is at least 1. */
+  pickImages(limit: number): Promise<OutsideFile[]>;
+  /** Several images or PDFs from the document picker. */
+  pickDocuments(): Promise<OutsideFile[]>;
+  /** One file of any type, since providers label zips inconsistently. */
+  pickAnyFile(): Promise<OutsideFile | null>;
+  /** What was picked while Android had closed the app. It is handed over once. */
+  takeInterruptedPick(): Promise<OutsideFile[]>;
+  /** Deletes the copies that the pickers and the printer leave in the cache. */
+  clearCopies(): Promise<void>;
+}

@@ -1,0 +1,19 @@
+export const LIMITS = {
+  nameLength: 40,
+  plateLength: { min: 2, max: 10 },
+  firstYear: 1900,
+  mileageKm: 2_000_000,
+  titleLength: 100,
+  notesLength: 2_000,
+  amount: 999_999_999.99,
+  offsetDays: 365,
+  offsetsPerDeadline: 5,
+  intervalMonths: 120,
+  attachmentsPerDeadline: 10,
+  fileBytes: 20 * 2 ** 20,
+  fileNameLength: 255,
+  /** iOS holds 64 pending notifications and drops the rest without an error. */
+  scheduledReminders: 60,
+  /** Android saves a value over about 2 MB and then cannot read it. */
+  storeBytes: 1_800_000,
+} as const;

@@ -1,0 +1,75 @@
+import { z } from "zod";
+
+import { extensionFromBytes, SIGNATURE_BYTES } from "@/domain/file-type";
+import { attachmentSchema, storedFileSchema } from "@/domain/records";
+import { formatBytes } from "@/lib/format";
+import { createPacer } from "@/lib/pacer";
+import { Refusal } from "@/lib/refusal";
+import type { OutsideFile } from "@/platform/disk.types";
+import type { Device } from "@/platform/platform.types";
+import { FILE_TYPES, type FileExtension, type FileKind } from "@/registry/file-types";
+import { LIMITS } from "@/registry/limits";
+import { CACHE_FOLDERS, crc32Of, newFilePath, withSource } from "@/storage/file-store";
+import { namingFullDisk, requireFreeSpace } from "@/storage/free-space";
+
+/** A file copied into app storage that no saved record names yet. */
+export const importedFileSchema = attachmentSchema
+  .pick({ kind: true, fileName: true })
+  .extend({ file: storedFileSchema });
+
+export type ImportedFile = z.infer<typeof importedFileSchema>;
+
+function checkSize(size: number): void {
+  if (size > LIMITS.fileBytes) {
+    throw new Refusal(`It is larger than ${formatBytes(LIMITS.fileBytes)}.`);
+  }
+}
+
+function checkType(start: Uint8Array, only?: FileKind): FileExtension {
+  if (start.length === 0) throw new Refusal("It is empty, or could not be read.");
+  const extension = extensionFromBytes(start);
+  if (extension && (!only || FILE_TYPES[extension].kind === only)) return extension;
+  throw new Refusal(`It is not a JPEG, PNG${only ? " or HEIC image" : ", HEIC or PDF file"}.`);
+}
+
+/** Copies a picked file into a data folder under a name that tells its real type, and measures it. */
+export async function importFile(
+  { disk, clock, newId }: Device,
+  picked: OutsideFile,
+  folder: string,
+  only?: FileKind,
+): Promise<ImportedFile> {
+  checkSize(picked.size ?? 0);
+  await requireFreeSpace(disk, 2 * (picked.size ?? 0));
+  // Android cannot read a picked address in place, and the final name depends on the first bytes.
+  const copyPath = `${CACHE_FOLDERS.incoming}/${newId()}`;
+  let path: string | undefined;
+  try {
+    return await namingFullDisk(disk, async () => {
+      await disk.cache.copyIn(picked, copyPath);
+      const { size, crc32, extension } = await withSource(disk.cache, copyPath, async (source) => {
+        checkSize(source.size);
+        return {
+          size: source.size,
+          extension: checkType(await source.read(0, SIGNATURE_BYTES), only),
+          crc32: await crc32Of(source, createPacer(clock)),
+        };
+      });
+      path = newFilePath(folder, newId(), extension);
+      const copy = await disk.cache.addressOf(copyPath);
+      if (copy)
+        await disk.documents.copyIn({ ...picked, uri: copy.uri }, path).finally(copy.release);
+      if ((await disk.documents.sizeOf(path)) !== size) throw new Error("The copy is incomplete.");
+      return {
+        kind: FILE_TYPES[extension].kind,
+        fileName: picked.name?.trim().slice(0, LIMITS.fileNameLength) || `Photo.${extension}`,
+        file: { path, size, crc32, md5: await disk.documents.md5(path) },
+      };
+    });
+  } catch (error) {
+    if (path) await disk.documents.remove(path);
+    throw error;
+  } finally {
+    await disk.cache.remove(copyPath);
+  }
+}

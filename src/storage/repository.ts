@@ -1,0 +1,184 @@
+import { withFilesInUse } from "@/domain/edits";
+import { EMPTY_HOUSEHOLD, findContradiction } from "@/domain/household";
+import { logFailure, Refusal } from "@/lib/refusal";
+import { createSerialQueue, type SerialQueue } from "@/lib/serial-queue";
+import type { Device } from "@/platform/platform.types";
+import { LIMITS } from "@/registry/limits";
+
+import { namingFullDisk } from "./free-space";
+import { removeDropped, removeUnnamed } from "./leftovers";
+import type { Loaded, Repository } from "./repository.types";
+import { byteLength, encodeSnapshot, type Snapshot } from "./snapshot";
+import {
+  ensureSpare,
+  listSpares,
+  newestWholeSpare,
+  readSpare,
+  removeOutdatedSpares,
+} from "./spare-copies";
+import { createStoredValue, RECORDS_KEY, RecordsFull } from "./stored-value";
+import { afterEdit, afterRestore, afterUndo, startedWith, type Content } from "./transitions";
+
+export function createRepository(device: Device): Repository {
+  const { clock, disk, otherTabs } = device;
+  const { documents } = disk;
+  const storedValue = createStoredValue(device);
+  const queue = createSerialQueue();
+  const listeners: ((loaded: Loaded) => void)[] = [];
+  /** Named by a commit that reported failure. The next launch sees whether it took effect. */
+  const inDoubt = new Set<string>();
+  let current: (Loaded & { text: string }) | null = null;
+
+  const now = (): string => new Date(clock.now()).toISOString();
+  const newFolder = (): string => `data-${device.newId().slice(0, 8)}`;
+
+  function publish(snapshot: Snapshot, text: string, bytes = byteLength(text)): void {
+    current = { snapshot, text, bytes };
+    for (const listener of listeners) listener({ snapshot, bytes });
+  }
+
+  function loaded(): Loaded & { text: string } {
+    if (!current) throw new Error("The data is not loaded.");
+    return current;
+  }
+
+  async function adoptOtherTabsChanges(): Promise<void> {
+    if (!current || (await device.keyValue.read(RECORDS_KEY)) === current.text) return;
+    const found = await storedValue.read();
+    if (found === "fresh install" || "cause" in found) {
+      throw new Refusal("The stored data changed outside this tab. Reload the page.");
+    }
+    publish(found.snapshot, found.text);
+  }
+
+  const inTurn: SerialQueue = (task) =>
+    queue(() => otherTabs?.exclusively(() => adoptOtherTabsChanges().then(task)) ?? task());
+
+  /** Runs after the caller has its answer. Whatever fails here is done again at the next launch. */
+  function queueUpkeep(before: Snapshot | null): void {
+    const after = loaded().snapshot;
+    inTurn(async () => {
+      await clock.pause();
+      // Dropping files comes first, since on a full disk it makes the room for the spare copy.
+      if (before) await removeDropped(documents, before, after);
+      const { snapshot, text } = loaded();
+      await ensureSpare(documents, snapshot.commit, text);
+      await removeOutdatedSpares(documents, snapshot);
+    }).catch((error: unknown) => logFailure("Tidying storage", error));
+  }
+
+  async function commit(content: Content, newPaths: readonly string[] = []): Promise<void> {
+    const before = current;
+    const number = (before?.snapshot.commit ?? (await listSpares(documents))[0] ?? 0) + 1;
+    const isRecovery = !before && content.recoveredAt !== null;
+    const recoveredAt = isRecovery ? number : content.recoveredAt;
+    const snapshot: Snapshot = { ...content, commit: number, savedAt: now(), recoveredAt };
+    const text = encodeSnapshot(snapshot);
+    const bytes = byteLength(text);
+    if (bytes > LIMITS.storeBytes && bytes > (before?.bytes ?? 0)) throw new RecordsFull();
+    try {
+      await (before ? storedValue.replace(text) : storedValue.establish(text));
+    } catch (error) {
+      for (const path of newPaths) inDoubt.add(path);
+      throw error;
+    }
+    publish(snapshot, text, bytes);
+    queueUpkeep(before?.snapshot ?? null);
+  }
+
+  const emptyContent = (): Content =>
+    startedWith({
+      folder: newFolder(),
+      household: EMPTY_HOUSEHOLD,
+      revision: device.newId(),
+      changedAt: now(),
+    });
+
+  const endingRecovery = (content: Content): Content => ({ ...content, recoveredAt: 0 });
+
+  /** The spare copy is all that an undo has of the records. */
+  async function secureForUndo(): Promise<Snapshot> {
+    const { snapshot, text } = loaded();
+    await namingFullDisk(disk, () => ensureSpare(documents, snapshot.commit, text));
+    return snapshot;
+  }
+
+  otherTabs?.onWrite((key) => {
+    if (key !== RECORDS_KEY) return;
+    queue(adoptOtherTabsChanges).catch((error: unknown) => logFailure("Following a tab", error));
+  });
+
+  return {
+    newFolder,
+    onLoad: (listener) => void listeners.push(listener),
+    settled: () => queue(async () => undefined).then(() => queue(async () => undefined)),
+
+    open: () =>
+      inTurn(async () => {
+        const found = await storedValue.read();
+        if (found === "fresh install") return commit(emptyContent()).then(() => null);
+        if ("cause" in found) return { ...found, spare: await newestWholeSpare(documents) };
+        // A spare copy is written only after its commit, so a newer one means that the system
+        // rolled the value back, as it can after a power cut.
+        const newer = await newestWholeSpare(documents, found.snapshot.commit);
+        const text = newer ? encodeSnapshot(newer) : found.text;
+        if (newer) await storedValue.replace(text);
+        publish(newer ?? found.snapshot, text);
+        queueUpkeep(null);
+        return null;
+      }),
+
+    edit: (change, newFiles = []) =>
+      inTurn(async () => {
+        const { snapshot } = loaded();
+        const usable = newFiles.filter((file) => file.path.startsWith(`${snapshot.folder}/`));
+        const household = withFilesInUse(change(snapshot.household), usable);
+        const contradiction = findContradiction(household);
+        if (contradiction) throw new Refusal(contradiction);
+        const paths = usable.map((file) => file.path);
+        await commit(afterEdit(snapshot, household, device.newId(), now()), paths);
+      }),
+
+    restore: (staged) =>
+      inTurn(async () => {
+        const content = current
+          ? afterRestore(await secureForUndo(), staged)
+          : endingRecovery(startedWith(staged));
+        await commit(content, [staged.folder]);
+      }),
+
+    undoRestore: () =>
+      inTurn(async () => {
+        const snapshot = await secureForUndo();
+        const earlier = snapshot.undo && (await readSpare(documents, snapshot.undo.commit));
+        if (!earlier) throw new Refusal("The earlier data cannot be read. Nothing has changed.");
+        await commit(afterUndo(snapshot, earlier));
+      }),
+
+    discardUndo: () => inTurn(() => commit({ ...loaded().snapshot, undo: null })),
+
+    recoverWith: (spare) =>
+      inTurn(async () => {
+        if (!current) await commit(endingRecovery(spare ?? emptyContent()));
+      }),
+
+    discardFilesFromBeforeRecovery: () =>
+      inTurn(() => commit({ ...loaded().snapshot, recoveredAt: null })),
+
+    abandon: (paths) =>
+      inTurn(async () => {
+        const saved = new Set(current?.snapshot.household.files.map((file) => file.path));
+        for (const path of paths) {
+          const isSaved = saved.has(path) || path === current?.snapshot.folder;
+          if (!isSaved && !inDoubt.has(path)) await documents.remove(path);
+        }
+      }),
+
+    sweep: (spared) =>
+      inTurn(async () => {
+        // Another tab may have a form or a restore open.
+        if (await otherTabs?.anyOpen()) return;
+        await removeUnnamed(documents, loaded().snapshot, [...spared, ...inDoubt]);
+      }),
+  };
+}

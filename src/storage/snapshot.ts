@@ -1,0 +1,113 @@
+import { z } from "zod";
+
+import { findContradiction, type Household } from "@/domain/household";
+import {
+  attachmentSchema,
+  deadlineSchema,
+  instantSchema,
+  settingsSchema,
+  storedFileSchema,
+  vehicleSchema,
+} from "@/domain/records";
+import { messageOf } from "@/lib/refusal";
+
+const SCHEMA_VERSION = 1;
+
+/** iOS keeps values of up to 1,024 characters elsewhere, and can lose one while moving it there. */
+const PADDED_LENGTH = 1_100;
+
+export const DATA_FOLDER = /^data-[0-9a-f]{8}$/;
+const folder = z.string().regex(DATA_FOLDER);
+
+/** Field names stand once per table, which fits about twice the records into the size limit. */
+const tableOf = <Row>(row: z.ZodType<Row>): z.ZodType<Row[]> =>
+  z
+    .object({ fields: z.array(z.string()), rows: z.array(z.custom<unknown[]>(Array.isArray)) })
+    .transform(({ fields, rows }): unknown =>
+      rows.map((values) => {
+        const record: Record<string, unknown> = {};
+        fields.forEach((field, column) => (record[field] = values[column]));
+        return record;
+      }),
+    )
+    .pipe(z.array(row));
+
+function toTable<Row extends object>(schema: z.ZodObject, records: readonly Row[]): object {
+  const fields = Object.keys(schema.shape) as (keyof Row)[];
+  return { fields, rows: records.map((record) => fields.map((field) => record[field])) };
+}
+
+const snapshotSchema = z.object({
+  commit: z.int().min(1),
+  savedAt: instantSchema,
+  /** Changes whenever the household does, so a backup can tell whether it is still current. */
+  revision: z.string(),
+  changedAt: instantSchema,
+  folder,
+  /** The data from before a restore: its files are in `folder`, its records in that commit's spare copy. */
+  undo: z
+    .object({
+      folder,
+      commit: z.int(),
+      changedAt: instantSchema,
+      vehicles: z.int(),
+      deadlines: z.int(),
+      bytes: z.int(),
+    })
+    .nullable(),
+  /** True from a restore until the next edit or undo. */
+  justRestored: z.boolean(),
+  /** The commit that ended a recovery. While it is set, nothing that may be older is swept. */
+  recoveredAt: z.int().nullable(),
+  household: z.object({
+    vehicles: tableOf(vehicleSchema),
+    deadlines: tableOf(deadlineSchema),
+    attachments: tableOf(attachmentSchema),
+    files: tableOf(storedFileSchema),
+    settings: settingsSchema,
+  }),
+});
+
+/** The one value that holds all records. Writing it is the only commit. */
+export interface Snapshot extends Omit<z.infer<typeof snapshotSchema>, "household"> {
+  household: Household;
+}
+
+export function encodeSnapshot({ household, ...header }: Snapshot): string {
+  return JSON.stringify({
+    schemaVersion: SCHEMA_VERSION,
+    ...header,
+    household: {
+      vehicles: toTable(vehicleSchema, household.vehicles),
+      deadlines: toTable(deadlineSchema, household.deadlines),
+      attachments: toTable(attachmentSchema, household.attachments),
+      files: toTable(storedFileSchema, household.files),
+      settings: household.settings,
+    },
+  }).padEnd(PADDED_LENGTH);
+}
+
+export function byteLength(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+export interface Unreadable {
+  cause: "missing" | "damaged" | "newer";
+  detail: string;
+}
+
+export function decodeSnapshot(text: string): Snapshot | Unreadable {
+  try {
+    const value: unknown = JSON.parse(text);
+    const { schemaVersion } = z.object({ schemaVersion: z.int().min(1) }).parse(value);
+    if (schemaVersion > SCHEMA_VERSION) {
+      return { cause: "newer", detail: `Data version ${schemaVersion}` };
+    }
+    const snapshot = snapshotSchema.parse(value);
+    const contradiction = findContradiction(snapshot.household);
+    return contradiction ? { cause: "damaged", detail: contradiction } : snapshot;
+  } catch (error) {
+    const detail = error instanceof z.ZodError ? error.issues[0]?.message : messageOf(error);
+    return { cause: "damaged", detail: detail ?? "" };
+  }
+}

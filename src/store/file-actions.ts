@@ -1,0 +1,48 @@
+import { logFailure, messageOf } from "@/lib/refusal";
+import type { OutsideFile } from "@/platform/disk.types";
+import type { FileKind } from "@/registry/file-types";
+import { LIMITS } from "@/registry/limits";
+import { importFile, type ImportedFile } from "@/services/attachments/import-file";
+
+import type { Workings } from "./state";
+
+export interface ImportResult {
+  imported: ImportedFile[];
+  /** One sentence or two for each file that was left out, naming it and the cause. */
+  refusals: string[];
+}
+
+export interface FileActions {
+  /** Copies up to `room` picked files into app storage, to be saved with a form. */
+  importFiles(picked: readonly OutsideFile[], room: number, only?: FileKind): Promise<ImportResult>;
+  /** Deletes those of these imported files that were not saved. */
+  abandonFiles(paths: readonly string[]): Promise<void>;
+}
+
+export function createFileActions({ device, repository, state }: Workings): FileActions {
+  return {
+    async importFiles(picked, room, only) {
+      const folder = state.getState().loaded?.snapshot.folder;
+      if (!folder) throw new Error("The data is not loaded.");
+      const result: ImportResult = { imported: [], refusals: [] };
+      for (const file of picked) {
+        const refuse = (cause: string): number =>
+          result.refusals.push(
+            `${file.name ? `“${file.name}”` : "The photo"} was not added. ${cause}`,
+          );
+        if (result.imported.length >= room) {
+          refuse(`A deadline holds at most ${LIMITS.attachmentsPerDeadline} attachments.`);
+          continue;
+        }
+        try {
+          result.imported.push(await importFile(device, file, folder, only));
+        } catch (error) {
+          refuse(messageOf(error));
+        }
+      }
+      return result;
+    },
+    abandonFiles: (paths) =>
+      repository.abandon(paths).catch((error: unknown) => logFailure("Deleting files", error)),
+  };
+}

@@ -1,0 +1,111 @@
+import type { Day } from "@/domain/calendar";
+import {
+  completionChanges,
+  withAttachmentChanges,
+  withDeadline,
+  withDeadlineChanges,
+  withoutDeadlines,
+  withoutVehicle,
+  withVehicle,
+  withVehicleChanges,
+  type DeadlineFields,
+  type VehicleFields,
+} from "@/domain/edits";
+import type { Household } from "@/domain/household";
+import type { Deadline, Settings, StoredFile } from "@/domain/records";
+import type { ImportedFile } from "@/services/attachments/import-file";
+
+import type { Workings } from "./state";
+
+export interface AttachmentChanges {
+  added: readonly ImportedFile[];
+  removedIds: readonly string[];
+}
+
+/** Each action rejects, and changes nothing, if its write fails. */
+export interface RecordActions {
+  addVehicle(fields: VehicleFields, photo?: StoredFile): Promise<string>;
+  editVehicle(id: string, changes: Partial<VehicleFields>, photo?: StoredFile): Promise<void>;
+  removeVehicle(id: string): Promise<void>;
+  addDeadline(fields: DeadlineFields, added?: readonly ImportedFile[]): Promise<string>;
+  editDeadline(
+    id: string,
+    changes: Partial<DeadlineFields>,
+    attachments?: AttachmentChanges,
+  ): Promise<void>;
+  removeDeadline(id: string): Promise<void>;
+  completeDeadline(id: string, completedAt: Day): Promise<void>;
+  reopenDeadline(id: string): Promise<void>;
+  declineNextDeadline(id: string): Promise<void>;
+  editSettings(changes: Partial<Settings>): Promise<void>;
+}
+
+export function createRecordActions({ device, repository }: Workings): RecordActions {
+  const now = (): string => new Date(device.clock.now()).toISOString();
+
+  const amendDeadline = (id: string, changes: Partial<Deadline>): Promise<void> =>
+    repository.edit((household) => withDeadlineChanges(household, id, changes, now()));
+
+  function saveDeadline(
+    deadlineId: string,
+    change: (household: Household) => Household,
+    { added, removedIds }: AttachmentChanges,
+  ): Promise<void> {
+    const attachments = added.map(({ kind, fileName, file }) => ({
+      id: device.newId(),
+      deadlineId,
+      kind,
+      fileName,
+      filePath: file.path,
+      sizeBytes: file.size,
+      addedAt: now(),
+    }));
+    return repository.edit(
+      (household) => withAttachmentChanges(change(household), attachments, removedIds),
+      added.map(({ file }) => file),
+    );
+  }
+
+  return {
+    async addVehicle(fields, photo) {
+      const id = device.newId();
+      await repository.edit(
+        (household) => withVehicle(household, id, fields, now()),
+        photo && [photo],
+      );
+      return id;
+    },
+    editVehicle: (id, changes, photo) =>
+      repository.edit(
+        (household) => withVehicleChanges(household, id, changes, now()),
+        photo && [photo],
+      ),
+    removeVehicle: (id) => repository.edit((household) => withoutVehicle(household, id)),
+
+    async addDeadline(fields, added = []) {
+      const id = device.newId();
+      await saveDeadline(id, (household) => withDeadline(household, id, fields, now()), {
+        added,
+        removedIds: [],
+      });
+      return id;
+    },
+    editDeadline: (id, changes, attachments = { added: [], removedIds: [] }) =>
+      saveDeadline(
+        id,
+        (household) => withDeadlineChanges(household, id, changes, now()),
+        attachments,
+      ),
+    removeDeadline: (id) =>
+      repository.edit((household) => withoutDeadlines(household, (deadline) => deadline.id === id)),
+    completeDeadline: (id, completedAt) => amendDeadline(id, completionChanges(completedAt)),
+    reopenDeadline: (id) => amendDeadline(id, completionChanges(null)),
+    declineNextDeadline: (id) => amendDeadline(id, { nextNotNeeded: true }),
+
+    editSettings: (changes) =>
+      repository.edit((household) => ({
+        ...household,
+        settings: { ...household.settings, ...changes },
+      })),
+  };
+}

@@ -1,0 +1,64 @@
+import type { DeadlineFields, VehicleFields } from "@/domain/edits";
+import type { Deadline, Vehicle } from "@/domain/records";
+import { createTracker } from "@/store/tracker";
+import { createMemoryDevice, nextId } from "@tests/stand-ins/memory-device";
+
+const STAMPS = { createdAt: "2027-01-02T10:00:00.000Z", updatedAt: "2027-01-02T10:00:00.000Z" };
+
+export const vehicleFields = (changes: Partial<VehicleFields> = {}): VehicleFields => ({
+  kind: "car",
+  make: "Fiat",
+  model: "Panda",
+  plate: "AB123CD",
+  year: 2019,
+  fuel: "petrol",
+  mileageKm: 45_000,
+  photoPath: null,
+  ...changes,
+});
+
+export const deadlineFields = (
+  vehicleId: string,
+  changes: Partial<DeadlineFields> = {},
+): DeadlineFields => ({
+  vehicleId,
+  type: "insurance",
+  title: "Insurance",
+  dueDate: "2027-03-15",
+  amount: null,
+  notes: null,
+  mileageThresholdKm: null,
+  previousDeadlineId: null,
+  reminderOffsetsDays: [30, 7, 1, 0],
+  reminderTime: "09:00",
+  reminderSound: "default",
+  ...changes,
+});
+
+export const sampleVehicle = (changes: Partial<Vehicle> = {}): Vehicle => ({
+  id: nextId(),
+  ...vehicleFields(),
+  ...STAMPS,
+  ...changes,
+});
+
+export const sampleDeadline = (vehicleId: string, changes: Partial<Deadline> = {}): Deadline => ({
+  id: nextId(),
+  ...deadlineFields(vehicleId),
+  status: changes.completedAt ? "completed" : "open",
+  completedAt: null,
+  nextNotNeeded: false,
+  ...STAMPS,
+  ...changes,
+});
+
+/** Bytes that start as a PDF or a JPEG does, which is all that import looks at. */
+export const pdfBytes = (body = "policy") => Buffer.from(`%PDF-1.4\n${body}`);
+export const jpegBytes = (body = "photo") => Buffer.from(`\xff\xd8\xff\xe0${body}`, "latin1");
+
+export async function launchTracker(device = createMemoryDevice()) {
+  const tracker = createTracker(device);
+  await tracker.startup.launch();
+  await tracker.repository.settled();
+  return { ...tracker, device };
+}
