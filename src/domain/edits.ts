@@ -122,7 +122,8 @@ export function withFilesInUse(household: Household, added: readonly StoredFile[
   const inUse = new Set(filePathsOf(household));
   const files = [...household.files, ...added].filter((file) => inUse.delete(file.path));
   if (inUse.size > 0) throw new Refusal("A file is no longer there. Remove it and add it again.");
-  return { ...household, files };
+  const isUnchanged = added.length === 0 && files.length === household.files.length;
+  return isUnchanged ? household : { ...household, files };
 }
 
 /** Saving only what a form changed keeps another tab's edits to the other fields. */

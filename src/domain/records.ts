@@ -12,7 +12,11 @@ import { normalisePlate } from "./typed-values";
 // because stored data must never turn invalid.
 
 const id = z.guid("Not an id.");
-export const instantSchema = z.iso.datetime({ offset: true, error: "Not a real date and time." });
+export const instantSchema = z.iso.datetime({
+  offset: true,
+  local: true,
+  error: "Not a real date and time.",
+});
 export const daySchema = z.iso.date("Not a real date.");
 const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Choose a time of day.");
 

@@ -5,10 +5,13 @@ export interface OutsideFile {
   size: number | null;
 }
 
-export interface FileSource {
+export interface ReadableBytes {
   size: number;
   /** Returns fewer bytes than asked only at the end of the file. */
   read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export interface FileSource extends ReadableBytes {
   close(): void;
 }
 
@@ -38,7 +41,7 @@ export interface Volume {
   writeText(path: string, text: string): Promise<void>;
   copyIn(file: OutsideFile, path: string): Promise<void>;
   /** Null where the platform has no native MD5. */
-  md5(path: string): Promise<string | null>;
+  md5: ((path: string) => Promise<string | null>) | null;
   /** Removes a file, or a folder with all that it holds. A missing one is no error. */
   remove(path: string): Promise<void>;
   /** Null if the file is missing. */

@@ -1,7 +1,9 @@
 import type { Clock } from "./clock.types";
 import type { Disk } from "./disk.types";
 import type { KeyValueStore, OtherTabs } from "./key-value.types";
+import type { NotificationScheduler } from "./notifications.types";
 import type { Pickers } from "./pickers.types";
+import type { Printer } from "./printer.types";
 import type { Sharing } from "./sharing.types";
 
 /** Everything that the app needs from the device. */
@@ -12,6 +14,8 @@ export interface Device {
   keyValue: KeyValueStore;
   otherTabs: OtherTabs | null;
   disk: Disk;
+  notifications: NotificationScheduler;
   pickers: Pickers;
+  printer: Printer;
   sharing: Sharing;
 }

@@ -1,0 +1,142 @@
+import { compareText } from "@/lib/collections";
+import { LIMITS } from "@/registry/limits";
+
+import { dayNumber, plusDays } from "./calendar";
+import type { Deadline, Settings } from "./records";
+import {
+  instantsIn,
+  minuteOfDay,
+  MINUTES_PER_DAY,
+  wallMinute,
+  wallTimeAt,
+  type WallTime,
+} from "./wall-clock";
+
+/** "Keep reminding me when overdue": 1, 7 and 30 days after the due date. */
+const OVERDUE_OFFSETS = [-1, -7, -30];
+
+/** Around a clock change, wall times this close together can be in the other order as instants. */
+const CLOCK_CHANGE_MINUTES = 180;
+
+export type ReminderRule = Pick<Deadline, "dueDate" | "reminderOffsetsDays" | "reminderTime">;
+type PlanSettings = Pick<Settings, "remindWhenOverdue">;
+
+export function offsetsOf(rule: ReminderRule, settings: PlanSettings): readonly number[] {
+  const offsets = rule.reminderOffsetsDays;
+  return settings.remindWhenOverdue ? offsets.concat(OVERDUE_OFFSETS) : offsets;
+}
+
+export function reminderWallTime(rule: ReminderRule, offsetDays: number): WallTime {
+  return { day: plusDays(rule.dueDate, -offsetDays), time: rule.reminderTime };
+}
+
+export interface Moment {
+  now: number;
+  zone: string;
+}
+
+/** Tells whether a wall minute is still to come, and makes an instant only for a close call. */
+function futureTest(
+  { now, zone }: Moment,
+  instantOf = instantsIn(zone),
+): { surelyFrom: number; isFuture: (minute: number) => boolean } {
+  const nowMinute = wallMinute(wallTimeAt(now, zone));
+  const surelyFrom = nowMinute + CLOCK_CHANGE_MINUTES;
+  const perhapsFrom = nowMinute - CLOCK_CHANGE_MINUTES;
+  return {
+    surelyFrom,
+    isFuture: (minute) =>
+      minute >= surelyFrom || (minute >= perhapsFrom && instantOf(minute) > now),
+  };
+}
+
+export interface ListedReminder extends WallTime {
+  offsetDays: number;
+  hasPassed: boolean;
+}
+
+export type ReminderLister = (rule: ReminderRule) => ListedReminder[];
+
+/** Lists all of one deadline's reminders, earliest first. */
+export function reminderLister(settings: PlanSettings, moment: Moment): ReminderLister {
+  const { isFuture } = futureTest(moment);
+  return (rule) =>
+    [...offsetsOf(rule, settings)]
+      .sort((left, right) => right - left)
+      .map((offsetDays) => {
+        const wall = reminderWallTime(rule, offsetDays);
+        return { ...wall, offsetDays, hasPassed: !isFuture(wallMinute(wall)) };
+      });
+}
+
+export interface PlannedReminder {
+  deadline: Deadline;
+  /** Days before the due date; negative after it. */
+  offsetDays: number;
+  fireAt: number;
+}
+
+export interface ReminderPlan {
+  /** Earliest first. */
+  earliest: PlannedReminder[];
+  /** How many reminders are still to come, these included. */
+  total: number;
+}
+
+/** The earliest reminders of the open deadlines. Only those near the top are turned into instants. */
+export function planReminders(
+  deadlines: readonly Deadline[],
+  settings: PlanSettings,
+  moment: Moment,
+  limit: number = LIMITS.scheduledReminders,
+): ReminderPlan {
+  const instantOf = instantsIn(moment.zone);
+  const { surelyFrom, isFuture } = futureTest(moment, instantOf);
+  const minutesByTime = new Map<string, number>();
+  let shortlist: { deadline: Deadline; offsetDays: number; minute: number }[] = [];
+  let horizon = Infinity;
+  let pruneAt = 2 * limit;
+  let total = 0;
+
+  function prune(): void {
+    const minutes = new Float64Array(shortlist.map(({ minute }) => minute)).sort();
+    horizon = (minutes[limit - 1] ?? Infinity) + CLOCK_CHANGE_MINUTES;
+    shortlist = shortlist.filter(({ minute }) => minute <= horizon);
+    pruneAt = 2 * shortlist.length;
+  }
+
+  for (const deadline of deadlines) {
+    if (deadline.status !== "open") continue;
+    let timeMinute = minutesByTime.get(deadline.reminderTime);
+    if (timeMinute === undefined) {
+      timeMinute = minuteOfDay(deadline.reminderTime);
+      minutesByTime.set(deadline.reminderTime, timeMinute);
+    }
+    const dueMinute = dayNumber(deadline.dueDate) * MINUTES_PER_DAY + timeMinute;
+    const offsets = offsetsOf(deadline, settings);
+    // An indexed loop, since iterators are costly in an engine without a JIT.
+    for (let index = 0; index < offsets.length; index++) {
+      const offsetDays = offsets[index] as number;
+      const minute = dueMinute - offsetDays * MINUTES_PER_DAY;
+      if (minute < surelyFrom && !isFuture(minute)) continue;
+      total++;
+      if (minute <= horizon && shortlist.push({ deadline, offsetDays, minute }) >= pruneAt) prune();
+    }
+  }
+  prune();
+
+  const earliest = shortlist
+    .map(({ deadline, offsetDays, minute }) => ({
+      deadline,
+      offsetDays,
+      fireAt: instantOf(minute),
+    }))
+    .sort(
+      (left, right) =>
+        left.fireAt - right.fireAt ||
+        // When the cap falls inside one instant, the most urgent deadlines keep their reminders.
+        left.offsetDays - right.offsetDays ||
+        compareText(left.deadline.id, right.deadline.id),
+    );
+  return { earliest: earliest.slice(0, limit), total };
+}

@@ -1,0 +1,48 @@
+import type { Sound } from "@/registry/sounds";
+
+export interface NotificationAccess {
+  /** "askable" can still be prompted; "blocked" can be changed only in the system's settings. */
+  permission: "granted" | "askable" | "blocked" | "unsupported";
+  /** Sounds whose Android channel the owner has switched off. */
+  blockedSounds: Sound[];
+}
+
+export interface NotificationText {
+  title: string;
+  body: string;
+  sound: Sound;
+}
+
+/** The systems do not give a trigger back as it was set, so whatever sync needs travels in `data`. */
+export interface HeldNotification {
+  id: string;
+  data: unknown;
+}
+
+export interface DatedNotification extends NotificationText {
+  id: string;
+  fireAt: number;
+  data: Record<string, string>;
+}
+
+export interface NotificationScheduler {
+  /** How many pending notifications the system holds before it drops some. */
+  capacity: number;
+  /** How long after its time the system may still deliver one. */
+  lateDeliveryMs: number;
+  /** True in a browser. */
+  needsOpenApp: boolean;
+  readAccess(): Promise<NotificationAccess>;
+  requestPermission(): Promise<void>;
+  /** Null where the app cannot open them. */
+  openSystemSettings: (() => Promise<void>) | null;
+  listPending(): Promise<HeldNotification[]>;
+  /** Replaces a pending one with the same id. */
+  schedule(notification: DatedNotification): Promise<void>;
+  cancel(id: string): Promise<void>;
+  showNow(text: NotificationText): Promise<void>;
+  listShown(): Promise<HeldNotification[]>;
+  dismiss(id: string): Promise<void>;
+  /** Also reports the tap that started the app. Returns a function that stops listening. */
+  onTap(listener: (data: unknown) => void): () => void;
+}

@@ -1,0 +1,151 @@
+import { changedFields } from "@/domain/edits";
+import { indexById } from "@/lib/collections";
+import { logFailure } from "@/lib/refusal";
+import { createSerialQueue } from "@/lib/serial-queue";
+import { readReminderData } from "@/services/reminders/notification";
+import { dismissShown, syncReminders, type SyncResult } from "@/services/reminders/sync";
+import type { Snapshot } from "@/storage/snapshot";
+
+import { householdOf, type ReminderStatus, type Workings } from "./state";
+
+/** Syncs also follow every load, edit and change of zone by themselves. They never reject. */
+export interface ReminderActions {
+  /** Reads the permission and schedules everything again. */
+  refresh(): Promise<void>;
+  /** Tops the list up once a reminder's time has come. */
+  syncIfStale(): Promise<void>;
+  requestPermission(): Promise<void>;
+  /** Prompts only if this device has never been asked. */
+  askOnce(): Promise<void>;
+  sendTest(): Promise<void>;
+  onTap(listener: (deadlineId: string) => void): () => void;
+  /** Resolves once the queued syncs are done. */
+  settled(): Promise<void>;
+}
+
+export function unsyncedStatus(now: number): ReminderStatus {
+  return {
+    access: null,
+    checkedAt: now,
+    waiting: 0,
+    openBy: null,
+    hasFailed: false,
+    staleAt: Infinity,
+  };
+}
+
+export function createReminderActions({ device, notebook, state }: Workings): ReminderActions {
+  const { notifications, clock } = device;
+  const queue = createSerialQueue();
+  let queued: Promise<void> | null = null;
+  let wantsEverything = false;
+  let lastSynced: Snapshot | null = null;
+
+  const report = (changes: Partial<ReminderStatus>): void =>
+    state.setState(({ reminders }) => ({ reminders: { ...reminders, ...changes } }));
+
+  async function record({ held, skippedByZone, ...status }: SyncResult): Promise<void> {
+    report(status);
+    const { notes } = state.getState();
+    const changes = changedFields(notes, {
+      ...notes,
+      scheduled: held.map(({ id, deadlineId, offsetDays, fireAt }) => ({
+        deadlineId,
+        offsetDays,
+        fireAt: new Date(fireAt).toISOString(),
+        systemId: id,
+      })),
+      skippedByZone: [...new Set([...notes.skippedByZone, ...skippedByZone])],
+    });
+    if (Object.keys(changes).length > 0) await notebook.note(changes);
+  }
+
+  async function clearShown(snapshot: Snapshot, everything: boolean): Promise<void> {
+    const earlier = lastSynced ?? snapshot;
+    const isOpen = (id: string): boolean =>
+      earlier.folder === snapshot.folder &&
+      indexById(snapshot.household.deadlines).get(id)?.status === "open";
+    const someClosed = earlier.household.deadlines.some(
+      ({ id, status }) => status === "open" && !isOpen(id),
+    );
+    if (everything || someClosed) await dismissShown(notifications, isOpen);
+    lastSynced = snapshot;
+  }
+
+  async function syncNow(): Promise<void> {
+    // The screen shows the change first.
+    await clock.pause();
+    const everything = wantsEverything;
+    wantsEverything = false;
+    queued = null;
+    // During a recovery there are no records, and no reminder may be cancelled.
+    const { snapshot } = state.getState();
+    if (!snapshot) return;
+    const markFailed = (error: unknown): void => {
+      logFailure("Syncing reminders", error);
+      report({ hasFailed: true, staleAt: Infinity });
+      wantsEverything = true;
+    };
+    const [access] = everything ? await Promise.allSettled([notifications.readAccess()]) : [];
+    if (access?.status === "fulfilled") report({ access: access.value });
+    await syncReminders(notifications, clock, snapshot.household, everything).then(
+      record,
+      markFailed,
+    );
+    if (access?.status === "rejected") markFailed(access.reason);
+    wantsEverything ||= state.getState().reminders.hasFailed;
+    await clearShown(snapshot, everything).catch((error: unknown) =>
+      logFailure("Clearing shown reminders", error),
+    );
+  }
+
+  /** Requests that arrive while one is waiting share it. */
+  function sync(everything: boolean): Promise<void> {
+    wantsEverything ||= everything;
+    return (queued ??= queue(syncNow));
+  }
+
+  state.subscribe((next, previous) => {
+    const isNewStart = next.snapshot?.folder !== previous.snapshot?.folder;
+    if (isNewStart || next.zone !== previous.zone) void sync(true);
+    else if (householdOf(next) !== householdOf(previous) || next.today !== previous.today) {
+      void sync(false);
+    }
+  });
+
+  async function requestPermission(): Promise<void> {
+    await notifications
+      .requestPermission()
+      .catch((error: unknown) => logFailure("Asking for permission", error));
+    await notebook.note({ permissionAsked: true });
+    await sync(true);
+  }
+
+  const settled = (): Promise<void> => queue(async () => undefined);
+
+  return {
+    settled,
+    requestPermission,
+    refresh: () => sync(true),
+    async syncIfStale() {
+      if (clock.now() >= state.getState().reminders.staleAt) await sync(false);
+    },
+    async askOnce() {
+      await settled();
+      const { notes, reminders } = state.getState();
+      const isAskable = (reminders.access?.permission ?? "askable") === "askable";
+      if (isAskable && !notes.permissionAsked) await requestPermission();
+    },
+    sendTest: () =>
+      notifications.showNow({
+        title: "Test reminder",
+        body: "Your reminders look and sound like this.",
+        sound: householdOf(state.getState()).settings.defaultSound,
+      }),
+    onTap: (listener) =>
+      notifications.onTap((data) => {
+        const reminder = readReminderData(data);
+        if (reminder) listener(reminder.deadlineId);
+      }),
+  };
+}
