@@ -16,4 +16,6 @@ export const LIMITS = {
   scheduledReminders: 60,
   /** Android saves a value over about 2 MB and then cannot read it. */
   storeBytes: 1_800_000,
+  manifestBytes: 8 * 2 ** 20,
+  archiveEntries: 50_000,
 } as const;

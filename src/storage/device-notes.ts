@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { instantSchema, storedFileSchema } from "@/domain/records";
+import { daySchema, instantSchema, storedFileSchema } from "@/domain/records";
 import { logFailure } from "@/lib/refusal";
 import { createSerialQueue } from "@/lib/serial-queue";
 import type { Device } from "@/platform/platform.types";
@@ -11,7 +11,24 @@ const NOTES_KEY = "vehicle-deadlines/device";
 const notesSchema = z.object({
   permissionAsked: z.boolean().catch(false),
   overdueOfferAnswered: z.boolean().catch(false),
-  lastBackup: z.object({ at: instantSchema, revision: z.string() }).nullable().catch(null),
+  /** What the system held after the last sync, earliest first. */
+  scheduled: z
+    .array(
+      z.object({
+        deadlineId: z.string(),
+        offsetDays: z.int(),
+        fireAt: instantSchema,
+        systemId: z.string(),
+      }),
+    )
+    .catch([]),
+  /** Deadlines that lost a reminder to a change of zone, until the owner has seen that. */
+  skippedByZone: z.array(z.string()).catch([]),
+  /** The last backup of each data folder, so that an undone restore gets its own status back. */
+  lastBackups: z
+    .array(z.object({ folder: z.string(), at: instantSchema, revision: z.string() }))
+    .catch([]),
+  backupNoticeDismissedOn: daySchema.nullable().catch(null),
   /** A form as it stood when a picker opened, since Android may close the app behind the picker. */
   draft: z
     .object({

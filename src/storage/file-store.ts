@@ -1,7 +1,7 @@
 import { buf as crc32 } from "crc-32";
 
 import type { Pacer } from "@/lib/pacer";
-import type { FileSource, Volume } from "@/platform/disk.types";
+import type { FileSink, FileSource, ReadableBytes, Volume } from "@/platform/disk.types";
 import type { FileExtension } from "@/registry/file-types";
 
 /** Emptied at the next launch: a receiver may read a shared file after the share sheet has closed. */
@@ -28,11 +28,47 @@ export async function withSource<Result>(
   }
 }
 
-export async function crc32Of(source: FileSource, pace: Pacer): Promise<number> {
+export async function crc32Of(source: ReadableBytes, pace: Pacer): Promise<number> {
   let crc = 0;
   for (let offset = 0; offset < source.size; offset += CRC_CHUNK_BYTES) {
     crc = crc32(await source.read(offset, CRC_CHUNK_BYTES), crc);
     await pace();
   }
   return crc >>> 0;
+}
+
+const WRITE_BUFFER_BYTES = 2 ** 20;
+
+/** Gathers small writes, since each one is a call into native code. */
+export async function withSink<Result>(
+  volume: Volume,
+  path: string,
+  fill: (sink: Pick<FileSink, "write">) => Promise<Result>,
+  expectedBytes = WRITE_BUFFER_BYTES,
+): Promise<Result> {
+  const buffer = new Uint8Array(Math.min(expectedBytes, WRITE_BUFFER_BYTES));
+  let filled = 0;
+  const sink = await volume.openSink(path);
+  async function flush(): Promise<void> {
+    if (filled > 0) await sink.write(buffer.subarray(0, filled));
+    filled = 0;
+  }
+  try {
+    const result = await fill({
+      async write(bytes) {
+        if (filled + bytes.length > buffer.length) await flush();
+        if (bytes.length >= buffer.length) return sink.write(bytes);
+        buffer.set(bytes, filled);
+        filled += bytes.length;
+      },
+    });
+    await flush();
+    return result;
+  } finally {
+    await sink.close();
+  }
+}
+
+export function totalSize(files: readonly { size: number }[]): number {
+  return files.reduce((sum, file) => sum + file.size, 0);
 }

@@ -2,7 +2,7 @@ import type { Volume } from "@/platform/disk.types";
 
 import { DATA_FOLDER, type Snapshot } from "./snapshot";
 
-const foldersOf = ({ folder, undo }: Snapshot): string[] =>
+export const foldersOf = ({ folder, undo }: Snapshot): string[] =>
   undo ? [folder, undo.folder] : [folder];
 
 /** Deletes what one commit dropped. */

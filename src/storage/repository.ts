@@ -6,9 +6,9 @@ import type { Device } from "@/platform/platform.types";
 import { LIMITS } from "@/registry/limits";
 
 import { namingFullDisk } from "./free-space";
-import { removeDropped, removeUnnamed } from "./leftovers";
-import type { Loaded, Repository } from "./repository.types";
-import { byteLength, encodeSnapshot, type Snapshot } from "./snapshot";
+import { foldersOf, removeDropped, removeUnnamed } from "./leftovers";
+import type { Repository } from "./repository.types";
+import { encodeSnapshot, recordBytes, type Snapshot } from "./snapshot";
 import {
   ensureSpare,
   listSpares,
@@ -16,7 +16,7 @@ import {
   readSpare,
   removeOutdatedSpares,
 } from "./spare-copies";
-import { createStoredValue, RECORDS_KEY, RecordsFull } from "./stored-value";
+import { createStoredValue, RECORDS_KEY, RecordsFull, type Stored } from "./stored-value";
 import { afterEdit, afterRestore, afterUndo, startedWith, type Content } from "./transitions";
 
 export function createRepository(device: Device): Repository {
@@ -24,20 +24,20 @@ export function createRepository(device: Device): Repository {
   const { documents } = disk;
   const storedValue = createStoredValue(device);
   const queue = createSerialQueue();
-  const listeners: ((loaded: Loaded) => void)[] = [];
+  const listeners: ((snapshot: Snapshot) => void)[] = [];
   /** Named by a commit that reported failure. The next launch sees whether it took effect. */
   const inDoubt = new Set<string>();
-  let current: (Loaded & { text: string }) | null = null;
+  let current: Stored | null = null;
 
   const now = (): string => new Date(clock.now()).toISOString();
   const newFolder = (): string => `data-${device.newId().slice(0, 8)}`;
 
-  function publish(snapshot: Snapshot, text: string, bytes = byteLength(text)): void {
-    current = { snapshot, text, bytes };
-    for (const listener of listeners) listener({ snapshot, bytes });
+  function publish(snapshot: Snapshot, text: string): void {
+    current = { snapshot, text };
+    for (const listener of listeners) listener(snapshot);
   }
 
-  function loaded(): Loaded & { text: string } {
+  function loaded(): Stored {
     if (!current) throw new Error("The data is not loaded.");
     return current;
   }
@@ -74,15 +74,13 @@ export function createRepository(device: Device): Repository {
     const recoveredAt = isRecovery ? number : content.recoveredAt;
     const snapshot: Snapshot = { ...content, commit: number, savedAt: now(), recoveredAt };
     const text = encodeSnapshot(snapshot);
-    const bytes = byteLength(text);
-    if (bytes > LIMITS.storeBytes && bytes > (before?.bytes ?? 0)) throw new RecordsFull();
     try {
       await (before ? storedValue.replace(text) : storedValue.establish(text));
     } catch (error) {
       for (const path of newPaths) inDoubt.add(path);
       throw error;
     }
-    publish(snapshot, text, bytes);
+    publish(snapshot, text);
     queueUpkeep(before?.snapshot ?? null);
   }
 
@@ -135,6 +133,10 @@ export function createRepository(device: Device): Repository {
         const household = withFilesInUse(change(snapshot.household), usable);
         const contradiction = findContradiction(household);
         if (contradiction) throw new Refusal(contradiction);
+        const bytes = recordBytes(household);
+        if (bytes > LIMITS.storeBytes && bytes > recordBytes(snapshot.household)) {
+          throw new RecordsFull();
+        }
         const paths = usable.map((file) => file.path);
         await commit(afterEdit(snapshot, household, device.newId(), now()), paths);
       }),
@@ -168,8 +170,9 @@ export function createRepository(device: Device): Repository {
     abandon: (paths) =>
       inTurn(async () => {
         const saved = new Set(current?.snapshot.household.files.map((file) => file.path));
+        const savedFolders = current ? foldersOf(current.snapshot) : [];
         for (const path of paths) {
-          const isSaved = saved.has(path) || path === current?.snapshot.folder;
+          const isSaved = saved.has(path) || savedFolders.includes(path);
           if (!isSaved && !inDoubt.has(path)) await documents.remove(path);
         }
       }),

@@ -4,12 +4,6 @@ import type { StoredFile } from "@/domain/records";
 import type { Snapshot, Unreadable } from "./snapshot";
 import type { Dataset } from "./transitions";
 
-export interface Loaded {
-  snapshot: Snapshot;
-  /** The size of the stored value, which has a limit. */
-  bytes: number;
-}
-
 export interface Recovery extends Unreadable {
   /** The newest whole spare copy. */
   spare: Snapshot | null;
@@ -22,7 +16,7 @@ export interface Recovery extends Unreadable {
 export interface Repository {
   /** Gives null once the data is loaded. Otherwise nothing is written until the owner chooses. */
   open(): Promise<Recovery | null>;
-  onLoad(listener: (loaded: Loaded) => void): void;
+  onLoad(listener: (snapshot: Snapshot) => void): void;
   /** `newFiles` are the files, already written, that the edit begins to name. */
   edit(
     change: (household: Household) => Household,

@@ -9,6 +9,7 @@ import {
   storedFileSchema,
   vehicleSchema,
 } from "@/domain/records";
+import { derivedOnce } from "@/lib/collections";
 import { messageOf } from "@/lib/refusal";
 
 const SCHEMA_VERSION = 1;
@@ -31,11 +32,6 @@ const tableOf = <Row>(row: z.ZodType<Row>): z.ZodType<Row[]> =>
       }),
     )
     .pipe(z.array(row));
-
-function toTable<Row extends object>(schema: z.ZodObject, records: readonly Row[]): object {
-  const fields = Object.keys(schema.shape) as (keyof Row)[];
-  return { fields, rows: records.map((record) => fields.map((field) => record[field])) };
-}
 
 const snapshotSchema = z.object({
   commit: z.int().min(1),
@@ -73,22 +69,54 @@ export interface Snapshot extends Omit<z.infer<typeof snapshotSchema>, "househol
   household: Household;
 }
 
-export function encodeSnapshot({ household, ...header }: Snapshot): string {
-  return JSON.stringify({
-    schemaVersion: SCHEMA_VERSION,
-    ...header,
-    household: {
-      vehicles: toTable(vehicleSchema, household.vehicles),
-      deadlines: toTable(deadlineSchema, household.deadlines),
-      attachments: toTable(attachmentSchema, household.attachments),
-      files: toTable(storedFileSchema, household.files),
-      settings: household.settings,
-    },
-  }).padEnd(PADDED_LENGTH);
+/** Most edits leave most tables as they are, so each is encoded only when it is replaced. */
+const encodedTable = <Row extends object>(schema: z.ZodObject): ((rows: readonly Row[]) => Json) =>
+  derivedOnce((records) => {
+    const fields = Object.keys(schema.shape) as (keyof Row)[];
+    return toJson({ fields, rows: records.map((record) => fields.map((field) => record[field])) });
+  });
+
+interface Json {
+  text: string;
+  bytes: number;
 }
 
-export function byteLength(text: string): number {
-  return new TextEncoder().encode(text).length;
+function toJson(value: object): Json {
+  const text = JSON.stringify(value);
+  return { text, bytes: new TextEncoder().encode(text).length };
+}
+
+const encodeVehicles = encodedTable(vehicleSchema);
+const encodeDeadlines = encodedTable(deadlineSchema);
+const encodeAttachments = encodedTable(attachmentSchema);
+const encodeFiles = encodedTable(storedFileSchema);
+
+const encodeHousehold = (household: Household): [string, Json][] => [
+  ["vehicles", encodeVehicles(household.vehicles)],
+  ["deadlines", encodeDeadlines(household.deadlines)],
+  ["attachments", encodeAttachments(household.attachments)],
+  ["files", encodeFiles(household.files)],
+  ["settings", toJson(household.settings)],
+];
+
+export function encodeSnapshot({ household, ...header }: Snapshot): string {
+  const head = JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...header }).slice(0, -1);
+  const members = encodeHousehold(household).map(([name, { text }]) => `"${name}":${text}`);
+  return `${head},"household":{${members.join(",")}}}`.padEnd(PADDED_LENGTH);
+}
+
+const MD5_BYTES_OVER_NULL = 30;
+
+/**
+ * What counts towards the size limit. It is the same on every device and after a restore,
+ * so whatever could be saved can also be restored.
+ */
+export function recordBytes(household: Household): number {
+  const withoutMd5 = household.files.filter((file) => file.md5 === null).length;
+  return encodeHousehold(household).reduce(
+    (sum, [, { bytes }]) => sum + bytes,
+    withoutMd5 * MD5_BYTES_OVER_NULL,
+  );
 }
 
 export interface Unreadable {

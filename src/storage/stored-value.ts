@@ -18,7 +18,12 @@ export class RecordsFull extends Refusal {
   }
 }
 
-export type Found = { snapshot: Snapshot; text: string } | Unreadable | "fresh install";
+export interface Stored {
+  snapshot: Snapshot;
+  text: string;
+}
+
+type Found = Stored | Unreadable | "fresh install";
 
 export interface StoredValue {
   read(): Promise<Found>;

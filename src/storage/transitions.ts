@@ -1,5 +1,6 @@
 import type { Household } from "@/domain/household";
 
+import { totalSize } from "./file-store";
 import type { Snapshot } from "./snapshot";
 
 // What each kind of commit does to the snapshot. The repository numbers and writes the result.
@@ -17,7 +18,7 @@ function undoPointOf({ folder, commit, changedAt, household }: Snapshot): Snapsh
     changedAt,
     vehicles: household.vehicles.length,
     deadlines: household.deadlines.length,
-    bytes: household.files.reduce((sum, file) => sum + file.size, 0),
+    bytes: totalSize(household.files),
   };
 }
 

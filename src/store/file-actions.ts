@@ -4,7 +4,7 @@ import type { FileKind } from "@/registry/file-types";
 import { LIMITS } from "@/registry/limits";
 import { importFile, type ImportedFile } from "@/services/attachments/import-file";
 
-import type { Workings } from "./state";
+import { snapshotOf, type Workings } from "./state";
 
 export interface ImportResult {
   imported: ImportedFile[];
@@ -19,11 +19,10 @@ export interface FileActions {
   abandonFiles(paths: readonly string[]): Promise<void>;
 }
 
-export function createFileActions({ device, repository, state }: Workings): FileActions {
+export function createFileActions({ device, repository, state, fileWork }: Workings): FileActions {
   return {
     async importFiles(picked, room, only) {
-      const folder = state.getState().loaded?.snapshot.folder;
-      if (!folder) throw new Error("The data is not loaded.");
+      const { folder } = snapshotOf(state.getState());
       const result: ImportResult = { imported: [], refusals: [] };
       for (const file of picked) {
         const refuse = (cause: string): number =>
@@ -35,7 +34,7 @@ export function createFileActions({ device, repository, state }: Workings): File
           continue;
         }
         try {
-          result.imported.push(await importFile(device, file, folder, only));
+          result.imported.push(await fileWork(() => importFile(device, file, folder, only)));
         } catch (error) {
           refuse(messageOf(error));
         }

@@ -25,6 +25,7 @@ export function createLaunchActions({
   repository,
   notebook,
   state,
+  fileWork,
 }: Workings): LaunchActions {
   async function clearLeftovers(): Promise<void> {
     const { draft } = state.getState().notes;
@@ -46,7 +47,9 @@ export function createLaunchActions({
         state.setState({ launchFailure: messageOf(error) });
         return;
       }
-      await clearLeftovers().catch((error: unknown) => logFailure("Clearing leftovers", error));
+      await fileWork(clearLeftovers).catch((error: unknown) =>
+        logFailure("Clearing leftovers", error),
+      );
     },
     async recoverFromSpare() {
       const spare = state.getState().recovery?.spare;
@@ -55,7 +58,7 @@ export function createLaunchActions({
     startEmpty: () => repository.recoverWith(null),
     async discardFilesFromBeforeRecovery() {
       await repository.discardFilesFromBeforeRecovery();
-      await repository.sweep([]);
+      await fileWork(() => repository.sweep([]));
     },
     readClock() {
       const { today, zone } = calendarOf(device.clock);

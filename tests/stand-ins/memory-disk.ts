@@ -9,7 +9,6 @@ export interface MemoryDisk extends Disk {
   /** Every file by its address: "documents/…", "cache/…", or "outside/…" for picked ones. */
   contents: Map<string, Buffer>;
   free: number | null;
-  hasMd5: boolean;
 }
 
 export function createMemoryDisk(beforeWrite: BeforeWrite, contents = new Map()): MemoryDisk {
@@ -61,11 +60,9 @@ export function createMemoryDisk(beforeWrite: BeforeWrite, contents = new Map())
       append(`${root}/${path}`, bytes);
     },
     md5: async (path) =>
-      disk.hasMd5
-        ? createHash("md5")
-            .update(bytesAt(`${root}/${path}`))
-            .digest("hex")
-        : null,
+      createHash("md5")
+        .update(bytesAt(`${root}/${path}`))
+        .digest("hex"),
     async remove(path) {
       for (const address of [...contents.keys()]) {
         if (!`${address}/`.startsWith(`${root}/${path}/`)) continue;
@@ -80,7 +77,6 @@ export function createMemoryDisk(beforeWrite: BeforeWrite, contents = new Map())
   const disk: MemoryDisk = {
     contents,
     free: null,
-    hasMd5: true,
     documents: volume("documents"),
     cache: volume("cache"),
     freeBytes: async () => disk.free,

@@ -63,7 +63,7 @@ export async function importFile(
       return {
         kind: FILE_TYPES[extension].kind,
         fileName: picked.name?.trim().slice(0, LIMITS.fileNameLength) || `Photo.${extension}`,
-        file: { path, size, crc32, md5: await disk.documents.md5(path) },
+        file: { path, size, crc32, md5: (await disk.documents.md5?.(path)) ?? null },
       };
     });
   } catch (error) {

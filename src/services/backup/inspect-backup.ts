@@ -1,0 +1,82 @@
+import type { StoredFile } from "@/domain/records";
+import { formatBytes } from "@/lib/format";
+import type { OutsideFile } from "@/platform/disk.types";
+import type { Device } from "@/platform/platform.types";
+import { LIMITS } from "@/registry/limits";
+import { CACHE_FOLDERS, newFilePath, totalSize, withSource } from "@/storage/file-store";
+import { namingFullDisk, requireFreeSpace } from "@/storage/free-space";
+import { recordBytes } from "@/storage/snapshot";
+
+import { fileUsesOf, withFilesMoved, type FileUse } from "./file-uses";
+import { InvalidBackup, trackProgress, type Job } from "./job";
+import type { Manifest } from "./manifest";
+import { openArchive, type Archive } from "./open-archive";
+import type { ZipEntry } from "./zip-directory";
+import { checkReadable } from "./zip-entry";
+
+export interface ArchivedFile extends FileUse {
+  entry: ZipEntry | undefined;
+  /** What the manifest says of it, if anything. */
+  recorded: StoredFile | undefined;
+}
+
+/** A backup whose manifest has passed every check. */
+export interface InspectedBackup {
+  /** The archive's copy in the cache. */
+  copyPath: string;
+  /** The data folder that it would be unpacked into. */
+  folder: string;
+  manifest: Manifest;
+  files: ArchivedFile[];
+  bytes: number;
+}
+
+function listFiles({ manifest, entryAt }: Archive): ArchivedFile[] {
+  const recorded = new Map(manifest.files.map((file) => [file.path, file]));
+  return fileUsesOf(manifest).map((use) => {
+    const entry = entryAt(use.path);
+    if (entry) checkReadable(entry);
+    if (entry && entry.size > LIMITS.fileBytes) {
+      throw new InvalidBackup(`${use.label} is larger than ${formatBytes(LIMITS.fileBytes)}.`);
+    }
+    return { ...use, entry, recorded: recorded.get(use.path) };
+  });
+}
+
+/** Weighs the records as they would be stored, before any file is unpacked. */
+function checkRecordsFit(manifest: Manifest, files: ArchivedFile[], samplePath: string): void {
+  const places = files.map(({ key, entry }): [string, StoredFile] => [
+    key,
+    { path: samplePath, size: entry?.size ?? 0, crc32: entry?.crc32 ?? 0, md5: null },
+  ]);
+  if (recordBytes(withFilesMoved(manifest, new Map(places))) > LIMITS.storeBytes) {
+    throw new InvalidBackup(
+      `Its records pass the app's limit of ${formatBytes(LIMITS.storeBytes)}.`,
+    );
+  }
+}
+
+export async function inspectBackup(
+  { disk, clock, newId }: Device,
+  picked: OutsideFile,
+  folder: string,
+  job: Job,
+): Promise<InspectedBackup> {
+  await requireFreeSpace(disk, picked.size ?? 0);
+  // Android cannot read a picked address in place.
+  const copyPath = `${CACHE_FOLDERS.incoming}/${newId()}`;
+  try {
+    await namingFullDisk(disk, () => disk.cache.copyIn(picked, copyPath));
+    const archive = await withSource(disk.cache, copyPath, (source) =>
+      openArchive(source, trackProgress(clock, job, 0)),
+    );
+    const files = listFiles(archive);
+    checkRecordsFit(archive.manifest, files, newFilePath(folder, newId(), "jpg"));
+    const bytes = totalSize(files.flatMap(({ entry }) => entry ?? []));
+    await requireFreeSpace(disk, bytes);
+    return { copyPath, folder, manifest: archive.manifest, files, bytes };
+  } catch (error) {
+    await disk.cache.remove(copyPath);
+    throw error;
+  }
+}

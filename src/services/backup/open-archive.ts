@@ -1,0 +1,72 @@
+import { buf as crc32 } from "crc-32";
+
+import { formatBytes } from "@/lib/format";
+import type { FileSource } from "@/platform/disk.types";
+import { LIMITS } from "@/registry/limits";
+
+import { InvalidBackup, type Advance } from "./job";
+import { MANIFEST_FILE, parseManifest, type Manifest } from "./manifest";
+import { readZipDirectory, type ZipEntry } from "./zip-directory";
+import { checkReadable, DamagedEntry, openZipEntry } from "./zip-entry";
+
+export interface Archive {
+  manifest: Manifest;
+  /** The entry for a path that the manifest names. */
+  entryAt(path: string): ZipEntry | undefined;
+}
+
+/** A backup that was unpacked and zipped again has its manifest inside a folder. */
+function findManifest(entries: readonly ZipEntry[]): ZipEntry {
+  const found = entries.filter(({ name }) => `/${name}`.endsWith(`/${MANIFEST_FILE}`));
+  const manifest = found.find(({ name }) => name === MANIFEST_FILE) ?? found[0];
+  if (!manifest) throw new InvalidBackup(`The archive has no ${MANIFEST_FILE}.`);
+  if (found.length > 1 && manifest.name !== MANIFEST_FILE) {
+    throw new InvalidBackup(
+      "The archive holds several backups. Zip the one that you want by itself.",
+    );
+  }
+  return manifest;
+}
+
+async function readManifest(
+  source: FileSource,
+  entry: ZipEntry,
+  advance: Advance,
+): Promise<Manifest> {
+  checkReadable(entry);
+  if (entry.size > LIMITS.manifestBytes) {
+    throw new InvalidBackup(
+      `Its ${MANIFEST_FILE} is larger than ${formatBytes(LIMITS.manifestBytes)}.`,
+    );
+  }
+  const bytes = new Uint8Array(entry.size);
+  let filled = 0;
+  let crc = 0;
+  try {
+    const nextChunk = await openZipEntry(source, entry);
+    for (let chunk = await nextChunk(); chunk; chunk = await nextChunk()) {
+      bytes.set(chunk, filled);
+      filled += chunk.length;
+      crc = crc32(chunk, crc);
+      await advance();
+    }
+    if (crc >>> 0 !== entry.crc32) throw new DamagedEntry();
+  } catch (error) {
+    throw error instanceof DamagedEntry
+      ? new InvalidBackup(`Its ${MANIFEST_FILE} is damaged.`)
+      : error;
+  }
+  return parseManifest(bytes);
+}
+
+export async function openArchive(source: FileSource, advance: Advance): Promise<Archive> {
+  const entries = await readZipDirectory(source, advance);
+  const manifestEntry = findManifest(entries);
+  const root = manifestEntry.name.slice(0, -MANIFEST_FILE.length);
+  // macOS decomposes accented letters in names.
+  const byName = new Map(entries.map((entry) => [entry.name.normalize(), entry]));
+  return {
+    manifest: await readManifest(source, manifestEntry, advance),
+    entryAt: (path) => byName.get(`${root}${path}`.normalize()),
+  };
+}
