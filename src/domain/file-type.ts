@@ -16,8 +16,12 @@ export function extensionFromBytes(start: Uint8Array): FileExtension | null {
 }
 
 /** The app names each stored file after its content, so the extension can be trusted. */
+export function extensionOfPath(path: string): string {
+  return path.slice(path.lastIndexOf(".") + 1);
+}
+
 export function mimeTypeOfPath(path: string): string {
-  const extension = path.slice(path.lastIndexOf(".") + 1);
+  const extension = extensionOfPath(path);
   return extension in FILE_TYPES
     ? FILE_TYPES[extension as FileExtension].mimeType
     : "application/octet-stream";

@@ -1,5 +1,7 @@
-import { groupInto } from "@/lib/collections";
+import { groupInto, indexById } from "@/lib/collections";
+import { formatKm } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
+import { FUEL_LABELS, VEHICLE_KIND_LABELS } from "@/registry/vehicle-options";
 
 import type { Attachment, Deadline, Settings, StoredFile, Vehicle } from "./records";
 
@@ -40,6 +42,28 @@ export const EMPTY_HOUSEHOLD: Household = {
 
 export function vehicleName(vehicle: Vehicle): string {
   return `${vehicle.make} ${vehicle.model}`;
+}
+
+/** "Insurance · AB123CD" */
+export function deadlineName({ vehicles }: Records, deadline: Deadline): string {
+  return `${deadline.title} · ${vehicleOf(vehicles, deadline).plate}`;
+}
+
+/** Every stored deadline has a vehicle, or the household would contradict itself. */
+export function vehicleOf(vehicles: readonly Vehicle[], deadline: Deadline): Vehicle {
+  const vehicle = indexById(vehicles).get(deadline.vehicleId);
+  if (!vehicle) throw new Error(`Deadline ${deadline.id} has no vehicle.`);
+  return vehicle;
+}
+
+export function vehicleFacts(vehicle: Vehicle): [label: string, value: string][] {
+  return [
+    ["Plate", vehicle.plate],
+    ["Kind", VEHICLE_KIND_LABELS[vehicle.kind]],
+    ["Year", String(vehicle.year)],
+    ["Fuel", FUEL_LABELS[vehicle.fuel]],
+    ["Mileage", formatKm(vehicle.mileageKm)],
+  ];
 }
 
 export function filePathsOf({ vehicles, attachments }: Records): string[] {

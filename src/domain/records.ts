@@ -17,7 +17,12 @@ export const instantSchema = z.iso.datetime({
   local: true,
   error: "Not a real date and time.",
 });
-export const daySchema = z.iso.date("Not a real date.");
+export const daySchema = z.iso
+  .date({ error: "Not a real date.", abort: true })
+  .refine(
+    (day) => day >= LIMITS.firstDay && day <= LIMITS.lastDay,
+    `Choose a year from ${LIMITS.firstDay.slice(0, 4)} to ${LIMITS.lastDay.slice(0, 4)}.`,
+  );
 const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Choose a time of day.");
 
 const atMost = (length: number): z.ZodString =>
@@ -113,7 +118,7 @@ export const settingsSchema = z.object({
   defaultOffsetsDays: offsets,
   defaultTime: timeOfDay,
   defaultSound: z.enum(SOUNDS),
-  upcomingWindowDays: z.int().min(0),
+  upcomingWindowDays: z.int().min(0).max(3_650),
   defaultIntervalsMonths: z.object(
     Object.fromEntries(DEADLINE_TYPES.map((type) => [type, intervalSchema])) as Record<
       (typeof DEADLINE_TYPES)[number],

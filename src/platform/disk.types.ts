@@ -1,4 +1,4 @@
-/** A file outside app storage, as a picker or the printer hands it over. Only its bytes can be trusted. */
+/** A file outside app storage, as a picker hands it over. Only its bytes can be trusted. */
 export interface OutsideFile {
   uri: string;
   name: string | null;
@@ -39,7 +39,7 @@ export interface Volume {
   openSink(path: string): Promise<FileSink>;
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
-  copyIn(file: OutsideFile, path: string): Promise<void>;
+  copyIn(uri: string, path: string): Promise<void>;
   /** Null where the platform has no native MD5. */
   md5: ((path: string) => Promise<string | null>) | null;
   /** Removes a file, or a folder with all that it holds. A missing one is no error. */

@@ -2,11 +2,13 @@ import type { OutsideFile } from "./disk.types";
 
 /** A cancelled pick gives no files. A denied camera rejects with a Refusal that explains it. */
 export interface Pickers {
+  /** Whether the system may close the app while a picker is open, as Android does. */
+  mayCloseApp: boolean;
   takePhoto(): Promise<OutsideFile[]>;
   /** The limit is at least 1. */
   pickImages(limit: number): Promise<OutsideFile[]>;
-  /** Several images or PDFs from the document picker. */
-  pickDocuments(): Promise<OutsideFile[]>;
+  /** Images or PDFs from the document picker, which cannot enforce a limit above 1. */
+  pickDocuments(limit: number): Promise<OutsideFile[]>;
   /** One file of any type, since providers label zips inconsistently. */
   pickAnyFile(): Promise<OutsideFile | null>;
   /** What was picked while Android had closed the app. It is handed over once. */

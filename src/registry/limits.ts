@@ -2,6 +2,8 @@ export const LIMITS = {
   nameLength: 40,
   plateLength: { min: 2, max: 10 },
   firstYear: 1900,
+  firstDay: "1900-01-01",
+  lastDay: "2199-12-31",
   mileageKm: 2_000_000,
   titleLength: 100,
   notesLength: 2_000,

@@ -1,18 +1,28 @@
-import { Refusal } from "@/lib/refusal";
-import type { Volume } from "@/platform/disk.types";
-import type { OutgoingFile } from "@/platform/sharing.types";
+import { extensionOfPath, mimeTypeOfPath } from "@/domain/file-type";
+import type { Attachment } from "@/domain/records";
+import type { Device } from "@/platform/platform.types";
+import { CACHE_FOLDERS, withAddress } from "@/storage/file-store";
+import { namingFullDisk } from "@/storage/free-space";
 
-/** Hands a file in app storage to the share sheet or to a chosen folder. */
-export async function sendFile<Result>(
-  volume: Volume,
-  { path, name, mimeType }: { path: string; name: string; mimeType: string },
-  send: (file: OutgoingFile) => Promise<Result>,
-): Promise<Result> {
-  const address = await volume.addressOf(path);
-  if (!address) throw new Refusal("The file is no longer on this device.");
-  try {
-    return await send({ uri: address.uri, name, mimeType });
-  } finally {
-    address.release();
-  }
+/** Short enough for any file system, at four bytes a character. */
+const LONGEST_STEM = 60;
+
+/** The receiver sees the name on disk, so the file is copied under the name that it should have. */
+export async function shareCopy(
+  { disk, sharing }: Device,
+  from: string,
+  name: string,
+  mimeType: string,
+): Promise<void> {
+  const path = `${CACHE_FOLDERS.outgoing}/${name}`;
+  await namingFullDisk(disk, () => disk.cache.copyIn(from, path));
+  await withAddress(disk.cache, path, (uri) => sharing.share({ uri, name, mimeType }));
+}
+
+export function shareAttachment(device: Device, { fileName, filePath }: Attachment): Promise<void> {
+  const safeName = fileName.replace(/\.\w{2,4}$/, "").replace(/[^\p{L}\p{M}\p{N} ()_-]+/gu, "_");
+  const stem = [...safeName].slice(0, LONGEST_STEM).join("").trim() || "attachment";
+  return withAddress(device.disk.documents, filePath, (uri) =>
+    shareCopy(device, uri, `${stem}.${extensionOfPath(filePath)}`, mimeTypeOfPath(filePath)),
+  );
 }

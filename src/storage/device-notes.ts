@@ -34,7 +34,7 @@ const notesSchema = z.object({
     .object({
       pathname: z.enum(["/vehicle/edit", "/deadline/edit"]),
       params: z.record(z.string(), z.string()),
-      values: z.unknown(),
+      values: z.record(z.string(), z.unknown()),
       files: z.array(storedFileSchema),
     })
     .nullable()

@@ -1,6 +1,7 @@
 import { buf as crc32 } from "crc-32";
 
 import type { Pacer } from "@/lib/pacer";
+import { Refusal } from "@/lib/refusal";
 import type { FileSink, FileSource, ReadableBytes, Volume } from "@/platform/disk.types";
 import type { FileExtension } from "@/registry/file-types";
 
@@ -26,6 +27,16 @@ export async function withSource<Result>(
   } finally {
     source.close();
   }
+}
+
+export async function withAddress<Result>(
+  volume: Volume,
+  path: string,
+  task: (uri: string) => Promise<Result>,
+): Promise<Result> {
+  const address = await volume.addressOf(path);
+  if (!address) throw new Refusal("The file is no longer on this device.");
+  return task(address.uri).finally(address.release);
 }
 
 export async function crc32Of(source: ReadableBytes, pace: Pacer): Promise<number> {

@@ -1,6 +1,7 @@
 import { wallTimeAt } from "@/domain/wall-clock";
 import { logFailure, messageOf } from "@/lib/refusal";
 import type { Clock } from "@/platform/clock.types";
+import type { DeviceNotes } from "@/storage/device-notes";
 import { CACHE_FOLDERS } from "@/storage/file-store";
 
 import type { TrackerState, Workings } from "./state";
@@ -27,8 +28,7 @@ export function createLaunchActions({
   state,
   fileWork,
 }: Workings): LaunchActions {
-  async function clearLeftovers(): Promise<void> {
-    const { draft } = state.getState().notes;
+  async function clearLeftovers({ draft }: DeviceNotes): Promise<void> {
     await repository.sweep(draft?.files.map((file) => file.path) ?? []);
     if (await device.otherTabs?.anyOpen()) return;
     for (const folder of Object.values(CACHE_FOLDERS)) await device.disk.cache.remove(folder);
@@ -38,8 +38,9 @@ export function createLaunchActions({
 
   return {
     async launch() {
+      await notebook.load();
+      const { notes } = state.getState();
       try {
-        await notebook.load();
         const recovery = await repository.open();
         state.setState({ recovery, launchFailure: null });
         if (recovery) return;
@@ -47,7 +48,7 @@ export function createLaunchActions({
         state.setState({ launchFailure: messageOf(error) });
         return;
       }
-      await fileWork(clearLeftovers).catch((error: unknown) =>
+      await fileWork(() => clearLeftovers(notes)).catch((error: unknown) =>
         logFailure("Clearing leftovers", error),
       );
     },

@@ -47,6 +47,7 @@ export function createMemoryDevice(earlier?: MemoryDevice): MemoryDevice {
     disk: createMemoryDisk((step) => device.beforeWrite(step), new Map(earlier?.disk.contents)),
     picks: [],
     pickers: {
+      mayCloseApp: true,
       takePhoto: takePicks,
       pickImages: takePicks,
       pickDocuments: takePicks,

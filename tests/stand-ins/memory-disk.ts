@@ -54,8 +54,8 @@ export function createMemoryDisk(beforeWrite: BeforeWrite, contents = new Map())
       create(`${root}/${path}`);
       append(`${root}/${path}`, Buffer.from(text));
     },
-    async copyIn(file, path) {
-      const bytes = bytesAt(file.uri);
+    async copyIn(uri, path) {
+      const bytes = bytesAt(uri);
       create(`${root}/${path}`);
       append(`${root}/${path}`, bytes);
     },

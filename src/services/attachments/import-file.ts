@@ -1,7 +1,5 @@
-import { z } from "zod";
-
 import { extensionFromBytes, SIGNATURE_BYTES } from "@/domain/file-type";
-import { attachmentSchema, storedFileSchema } from "@/domain/records";
+import type { Attachment, StoredFile } from "@/domain/records";
 import { formatBytes } from "@/lib/format";
 import { createPacer } from "@/lib/pacer";
 import { Refusal } from "@/lib/refusal";
@@ -9,15 +7,13 @@ import type { OutsideFile } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import { FILE_TYPES, type FileExtension, type FileKind } from "@/registry/file-types";
 import { LIMITS } from "@/registry/limits";
-import { CACHE_FOLDERS, crc32Of, newFilePath, withSource } from "@/storage/file-store";
+import { CACHE_FOLDERS, crc32Of, newFilePath, withAddress, withSource } from "@/storage/file-store";
 import { namingFullDisk, requireFreeSpace } from "@/storage/free-space";
 
 /** A file copied into app storage that no saved record names yet. */
-export const importedFileSchema = attachmentSchema
-  .pick({ kind: true, fileName: true })
-  .extend({ file: storedFileSchema });
-
-export type ImportedFile = z.infer<typeof importedFileSchema>;
+export interface ImportedFile extends Pick<Attachment, "kind" | "fileName"> {
+  file: StoredFile;
+}
 
 function checkSize(size: number): void {
   if (size > LIMITS.fileBytes) {
@@ -46,7 +42,7 @@ export async function importFile(
   let path: string | undefined;
   try {
     return await namingFullDisk(disk, async () => {
-      await disk.cache.copyIn(picked, copyPath);
+      await disk.cache.copyIn(picked.uri, copyPath);
       const { size, crc32, extension } = await withSource(disk.cache, copyPath, async (source) => {
         checkSize(source.size);
         return {
@@ -55,10 +51,8 @@ export async function importFile(
           crc32: await crc32Of(source, createPacer(clock)),
         };
       });
-      path = newFilePath(folder, newId(), extension);
-      const copy = await disk.cache.addressOf(copyPath);
-      if (copy)
-        await disk.documents.copyIn({ ...picked, uri: copy.uri }, path).finally(copy.release);
+      const target = (path = newFilePath(folder, newId(), extension));
+      await withAddress(disk.cache, copyPath, (uri) => disk.documents.copyIn(uri, target));
       if ((await disk.documents.sizeOf(path)) !== size) throw new Error("The copy is incomplete.");
       return {
         kind: FILE_TYPES[extension].kind,

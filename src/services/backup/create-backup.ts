@@ -1,3 +1,4 @@
+import { extensionOfPath } from "@/domain/file-type";
 import type { Household } from "@/domain/household";
 import type { StoredFile } from "@/domain/records";
 import { wallTimeAt } from "@/domain/wall-clock";
@@ -88,8 +89,9 @@ export async function writeBackup(
   for (const { path } of leftOut) usable.delete(path);
   const copies = fileUsesOf(household).flatMap(({ key, path }) => {
     const file = usable.get(path);
-    const extension = path.slice(path.lastIndexOf("."));
-    return file ? [{ key, from: path, to: { ...file, path: `${key}${extension}` } }] : [];
+    return file
+      ? [{ key, from: path, to: { ...file, path: `${key}.${extensionOfPath(path)}` } }]
+      : [];
   });
   const now = new Date(clock.now());
   const createdAt = now.toISOString();

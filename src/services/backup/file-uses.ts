@@ -1,4 +1,4 @@
-import type { Household, Records } from "@/domain/household";
+import { deadlineName, type Household, type Records } from "@/domain/household";
 import type { StoredFile } from "@/domain/records";
 import { indexById } from "@/lib/collections";
 import type { FileKind } from "@/registry/file-types";
@@ -18,7 +18,8 @@ export interface FileUse {
 const photoKey = (vehicleId: string): string => `photos/${vehicleId}`;
 const attachmentKey = (attachmentId: string): string => `attachments/${attachmentId}`;
 
-export function fileUsesOf({ vehicles, deadlines, attachments }: Records): FileUse[] {
+export function fileUsesOf(records: Records): FileUse[] {
+  const { vehicles, deadlines, attachments } = records;
   const photos = vehicles.flatMap(({ id, plate, photoPath: path }): FileUse[] =>
     path === null
       ? []
@@ -26,8 +27,7 @@ export function fileUsesOf({ vehicles, deadlines, attachments }: Records): FileU
   );
   const attached = attachments.map(({ id, deadlineId, kind, fileName, filePath, sizeBytes }) => {
     const deadline = indexById(deadlines).get(deadlineId);
-    const vehicle = indexById(vehicles).get(deadline?.vehicleId ?? "");
-    const label = `${fileName} (${deadline?.title} · ${vehicle?.plate})`;
+    const label = deadline ? `${fileName} (${deadlineName(records, deadline)})` : fileName;
     return { key: attachmentKey(id), path: filePath, kind, label, size: sizeBytes };
   });
   return [...photos, ...attached];

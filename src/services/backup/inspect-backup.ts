@@ -66,7 +66,7 @@ export async function inspectBackup(
   // Android cannot read a picked address in place.
   const copyPath = `${CACHE_FOLDERS.incoming}/${newId()}`;
   try {
-    await namingFullDisk(disk, () => disk.cache.copyIn(picked, copyPath));
+    await namingFullDisk(disk, () => disk.cache.copyIn(picked.uri, copyPath));
     const archive = await withSource(disk.cache, copyPath, (source) =>
       openArchive(source, trackProgress(clock, job, 0)),
     );

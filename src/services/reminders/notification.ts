@@ -1,10 +1,9 @@
 import { z } from "zod";
 
 import { formatWeekday } from "@/domain/calendar";
-import { vehicleName, type Records } from "@/domain/household";
+import { vehicleName, vehicleOf, type Records } from "@/domain/household";
 import type { Deadline } from "@/domain/records";
 import { offsetsOf, type PlannedReminder, type ReminderPlan } from "@/domain/reminder-plan";
-import { indexById } from "@/lib/collections";
 import { countOf } from "@/lib/format";
 import type { DatedNotification } from "@/platform/notifications.types";
 
@@ -47,8 +46,7 @@ function toNotification(
   records: Records,
   asksToOpen: boolean,
 ): DatedNotification {
-  const vehicle = indexById(records.vehicles).get(deadline.vehicleId);
-  if (!vehicle) throw new Error(`Deadline ${deadline.id} has no vehicle.`);
+  const vehicle = vehicleOf(records.vehicles, deadline);
   const year = offsetDays >= YEAR_SHOWN_FROM_DAYS ? ` ${deadline.dueDate.slice(0, 4)}` : "";
   const isLast = offsetDays === Math.min(...offsetsOf(deadline, records.settings));
   const title = `${deadline.title} ${timing(offsetDays)} · ${vehicle.plate}`;

@@ -1,0 +1,78 @@
+import { createStore, get, promisifyRequest, set } from "idb-keyval";
+
+import { mimeTypeOfPath } from "@/domain/file-type";
+import { logFailure } from "@/lib/refusal";
+
+import { blobAt } from "./browser-blob";
+import type { Disk, Volume } from "./disk.types";
+
+const keysUnder = (prefix: string): IDBKeyRange => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+
+function volumeNamed(name: string): Volume {
+  const store = createStore(`vehicle-deadlines-${name}`, "files");
+  const find = (path: string): Promise<Blob | undefined> => get<Blob>(path, store);
+
+  async function existing(path: string): Promise<Blob> {
+    const blob = await find(path);
+    if (!blob) throw new Error(`${path} is missing.`);
+    return blob;
+  }
+
+  return {
+    async list(folder) {
+      const prefix = folder ? `${folder}/` : "";
+      const keys = await store("readonly", (files) =>
+        promisifyRequest(files.getAllKeys(keysUnder(prefix))),
+      );
+      return [...new Set(keys.map((key) => String(key).slice(prefix.length).replace(/\/.*/, "")))];
+    },
+    sizeOf: async (path) => (await find(path))?.size ?? null,
+    async openSource(path) {
+      const blob = await existing(path);
+      return {
+        size: blob.size,
+        read: async (offset, length) =>
+          new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+        close: () => undefined,
+      };
+    },
+    async openSink(path) {
+      // The browser keeps blobs outside the page's memory, on disk once they are large.
+      const parts: Blob[] = [];
+      return {
+        write: async (bytes) => void parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>])),
+        close: () => set(path, new Blob(parts), store),
+      };
+    },
+    readText: async (path) => (await existing(path)).text(),
+    writeText: (path, text) => set(path, new Blob([text]), store),
+    copyIn: async (uri, path) => set(path, await blobAt(uri), store),
+    md5: null,
+    remove: (path) =>
+      store("readwrite", (files) => {
+        files.delete(path);
+        files.delete(keysUnder(`${path}/`));
+        return promisifyRequest(files.transaction);
+      }),
+    async addressOf(path) {
+      const blob = await find(path);
+      if (!blob) return null;
+      const uri = URL.createObjectURL(blob.slice(0, blob.size, mimeTypeOfPath(path)));
+      return { uri, release: () => URL.revokeObjectURL(uri) };
+    },
+  };
+}
+
+// Unless its storage is persistent, a browser may clear a site's data when the disk runs low.
+if (window.isSecureContext) {
+  navigator.storage.persist().catch((error: unknown) => logFailure("Keeping storage", error));
+}
+
+export const disk: Disk = {
+  documents: volumeNamed("documents"),
+  cache: volumeNamed("cache"),
+  async freeBytes() {
+    const { quota, usage = 0 } = await navigator.storage.estimate();
+    return quota === undefined ? null : quota - usage;
+  },
+};
