@@ -1,15 +1,72 @@
+// Lets Expo load the TypeScript plugins.
+import "tsx/cjs";
+
 import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
+import { COLOURS } from "./src/theme/tokens.ts";
+
+const APP_ID = "org.vehicledeadlines.tracker";
 
 const config: ExpoConfig = {
   name: "Vehicle Deadline Tracker",
   slug: "vehicle-deadline-tracker",
   scheme: "vehicledeadlines",
   version,
+  icon: "./assets/images/icon.png",
   userInterfaceStyle: "automatic",
-  web: { bundler: "metro", output: "single" },
-  plugins: ["expo-router"],
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    // Otherwise Android uploads the app's data to Google Drive.
+    allowBackup: false,
+    // Optional: without the owner's consent, reminders come a little late.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+    adaptiveIcon: {
+      foregroundImage: "./assets/images/adaptive-icon.png",
+      monochromeImage: "./assets/images/adaptive-icon.png",
+      backgroundColor: COLOURS.dark.panel,
+    },
+  },
+  web: { bundler: "metro", output: "single", favicon: "./assets/images/icon.png" },
+  plugins: [
+    // A plugin's changes run after those of the plugins below it, so this one must stay first.
+    "./plugins/without-push.ts",
+    "./plugins/without-network-in-release.ts",
+    "./plugins/without-icloud-backup.ts",
+    "expo-router",
+    [
+      "expo-notifications",
+      {
+        icon: "./assets/images/notification-icon.png",
+        color: COLOURS.light.done,
+        sounds: ["./assets/sounds/chime.wav", "./assets/sounds/bell.wav"],
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission:
+          "The camera takes photos of your vehicles and documents. They stay on this device.",
+        photosPermission:
+          "Photos that you choose are kept with your vehicles and deadlines, on this device.",
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/images/splash-icon.png",
+        imageWidth: 120,
+        backgroundColor: COLOURS.light.page,
+        dark: { backgroundColor: COLOURS.dark.page },
+      },
+    ],
+  ],
 };
 
 export default config;
