@@ -1,0 +1,95 @@
+import type { LucideIcon } from "lucide-react-native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { mergeClasses } from "@/theme/merge-classes";
+
+import { Copy } from "./copy";
+import { Glyph } from "./glyph";
+import { TONES, type Tone } from "./tone";
+import { Touchable } from "./touchable";
+
+export interface CalloutProps {
+  tone: Tone;
+  icon?: LucideIcon;
+  title: string;
+  detail?: string;
+  actions?: readonly { label: string; onPress(): void }[];
+  /** Whether a screen reader announces it as it appears. */
+  isAlert?: boolean;
+}
+
+export function Callout({
+  tone,
+  icon = TriangleAlert,
+  title,
+  detail,
+  actions = [],
+  isAlert,
+}: CalloutProps): ReactElement {
+  const { colour, tint } = TONES[tone];
+  return (
+    <View
+      className={mergeClasses(
+        "flex-row gap-3 rounded-card px-4 pt-3",
+        actions.length === 0 && "pb-3",
+        tint,
+      )}
+    >
+      <Glyph icon={icon} colour={colour} />
+      <View className="flex-1">
+        <Copy
+          kind="control"
+          role={isAlert ? "alert" : undefined}
+          aria-live={isAlert ? "assertive" : undefined}
+        >
+          {title}
+        </Copy>
+        {detail && <Copy>{detail}</Copy>}
+        <View className="flex-row flex-wrap gap-x-6">
+          {actions.map(({ label, onPress }) => (
+            <Touchable key={label} className="max-w-full justify-center" onPress={() => onPress()}>
+              <Copy kind="control" colour={tone === "calm" ? "done" : colour}>
+                {label}
+              </Copy>
+            </Touchable>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+interface BannerProps extends Pick<CalloutProps, "icon" | "title" | "detail"> {
+  onPress(): void;
+}
+
+/** A short warning that leads to its remedy. */
+export function Banner({
+  icon = TriangleAlert,
+  title,
+  detail,
+  onPress,
+}: BannerProps): ReactElement {
+  return (
+    <Touchable
+      className="flex-row items-center gap-3 rounded-card bg-late/tint px-4 py-1.5"
+      onPress={() => onPress()}
+    >
+      <Glyph icon={icon} colour="late" />
+      <View className="flex-1">
+        <Copy kind="control" colour="late">
+          {title}
+        </Copy>
+        {detail && (
+          <Copy kind="caption" colour="ink-soft">
+            {detail}
+          </Copy>
+        )}
+      </View>
+      <Glyph icon={ChevronRight} colour="late" size={18} />
+    </Touchable>
+  );
+}

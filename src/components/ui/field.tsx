@@ -1,0 +1,108 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement, ReactNode, Ref } from "react";
+import { TextInput, View, type TextInputProps } from "react-native";
+
+import { mergeClasses } from "@/theme/merge-classes";
+import { useSchemeColours } from "@/theme/use-scheme-colours";
+
+import { Copy } from "./copy";
+import { Glyph } from "./glyph";
+import { Touchable } from "./touchable";
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+const boxClasses = (error: string | undefined, more: string): string =>
+  mergeClasses(
+    "min-h-12 w-full rounded-control border bg-raised px-3 py-2.5",
+    error ? "border-late" : "border-edge-firm",
+    more,
+  );
+
+export function inputClasses(error: string | undefined, more?: string): string {
+  return boxClasses(error, mergeClasses("font-regular text-input text-ink", more));
+}
+
+export function Field({
+  label,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  return (
+    <View className="gap-1.5">
+      <Copy kind="tag">{label}</Copy>
+      {children}
+      {error ? (
+        <Copy colour="late" role="alert" aria-live="polite">
+          {error}
+        </Copy>
+      ) : (
+        hint && <Copy kind="caption">{hint}</Copy>
+      )}
+    </View>
+  );
+}
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  className,
+  ...input
+}: TextFieldProps): ReactElement {
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={useSchemeColours()["ink-faint"]}
+        textAlignVertical={input.multiline ? "top" : "center"}
+        className={inputClasses(error, className)}
+        {...input}
+      />
+    </Field>
+  );
+}
+
+interface PickerFieldProps extends FieldProps {
+  value: string;
+  placeholder: string;
+  icon: LucideIcon;
+  onPress(): void;
+  /** A picker that unfolds in place. */
+  children?: ReactNode;
+}
+
+/** Looks like an input, and opens a picker. */
+export function PickerField({
+  value,
+  placeholder,
+  icon,
+  onPress,
+  children,
+  ...field
+}: PickerFieldProps): ReactElement {
+  return (
+    <Field {...field}>
+      <Touchable
+        aria-label={value ? `${field.label}: ${value}` : field.label}
+        className={boxClasses(field.error, "flex-row items-center gap-2")}
+        onPress={() => onPress()}
+      >
+        <Copy colour={value ? "ink" : "ink-faint"} numberOfLines={2} className="flex-1 text-input">
+          {value || placeholder}
+        </Copy>
+        <Glyph icon={icon} />
+      </Touchable>
+      {children}
+    </Field>
+  );
+}

@@ -1,0 +1,46 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import type { ReactElement } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig } from "react-native-toast-message";
+
+import { Copy } from "./copy";
+import { Glyph } from "./glyph";
+
+const ABOVE_TABS = 92;
+const SHOWN_MS = 2_500;
+
+const LOOKS: ToastConfig = {
+  success: ({ text1 }) =>
+    text1 && (
+      <View
+        role="status"
+        className="mx-4 flex-row items-center gap-2 rounded-full border border-edge-firm bg-raised px-4 py-2.5"
+      >
+        <Glyph icon={CircleCheck} colour="done" size={18} />
+        <Copy kind="control" className="shrink">
+          {text1}
+        </Copy>
+      </View>
+    ),
+};
+
+export function ToastHost(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View pointerEvents="none" className="absolute inset-0 overflow-hidden">
+      <Toast
+        config={LOOKS}
+        position="bottom"
+        bottomOffset={bottom + ABOVE_TABS}
+        swipeable={false}
+      />
+    </View>
+  );
+}
+
+/** For confirmations only. A failure needs a dialog or a place in its form, where it stays. */
+export function showToast(text: string): void {
+  Toast.show({ text1: text, visibilityTime: SHOWN_MS });
+  AccessibilityInfo.announceForAccessibility(text);
+}

@@ -1,0 +1,69 @@
+// The one source of the look. Tailwind reads it for classes, and code for icons and native props.
+// Depth is a surface step plus a hairline, never a shadow. All text pairs meet WCAG AA.
+
+const light = {
+  page: "#FFFFFF",
+  panel: "#F6F6F9",
+  raised: "#F0F0F4",
+  pressed: "#E8E8ED",
+  ink: "#0E0E11",
+  "ink-soft": "#53535A",
+  "ink-faint": "#666670",
+  edge: "#E5E5EB",
+  "edge-firm": "#878792",
+  brand: "#22C55E",
+  "on-brand": "#0E0E11",
+  done: "#166534",
+  soon: "#92400E",
+  late: "#B91C1C",
+};
+
+export type Colour = keyof typeof light;
+
+const dark: Record<Colour, string> = {
+  page: "#000000",
+  panel: "#0F0F12",
+  raised: "#16161A",
+  pressed: "#1C1C21",
+  ink: "#F6F6F7",
+  "ink-soft": "#9B9BA4",
+  "ink-faint": "#85858F",
+  edge: "#1E1E23",
+  "edge-firm": "#6A6A74",
+  brand: "#22C55E",
+  "on-brand": "#0E0E11",
+  done: "#1FC16B",
+  soon: "#F5A623",
+  late: "#FF5247",
+};
+
+export const COLOURS = { light, dark };
+
+/** Size and line height, in points. */
+export const TYPE_SCALE = {
+  hero: [44, 48],
+  banner: [28, 34],
+  headline: [22, 28],
+  title: [18, 24],
+  subtitle: [16, 22],
+  control: [15, 20],
+  tag: [13, 18],
+  eyebrow: [11, 14],
+  input: [16, 24],
+  body: [14, 20],
+  caption: [12, 16],
+} as const;
+
+/** A phone picks a bundled weight by family name. */
+export const FONTS = {
+  regular: "DMSans_400Regular",
+  strong: "DMSans_600SemiBold",
+  stronger: "DMSans_700Bold",
+  strongest: "DMSans_800ExtraBold",
+  plate: "DMMono_500Medium",
+} as const;
+
+export const RADII = { chip: 8, control: 12, card: 16, hero: 20, sheet: 28 } as const;
+
+export const GUTTER = 16;
+export const COLUMN_WIDTH = 640;

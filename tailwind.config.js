@@ -1,0 +1,42 @@
+const { spacing } = require("tailwindcss/defaultTheme");
+
+const { COLOURS, COLUMN_WIDTH, FONTS, RADII, TYPE_SCALE } = require("./src/theme/tokens.ts");
+
+const mapValues = (table, convert) =>
+  Object.fromEntries(Object.entries(table).map(([name, value]) => [name, convert(value, name)]));
+
+const channels = (hex) =>
+  hex
+    .match(/\w\w/g)
+    .map((pair) => parseInt(pair, 16))
+    .join(" ");
+
+const variables = (colours) =>
+  Object.fromEntries(Object.entries(colours).map(([name, hex]) => [`--${name}`, channels(hex)]));
+
+/** @type {import("tailwindcss").Config} */
+module.exports = {
+  content: ["./app/**/*.tsx", "./src/components/**/*.{ts,tsx}"],
+  presets: [require("nativewind/preset")],
+  theme: {
+    // Type is in rem and spacing in px, so a larger text setting grows only the text, as on a phone.
+    fontSize: mapValues(TYPE_SCALE, (sizes) => sizes.map((size) => `${size / 16}rem`)),
+    spacing: mapValues(spacing, (size) =>
+      size.endsWith("rem") ? `${parseFloat(size) * 16}px` : size,
+    ),
+    fontFamily: mapValues(FONTS, (family) => [family, "sans-serif"]),
+    extend: {
+      colors: mapValues(COLOURS.light, (_, name) => `rgb(var(--${name}) / <alpha-value>)`),
+      borderRadius: mapValues(RADII, (radius) => `${radius}px`),
+      maxWidth: { column: `${COLUMN_WIDTH}px` },
+      opacity: { tint: "0.12" },
+    },
+  },
+  plugins: [
+    ({ addBase }) =>
+      addBase({
+        ":root": variables(COLOURS.light),
+        "@media (prefers-color-scheme: dark)": { ":root": variables(COLOURS.dark) },
+      }),
+  ],
+};
