@@ -2,7 +2,7 @@ import { compareText, derivedOnce, groupInto } from "@/lib/collections";
 import { countOf, formatKm } from "@/lib/format";
 import { TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
 
-import { daysBetween, plusDays, type Day } from "./calendar";
+import { daysBetween, formatDay, plusDays, type Day } from "./calendar";
 import type { Records } from "./household";
 import type { Deadline, Vehicle } from "./records";
 
@@ -69,12 +69,13 @@ export function agendaOf(
   };
 }
 
-export interface Urgency {
-  level: "late" | "soon" | "calm";
+export interface Standing {
+  level: "late" | "soon" | "calm" | "done";
   label: string;
 }
 
-export function urgencyOf(dueDate: Day, today: Day): Urgency {
+export function standingOf({ dueDate, completedAt }: Deadline, today: Day): Standing {
+  if (completedAt) return { level: "done", label: `Done ${formatDay(completedAt)}` };
   const days = daysBetween(today, dueDate);
   if (days < 0) return { level: "late", label: `${countOf(-days, "day")} overdue` };
   return {

@@ -3,7 +3,7 @@ import { Refusal } from "@/lib/refusal";
 
 import type { Day } from "./calendar";
 import { filePathsOf, type Household } from "./household";
-import type { Attachment, Deadline, StoredFile, Vehicle } from "./records";
+import type { Attachment, Deadline, Settings, StoredFile, Vehicle } from "./records";
 
 // Pure edits: each takes the household and returns the next one.
 
@@ -115,6 +115,10 @@ export function withAttachmentChanges(
   if (added.length + removedIds.length === 0) return household;
   const kept = household.attachments.filter((attachment) => !removedIds.includes(attachment.id));
   return { ...household, attachments: [...kept, ...added] };
+}
+
+export function withSettingsChanges(household: Household, changes: Partial<Settings>): Household {
+  return { ...household, settings: { ...household.settings, ...changes } };
 }
 
 /** Brings the list of files into line with the paths that the records name. */

@@ -4,6 +4,7 @@ import { DEADLINE_TYPE_LABELS, TYPES_WITH_MILEAGE } from "@/registry/deadline-ty
 import { LIMITS } from "@/registry/limits";
 
 import type { Day } from "./calendar";
+import type { VehicleFields } from "./edits";
 import { vehicleName } from "./household";
 import {
   daySchema,
@@ -57,17 +58,15 @@ type WithText<Fields, Key extends keyof Fields> = Omit<Fields, Key> & Record<Key
 
 const vehicleEntrySchema = vehicleSchema.omit({
   id: true,
-  photoPath: true,
   createdAt: true,
   updatedAt: true,
 });
-export type VehicleEntry = z.infer<typeof vehicleEntrySchema>;
-export type TypedVehicle = WithText<VehicleEntry, "year" | "mileageKm">;
+export type TypedVehicle = WithText<VehicleFields, "year" | "mileageKm">;
 
 export function vehicleForm(
   others: readonly Vehicle[],
   today: Day,
-): z.ZodType<VehicleEntry, TypedVehicle> {
+): z.ZodType<VehicleFields, TypedVehicle> {
   const latestYear = Number(today.slice(0, 4)) + 1;
   const yearRule = `Enter a year from ${LIMITS.firstYear} to ${latestYear}.`;
   return vehicleEntrySchema.extend({
@@ -80,18 +79,20 @@ export function vehicleForm(
   });
 }
 
-const deadlineEntrySchema = deadlineSchema.pick({
-  vehicleId: true,
-  type: true,
-  title: true,
-  dueDate: true,
-  amount: true,
-  notes: true,
-  mileageThresholdKm: true,
-  reminderOffsetsDays: true,
-  reminderTime: true,
-  reminderSound: true,
-});
+const deadlineEntrySchema = deadlineSchema
+  .pick({
+    vehicleId: true,
+    type: true,
+    title: true,
+    dueDate: true,
+    amount: true,
+    notes: true,
+    mileageThresholdKm: true,
+    reminderOffsetsDays: true,
+    reminderTime: true,
+    reminderSound: true,
+  })
+  .extend({ removedAttachmentIds: z.array(z.string()) });
 export type DeadlineEntry = z.infer<typeof deadlineEntrySchema>;
 export type TypedDeadline = WithText<DeadlineEntry, "amount" | "notes" | "mileageThresholdKm">;
 

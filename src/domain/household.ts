@@ -1,5 +1,5 @@
 import { groupInto, indexById } from "@/lib/collections";
-import { formatKm } from "@/lib/format";
+import { countOf, formatKm } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
 import { FUEL_LABELS, VEHICLE_KIND_LABELS } from "@/registry/vehicle-options";
 
@@ -64,6 +64,11 @@ export function vehicleFacts(vehicle: Vehicle): [label: string, value: string][]
     ["Fuel", FUEL_LABELS[vehicle.fuel]],
     ["Mileage", formatKm(vehicle.mileageKm)],
   ];
+}
+
+/** "2 vehicles and 14 deadlines" */
+export function describeSize(vehicles: number, deadlines: number): string {
+  return `${countOf(vehicles, "vehicle")} and ${countOf(deadlines, "deadline")}`;
 }
 
 export function filePathsOf({ vehicles, attachments }: Records): string[] {

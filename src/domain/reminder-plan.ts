@@ -1,4 +1,5 @@
 import { compareText } from "@/lib/collections";
+import { countOf } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
 
 import { dayNumber, plusDays } from "./calendar";
@@ -26,7 +27,12 @@ export function offsetsOf(rule: ReminderRule, settings: PlanSettings): readonly 
   return settings.remindWhenOverdue ? offsets.concat(OVERDUE_OFFSETS) : offsets;
 }
 
-export function reminderWallTime(rule: ReminderRule, offsetDays: number): WallTime {
+export function describeOffset(offsetDays: number): string {
+  if (offsetDays === 0) return "On the day";
+  return `${countOf(Math.abs(offsetDays), "day")} ${offsetDays > 0 ? "before" : "after"}`;
+}
+
+function reminderWallTime(rule: ReminderRule, offsetDays: number): WallTime {
   return { day: plusDays(rule.dueDate, -offsetDays), time: rule.reminderTime };
 }
 

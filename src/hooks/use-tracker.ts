@@ -2,6 +2,7 @@ import { use } from "react";
 import { useStore } from "zustand";
 
 import type { Household } from "@/domain/household";
+import { indexById } from "@/lib/collections";
 import { TrackerContext } from "@/providers/tracker-context";
 import { householdOf, type TrackerState } from "@/store/state";
 import type { Tracker } from "@/store/tracker";
@@ -18,4 +19,13 @@ export function useTrackerState<Slice>(select: (state: TrackerState) => Slice): 
 
 export function useHousehold(): Household {
   return useTrackerState(householdOf);
+}
+
+export function useRecord<List extends "vehicles" | "deadlines" | "attachments">(
+  list: List,
+  id: string | null | undefined,
+): Household[List][number] | undefined {
+  return useTrackerState((state) =>
+    indexById<Household[List][number]>(householdOf(state)[list]).get(id ?? ""),
+  );
 }

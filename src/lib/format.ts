@@ -5,6 +5,8 @@ const twoDecimals = new Intl.NumberFormat(undefined, {
   maximumFractionDigits: 2,
 });
 
+export const DEVICE_LOCALE = wholeNumber.resolvedOptions().locale;
+
 export function formatCount(count: number): string {
   return wholeNumber.format(count);
 }

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { daySchema, instantSchema, storedFileSchema } from "@/domain/records";
+import { attachmentSchema, daySchema, instantSchema, storedFileSchema } from "@/domain/records";
 import { logFailure } from "@/lib/refusal";
 import { createSerialQueue } from "@/lib/serial-queue";
 import type { Device } from "@/platform/platform.types";
@@ -35,13 +35,16 @@ const notesSchema = z.object({
       pathname: z.enum(["/vehicle/edit", "/deadline/edit"]),
       params: z.record(z.string(), z.string()),
       values: z.record(z.string(), z.unknown()),
-      files: z.array(storedFileSchema),
+      files: z.array(
+        attachmentSchema.pick({ kind: true, fileName: true }).extend({ file: storedFileSchema }),
+      ),
     })
     .nullable()
     .catch(null),
 });
 
 export type DeviceNotes = z.infer<typeof notesSchema>;
+export type FormDraft = NonNullable<DeviceNotes["draft"]>;
 
 export const BLANK_NOTES: DeviceNotes = notesSchema.parse({});
 

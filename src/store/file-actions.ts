@@ -14,17 +14,23 @@ export interface ImportResult {
 
 export interface FileActions {
   /** Copies up to `room` picked files into app storage, to be saved with a form. */
-  importFiles(picked: readonly OutsideFile[], room: number, only?: FileKind): Promise<ImportResult>;
+  importFiles(
+    picked: readonly OutsideFile[],
+    room: number,
+    only?: FileKind,
+    onProgress?: (fraction: number) => void,
+  ): Promise<ImportResult>;
   /** Deletes those of these imported files that were not saved. */
   abandonFiles(paths: readonly string[]): Promise<void>;
 }
 
 export function createFileActions({ device, repository, state, fileWork }: Workings): FileActions {
   return {
-    async importFiles(picked, room, only) {
+    async importFiles(picked, room, only, onProgress) {
       const { folder } = snapshotOf(state.getState());
       const result: ImportResult = { imported: [], refusals: [] };
-      for (const file of picked) {
+      for (const [index, file] of picked.entries()) {
+        onProgress?.(index / picked.length);
         const refuse = (cause: string): number =>
           result.refusals.push(
             `${file.name ? `“${file.name}”` : "The photo"} was not added. ${cause}`,

@@ -29,7 +29,7 @@ export function createLaunchActions({
   fileWork,
 }: Workings): LaunchActions {
   async function clearLeftovers({ draft }: DeviceNotes): Promise<void> {
-    await repository.sweep(draft?.files.map((file) => file.path) ?? []);
+    await repository.sweep(draft?.files.map(({ file }) => file.path) ?? []);
     if (await device.otherTabs?.anyOpen()) return;
     for (const folder of Object.values(CACHE_FOLDERS)) await device.disk.cache.remove(folder);
     // The photo that a draft was waiting for is among the pickers' copies.
@@ -38,6 +38,8 @@ export function createLaunchActions({
 
   return {
     async launch() {
+      // Reading again is not safe: after a failed write, iOS answers with the value that failed.
+      if (state.getState().snapshot) return;
       await notebook.load();
       const { notes } = state.getState();
       try {

@@ -6,6 +6,7 @@ import {
   withDeadlineChanges,
   withoutDeadlines,
   withoutVehicle,
+  withSettingsChanges,
   withVehicle,
   withVehicleChanges,
   type DeadlineFields,
@@ -103,9 +104,6 @@ export function createRecordActions({ device, repository }: Workings): RecordAct
     declineNextDeadline: (id) => amendDeadline(id, { nextNotNeeded: true }),
 
     editSettings: (changes) =>
-      repository.edit((household) => ({
-        ...household,
-        settings: { ...household.settings, ...changes },
-      })),
+      repository.edit((household) => withSettingsChanges(household, changes)),
   };
 }

@@ -1,4 +1,4 @@
-import { changedFields } from "@/domain/edits";
+import { changedFields, withSettingsChanges } from "@/domain/edits";
 import { indexById } from "@/lib/collections";
 import { logFailure } from "@/lib/refusal";
 import { createSerialQueue } from "@/lib/serial-queue";
@@ -17,24 +17,28 @@ export interface ReminderActions {
   requestPermission(): Promise<void>;
   /** Prompts only if this device has never been asked. */
   askOnce(): Promise<void>;
+  /** Also settles the one-time offer of it. */
+  setRemindWhenOverdue(isOn: boolean): Promise<void>;
   sendTest(): Promise<void>;
   onTap(listener: (deadlineId: string) => void): () => void;
   /** Resolves once the queued syncs are done. */
   settled(): Promise<void>;
 }
 
-export function unsyncedStatus(now: number): ReminderStatus {
-  return {
-    access: null,
-    checkedAt: now,
-    waiting: 0,
-    openBy: null,
-    hasFailed: false,
-    staleAt: Infinity,
-  };
-}
+export const NOT_SYNCED: ReminderStatus = {
+  access: null,
+  waiting: 0,
+  openBy: null,
+  hasFailed: false,
+  staleAt: Infinity,
+};
 
-export function createReminderActions({ device, notebook, state }: Workings): ReminderActions {
+export function createReminderActions({
+  device,
+  repository,
+  notebook,
+  state,
+}: Workings): ReminderActions {
   const { notifications, clock } = device;
   const queue = createSerialQueue();
   let queued: Promise<void> | null = null;
@@ -135,6 +139,10 @@ export function createReminderActions({ device, notebook, state }: Workings): Re
       const { notes, reminders } = state.getState();
       const isAskable = (reminders.access?.permission ?? "askable") === "askable";
       if (isAskable && !notes.permissionAsked) await requestPermission();
+    },
+    async setRemindWhenOverdue(remindWhenOverdue) {
+      await repository.edit((household) => withSettingsChanges(household, { remindWhenOverdue }));
+      await notebook.note({ overdueOfferAnswered: true });
     },
     sendTest: () =>
       notifications.showNow({

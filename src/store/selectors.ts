@@ -20,6 +20,10 @@ export function lastBackupOf({
   return notes.lastBackups.find(({ folder }) => folder === snapshot?.folder);
 }
 
+export function isBackupCurrent(state: TrackerState): boolean {
+  return lastBackupOf(state)?.revision === state.snapshot?.revision;
+}
+
 /** Why reminders cannot be shown, or null. Someone who was never asked and needs none is not told. */
 export function remindersOffReason(
   state: TrackerState,

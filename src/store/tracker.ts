@@ -9,7 +9,7 @@ import { createBackupActions, type BackupActions } from "./backup-actions";
 import { createFileActions, type FileActions } from "./file-actions";
 import { calendarOf, createLaunchActions, type LaunchActions } from "./launch-actions";
 import { createRecordActions, type RecordActions } from "./record-actions";
-import { createReminderActions, unsyncedStatus, type ReminderActions } from "./reminder-actions";
+import { createReminderActions, NOT_SYNCED, type ReminderActions } from "./reminder-actions";
 import type { TrackerState, Workings } from "./state";
 
 /** The whole app without its screens. */
@@ -27,7 +27,7 @@ export function createTracker(device: Device): Tracker {
     recovery: null,
     launchFailure: null,
     notes: BLANK_NOTES,
-    reminders: unsyncedStatus(device.clock.now()),
+    reminders: NOT_SYNCED,
     ...calendarOf(device.clock),
   }));
   const repository = createRepository(device);

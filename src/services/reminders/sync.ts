@@ -14,7 +14,6 @@ import { dueStamp, notificationsFor, readReminderData, type ReminderData } from 
 const TOO_CLOSE_MS = 5_000;
 
 export interface SyncResult {
-  checkedAt: number;
   /** The future reminders that the system holds, earliest first. */
   held: (ReminderData & { id: string })[];
   /** How many future reminders lie beyond the cap. */
@@ -141,7 +140,6 @@ export async function syncReminders(
   const firstWaiting = earliest[cap];
 
   return {
-    checkedAt,
     held: pending
       .flatMap(({ id, data }) => (data && data.fireAt > checkedAt ? [{ id, ...data }] : []))
       .sort((left, right) => left.fireAt - right.fireAt || left.offsetDays - right.offsetDays),

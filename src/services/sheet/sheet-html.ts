@@ -1,4 +1,4 @@
-import { completedDeadlines, openOf, urgencyOf } from "@/domain/agenda";
+import { completedDeadlines, openOf, standingOf } from "@/domain/agenda";
 import { formatDay, type Day } from "@/domain/calendar";
 import { vehicleFacts, vehicleName, type Records } from "@/domain/household";
 import type { Deadline, Vehicle } from "@/domain/records";
@@ -146,7 +146,7 @@ export function sheetHtml(
         ${vehicleFacts(vehicle).map(([label, value]) => html`<p>${label}: <b>${value}</b></p>`)}
         <section>
           <h2>Open deadlines</h2>
-          ${table(openOf(deadlines, vehicle.id), "Status", ({ dueDate }) => urgencyOf(dueDate, today).label)}
+          ${table(openOf(deadlines, vehicle.id), "Status", (deadline) => standingOf(deadline, today).label)}
           <h2>Completed deadlines <small>${extent}</small></h2>
           ${table(completed.slice(0, COMPLETED_SHOWN), "Completed", ({ completedAt }) => (completedAt ? formatDay(completedAt) : ""))}
         </section>

@@ -1,0 +1,35 @@
+import "@/theme/global.css";
+
+import { SplashScreen } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { CrashBoundary } from "@/components/shell/crash-boundary";
+import { LaunchGate } from "@/components/shell/launch-gate";
+import { OverlayHost } from "@/components/ui/overlay-host";
+import { ToastHost } from "@/components/ui/toast";
+import { TrackerProvider } from "@/providers/tracker-provider";
+
+void SplashScreen.preventAutoHideAsync();
+
+/** A screen that is opened by a link has the tabs behind it. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function Root(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <TrackerProvider>
+          <StatusBar style="auto" />
+          <CrashBoundary>
+            <LaunchGate />
+            <ToastHost />
+            <OverlayHost />
+          </CrashBoundary>
+        </TrackerProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

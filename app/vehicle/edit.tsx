@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
+
+import { DeadEnd } from "@/components/shell/dead-end";
+import { VehicleForm } from "@/components/vehicles/vehicle-form";
+import { useRecord } from "@/hooks/use-tracker";
+
+export default function VehicleFormRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  // The form works on the record as it was when it opened.
+  const [original] = useState(useRecord("vehicles", id));
+  return id && !original ? <DeadEnd missing="vehicle" /> : <VehicleForm original={original} />;
+}

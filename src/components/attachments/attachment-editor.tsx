@@ -1,0 +1,46 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { PickButtons } from "@/components/forms/pick-buttons";
+import type { FormFiles } from "@/components/forms/use-form-files";
+import { Button } from "@/components/ui/button";
+import { Copy } from "@/components/ui/copy";
+import { Panel } from "@/components/ui/panel";
+import type { Attachment } from "@/domain/records";
+import { formatBytes } from "@/lib/format";
+import { LIMITS } from "@/registry/limits";
+
+import { AttachmentLine, type ShownAttachment } from "./attachment-line";
+
+interface AttachmentEditorProps {
+  /** The saved attachments that the form has not removed. */
+  kept: readonly Attachment[];
+  files: FormFiles;
+  onRemove(id: string): void;
+}
+
+export function AttachmentEditor({ kept, files, onRemove }: AttachmentEditorProps): ReactElement {
+  const shown: (ShownAttachment & { remove(): void })[] = [
+    ...kept.map((attachment) => ({ ...attachment, remove: () => onRemove(attachment.id) })),
+    ...files.added.map(({ file, ...named }) => ({
+      ...named,
+      filePath: file.path,
+      sizeBytes: file.size,
+      remove: () => files.drop(file.path),
+    })),
+  ];
+  const most = LIMITS.attachmentsPerDeadline;
+  return (
+    <Panel title="Attachments" className="gap-3">
+      {shown.map(({ remove, ...attachment }) => (
+        <View key={attachment.filePath} className="flex-row items-center gap-2">
+          <AttachmentLine {...attachment} />
+          <Button label={`Remove ${attachment.fileName}`} icon={X} shape="round" onPress={remove} />
+        </View>
+      ))}
+      <PickButtons files={files} hasRoom={shown.length < most} />
+      <Copy kind="caption">{`${shown.length} of ${most}. JPEG, PNG, HEIC or PDF, up to ${formatBytes(LIMITS.fileBytes)} each.`}</Copy>
+    </Panel>
+  );
+}

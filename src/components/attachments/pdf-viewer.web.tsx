@@ -1,0 +1,40 @@
+import { Asset } from "expo-asset";
+import { useEffect, useRef, type ReactElement } from "react";
+
+import pdfPage from "@assets/generated/pdf-page.html";
+import { isPdfFault, type PageCommand } from "@/pdf-page/messages";
+import { blobAt } from "@/platform/browser-blob";
+
+import type { ViewerProps } from "./viewer.types";
+
+export function PdfViewer({ uri, label, zoom, onFault }: ViewerProps): ReactElement {
+  const frame = useRef<HTMLIFrameElement>(null);
+  // The sandbox gives the page no origin that could be named here.
+  const send = (command: PageCommand): void =>
+    frame.current?.contentWindow?.postMessage(command, "*");
+
+  useEffect(() => send({ zoom }), [zoom]);
+  useEffect(() => {
+    function listen({ source, data }: MessageEvent<unknown>): void {
+      if (source !== frame.current?.contentWindow) return;
+      if (isPdfFault(data)) onFault(data);
+      if (data === "ready")
+        blobAt(uri).then(
+          (blob) => send({ blob, open: true }),
+          () => onFault("missing"),
+        );
+    }
+    window.addEventListener("message", listen);
+    return () => window.removeEventListener("message", listen);
+  }, [uri, onFault]);
+
+  return (
+    <iframe
+      ref={frame}
+      title={label}
+      sandbox="allow-scripts"
+      src={Asset.fromModule(pdfPage).uri}
+      className="flex-1"
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { Image } from "expo-image";
+import ImageOff from "lucide-react-native/icons/image-off";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Glyph } from "@/components/ui/glyph";
+import { useFileAddress } from "@/hooks/use-file-address";
+import { mergeClasses } from "@/theme/merge-classes";
+
+interface StoredImageProps {
+  path: string;
+  label: string;
+  className: string;
+}
+
+export function StoredImage({ path, label, className }: StoredImageProps): ReactElement {
+  const uri = useFileAddress(path);
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  return (
+    <View
+      className={mergeClasses("items-center justify-center overflow-hidden bg-pressed", className)}
+    >
+      {uri === null || uri === failedUri ? (
+        <View accessible role="img" aria-label={`${label} cannot be shown`}>
+          <Glyph icon={ImageOff} />
+        </View>
+      ) : (
+        uri && (
+          // A disk cache would keep a copy after the record is deleted.
+          <Image
+            source={{ uri }}
+            alt={label}
+            recyclingKey={path}
+            cachePolicy="memory"
+            style={StyleSheet.absoluteFill}
+            onError={() => setFailedUri(uri)}
+          />
+        )
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { ask, attempt, tell } from "@/components/ui/dialog";
+import { withProgress } from "@/components/ui/progress-dialog";
+import { showToast } from "@/components/ui/toast";
+import { formatBytes } from "@/lib/format";
+import { messageOf } from "@/lib/refusal";
+import { Cancelled } from "@/services/backup/job";
+import { withAddress } from "@/storage/file-store";
+import type { CreatedBackup } from "@/store/backup-actions";
+import type { Tracker } from "@/store/tracker";
+
+import { acceptProblems } from "./file-problems";
+
+type Way = "share" | "folder";
+
+/** True once the owner is known to have the file. */
+async function handOver(
+  { device: { disk, sharing } }: Tracker,
+  backup: CreatedBackup,
+): Promise<boolean> {
+  const { saveToFolder } = sharing;
+  const { name } = backup;
+
+  const send = (way: Way): Promise<boolean> =>
+    withAddress(disk.cache, backup.path, async (uri) => {
+      const file = { uri, name, mimeType: "application/zip" };
+      if (way === "folder" && saveToFolder) return saveToFolder(file);
+      await sharing.share(file);
+      return false;
+    }).catch(async (error: unknown) => {
+      await tell("The file was not handed over", messageOf(error));
+      return false;
+    });
+
+  // The share sheet does not say whether the file was kept, so the owner is asked.
+  for (let way: Way | "kept" | undefined = "share"; way;) {
+    if (way === "kept" || (await send(way))) return true;
+    way = await ask<Way | "kept">({
+      title: "Did you keep the backup?",
+      body: `The file is ${name} (${formatBytes(backup.size)}). Keep a copy away from this device. Anyone who holds the file can read it.`,
+      answers: [
+        { value: "kept", label: "Yes, it is saved" },
+        ...(saveToFolder
+          ? [{ value: "folder", label: "Save to folder", look: "plain" } as const]
+          : []),
+        { value: "share", label: saveToFolder ? "Share again" : "Download again", look: "plain" },
+      ],
+      leave: "No",
+    });
+  }
+  return false;
+}
+
+async function backUp(tracker: Tracker): Promise<void> {
+  const { backups } = tracker;
+  const problems = await withProgress("Checking your files", backups.checkFiles);
+  if (!(await acceptProblems(problems, "Back up the rest"))) return;
+  const backup = await withProgress("Creating the backup", (job) => backups.create(problems, job));
+  if (!(await handOver(tracker, backup))) return;
+  await backups.countAsSaved(backup);
+  showToast("Backup saved");
+}
+
+export function startBackup(tracker: Tracker): void {
+  attempt("No backup was made", () =>
+    backUp(tracker).catch((error: unknown) => {
+      if (!(error instanceof Cancelled)) throw error;
+    }),
+  );
+}

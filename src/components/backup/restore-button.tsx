@@ -1,0 +1,77 @@
+import ArchiveRestore from "lucide-react-native/icons/archive-restore";
+import type { ReactElement } from "react";
+
+import { ReminderSummary } from "@/components/reminders/reminder-summary";
+import { Button } from "@/components/ui/button";
+import { Copy } from "@/components/ui/copy";
+import { ask, confirm, tell } from "@/components/ui/dialog";
+import { withProgress } from "@/components/ui/progress-dialog";
+import { describeSize, type Household } from "@/domain/household";
+import { useExclusiveTask } from "@/hooks/use-exclusive-task";
+import { useTracker } from "@/hooks/use-tracker";
+import { countOf } from "@/lib/format";
+import { messageOf } from "@/lib/refusal";
+import type { InspectedBackup } from "@/services/backup/inspect-backup";
+import { Cancelled, InvalidBackup } from "@/services/backup/job";
+import { householdOf } from "@/store/state";
+import type { Tracker } from "@/store/tracker";
+
+import { acceptProblems } from "./file-problems";
+import { RestoreSummary } from "./restore-summary";
+
+/** Gives the restored data, or null if the owner backs out. */
+async function confirmAndRestore(
+  { backups, state }: Tracker,
+  backup: InspectedBackup,
+): Promise<Household | null> {
+  const { snapshot, zone } = state.getState();
+  const replaces = householdOf(state.getState()).vehicles.length > 0;
+  const agrees = await confirm({
+    title: "Restore this backup?",
+    body: <RestoreSummary manifest={backup.manifest} present={snapshot} zone={zone} />,
+    action: replaces ? "Replace my data" : "Restore",
+    look: replaces ? "danger" : "main",
+  });
+  if (!agrees) return null;
+  const staged = await withProgress("Unpacking the backup", (job) => backups.stage(backup, job));
+  if (!(await acceptProblems(staged.problems, "Restore without them"))) return null;
+  await withProgress("Restoring", () => backups.swapIn(backup, staged), false);
+  return staged.household;
+}
+
+async function restore(tracker: Tracker): Promise<void> {
+  const { backups, device, reminders } = tracker;
+  const picked = await device.pickers.pickAnyFile();
+  if (!picked) return;
+  const backup = await withProgress("Reading the backup", (job) => backups.inspect(picked, job));
+  const restored = await confirmAndRestore(tracker, backup).finally(
+    () => void backups.release(backup),
+  );
+  if (!restored) return;
+
+  // The result counts the reminders, so it waits for them, but not for an answer to the prompt.
+  await withProgress("Restoring", reminders.settled, false);
+  void reminders.askOnce();
+  await ask({
+    title: "Backup restored",
+    body: (
+      <>
+        <Copy>{`${describeSize(restored.vehicles.length, restored.deadlines.length)}, with ${countOf(restored.attachments.length, "attachment")}.`}</Copy>
+        <ReminderSummary />
+      </>
+    ),
+    leave: "Done",
+  });
+}
+
+async function explainFailure(error: unknown): Promise<void> {
+  if (error instanceof Cancelled) return;
+  const title = error instanceof InvalidBackup ? "Not a valid backup" : "Nothing was restored";
+  await tell(title, `${messageOf(error).replace(/\.?$/, ".")} Your data has not changed.`);
+}
+
+export function RestoreButton(): ReactElement {
+  const tracker = useTracker();
+  const [run] = useExclusiveTask(() => restore(tracker).catch(explainFailure));
+  return <Button label="Restore backup" icon={ArchiveRestore} onPress={() => void run()} />;
+}

@@ -1,0 +1,128 @@
+import Archive from "lucide-react-native/icons/archive";
+import BellRing from "lucide-react-native/icons/bell-ring";
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import Gauge from "lucide-react-native/icons/gauge";
+import Globe from "lucide-react-native/icons/globe";
+import type { ReactElement } from "react";
+
+import { startBackup } from "@/components/backup/backup-flow";
+import { goTo } from "@/components/shell/navigation";
+import { Callout, type CalloutProps } from "@/components/ui/callout";
+import { attempt } from "@/components/ui/dialog";
+import { askForMileage } from "@/components/vehicles/ask-for-mileage";
+import { formatDay } from "@/domain/calendar";
+import { deadlineName, vehicleOf, type Household } from "@/domain/household";
+import type { Notice } from "@/domain/notices";
+import { useTracker } from "@/hooks/use-tracker";
+import { formatCount } from "@/lib/format";
+import { lastBackupOf } from "@/store/selectors";
+import type { Tracker } from "@/store/tracker";
+
+const action = (label: string, onPress: () => void): { label: string; onPress(): void } => ({
+  label,
+  onPress,
+});
+
+function describe(notice: Notice, household: Household, tracker: Tracker): CalloutProps {
+  const { records, reminders, notebook, state } = tracker;
+  switch (notice.kind) {
+    case "scheduling failed":
+      return {
+        tone: "late",
+        title: "Some reminders could not be scheduled",
+        actions: [
+          action("Try again", () => void reminders.refresh()),
+          action("See reminders", goTo.reminders),
+        ],
+      };
+    case "reminders run out":
+      return {
+        tone: "soon",
+        icon: BellRing,
+        title: `Reminders run out soon. Open the app again by ${formatDay(notice.openBy)}`,
+        actions: [action("See reminders", goTo.reminders)],
+      };
+    case "skipped by zone": {
+      const { id } = notice.deadline;
+      const forget = (): void =>
+        void notebook.note({
+          skippedByZone: state.getState().notes.skippedByZone.filter((other) => other !== id),
+        });
+      return {
+        tone: "soon",
+        icon: Globe,
+        title: `A time zone change skipped a reminder for ${deadlineName(household, notice.deadline)}`,
+        actions: [action("Open", () => goTo.deadline(id)), action("Dismiss", forget)],
+      };
+    }
+    case "mileage reached":
+      return {
+        tone: "soon",
+        icon: Gauge,
+        title: `Mileage reached for ${deadlineName(household, notice.deadline)}`,
+        actions: [
+          action("Open", () => goTo.deadline(notice.deadline.id)),
+          action("Update mileage", () =>
+            askForMileage(records, vehicleOf(household.vehicles, notice.deadline)),
+          ),
+        ],
+      };
+    case "no next date":
+      return {
+        tone: "soon",
+        icon: CalendarX,
+        title: `No next date for ${deadlineName(household, notice.deadline)}`,
+        actions: [
+          action("Prepare next", () => goTo.nextDeadline(notice.deadline.id)),
+          action("Not needed", () =>
+            attempt("Not saved", () => records.declineNextDeadline(notice.deadline.id)),
+          ),
+        ],
+      };
+    case "records nearly full":
+      return {
+        tone: "soon",
+        title: "Room for records is running out",
+        actions: [action("See Settings", goTo.settings)],
+      };
+    case "backup due":
+      return {
+        tone: "calm",
+        icon: Archive,
+        title: lastBackupOf(state.getState())
+          ? "Your last backup is out of date"
+          : "You have no backup yet",
+        actions: [
+          action("Create backup", () => startBackup(tracker)),
+          action(
+            "Dismiss",
+            () => void notebook.note({ backupNoticeDismissedOn: state.getState().today }),
+          ),
+        ],
+      };
+    case "overdue offer":
+      return {
+        tone: "calm",
+        icon: BellRing,
+        title: "Keep reminding you when overdue?",
+        actions: [
+          action("Yes, keep reminding", () =>
+            attempt("Not saved", () => reminders.setRemindWhenOverdue(true)),
+          ),
+          action("No thanks", () => void notebook.note({ overdueOfferAnswered: true })),
+        ],
+      };
+  }
+}
+
+interface NoticeCardProps {
+  notice: Notice;
+  household: Household;
+  /** How many more of its kind are folded away. */
+  others: number;
+}
+
+export function NoticeCard({ notice, household, others }: NoticeCardProps): ReactElement {
+  const detail = others > 0 ? `And ${formatCount(others)} like it.` : undefined;
+  return <Callout {...describe(notice, household, useTracker())} detail={detail} />;
+}

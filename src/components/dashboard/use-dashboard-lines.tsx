@@ -1,0 +1,167 @@
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { deadlineLines } from "@/components/deadlines/deadline-row";
+import { ReminderBanner, useReminderTrouble } from "@/components/reminders/reminder-banner";
+import { goTo } from "@/components/shell/navigation";
+import { BlankSlate } from "@/components/ui/blank-slate";
+import { Button } from "@/components/ui/button";
+import { Banner } from "@/components/ui/callout";
+import { Copy } from "@/components/ui/copy";
+import { line, titled, type Line } from "@/components/ui/page-body";
+import { NoVehicles } from "@/components/vehicles/no-vehicles";
+import type { Agenda } from "@/domain/agenda";
+import type { Household } from "@/domain/household";
+import type { Notice } from "@/domain/notices";
+import { useNotices } from "@/hooks/use-notices";
+import { groupInto } from "@/lib/collections";
+import { countOf, formatCount } from "@/lib/format";
+import { DISCLAIMER } from "@/registry/disclaimer";
+
+import { fitAboveFirstRow } from "./fit-above-first-row";
+import { CountTiles, HeroCard } from "./hero-card";
+import { NoticeCard } from "./notice-card";
+
+const NOTICES_AT_A_TIME = 2;
+const ROWS_BEFORE_NOTICES = 2;
+
+const FOOTER = line("footer", () => (
+  <Copy kind="caption" className="px-4 pt-3 text-center">
+    {DISCLAIMER}
+  </Copy>
+));
+
+const when = (isShown: boolean, shown: Line): Line[] => (isShown ? [shown] : []);
+
+function useNoticeLines(household: Household): { lines: Line[]; folded: number; total: number } {
+  const notices = useNotices();
+  const [areAllShown, setAllShown] = useState(false);
+  const leading = [...groupInto(notices, ({ kind }) => kind).values()].slice(0, NOTICES_AT_A_TIME);
+  const hidden = notices.length - leading.length;
+  const card = (notice: Notice, others: number): Line =>
+    line(
+      `${notice.kind} ${"deadline" in notice ? notice.deadline.id : ""}`,
+      () => <NoticeCard notice={notice} household={household} others={others} />,
+      "notice",
+    );
+  const cards = areAllShown
+    ? notices.map((notice) => card(notice, 0))
+    : leading.flatMap((group) => group.slice(0, 1).map((notice) => card(notice, group.length - 1)));
+  const toggle = line("more notices", () => (
+    <Button
+      look="link"
+      label={areAllShown ? "Show fewer" : `${formatCount(hidden)} more`}
+      onPress={() => setAllShown(!areAllShown)}
+    />
+  ));
+  return {
+    lines: [...cards, ...when(hidden > 0, toggle)],
+    folded: leading.length,
+    total: notices.length,
+  };
+}
+
+function useSections({ overdue, upcoming, later }: Agenda, windowDays: number): Line[][] {
+  const [isLaterShown, setLaterShown] = useState(false);
+  const nothingUpcoming = [
+    line("nothing upcoming", () => (
+      <Copy className="px-1">{`Nothing is due in the next ${countOf(windowDays, "day")}.`}</Copy>
+    )),
+  ];
+  const laterToggle = line("later", () => (
+    <Button
+      label={`Later (${formatCount(later.length)})`}
+      icon={isLaterShown ? ChevronUp : ChevronDown}
+      isExpanded={isLaterShown}
+      onPress={() => setLaterShown(!isLaterShown)}
+    />
+  ));
+  return [
+    titled("Overdue", deadlineLines(overdue)),
+    titled("Upcoming", upcoming.length > 0 ? deadlineLines(upcoming) : nothingUpcoming),
+    [...when(later.length > 0, laterToggle), ...(isLaterShown ? deadlineLines(later) : [])],
+  ].filter((section) => section.length > 0);
+}
+
+interface Dashboard {
+  household: Household;
+  agenda: Agenda;
+  vehicleId: string | null;
+  showAllVehicles(): void;
+}
+
+/** Answers in order: is anything wrong, what is next, and will a reminder really come. */
+export function useDashboardLines({
+  household,
+  agenda,
+  vehicleId,
+  showAllVehicles,
+}: Dashboard): Line[] {
+  const { height, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const trouble = useReminderTrouble();
+  const notices = useNoticeLines(household);
+  const [firstSection = [], ...otherSections] = useSections(
+    agenda,
+    household.settings.upcomingWindowDays,
+  );
+  const first = agenda.overdue[0] ?? agenda.upcoming[0] ?? agenda.later[0];
+
+  const warnings = [
+    ...(trouble ? [line("banner", () => <ReminderBanner trouble={trouble} />)] : []),
+    ...when(
+      agenda.overdueElsewhere > 0,
+      line("elsewhere", () => (
+        <Banner
+          title={`${formatCount(agenda.overdueElsewhere)} overdue on other vehicles`}
+          onPress={showAllVehicles}
+        />
+      )),
+    ),
+  ];
+  if (household.vehicles.length === 0)
+    return [...warnings, line("no vehicles", () => <NoVehicles />), FOOTER];
+  if (!first) {
+    const noDeadlines = line("no deadlines", () => (
+      <BlankSlate
+        icon={CalendarPlus}
+        title="No deadlines"
+        message="Add the next insurance, road tax or inspection date to be reminded in time."
+      >
+        <Button
+          label="Add deadline"
+          icon={Plus}
+          look="main"
+          onPress={() => goTo.newDeadline(vehicleId)}
+        />
+      </BlankSlate>
+    ));
+    return [...warnings, ...notices.lines, noDeadlines, FOOTER];
+  }
+
+  const { hasTiles, hasNotices } = fitAboveFirstRow((height - top - bottom) / fontScale, {
+    warnings: warnings.length,
+    notices: notices.folded,
+    hasMoreButton: notices.total > notices.folded,
+  });
+  // Notices that do not fit above follow the first few rows, so a long list cannot bury them.
+  const noticesAt = hasNotices ? 0 : ROWS_BEFORE_NOTICES + 1;
+  return [
+    line("hero", () => <HeroCard first={first} overdue={agenda.overdue.length} />),
+    ...when(
+      hasTiles,
+      line("tiles", () => <CountTiles agenda={agenda} />),
+    ),
+    ...warnings,
+    ...firstSection.slice(0, noticesAt),
+    ...notices.lines,
+    ...firstSection.slice(noticesAt),
+    ...otherSections.flat(),
+    FOOTER,
+  ];
+}

@@ -1,0 +1,84 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+
+import { AttachmentEditor } from "@/components/attachments/attachment-editor";
+import { FormPage, type Leave } from "@/components/forms/form-page";
+import { useFormFiles } from "@/components/forms/use-form-files";
+import { goBack, returnToTabs } from "@/components/shell/navigation";
+import { showToast } from "@/components/ui/toast";
+import { changedFields } from "@/domain/edits";
+import { deadlineForm, type DeadlineEntry, type TypedDeadline } from "@/domain/forms";
+import { deadlineName, type Household } from "@/domain/household";
+import { useDraft } from "@/hooks/use-draft";
+import { useTracker } from "@/hooks/use-tracker";
+import { indexById } from "@/lib/collections";
+import { DEVICE_LOCALE } from "@/lib/format";
+import { LIMITS } from "@/registry/limits";
+
+import { DeadlineInputs } from "./deadline-inputs";
+import { ReminderInputs } from "./reminder-inputs";
+import { startingValues, type DeadlineFormParams } from "./starting-values";
+
+const resolver = zodResolver(deadlineForm(DEVICE_LOCALE));
+
+interface DeadlineFormProps {
+  household: Household;
+  params: DeadlineFormParams;
+}
+
+export function DeadlineForm({ household, params }: DeadlineFormProps): ReactElement {
+  const { records, reminders } = useTracker();
+  const original = indexById(household.deadlines).get(params.id);
+  const previous = indexById(household.deadlines).get(params.after);
+  const basis = original ?? previous;
+  const draft = useDraft("/deadline/edit");
+  const form = useForm<TypedDeadline, unknown, DeadlineEntry>({
+    resolver,
+    defaultValues: { ...startingValues(household, params), ...draft?.values },
+  });
+  const removedIds = useWatch({ control: form.control, name: "removedAttachmentIds" });
+  const kept = household.attachments.filter(
+    ({ id, deadlineId }) => deadlineId === params.id && !removedIds.includes(id),
+  );
+  const files = useFormFiles({
+    draft,
+    describeForm: () => ({ pathname: "/deadline/edit", params, values: form.getValues() }),
+    holds: LIMITS.attachmentsPerDeadline - kept.length,
+  });
+
+  async function save({ removedAttachmentIds, ...fields }: DeadlineEntry): Promise<Leave> {
+    const { added } = files;
+    if (original) {
+      await records.editDeadline(original.id, changedFields<typeof fields>(original, fields), {
+        added,
+        removedIds: removedAttachmentIds,
+      });
+    } else {
+      await records.addDeadline({ ...fields, previousDeadlineId: previous?.id ?? null }, added);
+    }
+    showToast("Deadline saved");
+    void reminders.askOnce();
+    return previous ? returnToTabs : goBack;
+  }
+
+  return (
+    <FormPage
+      title={original ? "Edit deadline" : previous ? "Next deadline" : "New deadline"}
+      caption={basis && deadlineName(household, basis)}
+      form={form}
+      hasUnsavedWork={files.added.length > 0 || previous !== undefined || draft !== null}
+      save={save}
+    >
+      <DeadlineInputs form={form} previous={previous} />
+      <ReminderInputs form={form} />
+      <AttachmentEditor
+        kept={kept}
+        files={files}
+        onRemove={(id) =>
+          form.setValue("removedAttachmentIds", [...removedIds, id], { shouldDirty: true })
+        }
+      />
+    </FormPage>
+  );
+}

@@ -1,0 +1,174 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import type { ReactElement } from "react";
+import { Controller, useController, useWatch, type UseFormReturn } from "react-hook-form";
+
+import { FormText } from "@/components/forms/form-text";
+import { MomentField } from "@/components/forms/moment-field";
+import { Button } from "@/components/ui/button";
+import { Callout } from "@/components/ui/callout";
+import { ChipChoice } from "@/components/ui/chips";
+import { choose } from "@/components/ui/choice-sheet";
+import { Copy } from "@/components/ui/copy";
+import { PickerField } from "@/components/ui/field";
+import { Panel } from "@/components/ui/panel";
+import { vehicleChoice } from "@/components/vehicles/vehicle-filter";
+import { formatDay } from "@/domain/calendar";
+import type { DeadlineEntry, TypedDeadline } from "@/domain/forms";
+import { vehicleName } from "@/domain/household";
+import { daySchema, type Deadline } from "@/domain/records";
+import { renewalOf } from "@/domain/series";
+import { useHousehold, useRecord, useTrackerState } from "@/hooks/use-tracker";
+import { countOf, formatKm } from "@/lib/format";
+import {
+  DEADLINE_TYPE_LABELS,
+  DEADLINE_TYPES,
+  TYPES_WITH_MILEAGE,
+} from "@/registry/deadline-types";
+
+import { DEADLINE_ICONS } from "./deadline-icons";
+
+export type DeadlineFormState = UseFormReturn<TypedDeadline, unknown, DeadlineEntry>;
+
+interface InputsProps {
+  form: DeadlineFormState;
+  /** The deadline that is being renewed. */
+  previous?: Deadline;
+}
+
+function VehicleInput({ form }: InputsProps): ReactElement {
+  const { vehicles } = useHousehold();
+  const { field, fieldState } = useController({ control: form.control, name: "vehicleId" });
+  const vehicle = useRecord("vehicles", field.value);
+  return (
+    <PickerField
+      label="Vehicle"
+      icon={ChevronDown}
+      placeholder="Choose a vehicle"
+      value={vehicle ? `${vehicle.plate} · ${vehicleName(vehicle)}` : ""}
+      error={fieldState.error?.message}
+      onPress={() => choose("Vehicle", vehicles.map(vehicleChoice), field.value, field.onChange)}
+    />
+  );
+}
+
+interface RenewalHintProps {
+  previous: Deadline;
+  dueDate: string;
+  onChange(day: string): void;
+}
+
+function RenewalHint({ previous, dueDate, onChange }: RenewalHintProps): ReactElement {
+  const { months, fromDueDate, fromCompletion } = renewalOf(previous, useHousehold().settings);
+  const starts = [
+    { name: "the last due date", start: previous.dueDate, result: fromDueDate },
+    { name: "the completion date", start: previous.completedAt, result: fromCompletion },
+  ];
+  const used = starts.find(({ result }) => result === dueDate);
+  return (
+    <>
+      {used?.start && (
+        <Copy kind="caption">{`${countOf(months, "month")} after ${used.name}, ${formatDay(used.start)}.`}</Copy>
+      )}
+      {starts.map(
+        ({ name, result }) =>
+          result &&
+          result !== dueDate && (
+            <Button
+              key={name}
+              label={`Count from ${name}: ${formatDay(result)}`}
+              onPress={() => onChange(result)}
+            />
+          ),
+      )}
+    </>
+  );
+}
+
+function DueDateInput({ form, previous }: InputsProps): ReactElement {
+  const today = useTrackerState((state) => state.today);
+  const { field, fieldState } = useController({ control: form.control, name: "dueDate" });
+  const isPast = daySchema.safeParse(field.value).success && field.value < today;
+  return (
+    <>
+      <MomentField
+        mode="date"
+        label="Due date"
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
+      {isPast && (
+        <Callout
+          tone="soon"
+          title="This date is in the past"
+          detail="You can save it, and it will show as overdue."
+        />
+      )}
+      {previous && (
+        <RenewalHint previous={previous} dueDate={field.value} onChange={field.onChange} />
+      )}
+    </>
+  );
+}
+
+export function DeadlineInputs({ form, previous }: InputsProps): ReactElement {
+  const { control } = form;
+  const [type, vehicleId] = useWatch({ control, name: ["type", "vehicleId"] });
+  const vehicle = useRecord("vehicles", vehicleId);
+  const lastThreshold = previous?.mileageThresholdKm ?? null;
+  const thresholdHint = [
+    "Optional, in kilometres.",
+    vehicle && `The odometer shows ${formatKm(vehicle.mileageKm)}.`,
+    lastThreshold !== null && `The last threshold was ${formatKm(lastThreshold)}.`,
+  ];
+  return (
+    <Panel>
+      <VehicleInput form={form} />
+      <Controller
+        control={control}
+        name="type"
+        render={({ field }) => (
+          <ChipChoice
+            label="Type"
+            options={DEADLINE_TYPES}
+            labels={DEADLINE_TYPE_LABELS}
+            icons={DEADLINE_ICONS}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormText
+        control={control}
+        name="title"
+        label="Title"
+        placeholder={type === "custom" ? "Such as Parking permit" : DEADLINE_TYPE_LABELS[type]}
+      />
+      <DueDateInput form={form} previous={previous} />
+      {TYPES_WITH_MILEAGE.includes(type) && (
+        <FormText
+          control={control}
+          name="mileageThresholdKm"
+          label="Mileage threshold"
+          hint={thresholdHint.filter(Boolean).join(" ")}
+          inputMode="numeric"
+        />
+      )}
+      <FormText
+        control={control}
+        name="amount"
+        label="Amount"
+        placeholder="Optional"
+        inputMode="decimal"
+      />
+      <FormText
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Optional"
+        multiline
+        className="min-h-24"
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,57 @@
+import BellOff from "lucide-react-native/icons/bell-off";
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+
+import { ReminderChoices } from "@/components/reminders/reminder-choices";
+import { Callout } from "@/components/ui/callout";
+import { Copy } from "@/components/ui/copy";
+import { Panel } from "@/components/ui/panel";
+import { formatDay } from "@/domain/calendar";
+import { daySchema } from "@/domain/records";
+import type { ReminderRule } from "@/domain/reminder-plan";
+import { useReminderLister } from "@/hooks/use-reminder-lister";
+
+import type { DeadlineFormState } from "./deadline-inputs";
+
+function Preview({ rule }: { rule: ReminderRule }): ReactElement {
+  const remindersOf = useReminderLister();
+  if (!daySchema.safeParse(rule.dueDate).success) {
+    return <Copy>Choose the due date to see when you will be reminded.</Copy>;
+  }
+  const days = remindersOf(rule).flatMap(({ day, hasPassed }) => (hasPassed ? [] : formatDay(day)));
+  return days.length > 0 ? (
+    <Copy>{`Reminders at ${rule.reminderTime} on ${days.join(", ")}.`}</Copy>
+  ) : (
+    <Callout
+      tone="soon"
+      icon={BellOff}
+      title="No reminder will come"
+      detail={
+        rule.reminderOffsetsDays.length > 0
+          ? "Their times have all passed."
+          : "No advance notice is chosen."
+      }
+    />
+  );
+}
+
+export function ReminderInputs({ form }: { form: DeadlineFormState }): ReactElement {
+  const [dueDate, offsets, time, sound] = useWatch({
+    control: form.control,
+    name: ["dueDate", "reminderOffsetsDays", "reminderTime", "reminderSound"],
+  });
+  const asEdit = { shouldDirty: true };
+  return (
+    <Panel title="Reminders">
+      <ReminderChoices
+        offsets={offsets}
+        time={time}
+        sound={sound}
+        onOffsets={(value) => form.setValue("reminderOffsetsDays", value, asEdit)}
+        onTime={(value) => form.setValue("reminderTime", value, asEdit)}
+        onSound={(value) => form.setValue("reminderSound", value, asEdit)}
+      />
+      <Preview rule={{ dueDate, reminderOffsetsDays: offsets, reminderTime: time }} />
+    </Panel>
+  );
+}

@@ -1,0 +1,88 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+
+import { withProgress } from "@/components/ui/progress-dialog";
+import { useTracker } from "@/hooks/use-tracker";
+import { messageOf } from "@/lib/refusal";
+import type { OutsideFile } from "@/platform/disk.types";
+import type { ImportedFile } from "@/services/attachments/import-file";
+import type { FormDraft } from "@/storage/device-notes";
+
+export type PickSource = "camera" | "library" | "files";
+
+export interface FormFiles {
+  /** Copied into app storage for this form, and deleted again unless it is saved. */
+  added: readonly ImportedFile[];
+  /** Why files of the last pick were left out. */
+  refusals: readonly string[];
+  pick(source: PickSource): void;
+  drop(path: string): void;
+}
+
+interface FormFilesOptions {
+  /** The draft that this form resumes, if Android closed the app behind a picker. */
+  draft: FormDraft | null;
+  describeForm(): Omit<FormDraft, "files">;
+  /** How many files the form can add. A new photo replaces the last. */
+  holds: number | "one photo";
+}
+
+export function useFormFiles({ draft, describeForm, holds }: FormFilesOptions): FormFiles {
+  const {
+    device: { pickers },
+    files,
+    notebook,
+  } = useTracker();
+  const [added, setAdded] = useState<readonly ImportedFile[]>(draft?.files ?? []);
+  const [refusals, setRefusals] = useState<readonly string[]>([]);
+  const everAdded = useRef(added.map(({ file }) => file.path));
+  const isPicking = useRef(false);
+  const replaces = holds === "one photo";
+  const room = replaces ? 1 : holds - added.length;
+
+  async function take(pick: () => Promise<OutsideFile[]>): Promise<void> {
+    // A second pick while one is open throws.
+    if (isPicking.current) return;
+    isPicking.current = true;
+    try {
+      if (pickers.mayCloseApp)
+        await notebook.note({ draft: { ...describeForm(), files: [...added] } });
+      const picked = await pick();
+      if (picked.length === 0) return;
+      const result = await withProgress(
+        "Adding files",
+        (job) => files.importFiles(picked, room, replaces ? "image" : undefined, job.onProgress),
+        false,
+      );
+      everAdded.current.push(...result.imported.map(({ file }) => file.path));
+      setAdded((earlier) =>
+        replaces && result.imported.length > 0 ? result.imported : [...earlier, ...result.imported],
+      );
+      setRefusals(result.refusals);
+    } catch (error) {
+      setRefusals([messageOf(error)]);
+    } finally {
+      isPicking.current = false;
+      if (pickers.mayCloseApp) await notebook.note({ draft: null });
+    }
+  }
+
+  const resume = useEffectEvent(() => draft && take(pickers.takeInterruptedPick));
+  useEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- state is set once the picker answers
+    void resume();
+    const paths = everAdded.current;
+    return () => void (paths.length > 0 && files.abandonFiles(paths));
+  }, [files]);
+
+  const sources: Record<PickSource, () => Promise<OutsideFile[]>> = {
+    camera: pickers.takePhoto,
+    library: () => pickers.pickImages(room),
+    files: () => pickers.pickDocuments(room),
+  };
+  return {
+    added,
+    refusals,
+    pick: (source) => void take(sources[source]),
+    drop: (path) => setAdded(added.filter(({ file }) => file.path !== path)),
+  };
+}

@@ -1,0 +1,91 @@
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import type { z } from "zod";
+
+import { Button } from "@/components/ui/button";
+import { Dialog } from "@/components/ui/dialog";
+import { TextField } from "@/components/ui/field";
+import { showOverlay, type Close } from "@/components/ui/overlay-host";
+import { messageOf } from "@/lib/refusal";
+
+interface InputProps {
+  value: string;
+  onChange(value: string): void;
+  error: string | undefined;
+  submit(): void;
+}
+
+interface ValueRequest<Value> {
+  title: string;
+  action: string;
+  initial: string;
+  schema: z.ZodType<Value, string>;
+  /** If it fails, the dialog stays as typed and shows why. */
+  save(value: Value): Promise<void> | void;
+  Input(props: InputProps): ReactNode;
+  usesKeyboard?: boolean;
+}
+
+function ValueDialog<Value>({
+  request,
+  close,
+}: {
+  request: ValueRequest<Value>;
+  close: Close<true>;
+}): ReactElement {
+  const [value, onChange] = useState(request.initial);
+  const [error, setError] = useState<string>();
+  const isSaving = useRef(false);
+
+  async function save(): Promise<void> {
+    const parsed = request.schema.safeParse(value);
+    if (!parsed.success) return setError(parsed.error.issues[0]?.message);
+    if (isSaving.current) return;
+    isSaving.current = true;
+    try {
+      await request.save(parsed.data);
+      close(true);
+    } catch (failure) {
+      setError(messageOf(failure));
+      isSaving.current = false;
+    }
+  }
+
+  const submit = (): void => void save();
+  return (
+    <Dialog title={request.title} isAtTop={request.usesKeyboard}>
+      <request.Input value={value} onChange={onChange} error={error} submit={submit} />
+      <Button label={request.action} look="main" onPress={submit} />
+      <Button label="Cancel" onPress={close} />
+    </Dialog>
+  );
+}
+
+/** Asks for one value and saves it. False if the owner cancels. */
+export async function askForValue<Value>(request: ValueRequest<Value>): Promise<boolean> {
+  const saved = await showOverlay<true>(request.title, (close) => (
+    <ValueDialog request={request} close={close} />
+  ));
+  return saved ?? false;
+}
+
+type NumberRequest = Omit<ValueRequest<number>, "Input"> & { label: string; hint?: string };
+
+export function askForNumber({ label, hint, ...request }: NumberRequest): void {
+  void askForValue({
+    ...request,
+    usesKeyboard: true,
+    Input: ({ value, onChange, error, submit }) => (
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        inputMode="numeric"
+        label={label}
+        hint={hint}
+        error={error}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={submit}
+      />
+    ),
+  });
+}

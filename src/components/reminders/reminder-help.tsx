@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from "react";
+import { Platform, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Copy } from "@/components/ui/copy";
+
+const TIPS = Platform.select<[title: string, advice: string][]>({
+  android: [
+    [
+      "Unused apps are paused",
+      "After a few months Android pauses an app and drops its reminders. In this app's system settings, switch off “Pause app activity if unused”.",
+    ],
+    [
+      "Exact alarms",
+      "Allow “Alarms & reminders” there too. Without it, a reminder may be an hour or more late.",
+    ],
+    [
+      "Battery savers",
+      "Some phones stop the reminders of apps that they restrict. Set this app's battery use to “Unrestricted”.",
+    ],
+    [
+      "After a force stop or travel",
+      "Open the app once, and it schedules everything again. A reminder that falls while the phone is off is lost.",
+    ],
+  ],
+  ios: [
+    [
+      "Focus and summaries",
+      "A Focus or the Scheduled Summary can hold reminders back. Allow this app to deliver immediately.",
+    ],
+    [
+      "Offloaded apps",
+      "iOS can remove an app that you seldom use. Switch off “Offload Unused Apps” in the system's settings.",
+    ],
+    ["After travel", "Open the app once, and it schedules everything again for the new time zone."],
+  ],
+  default: [
+    [
+      "Keep the page open",
+      "A browser shows reminders only while this page is open and the computer is awake. Phone browsers mostly show none.",
+    ],
+    [
+      "On an Android phone",
+      "In the phone app's system settings, switch off “Pause app activity if unused”, allow exact alarms, and keep battery savers from restricting it.",
+    ],
+  ],
+});
+
+export function ReminderHelp(): ReactElement {
+  const [isShown, setShown] = useState(false);
+  return (
+    <>
+      <Button
+        look="link"
+        label="Not getting reminders?"
+        isExpanded={isShown}
+        onPress={() => setShown(!isShown)}
+      />
+      {isShown &&
+        TIPS.map(([title, advice]) => (
+          <View key={title}>
+            <Copy kind="control">{title}</Copy>
+            <Copy>{advice}</Copy>
+          </View>
+        ))}
+    </>
+  );
+}

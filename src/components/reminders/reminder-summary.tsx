@@ -1,0 +1,96 @@
+import BellRing from "lucide-react-native/icons/bell-ring";
+import ExternalLink from "lucide-react-native/icons/external-link";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import { Callout } from "@/components/ui/callout";
+import { Copy } from "@/components/ui/copy";
+import { attempt } from "@/components/ui/dialog";
+import { Fact } from "@/components/ui/panel";
+import { Tag } from "@/components/ui/tag";
+import { formatDay } from "@/domain/calendar";
+import { useTracker, useTrackerState } from "@/hooks/use-tracker";
+import { countOf } from "@/lib/format";
+import { LIMITS } from "@/registry/limits";
+import { SOUND_LABELS } from "@/registry/sounds";
+import { remindersOffReason } from "@/store/selectors";
+
+function Permission(): ReactElement {
+  const { device, reminders } = useTracker();
+  const { openSystemSettings } = device.notifications;
+  const access = useTrackerState((state) => state.reminders.access);
+  const offReason = useTrackerState(remindersOffReason);
+  const advice = {
+    askable: "The app is not allowed to show notifications yet, so none will come.",
+    blocked: `Notifications are blocked, so none will come. Allow them in ${openSystemSettings ? "the system's settings" : "this site's settings in your browser"}.`,
+    unsupported: "This browser cannot show notifications. Check the dashboard instead.",
+  };
+  const isAllowed = access?.permission === "granted";
+  return (
+    <>
+      <Fact label="Notification permission">
+        {isAllowed ? (
+          <Tag tone="done">Allowed</Tag>
+        ) : offReason ? (
+          <Tag tone="late">Not allowed</Tag>
+        ) : (
+          <Tag>{access ? "Not asked yet" : "Not known"}</Tag>
+        )}
+      </Fact>
+      {offReason && <Callout tone="late" title="Reminders are off" detail={advice[offReason]} />}
+      {access?.blockedSounds.map((sound) => (
+        <Callout
+          key={sound}
+          tone="late"
+          title={`Reminders with the sound “${SOUND_LABELS[sound]}” are blocked`}
+          detail="Switch their category on in the system's notification settings."
+        />
+      ))}
+      {access?.permission === "askable" && (
+        <Button
+          label="Turn on reminders"
+          look="main"
+          onPress={() => void reminders.requestPermission()}
+        />
+      )}
+      {openSystemSettings && (
+        <Button
+          label="Open system settings"
+          icon={ExternalLink}
+          onPress={() => attempt("The settings did not open", openSystemSettings)}
+        />
+      )}
+    </>
+  );
+}
+
+/** What the system holds, and whatever stands between that and a reminder on the screen. */
+export function ReminderSummary(): ReactElement {
+  const { device, reminders } = useTracker();
+  const scheduled = useTrackerState((state) => state.notes.scheduled.length);
+  const { openBy, hasFailed } = useTrackerState((state) => state.reminders);
+  return (
+    <>
+      <Copy kind="subtitle">{`${countOf(scheduled, "reminder")} scheduled`}</Copy>
+      {hasFailed && (
+        <Callout
+          tone="late"
+          title="Some reminders could not be scheduled"
+          actions={[{ label: "Try again", onPress: () => void reminders.refresh() }]}
+        />
+      )}
+      {openBy && (
+        <Callout
+          tone="soon"
+          icon={BellRing}
+          title="Some far reminders are not yet scheduled"
+          detail={`Only the earliest ${LIMITS.scheduledReminders} can be. Open the app by ${formatDay(openBy)} to schedule more.`}
+        />
+      )}
+      {device.notifications.needsOpenApp && (
+        <Copy>In a browser, reminders show only while this page is open.</Copy>
+      )}
+      <Permission />
+    </>
+  );
+}

@@ -1,0 +1,181 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { Controller, useForm, useWatch } from "react-hook-form";
+
+import { StoredImage } from "@/components/attachments/stored-image";
+import { FormPage, type Leave } from "@/components/forms/form-page";
+import { FormText } from "@/components/forms/form-text";
+import { PickButtons } from "@/components/forms/pick-buttons";
+import { useFormFiles } from "@/components/forms/use-form-files";
+import { goBack, returnToTabs } from "@/components/shell/navigation";
+import { Button } from "@/components/ui/button";
+import { ChipChoice } from "@/components/ui/chips";
+import { confirm } from "@/components/ui/dialog";
+import { Panel } from "@/components/ui/panel";
+import { showToast } from "@/components/ui/toast";
+import { changedFields, withoutVehicle, type VehicleFields } from "@/domain/edits";
+import { vehicleForm, type TypedVehicle } from "@/domain/forms";
+import type { Household } from "@/domain/household";
+import type { Vehicle } from "@/domain/records";
+import { useDraft } from "@/hooks/use-draft";
+import { useHousehold, useTracker, useTrackerState } from "@/hooks/use-tracker";
+import { countOf } from "@/lib/format";
+import { FUEL_LABELS, FUELS, VEHICLE_KIND_LABELS, VEHICLE_KINDS } from "@/registry/vehicle-options";
+
+import { VEHICLE_ICONS } from "./vehicle-picture";
+
+const startingValues = (vehicle?: Vehicle): TypedVehicle => ({
+  kind: vehicle?.kind ?? "car",
+  make: vehicle?.make ?? "",
+  model: vehicle?.model ?? "",
+  plate: vehicle?.plate ?? "",
+  year: String(vehicle?.year ?? ""),
+  fuel: vehicle?.fuel ?? "petrol",
+  mileageKm: String(vehicle?.mileageKm ?? ""),
+  photoPath: vehicle?.photoPath ?? null,
+});
+
+function confirmRemoval(household: Household, { id, plate }: Vehicle): Promise<boolean> {
+  const rest = withoutVehicle(household, id);
+  const deadlines = countOf(household.deadlines.length - rest.deadlines.length, "deadline");
+  const attachments = countOf(household.attachments.length - rest.attachments.length, "attachment");
+  return confirm({
+    title: `Delete ${plate}?`,
+    body: `Its ${deadlines} and ${attachments} go too, with its history and reminders. This cannot be undone.`,
+    action: "Delete vehicle",
+  });
+}
+
+export function VehicleForm({ original }: { original: Vehicle | undefined }): ReactElement {
+  const { records } = useTracker();
+  const household = useHousehold();
+  const today = useTrackerState((state) => state.today);
+  const draft = useDraft("/vehicle/edit");
+  const others = household.vehicles.filter(({ id }) => id !== original?.id);
+  const form = useForm<TypedVehicle, unknown, VehicleFields>({
+    resolver: zodResolver(vehicleForm(others, today)),
+    defaultValues: { ...startingValues(original), ...draft?.values },
+  });
+  const { control } = form;
+  const files = useFormFiles({
+    draft,
+    describeForm: () => ({
+      pathname: "/vehicle/edit",
+      params: { id: original?.id ?? "" },
+      values: form.getValues(),
+    }),
+    holds: "one photo",
+  });
+  const newPhoto = files.added[0]?.file;
+  const keptPhotoPath = useWatch({ control, name: "photoPath" });
+  const photoPath = newPhoto?.path ?? keptPhotoPath;
+
+  async function save(entry: VehicleFields): Promise<Leave> {
+    const fields = { ...entry, photoPath };
+    if (original) {
+      await records.editVehicle(
+        original.id,
+        changedFields<VehicleFields>(original, fields),
+        newPhoto,
+      );
+      return goBack;
+    }
+    const id = await records.addVehicle(fields, newPhoto);
+    return () => router.replace({ pathname: "/vehicle", params: { id } });
+  }
+
+  async function remove(vehicle: Vehicle): Promise<Leave | null> {
+    if (!(await confirmRemoval(household, vehicle))) return null;
+    await records.removeVehicle(vehicle.id);
+    showToast("Vehicle deleted");
+    return returnToTabs;
+  }
+
+  function removePhoto(): void {
+    if (newPhoto) files.drop(newPhoto.path);
+    form.setValue("photoPath", null, { shouldDirty: true });
+  }
+
+  return (
+    <FormPage
+      title={original ? "Edit vehicle" : "New vehicle"}
+      caption={original?.plate}
+      form={form}
+      hasUnsavedWork={newPhoto !== undefined || draft !== null}
+      save={save}
+      remove={original && (() => remove(original))}
+    >
+      <Panel>
+        <Controller
+          control={control}
+          name="kind"
+          render={({ field }) => (
+            <ChipChoice
+              label="Kind"
+              options={VEHICLE_KINDS}
+              labels={VEHICLE_KIND_LABELS}
+              icons={VEHICLE_ICONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <FormText
+          control={control}
+          name="make"
+          label="Make"
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <FormText
+          control={control}
+          name="model"
+          label="Model"
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <FormText
+          control={control}
+          name="plate"
+          label="Plate"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          className="font-plate"
+        />
+        <FormText control={control} name="year" label="Year" inputMode="numeric" />
+        <FormText
+          control={control}
+          name="mileageKm"
+          label="Mileage"
+          hint="In kilometres."
+          inputMode="numeric"
+        />
+        <Controller
+          control={control}
+          name="fuel"
+          render={({ field }) => (
+            <ChipChoice
+              label="Fuel"
+              options={FUELS}
+              labels={FUEL_LABELS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Panel>
+      <Panel title="Photo">
+        {photoPath && (
+          <StoredImage
+            path={photoPath}
+            label="The vehicle's photo"
+            className="aspect-video w-full rounded-control"
+          />
+        )}
+        <PickButtons files={files} />
+        {photoPath && <Button label="Remove photo" onPress={removePhoto} />}
+      </Panel>
+    </FormPage>
+  );
+}

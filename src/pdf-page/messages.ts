@@ -1,0 +1,16 @@
+/** What the app sends to the page. A phone sends the file as base64 pieces, a browser as a blob. */
+export interface PageCommand {
+  base64?: string;
+  blob?: Blob;
+  open?: true;
+  zoom?: number;
+}
+
+export type PdfFault = "locked" | "damaged";
+
+/** What the page answers. */
+export type PageReport = "ready" | PdfFault;
+
+export function isPdfFault(report: unknown): report is PdfFault {
+  return report === "locked" || report === "damaged";
+}
