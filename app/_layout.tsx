@@ -10,7 +10,6 @@ import { CrashBoundary } from "@/components/shell/crash-boundary";
 import { LaunchGate } from "@/components/shell/launch-gate";
 import { OverlayHost } from "@/components/ui/overlay-host";
 import { ToastHost } from "@/components/ui/toast";
-import { TrackerProvider } from "@/providers/tracker-provider";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -21,14 +20,12 @@ export default function Root(): ReactElement {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <TrackerProvider>
-          <StatusBar style="auto" />
-          <CrashBoundary>
-            <LaunchGate />
-            <ToastHost />
-            <OverlayHost />
-          </CrashBoundary>
-        </TrackerProvider>
+        <StatusBar style="auto" />
+        <CrashBoundary>
+          <LaunchGate />
+          <ToastHost />
+          <OverlayHost />
+        </CrashBoundary>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -15,6 +15,10 @@ export type Notice =
   | { kind: "reminders run out"; openBy: Day }
   | { kind: "skipped by zone" | "mileage reached" | "no next date"; deadline: Deadline };
 
+export function isPressing({ kind }: Notice): boolean {
+  return kind !== "backup due" && kind !== "overdue offer";
+}
+
 export interface Circumstances {
   today: Day;
   schedulingFailed: boolean;

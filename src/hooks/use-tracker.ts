@@ -1,16 +1,13 @@
-import { use } from "react";
 import { useStore } from "zustand";
 
 import type { Household } from "@/domain/household";
 import { indexById } from "@/lib/collections";
-import { TrackerContext } from "@/providers/tracker-context";
+import { appTracker } from "@/providers/app-tracker";
 import { householdOf, type TrackerState } from "@/store/state";
 import type { Tracker } from "@/store/tracker";
 
 export function useTracker(): Tracker {
-  const tracker = use(TrackerContext);
-  if (!tracker) throw new Error("No TrackerProvider is above this component.");
-  return tracker;
+  return appTracker;
 }
 
 export function useTrackerState<Slice>(select: (state: TrackerState) => Slice): Slice {

@@ -1,4 +1,6 @@
+import { randomUUID } from "expo-crypto";
 import { getDocumentAsync, type DocumentPickerOptions } from "expo-document-picker";
+import { Directory, File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import { Platform } from "react-native";
 
@@ -27,6 +29,31 @@ const imagesOf = (result: ImagePicker.ImagePickerResult): OutsideFile[] =>
     size: fileSize ?? null,
   }));
 
+let isImagePickOpen = false;
+
+/** If Android rebuilds the screens behind this picker, it never answers and then cancels every later pick. */
+async function pickWith(
+  launch: () => Promise<ImagePicker.ImagePickerResult>,
+): Promise<OutsideFile[]> {
+  if (isImagePickOpen && Platform.OS === "android") {
+    throw new Refusal(
+      "The photo picker is stuck. Choose a file instead, or save, close the app fully and open it again.",
+    );
+  }
+  isImagePickOpen = true;
+  return imagesOf(await launch().finally(() => (isImagePickOpen = false)));
+}
+
+/** iOS hands over a copy in a folder that it seldom empties. On Android it is the owner's original. */
+async function adopt(uri: string): Promise<string> {
+  if (Platform.OS !== "ios") return uri;
+  const folder = new Directory(Paths.cache, "DocumentPicker", randomUUID());
+  folder.create({ intermediates: true });
+  const copy = new File(uri);
+  await copy.move(folder);
+  return copy.uri;
+}
+
 async function pickFiles(options: DocumentPickerOptions): Promise<OutsideFile[]> {
   // Android would copy a whole file, with the screen frozen, before its size can be checked.
   const { assets } = await getDocumentAsync({
@@ -34,7 +61,13 @@ async function pickFiles(options: DocumentPickerOptions): Promise<OutsideFile[]>
     copyToCacheDirectory: false,
     base64: false,
   });
-  return (assets ?? []).map(({ uri, name, size }) => ({ uri, name, size: size ?? null }));
+  return Promise.all(
+    (assets ?? []).map(async ({ uri, name, size }) => ({
+      uri: await adopt(uri),
+      name,
+      size: size ?? null,
+    })),
+  );
 }
 
 export const pickers: Pickers = {
@@ -45,12 +78,12 @@ export const pickers: Pickers = {
         "The app is not allowed to use the camera. Allow it in the system's settings, or choose a file instead.",
       );
     }
-    return imagesOf(await ImagePicker.launchCameraAsync(IMAGE_OPTIONS));
+    return pickWith(() => ImagePicker.launchCameraAsync(IMAGE_OPTIONS));
   },
   // The photo library needs no permission on either system.
-  pickImages: async (limit) =>
-    imagesOf(
-      await ImagePicker.launchImageLibraryAsync({
+  pickImages: (limit) =>
+    pickWith(() =>
+      ImagePicker.launchImageLibraryAsync({
         ...IMAGE_OPTIONS,
         allowsMultipleSelection: limit > 1,
         selectionLimit: limit,

@@ -3,36 +3,40 @@ import { shareAsync } from "expo-sharing";
 
 import { messageOf, Refusal } from "@/lib/refusal";
 
-import type { Sharing } from "./sharing.types";
+import type { OutgoingFile, Sharing } from "./sharing.types";
 
-async function pickFolder(): Promise<Directory | null> {
+async function copyInto(folder: Directory, { uri, name }: OutgoingFile): Promise<void> {
+  // An Android provider's addresses need not hold names, so the copy is known only by being new.
+  const earlier = new Set(folder.list().map((entry) => entry.uri));
+  const added = (): (File | Directory)[] =>
+    folder.list().filter((entry) => !earlier.has(entry.uri));
+  const source = new File(uri);
   try {
-    return await Directory.pickDirectoryAsync();
+    await source.copy(folder);
+    if (!added().some(({ size }) => size === source.size))
+      throw new Error("The copy is incomplete.");
   } catch (error) {
-    // Both systems report a cancelled picker as an error, with different codes.
-    if (messageOf(error).includes("cancelled by the user")) return null;
+    if (/already exists|Code=516/.test(messageOf(error))) {
+      throw new Refusal(`That folder already has a file named ${name}.`);
+    }
+    // Another app may have added a file meanwhile, so only one with this name is deleted.
+    added()
+      .find((entry) => entry.name === name)
+      ?.delete();
     throw error;
   }
 }
 
 export const sharing: Sharing = {
   share: ({ uri, name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
-  async saveToFolder({ uri, name }) {
-    const folder = await pickFolder();
-    if (!folder) return false;
-    // An Android folder's children have no address that can be built from a name.
-    const findCopy = (): File | Directory | undefined =>
-      folder.list().find((entry) => entry.name === name);
-    if (findCopy()) throw new Refusal(`That folder already has a file named ${name}.`);
-    const source = new File(uri);
+  async pickFolder() {
     try {
-      await source.copy(folder);
-      const copy = findCopy();
-      if (copy && copy.size !== source.size) throw new Error("The copy is incomplete.");
+      const folder = await Directory.pickDirectoryAsync();
+      return { save: (file) => copyInto(folder, file) };
     } catch (error) {
-      findCopy()?.delete();
+      // Both systems report a cancelled picker as an error, with different codes.
+      if (messageOf(error).includes("cancelled by the user")) return null;
       throw error;
     }
-    return true;
   },
 };

@@ -8,6 +8,6 @@ export interface OutgoingFile {
 export interface Sharing {
   /** Opens the share sheet, or downloads in a browser. It resolves alike on save and on cancel. */
   share(file: OutgoingFile): Promise<void>;
-  /** Copies into a folder that the owner picks; false if they cancel. Null in a browser. */
-  saveToFolder: ((file: OutgoingFile) => Promise<boolean>) | null;
+  /** Gives null if the owner cancels. A browser has no such picker. */
+  pickFolder: (() => Promise<{ save(file: OutgoingFile): Promise<void> } | null>) | null;
 }

@@ -4,5 +4,5 @@ export const sharing: Sharing = {
   async share({ uri, name }) {
     Object.assign(document.createElement("a"), { href: uri, download: name }).click();
   },
-  saveToFolder: null,
+  pickFolder: null,
 };

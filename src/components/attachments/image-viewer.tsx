@@ -8,11 +8,23 @@ import type { ViewerProps } from "./viewer.types";
 
 const CLOSEST = 8;
 
+// The image is decoded for a box twice the screen's size and shown at half. That keeps it sharp
+// when zoomed, while decoding a large photo in full would crash Android.
+const DOUBLE_BOX = {
+  position: "absolute",
+  left: "-50%",
+  top: "-50%",
+  width: "200%",
+  height: "200%",
+} as const;
+
 export function ImageViewer({ uri, label, zoom, onFault }: ViewerProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const scale = useSharedValue(zoom);
   const shift = useSharedValue({ x: 0, y: 0 });
-  useEffect(() => scale.set(zoom), [scale, zoom]);
+  useEffect(() => {
+    scale.set(zoom);
+  }, [scale, zoom]);
 
   function withinEdges(x: number, y: number): { x: number; y: number } {
     "worklet";
@@ -33,18 +45,17 @@ export function ImageViewer({ uri, label, zoom, onFault }: ViewerProps): ReactEl
   );
   const placement = useAnimatedStyle(() => {
     const { x, y } = withinEdges(shift.get().x, shift.get().y);
-    return { transform: [{ translateX: x }, { translateY: y }, { scale: scale.get() }] };
+    return { transform: [{ translateX: x }, { translateY: y }, { scale: scale.get() / 2 }] };
   });
 
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} className="flex-1 overflow-hidden">
-        <Animated.View style={[StyleSheet.absoluteFill, placement]}>
+        <Animated.View style={[DOUBLE_BOX, placement]}>
           <Image
             source={{ uri }}
             alt={label}
             contentFit="contain"
-            allowDownscaling={false}
             cachePolicy="none"
             style={StyleSheet.absoluteFill}
             onError={() => onFault("undisplayable")}

@@ -20,7 +20,9 @@ export function PdfViewer({ uri, label, zoom, onFault }: ViewerProps): ReactElem
   const send = (command: PageCommand): void =>
     webView.current?.postMessage(JSON.stringify(command));
 
-  useEffect(() => send({ zoom }), [zoom]);
+  useEffect(() => {
+    send({ zoom });
+  }, [zoom]);
   useEffect(() => {
     if (assetError) onFault("undisplayable");
   }, [assetError, onFault]);

@@ -13,7 +13,9 @@ export function PdfViewer({ uri, label, zoom, onFault }: ViewerProps): ReactElem
   const send = (command: PageCommand): void =>
     frame.current?.contentWindow?.postMessage(command, "*");
 
-  useEffect(() => send({ zoom }), [zoom]);
+  useEffect(() => {
+    send({ zoom });
+  }, [zoom]);
   useEffect(() => {
     function listen({ source, data }: MessageEvent<unknown>): void {
       if (source !== frame.current?.contentWindow) return;

@@ -17,15 +17,16 @@ async function handOver(
   { device: { disk, sharing } }: Tracker,
   backup: CreatedBackup,
 ): Promise<boolean> {
-  const { saveToFolder } = sharing;
+  const { pickFolder } = sharing;
   const { name } = backup;
 
   const send = (way: Way): Promise<boolean> =>
     withAddress(disk.cache, backup.path, async (uri) => {
       const file = { uri, name, mimeType: "application/zip" };
-      if (way === "folder" && saveToFolder) return saveToFolder(file);
-      await sharing.share(file);
-      return false;
+      if (way === "share") await sharing.share(file);
+      const folder = way === "folder" ? await pickFolder?.() : null;
+      if (folder) await withProgress("Saving the backup", () => folder.save(file), false);
+      return Boolean(folder);
     }).catch(async (error: unknown) => {
       await tell("The file was not handed over", messageOf(error));
       return false;
@@ -39,10 +40,10 @@ async function handOver(
       body: `The file is ${name} (${formatBytes(backup.size)}). Keep a copy away from this device. Anyone who holds the file can read it.`,
       answers: [
         { value: "kept", label: "Yes, it is saved" },
-        ...(saveToFolder
+        ...(pickFolder
           ? [{ value: "folder", label: "Save to folder", look: "plain" } as const]
           : []),
-        { value: "share", label: saveToFolder ? "Share again" : "Download again", look: "plain" },
+        { value: "share", label: pickFolder ? "Share again" : "Download again", look: "plain" },
       ],
       leave: "No",
     });

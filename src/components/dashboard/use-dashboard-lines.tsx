@@ -17,7 +17,7 @@ import { line, titled, type Line } from "@/components/ui/page-body";
 import { NoVehicles } from "@/components/vehicles/no-vehicles";
 import type { Agenda } from "@/domain/agenda";
 import type { Household } from "@/domain/household";
-import type { Notice } from "@/domain/notices";
+import { isPressing, type Notice } from "@/domain/notices";
 import { useNotices } from "@/hooks/use-notices";
 import { groupInto } from "@/lib/collections";
 import { countOf, formatCount } from "@/lib/format";
@@ -28,7 +28,7 @@ import { CountTiles, HeroCard } from "./hero-card";
 import { NoticeCard } from "./notice-card";
 
 const NOTICES_AT_A_TIME = 2;
-const ROWS_BEFORE_NOTICES = 2;
+const ROWS_BEFORE_NOTICES = 3;
 
 const FOOTER = line("footer", () => (
   <Copy kind="caption" className="px-4 pt-3 text-center">
@@ -38,7 +38,12 @@ const FOOTER = line("footer", () => (
 
 const when = (isShown: boolean, shown: Line): Line[] => (isShown ? [shown] : []);
 
-function useNoticeLines(household: Household): { lines: Line[]; folded: number; total: number } {
+function useNoticeLines(household: Household): {
+  lines: Line[];
+  folded: number;
+  total: number;
+  arePressing: boolean;
+} {
   const notices = useNotices();
   const [areAllShown, setAllShown] = useState(false);
   const leading = [...groupInto(notices, ({ kind }) => kind).values()].slice(0, NOTICES_AT_A_TIME);
@@ -63,6 +68,7 @@ function useNoticeLines(household: Household): { lines: Line[]; folded: number; 
     lines: [...cards, ...when(hidden > 0, toggle)],
     folded: leading.length,
     total: notices.length,
+    arePressing: notices.some(isPressing),
   };
 }
 
@@ -146,11 +152,11 @@ export function useDashboardLines({
 
   const { hasTiles, hasNotices } = fitAboveFirstRow((height - top - bottom) / fontScale, {
     warnings: warnings.length,
-    notices: notices.folded,
-    hasMoreButton: notices.total > notices.folded,
+    notices: notices.arePressing ? notices.folded : 0,
+    hasMoreButton: notices.arePressing && notices.total > notices.folded,
   });
-  // Notices that do not fit above follow the first few rows, so a long list cannot bury them.
-  const noticesAt = hasNotices ? 0 : ROWS_BEFORE_NOTICES + 1;
+  // Notices that can wait or do not fit follow the first few rows, so a long list cannot bury them.
+  const noticesAt = hasNotices && notices.arePressing ? 0 : ROWS_BEFORE_NOTICES + 1;
   return [
     line("hero", () => <HeroCard first={first} overdue={agenda.overdue.length} />),
     ...when(

@@ -36,6 +36,8 @@ export function useFormFiles({ draft, describeForm, holds }: FormFilesOptions): 
   const [refusals, setRefusals] = useState<readonly string[]>([]);
   const everAdded = useRef(added.map(({ file }) => file.path));
   const isPicking = useRef(false);
+  // Android can rebuild the screens behind a picker. The draft and its files then belong to the next form.
+  const isHandedOn = useRef(false);
   const replaces = holds === "one photo";
   const room = replaces ? 1 : holds - added.length;
 
@@ -47,7 +49,7 @@ export function useFormFiles({ draft, describeForm, holds }: FormFilesOptions): 
       if (pickers.mayCloseApp)
         await notebook.note({ draft: { ...describeForm(), files: [...added] } });
       const picked = await pick();
-      if (picked.length === 0) return;
+      if (picked.length === 0 || isHandedOn.current) return;
       const result = await withProgress(
         "Adding files",
         (job) => files.importFiles(picked, room, replaces ? "image" : undefined, job.onProgress),
@@ -62,7 +64,7 @@ export function useFormFiles({ draft, describeForm, holds }: FormFilesOptions): 
       setRefusals([messageOf(error)]);
     } finally {
       isPicking.current = false;
-      if (pickers.mayCloseApp) await notebook.note({ draft: null });
+      if (pickers.mayCloseApp && !isHandedOn.current) await notebook.note({ draft: null });
     }
   }
 
@@ -71,8 +73,11 @@ export function useFormFiles({ draft, describeForm, holds }: FormFilesOptions): 
     // eslint-disable-next-line react-hooks/set-state-in-effect -- state is set once the picker answers
     void resume();
     const paths = everAdded.current;
-    return () => void (paths.length > 0 && files.abandonFiles(paths));
-  }, [files]);
+    return () => {
+      isHandedOn.current = isPicking.current && pickers.mayCloseApp;
+      if (!isHandedOn.current && paths.length > 0) void files.abandonFiles(paths);
+    };
+  }, [files, pickers]);
 
   const sources: Record<PickSource, () => Promise<OutsideFile[]>> = {
     camera: pickers.takePhoto,

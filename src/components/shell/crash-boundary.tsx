@@ -9,7 +9,7 @@ interface CrashState {
   cause: string | null;
 }
 
-/** It stands inside the tracker's provider, so a retry draws again from the same data in memory. */
+/** A retry draws the screens again from the data in memory. */
 export class CrashBoundary extends Component<{ children: ReactNode }, CrashState> {
   override state: CrashState = { cause: null };
 

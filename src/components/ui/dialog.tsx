@@ -25,7 +25,7 @@ export function Dialog({ title, isAtTop, children }: DialogProps): ReactElement 
       style={{ paddingTop: top + GUTTER, paddingBottom: bottom + GUTTER }}
       pointerEvents="box-none"
     >
-      <View className="w-full max-w-[420px] shrink overflow-hidden rounded-sheet border border-edge bg-panel">
+      <View className="w-full max-w-[420px] shrink overflow-hidden rounded-sheet border border-edge-firm/50 bg-panel">
         <ScrollView keyboardShouldPersistTaps="handled">
           <View className="gap-3 p-5">
             <Copy kind="title" role="heading" aria-level={2}>

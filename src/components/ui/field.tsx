@@ -22,8 +22,9 @@ const boxClasses = (error: string | undefined, more: string): string =>
     more,
   );
 
+// With a line height, iOS sets an input's text too low.
 export function inputClasses(error: string | undefined, more?: string): string {
-  return boxClasses(error, mergeClasses("font-regular text-input text-ink", more));
+  return boxClasses(error, mergeClasses("font-regular text-[1rem] text-ink", more));
 }
 
 export function Field({

@@ -44,7 +44,7 @@ export function OverlayHost(): ReactElement | null {
   if (!overlay) return null;
   const layer = (
     <GestureHandlerRootView style={FILL} onAccessibilityEscape={overlay.dismiss}>
-      <View aria-hidden className="absolute inset-0 bg-black/60">
+      <View aria-hidden className="absolute inset-0 bg-black/70">
         <Pressable focusable={false} tabIndex={-1} className="flex-1" onPress={overlay.dismiss} />
       </View>
       <Fragment key={overlay.key}>{overlay.content}</Fragment>

@@ -66,7 +66,9 @@ const STAYS_AT_TOP = { disabled: true };
 /** Draws only the lines that are in view. */
 export function ListBody({ lines, startsOver }: ListBodyProps): ReactElement {
   const ref = useRef<FlashListRef<Line>>(null);
-  useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [startsOver]);
+  useEffect(() => {
+    ref.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [startsOver]);
   return (
     <FlashList
       ref={ref}
