@@ -12,7 +12,7 @@ import { householdOf, type ReminderStatus, type Workings } from "./state";
 export interface ReminderActions {
   /** Reads the permission and schedules everything again. */
   refresh(): Promise<void>;
-  /** Tops the list up once a reminder's time has come. */
+  /** Tops the list up once a reminder's time has come, or the clock was set back. */
   syncIfStale(): Promise<void>;
   requestPermission(): Promise<void>;
   /** Prompts only if this device has never been asked. */
@@ -43,6 +43,7 @@ export function createReminderActions({
   const queue = createSerialQueue();
   let queued: Promise<void> | null = null;
   let wantsEverything = false;
+  let lastSeenTime = 0;
   let lastSynced: Snapshot | null = null;
 
   const report = (changes: Partial<ReminderStatus>): void =>
@@ -82,6 +83,7 @@ export function createReminderActions({
     const everything = wantsEverything;
     wantsEverything = false;
     queued = null;
+    lastSeenTime = clock.now();
     // During a recovery there are no records, and no reminder may be cancelled.
     const { snapshot } = state.getState();
     if (!snapshot) return;
@@ -132,7 +134,9 @@ export function createReminderActions({
     requestPermission,
     refresh: () => sync(true),
     async syncIfStale() {
-      if (clock.now() >= state.getState().reminders.staleAt) await sync(false);
+      const wasSetBack = clock.now() < lastSeenTime;
+      lastSeenTime = clock.now();
+      if (wasSetBack || lastSeenTime >= state.getState().reminders.staleAt) await sync(wasSetBack);
     },
     async askOnce() {
       await settled();
