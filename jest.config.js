@@ -2,7 +2,7 @@
 process.env.TZ = "Pacific/Chatham";
 
 const moduleNameMapper = {
-  "\\.css$": "<rootDir>/tests/stand-ins/empty.js",
+  "\\.(css|html)$": "<rootDir>/tests/stand-ins/empty.js",
   "^@/(.*)$": "<rootDir>/src/$1",
   "^@tests/(.*)$": "<rootDir>/tests/$1",
   "^@assets/(.*)$": "<rootDir>/assets/$1",
@@ -16,9 +16,12 @@ const moduleNameMapper = {
 const phone = (system) => ({
   displayName: system,
   preset: `jest-expo/${system}`,
-  testMatch: ["<rootDir>/**/*.test.tsx", "<rootDir>/src/platform/**/*.test.ts"],
+  testMatch: ["<rootDir>/tests/{screens,native}/*.test.ts"],
   resolver: "react-native-worklets/jest/resolver.js",
-  setupFilesAfterEnv: ["<rootDir>/tests/support/native-setup.ts"],
+  setupFilesAfterEnv: [
+    "<rootDir>/tests/support/quiet-setup.ts",
+    "<rootDir>/tests/support/native-setup.ts",
+  ],
   transformIgnorePatterns: [
     "/node_modules/(?!(.*react-native|expo|@expo|@gorhom|@shopify|nativewind|standard-navigation))",
     "/node_modules/react-native-reanimated/plugin/",
@@ -30,8 +33,9 @@ const phone = (system) => ({
 const logic = {
   displayName: "logic",
   testEnvironment: "node",
+  setupFilesAfterEnv: ["<rootDir>/tests/support/quiet-setup.ts"],
   testMatch: ["<rootDir>/**/*.test.ts"],
-  testPathIgnorePatterns: ["/node_modules/", "<rootDir>/src/platform/"],
+  testPathIgnorePatterns: ["/node_modules/", "<rootDir>/tests/(screens|native)/"],
   transform: { "\\.[jt]s$": ["babel-jest", { configFile: false, presets: ["babel-preset-expo"] }] },
   moduleNameMapper,
 };

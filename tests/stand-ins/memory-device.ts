@@ -1,13 +1,15 @@
-import { createHash } from "node:crypto";
-
 import type { OutsideFile } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import type { OutgoingFile } from "@/platform/sharing.types";
+import { nextId } from "@tests/support/ids";
+import { NOW } from "@tests/support/now";
 
 import { createMemoryDisk, type BeforeWrite, type MemoryDisk } from "./memory-disk";
+import { createMemoryScheduler, type MemoryScheduler } from "./memory-scheduler";
 
 export interface MemoryDevice extends Device {
   disk: MemoryDisk;
+  notifications: MemoryScheduler;
   values: Map<string, string>;
   time: { now: number; zone: string };
   beforeWrite: BeforeWrite;
@@ -18,21 +20,13 @@ export interface MemoryDevice extends Device {
   outsideFile(name: string, bytes: Uint8Array): OutsideFile;
 }
 
-let idsMade = 0;
-
-/** Ids that look random and are the same in every run. */
-export function nextId(): string {
-  const hex = createHash("md5").update(String(idsMade++)).digest("hex");
-  return hex.replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12})/, "$1-$2-4$3-8$4-$5");
-}
-
 /** A phone in memory. Given an earlier one, it starts with a copy of that one's storage. */
 export function createMemoryDevice(earlier?: MemoryDevice): MemoryDevice {
   const takePicks = async () => device.picks.splice(0);
   const device: MemoryDevice = {
     appVersion: "1.0.0",
     newId: nextId,
-    time: { now: Date.parse("2027-01-06T10:00:00Z"), zone: "Europe/Rome", ...earlier?.time },
+    time: { now: Date.parse(NOW), zone: "Europe/Rome", ...earlier?.time },
     clock: { now: () => device.time.now, zone: () => device.time.zone, pause: async () => {} },
     beforeWrite() {},
     values: new Map(earlier?.values),
@@ -45,6 +39,12 @@ export function createMemoryDevice(earlier?: MemoryDevice): MemoryDevice {
     },
     otherTabs: null,
     disk: createMemoryDisk((step) => device.beforeWrite(step), new Map(earlier?.disk.contents)),
+    notifications: createMemoryScheduler(earlier?.notifications),
+    printer: {
+      inlineImage: async (uri) =>
+        `data:image/jpeg;base64,${device.disk.contents.get(uri).toString("base64")}`,
+      print: async (html) => device.outsideFile("sheet.pdf", Buffer.from(html)).uri,
+    },
     picks: [],
     pickers: {
       mayCloseApp: true,
@@ -56,7 +56,7 @@ export function createMemoryDevice(earlier?: MemoryDevice): MemoryDevice {
       clearCopies: async () => {},
     },
     shared: [],
-    sharing: { share: async (file) => void device.shared.push(file), saveToFolder: null },
+    sharing: { share: async (file) => void device.shared.push(file), pickFolder: null },
     outsideFile(name, bytes) {
       const uri = `outside/${nextId()}`;
       device.disk.contents.set(uri, Buffer.from(bytes));

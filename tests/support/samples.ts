@@ -1,7 +1,7 @@
 import type { DeadlineFields, VehicleFields } from "@/domain/edits";
 import type { Deadline, Vehicle } from "@/domain/records";
-import { createTracker } from "@/store/tracker";
-import { createMemoryDevice, nextId } from "@tests/stand-ins/memory-device";
+
+import { nextId } from "./ids";
 
 const STAMPS = { createdAt: "2027-01-02T10:00:00.000Z", updatedAt: "2027-01-02T10:00:00.000Z" };
 
@@ -55,10 +55,3 @@ export const sampleDeadline = (vehicleId: string, changes: Partial<Deadline> = {
 /** Bytes that start as a PDF or a JPEG does, which is all that import looks at. */
 export const pdfBytes = (body = "policy") => Buffer.from(`%PDF-1.4\n${body}`);
 export const jpegBytes = (body = "photo") => Buffer.from(`\xff\xd8\xff\xe0${body}`, "latin1");
-
-export async function launchTracker(device = createMemoryDevice()) {
-  const tracker = createTracker(device);
-  await tracker.startup.launch();
-  await tracker.repository.settled();
-  return { ...tracker, device };
-}

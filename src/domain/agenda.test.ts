@@ -1,0 +1,58 @@
+import { dueIn, householdWith } from "@tests/support/households";
+import { TODAY } from "@tests/support/now";
+import { sampleVehicle } from "@tests/support/samples";
+
+import { agendaOf, completedDeadlines, standingOf } from "./agenda";
+import { daysBetween } from "./calendar";
+
+const [panda, vespa] = [sampleVehicle(), sampleVehicle({ plate: "EX40917" })];
+const daysOf = (deadlines) => deadlines.map(({ dueDate }) => daysBetween(TODAY, dueDate));
+
+test("Upcoming runs from today to day 60, and each section is in date order", () => {
+  const deadlines = [61, 0, -1, 60, -30, 5].map((days) => dueIn(panda, "tyres", days));
+  const completed = dueIn(panda, "tyres", -9, { completedAt: TODAY });
+  const { overdue, upcoming, later } = agendaOf(
+    householdWith([panda], [...deadlines, completed]),
+    TODAY,
+    null,
+  );
+  expect([overdue, upcoming, later].map(daysOf)).toEqual([[-30, -1], [0, 5, 60], [61]]);
+});
+
+test("ties have the same order however the records are stored", () => {
+  const ties = [1, 2, 3, 4].map(() => dueIn(panda, "tyres", 3));
+  const upcomingOf = (deadlines) =>
+    agendaOf(householdWith([panda], deadlines), TODAY, null).upcoming;
+  expect(upcomingOf(ties.toReversed())).toEqual(upcomingOf(ties));
+});
+
+test("a filter counts what is overdue on the other vehicles", () => {
+  const deadlines = [
+    dueIn(vespa, "tyres", -2),
+    dueIn(vespa, "custom", -1),
+    dueIn(panda, "tyres", -5),
+  ];
+  expect(agendaOf(householdWith([panda, vespa], deadlines), TODAY, panda.id)).toMatchObject({
+    overdue: [deadlines[2]],
+    overdueElsewhere: 2,
+  });
+});
+
+test("history is ordered by completion, not by due date", () => {
+  const deadlines = [
+    dueIn(panda, "tyres", -1, { completedAt: "2026-12-01" }),
+    dueIn(panda, "tyres", -90, { completedAt: TODAY }),
+  ];
+  expect(daysOf(completedDeadlines(deadlines))).toEqual([-90, -1]);
+});
+
+test.each([
+  [-2, "2 days overdue", "late"],
+  [-1, "1 day overdue", "late"],
+  [0, "Due today", "soon"],
+  [1, "1 day left", "soon"],
+  [7, "7 days left", "soon"],
+  [10, "10 days left", "calm"],
+])("%i days ahead reads “%s”", (days, label, level) => {
+  expect(standingOf(dueIn(panda, "tyres", days), TODAY)).toEqual({ label, level });
+});

@@ -1,0 +1,79 @@
+import renewals from "@tests/fixtures/cases/renewals.json";
+import { householdWith } from "@tests/support/households";
+import { deadlineFields, sampleDeadline } from "@tests/support/samples";
+
+import { withDeadline, withoutDeadlines } from "./edits";
+import { EMPTY_HOUSEHOLD } from "./household";
+import { endedSeries, renewalOf, successorsIn } from "./series";
+
+const done = (dueDate: string, changes = {}) =>
+  sampleDeadline("panda", { dueDate, completedAt: dueDate, ...changes });
+
+test.each(renewals.cases)(
+  "renewal: $name",
+  ({ dueDate, completedAt, intervalMonths, prefill, fromCompletion }) => {
+    const { settings } = EMPTY_HOUSEHOLD;
+    const defaultIntervalsMonths = {
+      ...settings.defaultIntervalsMonths,
+      insurance: intervalMonths,
+    };
+    expect(
+      renewalOf(done(dueDate, { completedAt }), { ...settings, defaultIntervalsMonths }),
+    ).toEqual({ months: intervalMonths, fromDueDate: prefill, fromCompletion });
+  },
+);
+
+test("back-filled history leaves only the newest deadline without a successor", () => {
+  const [newest, oldest, middle] = ["2026-03-01", "2024-03-01", "2025-03-01"].map((day) =>
+    done(day),
+  );
+  const deadlines = [newest, oldest, middle];
+  expect(endedSeries(deadlines)).toEqual([newest]);
+  expect(successorsIn(deadlines).get(oldest.id)).toBe(middle);
+});
+
+test.each([
+  ["a later one of the same type", {}, {}, true],
+  ["the same day", {}, { dueDate: "2026-03-01" }, false],
+  ["another type", {}, { type: "tyres" }, false],
+  ["another vehicle", {}, { vehicleId: "vespa" }, false],
+  [
+    "a custom one with the same title",
+    { type: "custom", title: "Permit" },
+    { type: "custom", title: "permit" },
+    true,
+  ],
+  [
+    "a custom one with another title",
+    { type: "custom", title: "Permit" },
+    { type: "custom", title: "Toll" },
+    false,
+  ],
+])("successor: %s", (_name, first, second, follows) => {
+  const deadlines = [done("2026-03-01", first), sampleDeadline("panda", second)];
+  expect(endedSeries(deadlines)).toHaveLength(follows ? 0 : 1);
+});
+
+test("a linked deadline is the successor whatever its date, and Not needed ends the notice", () => {
+  const first = done("2026-03-01");
+  expect(
+    endedSeries([
+      first,
+      sampleDeadline("panda", { dueDate: "2026-01-01", previousDeadlineId: first.id }),
+    ]),
+  ).toEqual([]);
+  expect(endedSeries([{ ...first, nextNotNeeded: true }])).toEqual([]);
+});
+
+test("a series cannot fork, and deleting from its middle mends the link", () => {
+  const first = done("2025-03-01");
+  const second = done("2026-03-01", { previousDeadlineId: first.id });
+  const third = sampleDeadline("panda", { previousDeadlineId: second.id });
+  const household = householdWith([], [first, second, third]);
+  expect(() =>
+    withDeadline(household, "id", deadlineFields("panda", { previousDeadlineId: first.id }), ""),
+  ).toThrow("already been prepared");
+  expect(
+    withoutDeadlines(household, ({ id }) => id === second.id).deadlines[1].previousDeadlineId,
+  ).toBe(first.id);
+});

@@ -1,0 +1,44 @@
+import { plusDays } from "@/domain/calendar";
+import { createMemoryDevice } from "@tests/stand-ins/memory-device";
+import { dueIn, householdWith } from "@tests/support/households";
+import { TODAY } from "@tests/support/now";
+import { sampleVehicle } from "@tests/support/samples";
+
+import { exportSheet } from "./export-sheet";
+
+async function sheetOf(vehicle, deadlines) {
+  const device = createMemoryDevice();
+  device.disk.contents.set("documents/photo.jpg", Buffer.from("photo"));
+  const result = await exportSheet(device, householdWith([vehicle], deadlines), vehicle, TODAY);
+  return { ...result, page: device.disk.contents.get(device.shared[0].uri).toString() };
+}
+
+test("the sheet lists the last 20 completed deadlines of its own vehicle", async () => {
+  const panda = sampleVehicle({ photoPath: "photo.jpg" });
+  const completed = Array.from({ length: 47 }, (_, age) =>
+    dueIn(panda, "custom", -age, { title: `Job-${age}`, completedAt: plusDays(TODAY, -age) }),
+  );
+  const { page } = await sheetOf(panda, [
+    ...completed.toReversed(),
+    dueIn(sampleVehicle(), "custom", 1, { title: "Job-other" }),
+  ]);
+  expect(page.match(/Job-\w+/g)).toEqual(completed.slice(0, 20).map(({ title }) => title));
+  expect(page).toContain("Last 20 of 47");
+  expect(page).toContain('src="data:image/jpeg;base64,cGhvdG8="');
+});
+
+test("the owner's text stays text", async () => {
+  const panda = sampleVehicle({ make: "<script>alert(1)</script>" });
+  const { page } = await sheetOf(panda, [
+    dueIn(panda, "custom", 1, { title: '"><img src=x>&amp;' }),
+  ]);
+  expect(page).not.toMatch(/<script|<img/);
+  expect(page).toContain("&#34;&#62;&#60;img src=x&#62;&#38;amp;");
+});
+
+test("a missing photo is reported and does not stop the sheet", async () => {
+  expect(await sheetOf(sampleVehicle({ photoPath: "gone.jpg" }), [])).toEqual({
+    isPhotoLeftOut: true,
+    page: expect.stringContaining("Fiat Panda"),
+  });
+});

@@ -1,0 +1,90 @@
+import { createHash } from "node:crypto";
+import { crc32 } from "node:zlib";
+
+import { shareAttachment } from "@/services/share-file";
+import { jpegBytes, pdfBytes } from "@tests/support/samples";
+import { importBytes, launchTracker, storedPaths } from "@tests/support/tracker";
+
+const LIMIT = 20_971_520;
+const pdfOfSize = (size: number) => Buffer.concat([pdfBytes()], size);
+const boxOf = (brands: string) => Buffer.from(`\0\0\0\x18ftyp${brands}`, "latin1");
+
+test.each([
+  ["a HEIC named as a JPEG", "photo.jpeg", boxOf("mif1\0\0\0\0mif1heic"), "heic", "image"],
+  ["a JPEG named as a PDF", "scan.pdf", jpegBytes(), "jpg", "image"],
+  ["a PNG", "x", Buffer.from("89504e470d0a1a0a00", "hex"), "png", "image"],
+  [
+    "a PDF after a mail header",
+    "x.bin",
+    Buffer.from("Content-Type: x\r\n\r\n%PDF-1.7"),
+    "pdf",
+    "pdf",
+  ],
+  ["a PDF of exactly 20 MB", "big.pdf", pdfOfSize(LIMIT), "pdf", "pdf"],
+])(
+  "%s is stored by its content, with its checksums",
+  async (_case, fileName, bytes, extension, kind) => {
+    const tracker = await launchTracker();
+    const md5 = createHash("md5").update(bytes).digest("hex");
+    expect(await importBytes(tracker, fileName, bytes)).toEqual({
+      kind,
+      fileName,
+      file: {
+        path: expect.stringMatching(`^data-\\w+/\\w+\\.${extension}$`),
+        size: bytes.length,
+        crc32: crc32(bytes),
+        md5,
+      },
+    });
+  },
+);
+
+test("a mixed pick keeps the good files and names each refusal", async () => {
+  const tracker = await launchTracker();
+  const { outsideFile } = tracker.device;
+  const picked = [
+    outsideFile("good.pdf", pdfBytes()),
+    outsideFile("large.pdf", pdfOfSize(LIMIT + 1)),
+    { ...outsideFile("unmeasured.pdf", pdfOfSize(LIMIT + 1)), size: null },
+    outsideFile("film.mp4", boxOf("isom\0\0\0\0isommp42")),
+    outsideFile("empty.pdf", Buffer.alloc(0)),
+    { ...outsideFile("", jpegBytes()), name: null },
+    outsideFile("eleventh.pdf", pdfBytes()),
+  ];
+  const { imported, refusals } = await tracker.files.importFiles(picked, 2);
+  expect(imported.map(({ fileName }) => fileName)).toEqual(["good.pdf", "Photo.jpg"]);
+  expect(refusals).toEqual([
+    "“large.pdf” was not added. It is larger than 20 MB.",
+    "“unmeasured.pdf” was not added. It is larger than 20 MB.",
+    "“film.mp4” was not added. It is not a JPEG, PNG, HEIC or PDF file.",
+    "“empty.pdf” was not added. It is empty, or could not be read.",
+    "“eleventh.pdf” was not added. A deadline holds at most 10 attachments.",
+  ]);
+  expect([
+    ...storedPaths(tracker, "documents/data"),
+    ...storedPaths(tracker, "cache/"),
+  ]).toHaveLength(2);
+});
+
+test("a PDF is no vehicle photo", async () => {
+  const { files, device } = await launchTracker();
+  const { refusals } = await files.importFiles(
+    [device.outsideFile("a.pdf", pdfBytes())],
+    1,
+    "image",
+  );
+  expect(refusals).toEqual(["“a.pdf” was not added. It is not a JPEG, PNG or HEIC image."]);
+});
+
+test("a shared attachment's name cannot be a path, and has its real extension", async () => {
+  const tracker = await launchTracker();
+  const { file, fileName } = await importBytes(tracker, "../../Prüfung 50%?.exe", pdfBytes());
+  await shareAttachment(tracker.device, { fileName, filePath: file.path });
+  expect(tracker.device.shared).toEqual([
+    {
+      uri: "cache/outgoing/_Prüfung 50_.pdf",
+      name: "_Prüfung 50_.pdf",
+      mimeType: "application/pdf",
+    },
+  ]);
+});

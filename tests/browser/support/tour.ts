@@ -1,0 +1,120 @@
+import { expect, type Page } from "@playwright/test";
+
+import type { Household } from "@/domain/household";
+import { RECORDS_KEY } from "@/storage/stored-value";
+
+import { seed } from "./site";
+import {
+  button,
+  choose,
+  dialog,
+  field,
+  openTab,
+  pickFiles,
+  press,
+  text,
+  type Upload,
+} from "./steps";
+
+type Stop = (name: string) => Promise<void>;
+
+/** Walks through every screen and dialog, and stops at each. */
+export async function tour(
+  page: Page,
+  household: Household,
+  uploads: { photo: Upload; pdf: Upload },
+  stop: Stop,
+) {
+  const [vehicle] = household.vehicles;
+  const deadline = household.deadlines.find(
+    ({ vehicleId, status }) => vehicleId === vehicle.id && status === "open",
+  );
+  async function at(name: string, landmark: string | RegExp) {
+    await expect(text(page, landmark).first()).toBeAttached();
+    await stop(name);
+  }
+
+  await seed(page, household);
+  await page.goto(`/vehicle/edit?id=${vehicle.id}`);
+  await at("vehicle-form", "Edit vehicle");
+  await pickFiles(page, "Choose photo", uploads.photo);
+  await button(page, "Remove photo").waitFor();
+  await press(page, "Save");
+  await at("dashboard", "All vehicles");
+  await press(page, /^Filter by vehicle/);
+  await expect(button(page, "Close")).toBeInViewport({ ratio: 1 });
+  await at("switcher", "Filter by vehicle");
+  await choose(page, vehicle.plate);
+  await at("dashboard-filtered", vehicle.plate);
+  await press(page, "Reminders");
+  await press(page, "Not getting reminders?");
+  await at("reminders", /reminders? scheduled/);
+  await press(page, "Back");
+  await openTab(page, "Vehicles");
+  await at("vehicles", "Your cars and motorcycles");
+  await press(page, new RegExp(vehicle.plate));
+  await at("vehicle", "Update mileage");
+  await press(page, "Update mileage");
+  await at("mileage", /^Update mileage of/);
+
+  await page.goto(`/deadline/edit?id=${deadline.id}`);
+  await at("deadline-form", "Edit deadline");
+  await pickFiles(page, "Choose file", [
+    uploads.pdf,
+    uploads.photo,
+    { name: "notes.txt", mimeType: "text/plain", buffer: Buffer.from("x") },
+  ]);
+  await text(page, /was not added/).scrollIntoViewIfNeeded();
+  await at("deadline-form-end", /was not added/);
+  await press(page, "Save");
+  await text(page, "All vehicles").waitFor();
+  await page.goto(`/deadline?id=${deadline.id}`);
+  await at("deadline", "Mark completed");
+  await press(page, "Open policy.pdf");
+  await page.frameLocator("iframe").locator("canvas").first().waitFor();
+  await at("pdf", "policy.pdf");
+  await press(page, "Back");
+  await press(page, "Open panda.jpg");
+  await at("image", "panda.jpg");
+  await press(page, "Back");
+  await press(page, "Mark completed");
+  await at("complete", "Completion date");
+  await press(page, "Confirm");
+  await at("completed", "Marked completed");
+  await press(page, "Not now");
+  await at("deadline-completed", "Reopen");
+  await press(page, "Back");
+  await at("dashboard-notices", "All vehicles");
+  await openTab(page, "History");
+  await at("history", "All types");
+  await openTab(page, "Settings");
+  await at("settings", "Last backup");
+  await press(page, "Create backup");
+  await at("backup", "Did you keep the backup?");
+  await press(page, "Yes, it is saved");
+  await pickFiles(page, "Restore backup", "tests/fixtures/backups/damaged-file.zip");
+  await at("restore", "Restore this backup?");
+  await press(page, "Replace my data");
+  await at("restore-problems", "Restore without them");
+  await press(page, "Restore without them");
+  await at("restored", "Backup restored");
+  await press(page, "Done");
+  await expect(dialog(page)).toBeHidden();
+  await button(page, "Undo restore").scrollIntoViewIfNeeded();
+  await at("settings-undo", "Undo restore");
+  await text(page, /^Version/).scrollIntoViewIfNeeded();
+  await at("settings-end", /^Version/);
+
+  await page.goto("/deadline?id=gone");
+  await at("dead-end", "This deadline is not here");
+  await page.evaluate((key) => localStorage.setItem(key, "{"), RECORDS_KEY);
+  await page.goto("/");
+  await at("recovery", "Your data did not open");
+  await press(page, "Start empty");
+  await dialog(page).getByRole("button", { name: "Start empty" }).click();
+  await at("empty", "No vehicles yet");
+  await press(page, "Add vehicle");
+  await field(page, "Plate").fill("AB#12");
+  await press(page, "Save");
+  await at("vehicle-form-errors", "Enter the make.");
+}

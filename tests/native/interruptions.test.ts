@@ -1,0 +1,138 @@
+import { fullDiskError, phone, resetPhone, saveDisk } from "@tests/stand-ins/native/phone";
+import { launchOnPhone } from "@tests/support/phone-tracker";
+import { deadlineFields, jpegBytes, pdfBytes, vehicleFields } from "@tests/support/samples";
+import {
+  addVehicleWithFiles,
+  backUp,
+  contentsOf,
+  household,
+  importBytes,
+  launchTracker,
+  restore,
+  settle,
+  storedPaths,
+} from "@tests/support/tracker";
+
+/** Whether a step fails, given the number of steps since the fault began. */
+const FAULTS = {
+  "the app is killed": () => true,
+  "the disk fills up": (step: string) => !step.startsWith("delete"),
+  "one write fails": (_step: string, since: number) => since === 0,
+};
+
+let otherArchive: Buffer;
+
+const OPERATIONS = {
+  async "save a deadline"(tracker) {
+    const attached = await importBytes(tracker, "new.pdf", pdfBytes("new"));
+    const fields = deadlineFields(household(tracker).vehicles[0].id, { title: "New" });
+    await tracker.records
+      .addDeadline(fields, [attached])
+      .finally(() => tracker.files.abandonFiles([attached.file.path]));
+  },
+  async "replace a photo"(tracker) {
+    const { file } = await importBytes(tracker, "new.jpg", jpegBytes("new"));
+    await tracker.records.editVehicle(
+      household(tracker).vehicles[0].id,
+      { photoPath: file.path },
+      file,
+    );
+  },
+  "delete a vehicle": (tracker) => tracker.records.removeVehicle(household(tracker).vehicles[0].id),
+  "back up": backUp,
+  restore: (tracker) => restore(tracker, otherArchive),
+  "undo a restore": (tracker) => tracker.repository.undoRestore(),
+  "discard the undo": (tracker) => tracker.repository.discardUndo(),
+};
+
+/** The data and the data behind Undo restore, without the ids that differ between runs. */
+async function reopenedState() {
+  const tracker = await launchOnPhone();
+  expect(tracker.state.getState()).toMatchObject({ recovery: null, launchFailure: null });
+  const withoutIds = () =>
+    JSON.stringify(contentsOf(tracker), (key, value) => (/^id$|Id$/.test(key) ? undefined : value));
+  const live = withoutIds();
+  let fileCount = household(tracker).files.length;
+  if (tracker.state.getState().snapshot.undo) {
+    await tracker.repository.undoRestore();
+    await settle(tracker);
+    fileCount += household(tracker).files.length;
+  }
+  expect(storedPaths(tracker, "documents/data")).toHaveLength(fileCount);
+  expect(storedPaths(tracker, "cache/")).toEqual([]);
+  return `${live} / ${withoutIds()}`;
+}
+
+function injectFault(fault, firstStep: number) {
+  let steps = 0;
+  phone.beforeWrite = (step) => {
+    const since = steps++ - firstStep;
+    if (since >= 0 && fault(step, since)) throw fullDiskError(step);
+  };
+  return () => steps;
+}
+
+async function runWithFault(operation, fault, firstStep: number) {
+  const tracker = await launchOnPhone();
+  const stepsTaken = injectFault(fault, firstStep);
+  const succeeded = await operation(tracker).then(
+    () => true,
+    () => false,
+  );
+  await settle(tracker);
+  expect(phone.openHandles).toBe(0);
+  return { steps: stepsTaken(), succeeded, state: await reopenedState() };
+}
+
+test("a fault at any step leaves all of the old state or all of the new", async () => {
+  const otherPhone = await launchOnPhone();
+  const archives = [];
+  for (const plate of ["EARLY1", "OTHER2"]) {
+    await addVehicleWithFiles(otherPhone, plate);
+    archives.push(await backUp(otherPhone));
+  }
+  otherArchive = archives[1];
+  resetPhone();
+  const owner = await launchOnPhone();
+  await addVehicleWithFiles(owner, "UNDO1");
+  await restore(owner, archives[0]);
+  await addVehicleWithFiles(owner, "LIVE1");
+  const rewind = saveDisk();
+  const oldState = await reopenedState();
+
+  let cases = 0;
+  for (const [name, operation] of Object.entries(OPERATIONS)) {
+    rewind();
+    const clean = await runWithFault(operation, () => false, 0);
+    expect(clean.succeeded).toBe(true);
+    expect(clean.state === oldState).toBe(name === "back up");
+    expect(clean.state).not.toContain("missing");
+    for (const [faultName, fault] of Object.entries(FAULTS)) {
+      for (let step = 0; step < clean.steps; step++, cases++) {
+        rewind();
+        const { succeeded, state } = await runWithFault(operation, fault, step);
+        // What the owner was told is what the next launch finds.
+        const scene = `${name}, when ${faultName} at step ${step}`;
+        expect({ scene, state }).toEqual({ scene, state: succeeded ? clean.state : oldState });
+      }
+    }
+  }
+  process.stdout.write(`Interrupted storage in ${cases} cases.\n`);
+});
+
+test.each(Object.keys(FAULTS))(
+  "if %s during the first launch, a later save still lasts",
+  async (faultName) => {
+    const { device } = await launchOnPhone();
+    for (let firstStep = 0; firstStep < 8; firstStep++) {
+      resetPhone();
+      injectFault(FAULTS[faultName], firstStep);
+      let tracker = await launchTracker(device);
+      phone.beforeWrite = () => {};
+      if (faultName === "the app is killed") tracker = await launchOnPhone();
+      await tracker.startup.launch();
+      await tracker.records.addVehicle(vehicleFields());
+      expect(household(await launchOnPhone()).vehicles).toHaveLength(1);
+    }
+  },
+);

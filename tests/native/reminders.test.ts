@@ -1,0 +1,224 @@
+import { Platform } from "react-native";
+
+import { plusDays } from "@/domain/calendar";
+import { remindersOffReason } from "@/store/selectors";
+import { system } from "@tests/stand-ins/native/notifications";
+import { isAndroid, phone } from "@tests/stand-ins/native/phone";
+import { TODAY } from "@tests/support/now";
+import { launchOnPhone } from "@tests/support/phone-tracker";
+import { deadlineFields, vehicleFields } from "@tests/support/samples";
+import { backUp, restore, settle } from "@tests/support/tracker";
+
+const HOUR = 3_600_000;
+const moveClockTo = (iso: string) => jest.setSystemTime(Date.parse(iso));
+
+async function withDeadlines(...deadlines: object[]) {
+  phone.permission = "granted";
+  const tracker = await launchOnPhone();
+  const vehicleId = await tracker.records.addVehicle(vehicleFields());
+  const ids = [];
+  for (const changes of deadlines)
+    ids.push(await tracker.records.addDeadline(deadlineFields(vehicleId, changes)));
+  await settle(tracker);
+  return { ...tracker, ids, vehicleId };
+}
+
+const many = (count: number) =>
+  Array.from({ length: count }, (_, index) => ({ dueDate: plusDays(TODAY, 40 + 5 * index) }));
+const status = (tracker) => tracker.state.getState().reminders;
+
+async function callsDuring(tracker, work) {
+  const calls = [];
+  phone.beforeNotificationCall = (call) => void calls.push(call);
+  await work();
+  await settle(tracker);
+  return calls;
+}
+
+describe("text", () => {
+  test("stays true when read later, hides amounts and notes, and marks the last reminder", async () => {
+    const tracker = await withDeadlines({
+      dueDate: "2027-06-15",
+      reminderOffsetsDays: [7, 0],
+      amount: 412.5,
+      notes: "Secret",
+    });
+    const texts = () =>
+      system.upcoming().map(({ content }) => `${content.title} | ${content.body}`);
+    expect(texts()).toEqual([
+      "Insurance due in 7 days · AB123CD | Fiat Panda. Due Tue 15 Jun.",
+      "Insurance due today · AB123CD | Fiat Panda. Due Tue 15 Jun. This is the last reminder.",
+    ]);
+    await tracker.reminders.setRemindWhenOverdue(true);
+    await tracker.records.editVehicle(tracker.vehicleId, { plate: "NEW1" });
+    await settle(tracker);
+    expect(texts().slice(1)).toEqual([
+      "Insurance due today · NEW1 | Fiat Panda. Due Tue 15 Jun.",
+      "Insurance 1 day overdue · NEW1 | Fiat Panda. Was due Tue 15 Jun.",
+      "Insurance 7 days overdue · NEW1 | Fiat Panda. Was due Tue 15 Jun.",
+      "Insurance 30 days overdue · NEW1 | Fiat Panda. Was due Tue 15 Jun. This is the last reminder.",
+    ]);
+  });
+
+  test.each([
+    [15, []],
+    [16, [57, 58, 59]],
+  ])("with %i deadlines, reminders %j ask to open the app", async (count, asking) => {
+    await withDeadlines(...many(count));
+    expect(
+      system
+        .upcoming()
+        .flatMap(({ content }, index) => (content.body.includes("Open the app") ? index : [])),
+    ).toEqual(asking);
+  });
+});
+
+test("each sound has its own channel, and none is really silent", async () => {
+  await withDeadlines(
+    ...["default", "chime", "bell", "none"].map((reminderSound) => ({
+      reminderSound,
+      reminderOffsetsDays: [0],
+    })),
+  );
+  const requests = [...phone.pending.values()];
+  expect(requests.map(({ content }) => content.sound)).toEqual([
+    true,
+    "chime.wav",
+    "bell.wav",
+    false,
+  ]);
+  expect(requests.map(({ trigger }) => phone.channels.get(trigger.channelId)?.sound)).toEqual(
+    isAndroid ? [undefined, "chime.wav", "bell.wav", null] : Array(4).fill(undefined),
+  );
+  expect(await system.foregroundBehaviour()).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  });
+});
+
+describe("sync", () => {
+  test("an edit makes only the calls that it needs", async () => {
+    const tracker = await withDeadlines(...many(30));
+    const [id] = tracker.ids;
+    const edit = (changes) => callsDuring(tracker, () => tracker.records.editDeadline(id, changes));
+    expect(await edit({ notes: "Paid" })).toEqual(["list"]);
+    expect(await edit({ reminderOffsetsDays: [30, 7, 2, 0] })).toEqual([
+      "list",
+      `cancel ${id}:1`,
+      `schedule ${id}:2`,
+      "list",
+    ]);
+  });
+
+  test("a launch repairs the alarms that a force stop dropped", async () => {
+    await withDeadlines({});
+    system.forceStop();
+    await launchOnPhone();
+    expect(system.upcoming()).toHaveLength(4);
+  });
+
+  test("one failing call does not stop the batch, is reported, and is made up for", async () => {
+    const tracker = await withDeadlines();
+    phone.beforeNotificationCall = (call) => {
+      if (call.endsWith(":7")) throw new Error("refused");
+    };
+    await tracker.records.addDeadline(deadlineFields(tracker.vehicleId));
+    await settle(tracker);
+    expect([
+      system.upcoming().length,
+      tracker.state.getState().notes.scheduled.length,
+      status(tracker).hasFailed,
+    ]).toEqual([3, 3, true]);
+    await callsDuring(tracker, tracker.reminders.refresh);
+    expect([system.upcoming().length, status(tracker).hasFailed]).toEqual([4, false]);
+  });
+
+  test("a reminder that is seconds away is left alone", async () => {
+    const tracker = await withDeadlines({ dueDate: "2027-01-07", reminderOffsetsDays: [0] });
+    moveClockTo("2027-01-07T07:59:58Z");
+    expect(
+      (await callsDuring(tracker, tracker.reminders.refresh)).filter((call) =>
+        /^(cancel|schedule)/.test(call),
+      ),
+    ).toEqual([]);
+    expect(system.upcoming()).toHaveLength(1);
+  });
+
+  test("Android keeps a late reminder for a day, outside every count, unless it is edited", async () => {
+    const late = { dueDate: "2027-01-07", reminderOffsetsDays: [0] };
+    const tracker = await withDeadlines(late, late, ...many(20));
+    const isPending = () => tracker.ids.slice(0, 2).map((id) => phone.pending.has(`${id}:0`));
+    moveClockTo("2027-01-07T08:10:00Z");
+    await tracker.reminders.refresh();
+    expect(isPending()).toEqual([isAndroid, isAndroid]);
+    expect([system.upcoming().length, tracker.state.getState().notes.scheduled.length]).toEqual([
+      60, 60,
+    ]);
+    await callsDuring(tracker, () =>
+      tracker.records.editDeadline(tracker.ids[0], { reminderTime: "08:00" }),
+    );
+    expect(isPending()).toEqual([false, isAndroid]);
+    jest.setSystemTime(Date.now() + 24 * HOUR);
+    await tracker.reminders.syncIfStale();
+    expect(isPending()).toEqual([false, false]);
+  });
+
+  test("flying east reschedules, and names the deadline whose reminder was skipped", async () => {
+    phone.zone = "America/New_York";
+    const tracker = await withDeadlines(
+      { dueDate: "2027-01-07", reminderOffsetsDays: [1, 0] },
+      { dueDate: "2027-02-01", reminderOffsetsDays: [0] },
+    );
+    expect(system.upcomingTimes()[0]).toBe("2027-01-06T14:00:00.000Z");
+    phone.zone = "Europe/Rome";
+    await callsDuring(tracker, tracker.startup.readClock);
+    expect(system.upcomingTimes()).toEqual([
+      "2027-01-07T08:00:00.000Z",
+      "2027-02-01T08:00:00.000Z",
+    ]);
+    expect((await launchOnPhone()).state.getState().notes.skippedByZone).toEqual([tracker.ids[0]]);
+  });
+
+  test("completing, deleting and restoring clear reminders that are already shown", async () => {
+    const tracker = await withDeadlines(
+      ...Array(3).fill({ dueDate: "2027-01-07", reminderOffsetsDays: [0] }),
+    );
+    moveClockTo("2027-01-07T09:00:00Z");
+    system.deliver();
+    const shownAfter = async (work) => (await callsDuring(tracker, work)) && phone.shown.size;
+    expect(await shownAfter(tracker.reminders.refresh)).toBe(3);
+    expect(await shownAfter(() => tracker.records.completeDeadline(tracker.ids[0], TODAY))).toBe(2);
+    expect(await shownAfter(() => tracker.records.removeDeadline(tracker.ids[1]))).toBe(1);
+    expect(await shownAfter(async () => restore(tracker, await backUp(tracker)))).toBe(0);
+  });
+});
+
+describe("permission", () => {
+  const offReason = (tracker) => remindersOffReason(tracker.state.getState());
+
+  test("a new owner is not accused, is asked once, and a grant in the settings is noticed", async () => {
+    phone.answerToPrompt = "denied";
+    const tracker = await launchOnPhone();
+    expect([offReason(tracker), phone.prompts]).toEqual([null, 0]);
+    await tracker.reminders.askOnce();
+    expect([offReason(tracker), phone.prompts]).toEqual(["blocked", 1]);
+    phone.permission = "unasked";
+    const next = await launchOnPhone();
+    await next.reminders.askOnce();
+    expect([offReason(next), phone.prompts]).toEqual(["askable", 1]);
+    phone.permission = isAndroid ? "granted" : "provisional";
+    await next.reminders.refresh();
+    expect(offReason(next)).toBeNull();
+  });
+
+  test("Android 12 has no prompt to offer", async () => {
+    if (isAndroid) jest.spyOn(Platform, "Version", "get").mockReturnValue(32);
+    expect(status(await launchOnPhone()).access.permission).toBe(isAndroid ? "blocked" : "askable");
+  });
+
+  test("a blocked channel is reported", async () => {
+    phone.channels.set("reminders-bell-1", { importance: 2 });
+    expect(status(await withDeadlines()).access.blockedSounds).toEqual(isAndroid ? ["bell"] : []);
+  });
+});

@@ -1,0 +1,18 @@
+import { device } from "@/platform/device";
+import { endProcess, outsideFile, phone } from "@tests/stand-ins/native/phone";
+
+import { launchTracker, type TestTracker } from "./tracker";
+
+/** Starts the app without its screens, on the real Expo adapters, as a new process. */
+export function launchOnPhone(): Promise<TestTracker> {
+  endProcess();
+  // The shared test helpers read files by the memory device's addresses.
+  const byAddress = () =>
+    new Map([...phone.files].map(([uri, bytes]) => [uri.replace("file:///app/", ""), bytes]));
+  return launchTracker({
+    ...device,
+    outsideFile,
+    clock: { ...device.clock, pause: async () => {} },
+    disk: Object.defineProperty({ ...device.disk }, "contents", { get: byAddress }),
+  } as never);
+}
