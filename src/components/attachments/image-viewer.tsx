@@ -54,7 +54,8 @@ export function ImageViewer({ uri, label, zoom, onFault }: ViewerProps): ReactEl
         <Animated.View style={[DOUBLE_BOX, placement]}>
           <Image
             source={{ uri }}
-            alt={label}
+            accessible
+            accessibilityLabel={label}
             contentFit="contain"
             cachePolicy="none"
             style={StyleSheet.absoluteFill}

@@ -29,7 +29,8 @@ export function StoredImage({ path, label, className }: StoredImageProps): React
           // A disk cache would keep a copy after the record is deleted.
           <Image
             source={{ uri }}
-            alt={label}
+            accessible
+            accessibilityLabel={label}
             recyclingKey={path}
             cachePolicy="memory"
             style={StyleSheet.absoluteFill}

@@ -1,0 +1,46 @@
+import AxeBuilder from "@axe-core/playwright";
+import { expect } from "@playwright/test";
+
+import { familyHousehold } from "@tests/support/households";
+
+import { test } from "./support/test";
+import { tour } from "./support/tour";
+
+const TARGETS = "button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]";
+
+for (const colorScheme of ["light", "dark"] as const) {
+  test.describe(colorScheme, () => {
+    // Between them, the two runs see reminders both on and off.
+    test.use({ colorScheme, permissions: colorScheme === "light" ? [] : ["notifications"] });
+
+    test("no screen has a serious axe finding or a target under 44 points", async ({
+      page,
+      uploads,
+    }) => {
+      test.setTimeout(300_000);
+      const findings: string[] = [];
+      await tour(page, familyHousehold(), uploads, async (screen) => {
+        // A toast is judged once it has faded in.
+        await page.clock.runFor(600);
+        const { violations } = await new AxeBuilder({ page })
+          .setLegacyMode()
+          .options({ iframes: false })
+          .analyze();
+        for (const { id, impact, nodes } of violations) {
+          if (impact === "serious" || impact === "critical")
+            findings.push(`${screen}: ${id} in ${nodes[0].html.slice(0, 300)}`);
+        }
+        const small = await page
+          .locator(TARGETS)
+          .filter({ visible: true })
+          .evaluateAll((targets) =>
+            targets
+              .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+              .map(({ outerHTML }) => outerHTML.slice(0, 200)),
+          );
+        findings.push(...small.map((target) => `${screen}: small target ${target}`));
+      });
+      expect(findings).toEqual([]);
+    });
+  });
+}

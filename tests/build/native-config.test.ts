@@ -1,0 +1,79 @@
+import { execFileSync } from "node:child_process";
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join, resolve } from "node:path";
+
+// Prebuild only writes project files from Expo's template. It needs neither system's SDK.
+const project = mkdtempSync(join(tmpdir(), "prebuild-"));
+const read = (path: string) => readFileSync(join(project, path), "utf8");
+const ANDROID = "android/app/src";
+const IOS = "ios/VehicleDeadlineTracker";
+
+beforeAll(() => {
+  for (const path of [
+    "package.json",
+    "app.config.ts",
+    "plugins",
+    "assets/images",
+    "assets/sounds",
+    "src/theme",
+  ]) {
+    cpSync(path, join(project, path), { recursive: true });
+  }
+  symlinkSync(resolve("node_modules"), join(project, "node_modules"), "junction");
+  const prebuild = [
+    "prebuild",
+    "--no-install",
+    "--template",
+    resolve("node_modules/expo/template.tgz"),
+  ];
+  execFileSync(process.execPath, [resolve("node_modules/expo/bin/cli"), ...prebuild], {
+    cwd: project,
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    stdio: "pipe",
+  });
+});
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+const permissionsIn = (sourceSet: string, removed: boolean) =>
+  [
+    ...read(`${ANDROID}/${sourceSet}/AndroidManifest.xml`).matchAll(
+      /<uses-permission.*?permission\.(\w+)"(.*)/g,
+    ),
+  ]
+    .filter(([, , rest]) => rest.includes('tools:node="remove"') === removed)
+    .map(([, name]) => name);
+
+test("an Android release has no internet, microphone or overlay permission, and development reaches Metro", () => {
+  const removed = permissionsIn("release", true);
+  expect(removed).toEqual(
+    expect.arrayContaining(["INTERNET", "RECORD_AUDIO", "SYSTEM_ALERT_WINDOW"]),
+  );
+  expect(permissionsIn("main", false)).toContain("INTERNET");
+  expect(
+    permissionsIn("main", false)
+      .filter((name) => !removed.includes(name))
+      .sort(),
+  ).toEqual(["READ_EXTERNAL_STORAGE", "SCHEDULE_EXACT_ALARM", "VIBRATE", "WRITE_EXTERNAL_STORAGE"]);
+});
+
+test("the systems' cloud backups are off", () => {
+  expect(read(`${ANDROID}/main/AndroidManifest.xml`)).toContain('android:allowBackup="false"');
+  expect(read(`${IOS}/AppDelegate.swift`)).toMatch(
+    /didFinishLaunching.*\.documentDirectory.*isExcludedFromBackup = true.*startReactNative/s,
+  );
+});
+
+test("iOS has no push entitlement and no microphone text", () => {
+  expect(read(`${IOS}/VehicleDeadlineTracker.entitlements`)).not.toContain("aps-environment");
+  expect(read(`${IOS}/Info.plist`)).toContain("NSCameraUsageDescription");
+  expect(read(`${IOS}/Info.plist`)).not.toMatch(/NSMicrophoneUsageDescription|remote-notification/);
+});
+
+test("both systems get the sounds, and Android its notification icon", () => {
+  const sounds = expect.arrayContaining(["bell.wav", "chime.wav"]);
+  expect(readdirSync(join(project, ANDROID, "main/res/raw"))).toEqual(sounds);
+  expect(readdirSync(join(project, IOS))).toEqual(sounds);
+  expect(read(`${ANDROID}/main/AndroidManifest.xml`)).toContain("@drawable/notification_icon");
+});
