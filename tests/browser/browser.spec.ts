@@ -20,6 +20,13 @@ import { shownNotifications, test } from "./support/test";
 
 const panda = sampleVehicle();
 
+/** Unlike page.goBack, this does not wait for a navigation that the app may refuse. */
+async function pressBrowserBack(page) {
+  const session = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await session.send("Page.getNavigationHistory");
+  await session.send("Page.navigateToHistoryEntry", { entryId: entries[currentIndex - 1].id });
+}
+
 test("a second tab neither overwrites the first one's changes nor sweeps its open form's files", async ({
   page,
   context,
@@ -86,7 +93,7 @@ test("the browser's Back respects an unsaved form and closes a sheet", async ({ 
   await page.goto("/");
   await press(page, "Add deadline");
   await fill(page, { Notes: "Half typed" });
-  await page.goBack();
+  await pressBrowserBack(page);
   await press(page, "Keep editing");
   await expect(field(page, "Notes")).toHaveValue("Half typed");
   await expect(page).toHaveURL(/deadline\/edit/);
@@ -99,7 +106,7 @@ test("the browser's Back respects an unsaved form and closes a sheet", async ({ 
   await press(page, "Discard");
   await press(page, /^Road tax/);
   await press(page, "Delete");
-  await page.goBack();
+  await pressBrowserBack(page);
   await expect(dialog(page)).toBeHidden();
 });
 

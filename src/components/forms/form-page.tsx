@@ -1,4 +1,4 @@
-import { useNavigation } from "expo-router";
+import { useIsFocused, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
@@ -10,6 +10,7 @@ import { Callout } from "@/components/ui/callout";
 import { confirm } from "@/components/ui/dialog";
 import { Page, PageTitle } from "@/components/ui/page";
 import { ScrollBody } from "@/components/ui/page-body";
+import { useBrowserBack } from "@/components/ui/use-browser-back";
 import { messageOf } from "@/lib/refusal";
 
 /** Where to go once the form's work is done. It is not asked about unsaved changes. */
@@ -39,6 +40,7 @@ function useLeaveGuard(hasUnsaved: boolean, isDone: () => boolean): void {
     }).then((discards) => discards && navigation.dispatch(action));
   });
 
+  useBrowserBack(useIsFocused() && hasUnsaved, goBack);
   useEffect(() => {
     if (Platform.OS !== "web" || !hasUnsaved) return;
     const askFirst = (event: Event): void => event.preventDefault();

@@ -4,6 +4,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
 import { create } from "zustand";
 
+import { useBrowserBack } from "./use-browser-back";
+
 interface Overlay {
   key: number;
   label: string;
@@ -41,6 +43,7 @@ const FILL = { flex: 1 };
 
 export function OverlayHost(): ReactElement | null {
   const overlay = useOverlays(({ stack }) => stack.at(-1));
+  useBrowserBack(overlay !== undefined, () => overlay?.dismiss());
   if (!overlay) return null;
   const layer = (
     <GestureHandlerRootView style={FILL} onAccessibilityEscape={overlay.dismiss}>
