@@ -19,6 +19,9 @@ const OVERDUE_OFFSETS = [-1, -7, -30];
 /** Around a clock change, wall times this close together can be in the other order as instants. */
 const CLOCK_CHANGE_MINUTES = 180;
 
+/** Days and times of day as minutes. Each plan meets the same few again. */
+const minutesByText: Record<string, number> = {};
+
 export type ReminderRule = Pick<Deadline, "dueDate" | "reminderOffsetsDays" | "reminderTime">;
 type PlanSettings = Pick<Settings, "remindWhenOverdue">;
 
@@ -42,18 +45,12 @@ export interface Moment {
 }
 
 /** Tells whether a wall minute is still to come, and makes an instant only for a close call. */
-function futureTest(
-  { now, zone }: Moment,
-  instantOf = instantsIn(zone),
-): { surelyFrom: number; isFuture: (minute: number) => boolean } {
+function futureTest({ now, zone }: Moment): (minute: number) => boolean {
+  const instantOf = instantsIn(zone);
   const nowMinute = wallMinute(wallTimeAt(now, zone));
   const surelyFrom = nowMinute + CLOCK_CHANGE_MINUTES;
   const perhapsFrom = nowMinute - CLOCK_CHANGE_MINUTES;
-  return {
-    surelyFrom,
-    isFuture: (minute) =>
-      minute >= surelyFrom || (minute >= perhapsFrom && instantOf(minute) > now),
-  };
+  return (minute) => minute >= surelyFrom || (minute >= perhapsFrom && instantOf(minute) > now);
 }
 
 export interface ListedReminder extends WallTime {
@@ -65,7 +62,7 @@ export type ReminderLister = (rule: ReminderRule) => ListedReminder[];
 
 /** Lists all of one deadline's reminders, earliest first. */
 export function reminderLister(settings: PlanSettings, moment: Moment): ReminderLister {
-  const { isFuture } = futureTest(moment);
+  const isFuture = futureTest(moment);
   return (rule) =>
     [...offsetsOf(rule, settings)]
       .sort((left, right) => right - left)
@@ -97,8 +94,7 @@ export function planReminders(
   limit: number = LIMITS.scheduledReminders,
 ): ReminderPlan {
   const instantOf = instantsIn(moment.zone);
-  const { surelyFrom, isFuture } = futureTest(moment, instantOf);
-  const minutesByTime = new Map<string, number>();
+  const isFuture = futureTest(moment);
   let shortlist: { deadline: Deadline; offsetDays: number; minute: number }[] = [];
   let horizon = Infinity;
   let pruneAt = 2 * limit;
@@ -113,20 +109,21 @@ export function planReminders(
 
   for (const deadline of deadlines) {
     if (deadline.status !== "open") continue;
-    let timeMinute = minutesByTime.get(deadline.reminderTime);
-    if (timeMinute === undefined) {
-      timeMinute = minuteOfDay(deadline.reminderTime);
-      minutesByTime.set(deadline.reminderTime, timeMinute);
-    }
-    const dueMinute = dayNumber(deadline.dueDate) * MINUTES_PER_DAY + timeMinute;
+    const { dueDate, reminderTime } = deadline;
+    const dueMinute =
+      (minutesByText[dueDate] ??= dayNumber(dueDate) * MINUTES_PER_DAY) +
+      (minutesByText[reminderTime] ??= minuteOfDay(reminderTime));
     const offsets = offsetsOf(deadline, settings);
-    // An indexed loop, since iterators are costly in an engine without a JIT.
-    for (let index = 0; index < offsets.length; index++) {
+    total += offsets.length;
+    // Nearly every reminder lies beyond the horizon. Without a JIT, an iterator or any arithmetic
+    // on those would be most of the cost.
+    const withinHorizonFrom = (dueMinute - horizon) / MINUTES_PER_DAY;
+    for (let index = offsets.length - 1; index >= 0; index--) {
       const offsetDays = offsets[index] as number;
+      if (offsetDays < withinHorizonFrom) continue;
       const minute = dueMinute - offsetDays * MINUTES_PER_DAY;
-      if (minute < surelyFrom && !isFuture(minute)) continue;
-      total++;
-      if (minute <= horizon && shortlist.push({ deadline, offsetDays, minute }) >= pruneAt) prune();
+      if (!isFuture(minute)) total--;
+      else if (shortlist.push({ deadline, offsetDays, minute }) >= pruneAt) prune();
     }
   }
   prune();

@@ -37,6 +37,7 @@ export function wallTimeAt(instant: number, zone: string): WallTime {
 
 export const MINUTES_PER_DAY = 1_440;
 const MS_PER_MINUTE = 60_000;
+const offsetsByZone = new Map<string, Map<number, number>>();
 
 export function minuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
@@ -52,7 +53,8 @@ export function wallMinute({ day, time }: WallTime): number {
  * repeat is taken the first time. Intl is slow on phones, so it is asked about once per day.
  */
 export function instantsIn(zone: string): (minute: number) => number {
-  const offsets = new Map<number, number>();
+  const offsets = offsetsByZone.get(zone) ?? new Map<number, number>();
+  offsetsByZone.set(zone, offsets);
   function offsetAt(instant: number): number {
     const offset =
       offsets.get(instant) ?? wallMinute(wallTimeAt(instant, zone)) * MS_PER_MINUTE - instant;

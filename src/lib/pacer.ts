@@ -1,4 +1,5 @@
-const FRAME_MS = 16;
+/** Leaves part of a frame for drawing. */
+const WORK_MS = 12;
 
 export type Pacer = () => Promise<void>;
 
@@ -6,7 +7,7 @@ export type Pacer = () => Promise<void>;
 export function createPacer(clock: { now(): number; pause(): Promise<void> }): Pacer {
   let resumedAt = clock.now();
   return async () => {
-    if (Math.abs(clock.now() - resumedAt) < FRAME_MS) return;
+    if (Math.abs(clock.now() - resumedAt) < WORK_MS) return;
     await clock.pause();
     resumedAt = clock.now();
   };
