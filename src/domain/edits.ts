@@ -4,6 +4,7 @@ import { Refusal } from "@/lib/refusal";
 import type { Day } from "./calendar";
 import { filePathsOf, type Household } from "./household";
 import type { Attachment, Deadline, Settings, StoredFile, Vehicle } from "./records";
+import { linkedSuccessorsIn } from "./series";
 
 // Pure edits: each takes the household and returns the next one.
 
@@ -55,7 +56,7 @@ export function withDeadline(
   now: string,
 ): Household {
   const previousId = fields.previousDeadlineId;
-  if (previousId && household.deadlines.some((other) => other.previousDeadlineId === previousId)) {
+  if (previousId && linkedSuccessorsIn(household.deadlines).has(previousId)) {
     throw new Refusal("The next deadline has already been prepared.");
   }
   const deadline: Deadline = {

@@ -77,3 +77,16 @@ test("a series cannot fork, and deleting from its middle mends the link", () => 
     withoutDeadlines(household, ({ id }) => id === second.id).deadlines[1].previousDeadlineId,
   ).toBe(first.id);
 });
+
+test("an early renewal does not make its own origin its successor", () => {
+  const first = done("2027-10-15");
+  const second = done("2027-07-06", { previousDeadlineId: first.id });
+  expect(endedSeries([first, second])).toEqual([second]);
+});
+
+test("a renewal that was moved to another vehicle leaves its origin without a next date", () => {
+  const first = done("2026-03-01");
+  expect(endedSeries([first, sampleDeadline("vespa", { previousDeadlineId: first.id })])).toEqual([
+    first,
+  ]);
+});

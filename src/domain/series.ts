@@ -1,4 +1,4 @@
-import { compareText, derivedOnce, groupInto } from "@/lib/collections";
+import { compareText, derivedOnce, groupInto, indexById } from "@/lib/collections";
 
 import { completedDeadlines } from "./agenda";
 import { plusMonths, type Day } from "./calendar";
@@ -7,20 +7,47 @@ import type { Deadline, Settings } from "./records";
 const seriesKey = ({ vehicleId, type, title }: Deadline): string =>
   type === "custom" ? `${vehicleId} ${title.toLowerCase()}` : `${type} ${vehicleId}`;
 
+/** By id. A link counts only while both deadlines are of the same vehicle and type. */
+export const linkedSuccessorsIn = derivedOnce((deadlines: readonly Deadline[]) => {
+  const linked = new Map<string, Deadline>();
+  for (const deadline of deadlines) {
+    const previous = indexById(deadlines).get(deadline.previousDeadlineId ?? "");
+    if (previous?.vehicleId === deadline.vehicleId && previous.type === deadline.type) {
+      linked.set(previous.id, deadline);
+    }
+  }
+  return linked;
+});
+
+function ancestorsOf(
+  { previousDeadlineId }: Deadline,
+  deadlines: readonly Deadline[],
+): Set<string> {
+  const ancestors = new Set<string>();
+  for (let id = previousDeadlineId; id && !ancestors.has(id);) {
+    ancestors.add(id);
+    id = indexById(deadlines).get(id)?.previousDeadlineId ?? null;
+  }
+  return ancestors;
+}
+
 /** By id: the linked deadline, or else the next later one of the same series. */
 export const successorsIn = derivedOnce((deadlines: readonly Deadline[]) => {
-  const successors = new Map<string, Deadline>();
+  const successors = new Map(linkedSuccessorsIn(deadlines));
   for (const series of groupInto(deadlines, seriesKey).values()) {
-    series.sort((left, right) => compareText(right.dueDate, left.dueDate));
-    let later: Deadline | undefined;
-    series.forEach((deadline, index) => {
-      const neighbour = series[index - 1];
-      if (neighbour && neighbour.dueDate > deadline.dueDate) later = neighbour;
+    series.sort((left, right) => compareText(left.dueDate, right.dueDate));
+    let laterFrom = 0;
+    for (const deadline of series) {
+      if (successors.has(deadline.id)) continue;
+      while (laterFrom < series.length && (series[laterFrom]?.dueDate ?? "") <= deadline.dueDate)
+        laterFrom++;
+      // After an early renewal, the deadline that this one came from can have the later date.
+      const ancestors = ancestorsOf(deadline, deadlines);
+      let index = laterFrom;
+      while (ancestors.has(series[index]?.id ?? "")) index++;
+      const later = series[index];
       if (later) successors.set(deadline.id, later);
-    });
-  }
-  for (const deadline of deadlines) {
-    if (deadline.previousDeadlineId) successors.set(deadline.previousDeadlineId, deadline);
+    }
   }
   return successors;
 });

@@ -189,13 +189,17 @@ describe("an unreadable store", () => {
     expect(storedPaths(next, "documents/")).toHaveLength(1);
   });
 
-  test("can be replaced by a backup", async () => {
+  test("can be replaced by a backup, with the spare copy behind Undo restore", async () => {
     const { tracker } = await withData();
-    const archive = await backUp(tracker);
+    const [archive, backedUp] = [await backUp(tracker), contentsOf(tracker)];
+    await addVehicleWithFiles(tracker, "NEWER1");
     tracker.device.values.clear();
     const recovering = await relaunch(tracker);
     await restore(recovering, archive);
-    expect(contentsOf(await relaunch(recovering))).toEqual(contentsOf(tracker));
+    const next = await relaunch(recovering);
+    expect(contentsOf(next)).toEqual(backedUp);
+    await next.repository.undoRestore();
+    expect(contentsOf(next)).toEqual(contentsOf(tracker));
   });
 });
 

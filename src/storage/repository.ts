@@ -143,9 +143,10 @@ export function createRepository(device: Device): Repository {
 
     restore: (staged) =>
       inTurn(async () => {
-        const content = current
-          ? afterRestore(await secureForUndo(), staged)
-          : endingRecovery(startedWith(staged));
+        // During a recovery, the spare copy stands for the data that the restore replaces.
+        const present = current ? await secureForUndo() : await newestWholeSpare(documents);
+        const restored = present ? afterRestore(present, staged) : startedWith(staged);
+        const content = current ? restored : endingRecovery(restored);
         await commit(content, [staged.folder]);
       }),
 

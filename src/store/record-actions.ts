@@ -39,6 +39,7 @@ export interface RecordActions {
   reopenDeadline(id: string): Promise<void>;
   declineNextDeadline(id: string): Promise<void>;
   editSettings(changes: Partial<Settings>): Promise<void>;
+  editDefaultOffsets(change: (offsets: number[]) => number[]): Promise<void>;
 }
 
 export function createRecordActions({ device, repository }: Workings): RecordActions {
@@ -103,6 +104,12 @@ export function createRecordActions({ device, repository }: Workings): RecordAct
     reopenDeadline: (id) => amendDeadline(id, completionChanges(null)),
     declineNextDeadline: (id) => amendDeadline(id, { nextNotNeeded: true }),
 
+    editDefaultOffsets: (change) =>
+      repository.edit((household) =>
+        withSettingsChanges(household, {
+          defaultOffsetsDays: change(household.settings.defaultOffsetsDays),
+        }),
+      ),
     editSettings: (changes) =>
       repository.edit((household) => withSettingsChanges(household, changes)),
   };

@@ -43,7 +43,7 @@ describe("creating", () => {
     const files = await unzip(await backUp(tracker));
     const manifest = JSON.parse(files["manifest.json"].toString());
     expect(storedPaths(tracker, "cache/")).toEqual([
-      "cache/outgoing/vehicle-deadlines-2027-01-06-1100.zip",
+      expect.stringMatching(/\/vehicle-deadlines-2027-01-06-1100\.zip$/),
     ]);
     expect(manifest).toMatchObject({
       formatVersion: 1,

@@ -73,6 +73,21 @@ describe("text", () => {
   });
 });
 
+test("when the cap falls inside one instant, earlier reminders ask to open the app too", async () => {
+  await withDeadlines(
+    ...["2027-04-15", "2027-09-30"].flatMap((dueDate) => Array(8).fill({ dueDate })),
+  );
+  const asking = system.upcoming().filter(({ content }) => content.body.includes("Open the app"));
+  expect(asking.map(({ content }) => content.data.offsetDays)).toEqual([
+    "1",
+    "1",
+    "1",
+    "0",
+    "0",
+    "0",
+  ]);
+});
+
 test("each sound has its own channel, and none is really silent", async () => {
   await withDeadlines(
     ...["default", "chime", "bell", "none"].map((reminderSound) => ({

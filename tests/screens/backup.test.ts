@@ -92,7 +92,7 @@ test("lost records lead to the recovery screen, where the spare copy or a backup
     if (way === "spare") await press("Use the spare copy");
     else
       await pickBackup("plain.zip")
-        .then(() => press("Restore"))
+        .then(() => press("Replace my data"))
         .then(() => press("Done"));
     await openTab("Vehicles");
     expect(visibleText()).toContain(way === "spare" ? "EX40917" : "TÖLAB123");

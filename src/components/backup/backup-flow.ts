@@ -61,10 +61,18 @@ async function backUp(tracker: Tracker): Promise<void> {
   showToast("Backup saved");
 }
 
+let isRunning = false;
+
 export function startBackup(tracker: Tracker): void {
-  attempt("No backup was made", () =>
-    backUp(tracker).catch((error: unknown) => {
+  if (isRunning) return;
+  isRunning = true;
+  attempt("No backup was made", async () => {
+    try {
+      await backUp(tracker);
+    } catch (error) {
       if (!(error instanceof Cancelled)) throw error;
-    }),
-  );
+    } finally {
+      isRunning = false;
+    }
+  });
 }

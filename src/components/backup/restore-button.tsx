@@ -13,7 +13,6 @@ import { countOf } from "@/lib/format";
 import { messageOf } from "@/lib/refusal";
 import type { InspectedBackup } from "@/services/backup/inspect-backup";
 import { Cancelled, InvalidBackup } from "@/services/backup/job";
-import { householdOf } from "@/store/state";
 import type { Tracker } from "@/store/tracker";
 
 import { acceptProblems } from "./file-problems";
@@ -24,11 +23,12 @@ async function confirmAndRestore(
   { backups, state }: Tracker,
   backup: InspectedBackup,
 ): Promise<Household | null> {
-  const { snapshot, zone } = state.getState();
-  const replaces = householdOf(state.getState()).vehicles.length > 0;
+  const { snapshot, recovery, zone } = state.getState();
+  const present = snapshot ?? recovery?.spare ?? null;
+  const replaces = present !== null && present.household.vehicles.length > 0;
   const agrees = await confirm({
     title: "Restore this backup?",
-    body: <RestoreSummary manifest={backup.manifest} present={snapshot} zone={zone} />,
+    body: <RestoreSummary manifest={backup.manifest} present={present} zone={zone} />,
     action: replaces ? "Replace my data" : "Restore",
     look: replaces ? "danger" : "main",
   });

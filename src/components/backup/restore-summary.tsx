@@ -58,7 +58,7 @@ function undoNote(present: Snapshot): string {
 
 interface RestoreSummaryProps {
   manifest: Manifest;
-  /** Null on the recovery screen. */
+  /** On the recovery screen, the spare copy if there is one. */
   present: Snapshot | null;
   zone: string;
 }

@@ -18,9 +18,21 @@ import { formatCount } from "@/lib/format";
 import { lastBackupOf } from "@/store/selectors";
 import type { Tracker } from "@/store/tracker";
 
-const action = (label: string, onPress: () => void): { label: string; onPress(): void } => ({
+type Action = NonNullable<CalloutProps["actions"]>[number];
+
+const action = (label: string, onPress: () => void): Action => ({ label, onPress });
+
+const DOUBLE_TAP_MS = 400;
+let lastPressAt = 0;
+
+/** The next notice takes an answered one's place at once, so a double tap would answer both. */
+const answer = (label: string, act: () => void): Action => ({
   label,
-  onPress,
+  onPress() {
+    const isRepeat = Math.abs(Date.now() - lastPressAt) < DOUBLE_TAP_MS;
+    lastPressAt = Date.now();
+    if (!isRepeat) act();
+  },
 });
 
 function describe(notice: Notice, household: Household, tracker: Tracker): CalloutProps {
@@ -52,7 +64,7 @@ function describe(notice: Notice, household: Household, tracker: Tracker): Callo
         tone: "soon",
         icon: Globe,
         title: `A time zone change skipped a reminder for ${deadlineName(household, notice.deadline)}`,
-        actions: [action("Open", () => goTo.deadline(id)), action("Dismiss", forget)],
+        actions: [action("Open", () => goTo.deadline(id)), answer("Dismiss", forget)],
       };
     }
     case "mileage reached":
@@ -74,7 +86,7 @@ function describe(notice: Notice, household: Household, tracker: Tracker): Callo
         title: `No next date for ${deadlineName(household, notice.deadline)}`,
         actions: [
           action("Prepare next", () => goTo.nextDeadline(notice.deadline.id)),
-          action("Not needed", () =>
+          answer("Not needed", () =>
             attempt("Not saved", () => records.declineNextDeadline(notice.deadline.id)),
           ),
         ],

@@ -47,7 +47,13 @@ export function ReminderInputs({ form }: { form: DeadlineFormState }): ReactElem
         offsets={offsets}
         time={time}
         sound={sound}
-        onOffsets={(value) => form.setValue("reminderOffsetsDays", value, asEdit)}
+        onOffsets={(change) =>
+          form.setValue(
+            "reminderOffsetsDays",
+            change(form.getValues("reminderOffsetsDays")),
+            asEdit,
+          )
+        }
         onTime={(value) => form.setValue("reminderTime", value, asEdit)}
         onSound={(value) => form.setValue("reminderSound", value, asEdit)}
       />

@@ -20,7 +20,8 @@ interface ReminderChoicesProps {
   offsets: readonly number[];
   time: string;
   sound: Sound;
-  onOffsets(offsets: number[]): void;
+  /** A change and not a list, since a second tap can come before the first is saved. */
+  onOffsets(change: (offsets: number[]) => number[]): void;
   onTime(time: string): void;
   onSound(sound: Sound): void;
 }
@@ -35,7 +36,10 @@ export function ReminderChoices({
 }: ReminderChoicesProps): ReactElement {
   const [wasRefused, setRefused] = useState(false);
   const isFull = offsets.length >= LIMITS.offsetsPerDeadline;
-  const add = (days: number): void => onOffsets(earliestFirst([...offsets, days]));
+  const add = (days: number): void =>
+    onOffsets((latest) =>
+      latest.length < LIMITS.offsetsPerDeadline ? earliestFirst([...latest, days]) : latest,
+    );
 
   function ifRoom(choose: () => void): void {
     setRefused(isFull);
@@ -71,7 +75,7 @@ export function ReminderChoices({
               isChosen={offsets.includes(days)}
               onPress={() =>
                 offsets.includes(days)
-                  ? onOffsets(offsets.filter((other) => other !== days))
+                  ? onOffsets((latest) => latest.filter((other) => other !== days))
                   : ifRoom(() => add(days))
               }
             />

@@ -34,7 +34,7 @@ function DefaultsPanel({ settings }: { settings: Settings }): ReactElement {
         offsets={settings.defaultOffsetsDays}
         time={settings.defaultTime}
         sound={settings.defaultSound}
-        onOffsets={(defaultOffsetsDays) => save({ defaultOffsetsDays })}
+        onOffsets={(change) => attempt("Not saved", () => records.editDefaultOffsets(change))}
         onTime={(defaultTime) => save({ defaultTime })}
         onSound={(defaultSound) => save({ defaultSound })}
       />

@@ -80,7 +80,7 @@ async function checkWritten(cache: Volume, backup: BackupFile, advance: Advance)
 
 /** Streams the archive into the cache, without the files in `leftOut`. A failure leaves no file. */
 export async function writeBackup(
-  { disk, clock, appVersion }: Device,
+  { disk, clock, appVersion, newId }: Device,
   household: Household,
   leftOut: readonly FileProblem[],
   job: Job,
@@ -109,7 +109,8 @@ export async function writeBackup(
 
   const { day, time } = wallTimeAt(now.getTime(), clock.zone());
   const name = `vehicle-deadlines-${day}-${time.replace(":", "")}.zip`;
-  const path = `${CACHE_FOLDERS.outgoing}/${name}`;
+  // A receiver may still be reading an earlier archive of the same minute.
+  const path = `${CACHE_FOLDERS.outgoing}/${newId()}/${name}`;
   const advance = trackProgress(clock, job, totalSize(files));
   try {
     return await namingFullDisk(disk, async () => {

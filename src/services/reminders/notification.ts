@@ -3,7 +3,7 @@ import { z } from "zod";
 import { formatWeekday } from "@/domain/calendar";
 import { vehicleName, vehicleOf, type Records } from "@/domain/household";
 import type { Deadline } from "@/domain/records";
-import { offsetsOf, type PlannedReminder, type ReminderPlan } from "@/domain/reminder-plan";
+import { offsetsOf, type PlannedReminder } from "@/domain/reminder-plan";
 import { countOf } from "@/lib/format";
 import type { DatedNotification } from "@/platform/notifications.types";
 
@@ -73,8 +73,16 @@ function toNotification(
   };
 }
 
-export function notificationsFor(plan: ReminderPlan, records: Records): DatedNotification[] {
-  const { earliest, total } = plan;
-  const asksFrom = total > earliest.length ? earliest.length - REMINDERS_THAT_ASK_TO_OPEN : total;
-  return earliest.map((reminder, index) => toNotification(reminder, records, index >= asksFrom));
+/** `firstWaiting` is the earliest reminder that the cap leaves out, if there is one. */
+export function notificationsFor(
+  planned: readonly PlannedReminder[],
+  firstWaiting: PlannedReminder | undefined,
+  records: Records,
+): DatedNotification[] {
+  // When the cap falls inside one instant, the very last reminders ask too late to save the rest.
+  const inTime = planned.filter(({ fireAt }) => fireAt !== firstWaiting?.fireAt);
+  const asking = firstWaiting
+    ? [planned, inTime].flatMap((list) => list.slice(-REMINDERS_THAT_ASK_TO_OPEN))
+    : [];
+  return planned.map((reminder) => toNotification(reminder, records, asking.includes(reminder)));
 }

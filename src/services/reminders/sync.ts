@@ -88,7 +88,8 @@ export async function syncReminders(
   const moment = { now: clock.now(), zone: clock.zone() };
   const cap = LIMITS.scheduledReminders;
   const { earliest, total } = planReminders(records.deadlines, records.settings, moment, cap + 1);
-  const planned = notificationsFor({ earliest: earliest.slice(0, cap), total }, records);
+  const firstWaiting = earliest[cap];
+  const planned = notificationsFor(earliest.slice(0, cap), firstWaiting, records);
   const unplanned = pending.filter(({ id }) => !indexById(planned).has(id));
   const { stale, lateUntil, skippedByZone } = sortOutUnplanned(
     unplanned,
@@ -137,7 +138,6 @@ export async function syncReminders(
   const checkedAt = clock.now();
   const isMissing = ({ id, fireAt, data }: DatedNotification): boolean =>
     fireAt > checkedAt && indexById(pending).get(id)?.data?.fingerprint !== data.fingerprint;
-  const firstWaiting = earliest[cap];
 
   return {
     held: pending
