@@ -20,7 +20,10 @@ module.exports = {
   presets: [require("nativewind/preset")],
   theme: {
     // Type is in rem and spacing in px, so a larger text setting grows only the text, as on a phone.
-    fontSize: mapValues(TYPE_SCALE, (sizes) => sizes.map((size) => `${size / 16}rem`)),
+    // The hero figure is large already, and would break mid-word if it grew.
+    fontSize: mapValues(TYPE_SCALE, (sizes, name) =>
+      sizes.map((size) => (name === "hero" ? `${size}px` : `${size / 16}rem`)),
+    ),
     spacing: mapValues(spacing, (size) =>
       size.endsWith("rem") ? `${parseFloat(size) * 16}px` : size,
     ),

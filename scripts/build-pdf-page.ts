@@ -11,6 +11,17 @@ const SUPPORT_FILES = [
   "standard_fonts/FoxitSymbol.pfb",
 ].map((path) => [basename(path), readFileSync(`node_modules/pdfjs-dist/${path}`, "base64")]);
 
+const LICENCES = [
+  "LICENSE",
+  "wasm/LICENSE_JBIG2",
+  "wasm/LICENSE_OPENJPEG",
+  "wasm/LICENSE_PDFJS_JBIG2",
+  "wasm/LICENSE_PDFJS_OPENJPEG",
+  "standard_fonts/LICENSE_FOXIT",
+]
+  .map((path) => readFileSync(`node_modules/pdfjs-dist/${path}`, "utf8"))
+  .join("\n");
+
 const POLICY =
   "default-src 'none'; script-src 'unsafe-inline' 'wasm-unsafe-eval'; style-src 'unsafe-inline'; font-src data:; img-src blob: data:";
 
@@ -40,6 +51,9 @@ writeFileSync(
   canvas { display: block; width: 100%; }
 </style>
 <body>
+<!-- pdf.js, Copyright Mozilla Foundation, and its decoders and fonts:
+${LICENCES}
+-->
 <script>${outputFiles[0]?.text}</script>
 </body>
 </html>

@@ -58,6 +58,8 @@ export function vehicleOf(vehicles: readonly Vehicle[], deadline: Deadline): Veh
 
 export function vehicleFacts(vehicle: Vehicle): [label: string, value: string][] {
   return [
+    ["Make", vehicle.make],
+    ["Model", vehicle.model],
     ["Plate", vehicle.plate],
     ["Kind", VEHICLE_KIND_LABELS[vehicle.kind]],
     ["Year", String(vehicle.year)],

@@ -18,14 +18,14 @@ const COUNTS: [label: string, count: (records: Records) => number][] = [
 ];
 
 function Comparison({ backup, present }: { backup: Records; present: Records }): ReactElement {
-  const figureClasses = "w-1/4 text-right";
+  const figureClasses = "min-w-[22%] text-right";
   return (
     <View className="gap-2 rounded-card bg-raised p-3">
       <View aria-hidden className="flex-row justify-end">
-        <Copy kind="caption" numberOfLines={1} className={figureClasses}>
+        <Copy kind="caption" className={figureClasses}>
           Backup
         </Copy>
-        <Copy kind="caption" numberOfLines={1} className={figureClasses}>
+        <Copy kind="caption" className={figureClasses}>
           Now
         </Copy>
       </View>

@@ -45,7 +45,7 @@ export function HeroCard({ first, overdue }: { first: Deadline; overdue: number 
       onPress={() => goTo.deadline(first.id)}
     >
       <Copy kind="eyebrow">{overdue > 0 ? "Needs attention" : "Next deadline"}</Copy>
-      <Copy kind="hero" colour={overdue > 0 ? "late" : "ink"} maxFontSizeMultiplier={1.4}>
+      <Copy kind="hero" colour={overdue > 0 ? "late" : "ink"} allowFontScaling={false}>
         {overdue > 0 ? `${formatCount(overdue)} overdue` : countdown}
       </Copy>
       <Copy colour="ink" numberOfLines={1}>

@@ -53,6 +53,10 @@ function DeadlineFacts({
         </View>
         <GlyphTile icon={DEADLINE_ICONS[deadline.type]} tone={level} />
       </View>
+      {deadline.title !== DEADLINE_TYPE_LABELS[deadline.type] && (
+        <Fact label="Title">{deadline.title}</Fact>
+      )}
+      <Fact label="Vehicle">{vehicle.plate}</Fact>
       <Fact label="Type">{DEADLINE_TYPE_LABELS[deadline.type]}</Fact>
       {deadline.amount !== null && <Fact label="Amount">{formatAmount(deadline.amount)}</Fact>}
       {successor && <Fact label="Next due date">{formatDay(successor.dueDate)}</Fact>}

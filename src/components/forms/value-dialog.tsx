@@ -52,10 +52,17 @@ function ValueDialog<Value>({
 
   const submit = (): void => void save();
   return (
-    <Dialog title={request.title} isAtTop={request.usesKeyboard}>
+    <Dialog
+      title={request.title}
+      isAtTop={request.usesKeyboard}
+      buttons={
+        <>
+          <Button label={request.action} look="main" onPress={submit} />
+          <Button label="Cancel" onPress={close} />
+        </>
+      }
+    >
       <request.Input value={value} onChange={onChange} error={error} submit={submit} />
-      <Button label={request.action} look="main" onPress={submit} />
-      <Button label="Cancel" onPress={close} />
     </Dialog>
   );
 }

@@ -81,20 +81,24 @@ function ChoiceSheet<Value>({
                 aria-checked={value === chosen}
                 onPress={() => close(value)}
                 className={mergeClasses(
-                  "flex-row flex-wrap items-center gap-3 rounded-card border bg-raised p-2 pr-3",
+                  "flex-row items-center gap-3 rounded-card border bg-raised p-2 pr-3",
                   value === chosen ? "border-done" : "border-edge",
                 )}
               >
                 <GlyphTile icon={icon} tone={value === chosen ? "done" : "calm"} />
-                <View className="min-w-32 flex-1">
-                  <Copy kind="control">{label}</Copy>
+                <View className="flex-1">
+                  <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+                    <Copy kind="control" className="max-w-full">
+                      {label}
+                    </Copy>
+                    {warning && <Tag tone="late">{warning}</Tag>}
+                  </View>
                   {detail && (
                     <Copy kind="caption" numberOfLines={1}>
                       {detail}
                     </Copy>
                   )}
                 </View>
-                {warning && <Tag tone="late">{warning}</Tag>}
               </Touchable>
             ))}
           </View>

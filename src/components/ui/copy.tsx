@@ -6,7 +6,7 @@ import { mergeClasses } from "@/theme/merge-classes";
 
 import { TEXT_COLOURS, type TextColour } from "./tone";
 
-const copyClasses = cva("", {
+const copyClasses = cva("min-w-0", {
   variants: {
     kind: {
       hero: "font-strongest text-hero text-ink",

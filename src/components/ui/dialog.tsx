@@ -9,15 +9,18 @@ import { GUTTER } from "@/theme/tokens";
 import { Button, type ButtonLook } from "./button";
 import { Copy } from "./copy";
 import { showOverlay } from "./overlay-host";
+import { SCROLL_TAB_INDEX } from "./page-body";
 
 interface DialogProps {
   title: string;
   /** A dialog with a text field stands at the top, clear of the keyboard. */
   isAtTop?: boolean;
+  /** Stay in view while a long body scrolls. */
+  buttons: ReactNode;
   children: ReactNode;
 }
 
-export function Dialog({ title, isAtTop, children }: DialogProps): ReactElement {
+export function Dialog({ title, isAtTop, buttons, children }: DialogProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View
@@ -26,14 +29,15 @@ export function Dialog({ title, isAtTop, children }: DialogProps): ReactElement 
       pointerEvents="box-none"
     >
       <View className="w-full max-w-[420px] shrink overflow-hidden rounded-sheet border border-edge-firm/50 bg-panel">
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <View className="gap-3 p-5">
+        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={SCROLL_TAB_INDEX}>
+          <View className="gap-3 px-5 pb-3 pt-5">
             <Copy kind="title" role="heading" aria-level={2}>
               {title}
             </Copy>
             {children}
           </View>
         </ScrollView>
+        <View className="gap-2.5 px-5 pb-5 pt-1">{buttons}</View>
       </View>
     </View>
   );
@@ -54,14 +58,18 @@ export function ask<Answer>({
   leave = "Cancel",
 }: Question<Answer>): Promise<Answer | undefined> {
   return showOverlay<Answer>(title, (close) => (
-    <Dialog title={title}>
+    <Dialog
+      title={title}
+      buttons={
+        <>
+          {answers.map(({ value, label, look = "main" }) => (
+            <Button key={label} label={label} look={look} onPress={() => close(value)} />
+          ))}
+          <Button label={leave} onPress={close} />
+        </>
+      }
+    >
       {typeof body === "string" ? <Copy>{body}</Copy> : body}
-      <View className="gap-2.5 pt-1">
-        {answers.map(({ value, label, look = "main" }) => (
-          <Button key={label} label={label} look={look} onPress={() => close(value)} />
-        ))}
-        <Button label={leave} onPress={close} />
-      </View>
     </Dialog>
   ));
 }

@@ -12,7 +12,7 @@ import { GroupTitle } from "./panel";
 const ABOVE_KEYBOARD = 64;
 
 /** In a browser, a region that scrolls must be reachable by keyboard even if it holds only text. */
-const SCROLL_TAB_INDEX = Platform.OS === "web" ? 0 : undefined;
+export const SCROLL_TAB_INDEX = Platform.OS === "web" ? 0 : undefined;
 
 function useBodyPadding(): { paddingHorizontal: number; paddingBottom: number } {
   return { paddingHorizontal: GUTTER, paddingBottom: GUTTER + useSafeAreaInsets().bottom };

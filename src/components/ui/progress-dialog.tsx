@@ -21,7 +21,7 @@ interface ProgressDialogProps {
 function ProgressDialog({ title, percent, onCancel }: ProgressDialogProps): ReactElement {
   const done = useSyncExternalStore(percent.subscribe, percent.getState);
   return (
-    <Dialog title={title}>
+    <Dialog title={title} buttons={onCancel && <Button label="Cancel" onPress={onCancel} />}>
       <View
         accessible
         role="progressbar"
@@ -34,7 +34,6 @@ function ProgressDialog({ title, percent, onCancel }: ProgressDialogProps): Reac
         <View className="h-2 bg-brand" style={{ width: `${Math.max(done, 3)}%` }} />
       </View>
       <Copy>Keep the app open until this is done.</Copy>
-      {onCancel && <Button label="Cancel" onPress={onCancel} />}
     </Dialog>
   );
 }

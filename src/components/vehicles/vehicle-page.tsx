@@ -32,7 +32,7 @@ function VehicleSummary({ vehicle }: { vehicle: Vehicle }): ReactElement {
         <StoredImage
           path={vehicle.photoPath}
           label={`Photo of ${vehicle.plate}`}
-          className="aspect-video w-full rounded-control"
+          className="h-40 w-full rounded-control"
         />
       )}
       {vehicleFacts(vehicle).map(([label, value]) => (

@@ -1,0 +1,42 @@
+// Takes the README's pictures from the built site.
+import { chromium } from "@playwright/test";
+
+import { familyHousehold } from "@tests/support/households";
+import { NOW } from "@tests/support/now";
+
+import { chromiumOptions } from "../../scripts/chromium";
+import { serveSite } from "./support/site";
+import { tour } from "./support/tour";
+import { makeUploads } from "./support/uploads";
+
+const PICTURES = {
+  dark: ["dashboard", "deadline", "restore"],
+  light: ["vehicle", "reminders", "history"],
+};
+
+async function main() {
+  const site = await serveSite();
+  const browser = await chromium.launch(chromiumOptions());
+  const uploads = await makeUploads(browser);
+  for (const colorScheme of ["dark", "light"] as const) {
+    const page = await browser.newPage({
+      baseURL: site.url,
+      colorScheme,
+      viewport: { width: 390, height: 844 },
+      deviceScaleFactor: 1.5,
+      timezoneId: "Europe/Rome",
+      permissions: ["notifications"],
+    });
+    await page.clock.install({ time: NOW });
+    await tour(page, familyHousehold(), uploads, async (screen) => {
+      if (!PICTURES[colorScheme].includes(screen)) return;
+      // Lets a toast go.
+      await page.clock.runFor(4_000);
+      await page.screenshot({ path: `docs/images/${screen}.png` });
+    });
+  }
+  await browser.close();
+  site.close();
+}
+
+void main();
