@@ -6,6 +6,9 @@ import { logFailure } from "@/lib/refusal";
 import { blobAt } from "./browser-blob";
 import type { Disk, Volume } from "./disk.types";
 
+/** Each read of a blob is a round trip to another process, however small it is. */
+const READ_AHEAD_BYTES = 2 ** 20;
+
 const keysUnder = (prefix: string): IDBKeyRange => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 
 function volumeNamed(name: string): Volume {
@@ -29,10 +32,17 @@ function volumeNamed(name: string): Volume {
     sizeOf: async (path) => (await find(path))?.size ?? null,
     async openSource(path) {
       const blob = await existing(path);
+      let ahead = { offset: 0, bytes: new Uint8Array(0) };
       return {
         size: blob.size,
-        read: async (offset, length) =>
-          new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+        async read(offset, length) {
+          const end = Math.min(offset + length, blob.size);
+          if (offset < ahead.offset || end > ahead.offset + ahead.bytes.length) {
+            const slice = blob.slice(offset, offset + Math.max(length, READ_AHEAD_BYTES));
+            ahead = { offset, bytes: new Uint8Array(await slice.arrayBuffer()) };
+          }
+          return ahead.bytes.subarray(offset - ahead.offset, end - ahead.offset);
+        },
         close: () => undefined,
       };
     },

@@ -47,15 +47,6 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
 }));
-jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
-  const size = (height: number) => () => ({ x: 0, y: 0, width: 400, height });
-  return {
-    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
-    measureParentSize: size(1_600),
-    measureFirstChildLayout: size(1_600),
-    measureItemLayout: size(80),
-  };
-});
 
 // A test can start several processes, and modules load only once.
 jest.mock("@/providers/app-tracker", () => ({

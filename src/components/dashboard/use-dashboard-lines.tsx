@@ -49,11 +49,9 @@ function useNoticeLines(household: Household): {
   const leading = [...groupInto(notices, ({ kind }) => kind).values()].slice(0, NOTICES_AT_A_TIME);
   const hidden = notices.length - leading.length;
   const card = (notice: Notice, others: number): Line =>
-    line(
-      `${notice.kind} ${"deadline" in notice ? notice.deadline.id : ""}`,
-      () => <NoticeCard notice={notice} household={household} others={others} />,
-      "notice",
-    );
+    line(`${notice.kind} ${"deadline" in notice ? notice.deadline.id : ""}`, () => (
+      <NoticeCard notice={notice} household={household} others={others} />
+    ));
   const cards = areAllShown
     ? notices.map((notice) => card(notice, 0))
     : leading.flatMap((group) => group.slice(0, 1).map((notice) => card(notice, group.length - 1)));

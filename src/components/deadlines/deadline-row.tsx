@@ -70,7 +70,5 @@ const DeadlineRow = memo(function DeadlineRow({
 });
 
 export function deadlineLines(deadlines: readonly Deadline[]): Line[] {
-  return deadlines.map((deadline) =>
-    line(deadline.id, () => <DeadlineRow deadline={deadline} />, "deadline"),
-  );
+  return deadlines.map((deadline) => line(deadline.id, () => <DeadlineRow deadline={deadline} />));
 }

@@ -56,19 +56,15 @@ export function RemindersPage(): ReactElement {
       fireAt: number,
       tone: "done" | "calm",
     ): Line =>
-      line(
-        reminderId(deadline.id, offsetDays),
-        () => (
-          <Row
-            leading={<GlyphTile icon={DEADLINE_ICONS[deadline.type]} tone={tone} />}
-            title={deadlineName(household, deadline)}
-            onPress={() => goTo.deadline(deadline.id)}
-          >
-            <Copy kind="caption">{`${formatWallTime(wallTimeAt(fireAt, zone))} · ${describeOffset(offsetDays)}`}</Copy>
-          </Row>
-        ),
-        "reminder",
-      );
+      line(reminderId(deadline.id, offsetDays), () => (
+        <Row
+          leading={<GlyphTile icon={DEADLINE_ICONS[deadline.type]} tone={tone} />}
+          title={deadlineName(household, deadline)}
+          onPress={() => goTo.deadline(deadline.id)}
+        >
+          <Copy kind="caption">{`${formatWallTime(wallTimeAt(fireAt, zone))} · ${describeOffset(offsetDays)}`}</Copy>
+        </Row>
+      ));
     const held = scheduled.flatMap(({ deadlineId, offsetDays, fireAt }) => {
       const deadline = indexById(household.deadlines).get(deadlineId);
       return deadline ? reminderLine(deadline, offsetDays, Date.parse(fireAt), "done") : [];

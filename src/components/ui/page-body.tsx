@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { FlatList, Platform, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -32,22 +31,18 @@ export function ScrollBody({ children }: { children: ReactNode }): ReactElement 
   );
 }
 
-/** A line of a list. Lines of one type are recycled for each other. */
 export interface Line {
   key: string;
-  type: string;
   render(): ReactNode;
 }
 
-export function line(key: string, render: Line["render"], type = key): Line {
-  return { key, type, render };
+export function line(key: string, render: Line["render"]): Line {
+  return { key, render };
 }
 
 /** Lines under a title, or nothing if there are none. */
 export function titled(title: string, lines: Line[]): Line[] {
-  return lines.length > 0
-    ? [line(title, () => <GroupTitle>{title}</GroupTitle>, "title"), ...lines]
-    : [];
+  return lines.length > 0 ? [line(title, () => <GroupTitle>{title}</GroupTitle>), ...lines] : [];
 }
 
 interface ListBodyProps {
@@ -60,23 +55,23 @@ const renderLine = ({ item }: { item: Line }): ReactElement => (
   <View className="pb-2.5">{item.render()}</View>
 );
 const keyOf = ({ key }: Line): string => key;
-const typeOf = ({ type }: Line): string => type;
-const STAYS_AT_TOP = { disabled: true };
 
-/** Draws only the lines that are in view. */
+const SCREENS_DRAWN = 3;
+
+/** Draws only the lines near the screen. FlashList would draw them all while a browser hides it. */
 export function ListBody({ lines, startsOver }: ListBodyProps): ReactElement {
-  const ref = useRef<FlashListRef<Line>>(null);
+  const ref = useRef<FlatList<Line>>(null);
   useEffect(() => {
     ref.current?.scrollToOffset({ offset: 0, animated: false });
   }, [startsOver]);
   return (
-    <FlashList
+    <FlatList
       ref={ref}
       data={lines}
       renderItem={renderLine}
       keyExtractor={keyOf}
-      getItemType={typeOf}
-      maintainVisibleContentPosition={STAYS_AT_TOP}
+      windowSize={SCREENS_DRAWN}
+      tabIndex={SCROLL_TAB_INDEX}
       contentContainerStyle={useBodyPadding()}
     />
   );

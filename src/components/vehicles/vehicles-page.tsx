@@ -46,11 +46,7 @@ function VehicleCard({
 export function VehiclesPage(): ReactElement {
   const { vehicles, deadlines } = useHousehold();
   const cards = vehicles.map((vehicle) =>
-    line(
-      vehicle.id,
-      () => <VehicleCard vehicle={vehicle} open={openOf(deadlines, vehicle.id)} />,
-      "card",
-    ),
+    line(vehicle.id, () => <VehicleCard vehicle={vehicle} open={openOf(deadlines, vehicle.id)} />),
   );
   return (
     <Page
