@@ -69,7 +69,7 @@ export function agendaOf(
   };
 }
 
-export interface Standing {
+interface Standing {
   level: "late" | "soon" | "calm" | "done";
   label: string;
 }

@@ -93,7 +93,7 @@ test.each([
 test.each([
   [{ type: "custom" }, "title: Enter a title for a custom deadline."],
   [{ dueDate: "" }, "dueDate: Choose the due date."],
-  [{ dueDate: "2027-02-30" }, "dueDate: Not a real date."],
+  [{ dueDate: "2027-02-30" }, "dueDate: Not a real date in the form YYYY-MM-DD."],
   [{ dueDate: "0027-02-03" }, "dueDate: Choose a year from 1900 to 2199."],
   [{ dueDate: "2001-01-01" }, undefined],
   [{ vehicleId: "" }, "vehicleId: Choose a vehicle."],

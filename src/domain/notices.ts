@@ -19,7 +19,7 @@ export function isPressing({ kind }: Notice): boolean {
   return kind !== "backup due" && kind !== "overdue offer";
 }
 
-export interface Circumstances {
+interface Circumstances {
   today: Day;
   schedulingFailed: boolean;
   openBy: Day | null;

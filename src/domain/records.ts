@@ -12,13 +12,15 @@ import { normalisePlate } from "./typed-values";
 // because stored data must never turn invalid.
 
 const id = z.guid("Not an id.");
-export const instantSchema = z.iso.datetime({
-  offset: true,
-  local: true,
-  error: "Not a real date and time.",
-});
+export const instantSchema = z
+  .string()
+  // Other programs write a space for the T, or an offset without its colon.
+  .overwrite((text) => text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+  .check(
+    z.iso.datetime({ offset: true, local: true, error: "Not a real date and time in ISO 8601." }),
+  );
 export const daySchema = z.iso
-  .date({ error: "Not a real date.", abort: true })
+  .date({ error: "Not a real date in the form YYYY-MM-DD.", abort: true })
   .refine(
     (day) => day >= LIMITS.firstDay && day <= LIMITS.lastDay,
     `Choose a year from ${LIMITS.firstDay.slice(0, 4)} to ${LIMITS.lastDay.slice(0, 4)}.`,

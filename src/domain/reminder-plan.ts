@@ -53,7 +53,7 @@ function futureTest({ now, zone }: Moment): (minute: number) => boolean {
   return (minute) => minute >= surelyFrom || (minute >= perhapsFrom && instantOf(minute) > now);
 }
 
-export interface ListedReminder extends WallTime {
+interface ListedReminder extends WallTime {
   offsetDays: number;
   hasPassed: boolean;
 }
@@ -79,7 +79,7 @@ export interface PlannedReminder {
   fireAt: number;
 }
 
-export interface ReminderPlan {
+interface ReminderPlan {
   /** Earliest first. */
   earliest: PlannedReminder[];
   /** How many reminders are still to come, these included. */

@@ -23,7 +23,7 @@ export interface FileSink {
 }
 
 /** An address for an image view, a web view or the share sheet. */
-export interface FileAddress {
+interface FileAddress {
   uri: string;
   release(): void;
 }

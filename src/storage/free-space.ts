@@ -8,7 +8,7 @@ const MARGIN_BYTES = 8 * 2 ** 20;
 // No library has a code for a full disk. These are the texts of SQLite, POSIX, Cocoa and browsers.
 const FULL_DISK = /disk is full|SQLITE_FULL|ENOSPC|No space left|Code=(640|28)\b|quota/i;
 
-export class StorageFull extends Refusal {
+class StorageFull extends Refusal {
   constructor(advice = "Free some space and try again.") {
     super(`Not enough storage. ${advice}`);
   }

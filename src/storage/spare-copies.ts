@@ -7,7 +7,7 @@ import { decodeSnapshot, type Snapshot } from "./snapshot";
 
 export const SPARE_FOLDER = "spare";
 
-export const sparePath = (commit: number): string => `${SPARE_FOLDER}/${commit}.json`;
+const sparePath = (commit: number): string => `${SPARE_FOLDER}/${commit}.json`;
 
 /** Newest first. */
 export async function listSpares(documents: Volume): Promise<number[]> {

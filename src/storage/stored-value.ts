@@ -25,7 +25,7 @@ export interface Stored {
 
 type Found = Stored | Unreadable | "fresh install";
 
-export interface StoredValue {
+interface StoredValue {
   read(): Promise<Found>;
   /** The first write to storage that may have no index yet. */
   establish(text: string): Promise<void>;

@@ -6,7 +6,7 @@ import { importFile, type ImportedFile } from "@/services/attachments/import-fil
 
 import { snapshotOf, type Workings } from "./state";
 
-export interface ImportResult {
+interface ImportResult {
   imported: ImportedFile[];
   /** One sentence or two for each file that was left out, naming it and the cause. */
   refusals: string[];

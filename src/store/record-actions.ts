@@ -18,7 +18,7 @@ import type { ImportedFile } from "@/services/attachments/import-file";
 
 import type { Workings } from "./state";
 
-export interface AttachmentChanges {
+interface AttachmentChanges {
   added: readonly ImportedFile[];
   removedIds: readonly string[];
 }

@@ -3,7 +3,7 @@ import { indexById } from "@/lib/collections";
 import { logFailure } from "@/lib/refusal";
 import { createSerialQueue } from "@/lib/serial-queue";
 import { readReminderData } from "@/services/reminders/notification";
-import { dismissShown, syncReminders, type SyncResult } from "@/services/reminders/sync";
+import { dismissShown, syncReminders, type SyncOutcome } from "@/services/reminders/sync";
 import type { Snapshot } from "@/storage/snapshot";
 
 import { householdOf, type ReminderStatus, type Workings } from "./state";
@@ -49,7 +49,7 @@ export function createReminderActions({
   const report = (changes: Partial<ReminderStatus>): void =>
     state.setState(({ reminders }) => ({ reminders: { ...reminders, ...changes } }));
 
-  async function record({ held, skippedByZone, ...status }: SyncResult): Promise<void> {
+  async function record({ held, skippedByZone, ...status }: SyncOutcome): Promise<void> {
     report(status);
     const { notes } = state.getState();
     const changes = changedFields(notes, {

@@ -5,12 +5,12 @@ import { EMPTY_HOUSEHOLD, type Household } from "@/domain/household";
 import type { SerialQueue } from "@/lib/serial-queue";
 import type { NotificationAccess } from "@/platform/notifications.types";
 import type { Device } from "@/platform/platform.types";
-import type { SyncResult } from "@/services/reminders/sync";
+import type { SyncOutcome } from "@/services/reminders/sync";
 import type { DeviceNotes, Notebook } from "@/storage/device-notes";
 import type { Recovery, Repository } from "@/storage/repository.types";
 import type { Snapshot } from "@/storage/snapshot";
 
-export interface ReminderStatus extends Omit<SyncResult, "held" | "skippedByZone"> {
+export interface ReminderStatus extends Omit<SyncOutcome, "held" | "skippedByZone"> {
   /** Null until the system has been asked. */
   access: NotificationAccess | null;
 }

@@ -170,6 +170,15 @@ test.each([
   expect(await refusalOf(make())).toContain(cause);
 });
 
+test("instants restore as other programs write them", async () => {
+  const tracker = await launchTracker();
+  await restore(
+    tracker,
+    edited(({ vehicles }) => (vehicles[0].createdAt = "2027-01-02 11:00:00+0100")),
+  );
+  expect(household(tracker).vehicles[0].createdAt).toBe("2027-01-02T11:00:00+01:00");
+});
+
 test("a file that inflates past its declared size is stopped before it is written", async () => {
   const bomb = edited(() => {}, { "attachments/1.pdf": Buffer.concat([pdfBytes()], 19 * 2 ** 20) });
   const tracker = await launchTracker();

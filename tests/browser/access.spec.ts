@@ -1,7 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 
-import { familyHousehold } from "@tests/support/households";
+import { familyHousehold, wordyHousehold } from "@tests/support/households";
 
 import { test } from "./support/test";
 import { tour } from "./support/tour";
@@ -44,3 +44,27 @@ for (const colorScheme of ["light", "dark"] as const) {
     });
   });
 }
+
+test("with the longest names and text at 200%, nothing sticks out of a small screen", async ({
+  page,
+  uploads,
+}) => {
+  test.setTimeout(300_000);
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.addInitScript(
+    `addEventListener("DOMContentLoaded", () => (document.documentElement.style.fontSize = "200%"))`,
+  );
+  const findings: string[] = [];
+  await tour(page, wordyHousehold(), uploads, async (screen) => {
+    const outside = await page
+      .locator(`${TARGETS}, svg, div[dir=auto]`)
+      .filter({ visible: true })
+      .evaluateAll((parts) =>
+        parts
+          .filter((part) => part.getBoundingClientRect().right > innerWidth)
+          .map(({ outerHTML }) => outerHTML.slice(-200)),
+      );
+    findings.push(...outside.map((part) => `${screen}: ${part}`));
+  });
+  expect(findings).toEqual([]);
+});

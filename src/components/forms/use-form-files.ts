@@ -7,7 +7,7 @@ import type { OutsideFile } from "@/platform/disk.types";
 import type { ImportedFile } from "@/services/attachments/import-file";
 import type { FormDraft } from "@/storage/device-notes";
 
-export type PickSource = "camera" | "library" | "files";
+type PickSource = "camera" | "library" | "files";
 
 export interface FormFiles {
   /** Copied into app storage for this form, and deleted again unless it is saved. */

@@ -51,13 +51,13 @@ const leavesArchive = (path: string): boolean =>
 
 export function parseManifest(bytes: Uint8Array): Manifest {
   const json = parseJson(bytes);
-  const version = z.object({ formatVersion: z.number() }).safeParse(json).data?.formatVersion;
+  const version = z.object({ formatVersion: z.json() }).safeParse(json).data?.formatVersion;
   if (version === undefined) throw new InvalidBackup("The archive was not made by this app.");
   if (version !== FORMAT_VERSION) {
     throw new InvalidBackup(
-      version > FORMAT_VERSION
+      typeof version === "number" && version > FORMAT_VERSION
         ? "It was made by a newer version of this app. Update the app and try again."
-        : `Its format version, ${version}, is unknown.`,
+        : `Its format version, ${JSON.stringify(version).slice(0, 20)}, is unknown.`,
     );
   }
 

@@ -72,7 +72,7 @@ function createInflater(): Unpacker {
 }
 
 /** Gives the next bytes of an entry, or null at its end. */
-export type NextChunk = () => Promise<Uint8Array | null>;
+type NextChunk = () => Promise<Uint8Array | null>;
 
 /** Reads an entry in order, and never past the size that it declares. It checks no checksum. */
 export async function openZipEntry(source: FileSource, entry: ZipEntry): Promise<NextChunk> {

@@ -10,7 +10,7 @@ const READ_BYTES = 16 * PLAIN_BLOCK.longest;
 /** fflate 0.8.4 drops "sizes follow the data" from the central directory, and 7-Zip then complains. */
 const FLAG_SIZES_FOLLOW = 4;
 
-export interface ZipWriter {
+interface ZipWriter {
   /** The CRC is given, because computing it in JavaScript would be the whole cost of the archive. */
   add(name: string, crc32: number, source: ReadableBytes): Promise<void>;
   /** Gives the archive's size. */

@@ -13,7 +13,7 @@ import { dueStamp, notificationsFor, readReminderData, type ReminderData } from 
 /** iOS refuses a time that passes while it is being scheduled. */
 const TOO_CLOSE_MS = 5_000;
 
-export interface SyncResult {
+export interface SyncOutcome {
   /** The future reminders that the system holds, earliest first. */
   held: (ReminderData & { id: string })[];
   /** How many future reminders lie beyond the cap. */
@@ -83,7 +83,7 @@ export async function syncReminders(
   clock: Clock,
   records: Records,
   everything: boolean,
-): Promise<SyncResult> {
+): Promise<SyncOutcome> {
   let pending = await readPending(scheduler);
   const moment = { now: clock.now(), zone: clock.zone() };
   const cap = LIMITS.scheduledReminders;
