@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import typedValues from "@tests/fixtures/cases/typed-values.json";
 import { TODAY } from "@tests/support/now";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import reminders from "@tests/fixtures/cases/reminders.json";
 import { oracleReminders, ZONES } from "@tests/support/reminder-oracle";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { zipSync } from "fflate";
 
 import { InvalidBackup } from "@/services/backup/job";

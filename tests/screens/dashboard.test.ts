@@ -40,7 +40,7 @@ test("a distant deadline leads the hero card, and its row is behind Later", asyn
 test("a filter shows the trouble that it hides, and lets go of a deleted vehicle", async () => {
   await openApp(familyHousehold());
   await press(/^Filter by vehicle/);
-  expect(visibleText()).toContain("EX40917 | Vespa GTS 300 | 1 overdue");
+  expect(visibleText()).toContain("EX40917 | 1 overdue | Vespa GTS 300");
   await choose(/^AB123CD/);
   expect(visibleText()).toContain("1 overdue on other vehicles");
   expect(visibleText()).not.toContain("Road tax");
