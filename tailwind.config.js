@@ -18,6 +18,9 @@ const variables = (colours) =>
 module.exports = {
   content: ["./app/**/*.tsx", "./src/components/**/*.{ts,tsx}"],
   presets: [require("nativewind/preset")],
+  // The colours follow the system's scheme either way. With "media", NativeWind throws in a
+  // browser's development build.
+  darkMode: (process.env.NATIVEWIND_OS ?? "web") === "web" ? "class" : "media",
   theme: {
     // Type is in rem and spacing in px, so a larger text setting grows only the text, as on a phone.
     // The hero figure is large already, and would break mid-word if it grew.

@@ -28,7 +28,7 @@ import { CountTiles, HeroCard } from "./hero-card";
 import { NoticeCard } from "./notice-card";
 
 const NOTICES_AT_A_TIME = 2;
-const ROWS_BEFORE_NOTICES = 3;
+const LINES_BEFORE_NOTICES = 6;
 
 const FOOTER = line("footer", () => (
   <Copy kind="caption" className="px-4 pt-3 text-center">
@@ -70,7 +70,10 @@ function useNoticeLines(household: Household): {
   };
 }
 
-function useSections({ overdue, upcoming, later }: Agenda, windowDays: number): Line[][] {
+function useSections(
+  { overdue, upcoming, later }: Agenda,
+  windowDays: number,
+): { due: Line[]; later: Line[] } {
   const [isLaterShown, setLaterShown] = useState(false);
   const nothingUpcoming = [
     line("nothing upcoming", () => (
@@ -85,11 +88,13 @@ function useSections({ overdue, upcoming, later }: Agenda, windowDays: number): 
       onPress={() => setLaterShown(!isLaterShown)}
     />
   ));
-  return [
-    titled("Overdue", deadlineLines(overdue)),
-    titled("Upcoming", upcoming.length > 0 ? deadlineLines(upcoming) : nothingUpcoming),
-    [...when(later.length > 0, laterToggle), ...(isLaterShown ? deadlineLines(later) : [])],
-  ].filter((section) => section.length > 0);
+  return {
+    due: [
+      ...titled("Overdue", deadlineLines(overdue)),
+      ...titled("Upcoming", upcoming.length > 0 ? deadlineLines(upcoming) : nothingUpcoming),
+    ],
+    later: [...when(later.length > 0, laterToggle), ...(isLaterShown ? deadlineLines(later) : [])],
+  };
 }
 
 interface Dashboard {
@@ -110,10 +115,7 @@ export function useDashboardLines({
   const { top, bottom } = useSafeAreaInsets();
   const trouble = useReminderTrouble();
   const notices = useNoticeLines(household);
-  const [firstSection = [], ...otherSections] = useSections(
-    agenda,
-    household.settings.upcomingWindowDays,
-  );
+  const { due, later } = useSections(agenda, household.settings.upcomingWindowDays);
   const first = agenda.overdue[0] ?? agenda.upcoming[0] ?? agenda.later[0];
 
   const warnings = [
@@ -154,7 +156,9 @@ export function useDashboardLines({
     hasMoreButton: notices.arePressing && notices.total > notices.folded,
   });
   // Notices that can wait or do not fit follow the first few rows, so a long list cannot bury them.
-  const noticesAt = hasNotices && notices.arePressing ? 0 : ROWS_BEFORE_NOTICES + 1;
+  const endsInTitle = due[LINES_BEFORE_NOTICES - 1]?.key === "Upcoming";
+  const noticesAt =
+    hasNotices && notices.arePressing ? 0 : LINES_BEFORE_NOTICES - Number(endsInTitle);
   return [
     line("hero", () => <HeroCard first={first} overdue={agenda.overdue.length} />),
     ...when(
@@ -162,10 +166,10 @@ export function useDashboardLines({
       line("tiles", () => <CountTiles agenda={agenda} />),
     ),
     ...warnings,
-    ...firstSection.slice(0, noticesAt),
+    ...due.slice(0, noticesAt),
     ...notices.lines,
-    ...firstSection.slice(noticesAt),
-    ...otherSections.flat(),
+    ...due.slice(noticesAt),
+    ...later,
     FOOTER,
   ];
 }
