@@ -4,7 +4,7 @@ import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
-import { COLOURS } from "./src/theme/tokens.ts";
+import { COLORS } from "./src/theme/tokens.ts";
 
 const APP_ID = "org.vehicledeadlines.tracker";
 
@@ -29,7 +29,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
       monochromeImage: "./assets/images/adaptive-icon.png",
-      backgroundColor: COLOURS.dark.panel,
+      backgroundColor: COLORS.dark.panel,
     },
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/images/icon.png" },
@@ -43,7 +43,7 @@ const config: ExpoConfig = {
       "expo-notifications",
       {
         icon: "./assets/images/notification-icon.png",
-        color: COLOURS.light.done,
+        color: COLORS.light.success,
         sounds: ["./assets/sounds/chime.wav", "./assets/sounds/bell.wav"],
       },
     ],
@@ -62,8 +62,8 @@ const config: ExpoConfig = {
       {
         image: "./assets/images/splash-icon.png",
         imageWidth: 120,
-        backgroundColor: COLOURS.light.page,
-        dark: { backgroundColor: COLOURS.dark.page },
+        backgroundColor: COLORS.light.page,
+        dark: { backgroundColor: COLORS.dark.page },
       },
     ],
   ],

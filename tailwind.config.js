@@ -1,6 +1,6 @@
 const { spacing } = require("tailwindcss/defaultTheme");
 
-const { COLOURS, COLUMN_WIDTH, FONTS, RADII, TYPE_SCALE } = require("./src/theme/tokens.ts");
+const { COLORS, COLUMN_WIDTH, FONTS, RADII, TYPE_SCALE } = require("./src/theme/tokens.ts");
 
 const mapValues = (table, convert) =>
   Object.fromEntries(Object.entries(table).map(([name, value]) => [name, convert(value, name)]));
@@ -11,12 +11,12 @@ const channels = (hex) =>
     .map((pair) => parseInt(pair, 16))
     .join(" ");
 
-const variables = (colours) =>
-  Object.fromEntries(Object.entries(colours).map(([name, hex]) => [`--${name}`, channels(hex)]));
+const variables = (colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, hex]) => [`--${name}`, channels(hex)]));
 
 /** @type {import("tailwindcss").Config} */
 module.exports = {
-  content: ["./app/**/*.tsx", "./src/components/**/*.{ts,tsx}"],
+  content: ["./app/**/*.tsx", "./src/{shell,screens,components}/**/*.{ts,tsx}"],
   presets: [require("nativewind/preset")],
   // The colours follow the system's scheme either way. With "media", NativeWind throws in a
   // browser's development build.
@@ -32,7 +32,7 @@ module.exports = {
     ),
     fontFamily: mapValues(FONTS, (family) => [family, "sans-serif"]),
     extend: {
-      colors: mapValues(COLOURS.light, (_, name) => `rgb(var(--${name}) / <alpha-value>)`),
+      colors: mapValues(COLORS.light, (_, name) => `rgb(var(--${name}) / <alpha-value>)`),
       borderRadius: mapValues(RADII, (radius) => `${radius}px`),
       maxWidth: { column: `${COLUMN_WIDTH}px` },
       opacity: { tint: "0.12" },
@@ -41,8 +41,8 @@ module.exports = {
   plugins: [
     ({ addBase }) =>
       addBase({
-        ":root": variables(COLOURS.light),
-        "@media (prefers-color-scheme: dark)": { ":root": variables(COLOURS.dark) },
+        ":root": variables(COLORS.light),
+        "@media (prefers-color-scheme: dark)": { ":root": variables(COLORS.dark) },
       }),
   ],
 };

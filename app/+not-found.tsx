@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { DeadEnd } from "@/components/shell/dead-end";
+import { NotFoundScreen } from "@/screens/not-found-screen";
 
 export default function UnknownRoute(): ReactElement {
-  return <DeadEnd missing="page" />;
+  return <NotFoundScreen missing="page" />;
 }

@@ -6,8 +6,8 @@ import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
-import { CrashBoundary } from "@/components/shell/crash-boundary";
-import { LaunchGate } from "@/components/shell/launch-gate";
+import { RootErrorBoundary } from "@/shell/root-error-boundary";
+import { LaunchGate } from "@/shell/launch-gate";
 import { OverlayHost } from "@/components/ui/overlay-host";
 import { ToastHost } from "@/components/ui/toast";
 
@@ -21,11 +21,11 @@ export default function Root(): ReactElement {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <StatusBar style="auto" />
-        <CrashBoundary>
+        <RootErrorBoundary>
           <LaunchGate />
           <ToastHost />
           <OverlayHost />
-        </CrashBoundary>
+        </RootErrorBoundary>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

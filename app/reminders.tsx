@@ -1,1 +1,1 @@
-export { RemindersPage as default } from "@/components/reminders/reminders-page";
+export { RemindersScreen as default } from "@/screens/reminders-screen";

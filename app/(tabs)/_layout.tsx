@@ -1,12 +1,10 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 
-import { TabStrip } from "@/components/shell/tab-strip";
-import { useArrivals } from "@/components/shell/use-arrivals";
+import { TabBar } from "@/shell/tab-bar";
+import { useLaunchNavigation } from "@/shell/use-launch-navigation";
 
 export default function MainTabs(): ReactElement {
-  useArrivals();
-  return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabStrip {...props} />} />
-  );
+  useLaunchNavigation();
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
 }

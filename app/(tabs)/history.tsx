@@ -1,1 +1,1 @@
-export { HistoryPage as default } from "@/components/history/history-page";
+export { HistoryScreen as default } from "@/screens/history-screen";

@@ -1,1 +1,1 @@
-export { DashboardPage as default } from "@/components/dashboard/dashboard-page";
+export { DashboardScreen as default } from "@/screens/dashboard-screen";

@@ -1,1 +1,1 @@
-export { SettingsPage as default } from "@/components/settings/settings-page";
+export { AppSettingsScreen as default } from "@/screens/settings-screen";

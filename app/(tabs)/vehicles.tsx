@@ -1,1 +1,1 @@
-export { VehiclesPage as default } from "@/components/vehicles/vehicles-page";
+export { VehicleListScreen as default } from "@/screens/vehicle-list-screen";

@@ -2,8 +2,8 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import { DeadlineForm } from "@/components/deadlines/deadline-form";
-import type { DeadlineFormParams } from "@/components/deadlines/starting-values";
-import { DeadEnd } from "@/components/shell/dead-end";
+import type { DeadlineFormParams } from "@/components/deadlines/default-values";
+import { NotFoundScreen } from "@/screens/not-found-screen";
 import { successorsIn } from "@/domain/series";
 import { useHousehold } from "@/hooks/use-tracker";
 import { indexById } from "@/lib/collections";
@@ -15,7 +15,7 @@ export default function DeadlineFormRoute(): ReactElement {
   const deadlines = indexById(household.deadlines);
   const successor = after ? successorsIn(household.deadlines).get(after) : undefined;
 
-  if ((id || after) && !deadlines.has(id || after)) return <DeadEnd missing="deadline" />;
+  if ((id || after) && !deadlines.has(id || after)) return <NotFoundScreen missing="deadline" />;
   if (household.vehicles.length === 0) return <Redirect href="/vehicle/edit" />;
   if (successor) return <Redirect href={{ pathname: "/deadline", params: { id: successor.id } }} />;
   return <DeadlineForm household={household} params={{ id, after, vehicle }} />;

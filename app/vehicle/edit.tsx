@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 
-import { DeadEnd } from "@/components/shell/dead-end";
+import { NotFoundScreen } from "@/screens/not-found-screen";
 import { VehicleForm } from "@/components/vehicles/vehicle-form";
 import { useRecord } from "@/hooks/use-tracker";
 
@@ -9,5 +9,9 @@ export default function VehicleFormRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   // The form works on the record as it was when it opened.
   const [original] = useState(useRecord("vehicles", id));
-  return id && !original ? <DeadEnd missing="vehicle" /> : <VehicleForm original={original} />;
+  return id && !original ? (
+    <NotFoundScreen missing="vehicle" />
+  ) : (
+    <VehicleForm original={original} />
+  );
 }

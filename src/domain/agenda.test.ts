@@ -47,12 +47,12 @@ test("history is ordered by completion, not by due date", () => {
 });
 
 test.each([
-  [-2, "2 days overdue", "late"],
-  [-1, "1 day overdue", "late"],
-  [0, "Due today", "soon"],
-  [1, "1 day left", "soon"],
-  [7, "7 days left", "soon"],
-  [10, "10 days left", "calm"],
+  [-2, "2 days overdue", "danger"],
+  [-1, "1 day overdue", "danger"],
+  [0, "Due today", "warning"],
+  [1, "1 day left", "warning"],
+  [7, "7 days left", "warning"],
+  [10, "10 days left", "neutral"],
 ])("%i days ahead reads “%s”", (days, label, level) => {
   expect(standingOf(dueIn(panda, "tyres", days), TODAY)).toEqual({ label, level });
 });

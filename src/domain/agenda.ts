@@ -70,16 +70,16 @@ export function agendaOf(
 }
 
 interface Standing {
-  level: "late" | "soon" | "calm" | "done";
+  level: "danger" | "warning" | "neutral" | "success";
   label: string;
 }
 
 export function standingOf({ dueDate, completedAt }: Deadline, today: Day): Standing {
-  if (completedAt) return { level: "done", label: `Done ${formatDay(completedAt)}` };
+  if (completedAt) return { level: "success", label: `Done ${formatDay(completedAt)}` };
   const days = daysBetween(today, dueDate);
-  if (days < 0) return { level: "late", label: `${countOf(-days, "day")} overdue` };
+  if (days < 0) return { level: "danger", label: `${countOf(-days, "day")} overdue` };
   return {
-    level: days <= SOON_DAYS ? "soon" : "calm",
+    level: days <= SOON_DAYS ? "warning" : "neutral",
     label: days === 0 ? "Due today" : `${countOf(days, "day")} left`,
   };
 }

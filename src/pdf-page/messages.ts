@@ -6,11 +6,11 @@ export interface PageCommand {
   zoom?: number;
 }
 
-export type PdfFault = "locked" | "damaged";
+export type PdfError = "locked" | "damaged";
 
 /** What the page answers. */
-export type PageReport = "ready" | PdfFault;
+export type PageReport = "ready" | PdfError;
 
-export function isPdfFault(report: unknown): report is PdfFault {
+export function isPdfError(report: unknown): report is PdfError {
   return report === "locked" || report === "damaged";
 }

@@ -13,14 +13,14 @@ const light = {
   "edge-firm": "#878792",
   brand: "#22C55E",
   "on-brand": "#0E0E11",
-  done: "#166534",
-  soon: "#92400E",
-  late: "#B91C1C",
+  success: "#166534",
+  warning: "#92400E",
+  danger: "#B91C1C",
 };
 
-export type Colour = keyof typeof light;
+export type Color = keyof typeof light;
 
-const dark: Record<Colour, string> = {
+const dark: Record<Color, string> = {
   page: "#000000",
   panel: "#0F0F12",
   raised: "#16161A",
@@ -32,12 +32,12 @@ const dark: Record<Colour, string> = {
   "edge-firm": "#6A6A74",
   brand: "#22C55E",
   "on-brand": "#0E0E11",
-  done: "#1FC16B",
-  soon: "#F5A623",
-  late: "#FF5247",
+  success: "#1FC16B",
+  warning: "#F5A623",
+  danger: "#FF5247",
 };
 
-export const COLOURS = { light, dark };
+export const COLORS = { light, dark };
 
 /** Size and line height, in points. */
 export const TYPE_SCALE = {

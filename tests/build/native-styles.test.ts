@@ -36,6 +36,6 @@ test("every class that the browser draws has a meaning on a phone", () => {
   const { rules } = cssToReactNativeRuntime(compile("android"), cssToReactNativeRuntimeOptions);
   // A class that sets variables remounts its component when it first applies.
   const isUsable = (rule) => rule?.n?.some(({ d }) => d.length > 0) && !rule.variables;
-  expect(classes).toContain("bg-late/tint");
+  expect(classes).toContain("bg-danger/tint");
   expect(classes.filter((name) => !isUsable(rules[name]))).toEqual([]);
 });

@@ -17,7 +17,7 @@ import {
   fill,
   openApp,
   openTab,
-  pickMoment,
+  pickDateTime,
   press,
   visibleText,
   wait,
@@ -106,10 +106,10 @@ test("a renewal explains its date, can count from completion, and never forks", 
   });
   await openApp(householdWith([panda], [service]), `/deadline?id=${service.id}`);
   await press("Mark completed");
-  await pickMoment("Completion date", "2027-01-07");
+  await pickDateTime("Completion date", "2027-01-07");
   await press("Confirm");
   expect(visibleText()).toContain("cannot be in the future");
-  await pickMoment("Completion date", "2027-01-04");
+  await pickDateTime("Completion date", "2027-01-04");
   await press("Confirm");
   await press("Prepare next");
   expect(visibleText()).toMatch(

@@ -13,7 +13,7 @@ import {
   fill,
   openApp,
   openTab,
-  pickMoment,
+  pickDateTime,
   press,
   tick,
   visibleText,
@@ -34,7 +34,7 @@ test("defaults from Settings fill a new deadline, and a sixth reminder is refuse
   expect(visibleText()).toContain("Enter whole days from 0 to 365.");
   fill({ "Days before the due date": "45" });
   await press("Add");
-  await pickMoment("Time of day", "18:30");
+  await pickDateTime("Time of day", "18:30");
   await choose("Chime");
   await openTab("Dashboard");
   await addDeadline("Tyres", "2027-04-15");
@@ -48,7 +48,7 @@ test("defaults from Settings fill a new deadline, and a sixth reminder is refuse
   await press("Add deadline");
   for (const label of ["3 days", "7 days", "14 days"]) await tick(label);
   expect(visibleText()).toContain("Choose at most 5.");
-  await pickMoment("Due date", "2027-01-05");
+  await pickDateTime("Due date", "2027-01-05");
   expect(visibleText()).toContain("No reminder will come");
 });
 

@@ -53,7 +53,7 @@ export function fill(values: Record<string, string>) {
 }
 
 /** Chooses a day or a time in the system's picker, which keeps the rest of the instant that it was given. */
-export async function pickMoment(label: string, value: string) {
+export async function pickDateTime(label: string, value: string) {
   await press(new RegExp(`^${label}`));
   const { onValueChange, value: shown } = isAndroid
     ? androidPicker.props
@@ -77,7 +77,7 @@ export async function pickFiles(buttonName: string, files: Record<string, Uint8A
 export async function addDeadline(type: string, dueDate: string) {
   await press("Add deadline");
   await choose(type);
-  await pickMoment("Due date", dueDate);
+  await pickDateTime("Due date", dueDate);
   await press("Save");
 }
 

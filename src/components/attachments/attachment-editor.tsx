@@ -5,13 +5,13 @@ import { View } from "react-native";
 import { PickButtons } from "@/components/forms/pick-buttons";
 import type { FormFiles } from "@/components/forms/use-form-files";
 import { Button } from "@/components/ui/button";
-import { Copy } from "@/components/ui/copy";
-import { Panel } from "@/components/ui/panel";
+import { AppText } from "@/components/ui/app-text";
+import { Card } from "@/components/ui/card";
 import type { Attachment } from "@/domain/records";
 import { formatBytes } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
 
-import { AttachmentLine, type ShownAttachment } from "./attachment-line";
+import { AttachmentRow, type AttachmentRowProps } from "./attachment-row";
 
 interface AttachmentEditorProps {
   /** The saved attachments that the form has not removed. */
@@ -21,7 +21,7 @@ interface AttachmentEditorProps {
 }
 
 export function AttachmentEditor({ kept, files, onRemove }: AttachmentEditorProps): ReactElement {
-  const shown: (ShownAttachment & { remove(): void })[] = [
+  const shown: (AttachmentRowProps & { remove(): void })[] = [
     ...kept.map((attachment) => ({ ...attachment, remove: () => onRemove(attachment.id) })),
     ...files.added.map(({ file, ...named }) => ({
       ...named,
@@ -32,15 +32,15 @@ export function AttachmentEditor({ kept, files, onRemove }: AttachmentEditorProp
   ];
   const most = LIMITS.attachmentsPerDeadline;
   return (
-    <Panel title="Attachments" className="gap-3">
+    <Card title="Attachments" className="gap-3">
       {shown.map(({ remove, ...attachment }) => (
         <View key={attachment.filePath} className="flex-row items-center gap-2">
-          <AttachmentLine {...attachment} />
+          <AttachmentRow {...attachment} />
           <Button label={`Remove ${attachment.fileName}`} icon={X} shape="round" onPress={remove} />
         </View>
       ))}
       <PickButtons files={files} hasRoom={shown.length < most} />
-      <Copy kind="caption">{`${shown.length} of ${most}. JPEG, PNG, HEIC or PDF, up to ${formatBytes(LIMITS.fileBytes)} each.`}</Copy>
-    </Panel>
+      <AppText variant="caption">{`${shown.length} of ${most}. JPEG, PNG, HEIC or PDF, up to ${formatBytes(LIMITS.fileBytes)} each.`}</AppText>
+    </Card>
   );
 }

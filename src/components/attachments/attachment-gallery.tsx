@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
-import { goTo } from "@/components/shell/navigation";
-import { Panel } from "@/components/ui/panel";
+import { goTo } from "@/navigation/routes";
+import { Card } from "@/components/ui/card";
 import { Touchable } from "@/components/ui/touchable";
 import { useHousehold } from "@/hooks/use-tracker";
 
-import { AttachmentLine } from "./attachment-line";
+import { AttachmentRow } from "./attachment-row";
 
 export function AttachmentGallery({ deadlineId }: { deadlineId: string }): ReactElement | null {
   const attached = useHousehold().attachments.filter(
@@ -13,7 +13,7 @@ export function AttachmentGallery({ deadlineId }: { deadlineId: string }): React
   );
   if (attached.length === 0) return null;
   return (
-    <Panel title="Attachments" className="gap-3">
+    <Card title="Attachments" className="gap-3">
       {attached.map((attachment) => (
         <Touchable
           key={attachment.id}
@@ -21,9 +21,9 @@ export function AttachmentGallery({ deadlineId }: { deadlineId: string }): React
           className="flex-row"
           onPress={() => goTo.attachment(attachment.id)}
         >
-          <AttachmentLine {...attachment} />
+          <AttachmentRow {...attachment} />
         </Touchable>
       ))}
-    </Panel>
+    </Card>
   );
 }

@@ -6,7 +6,7 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue } from "react-native-
 
 import type { ViewerProps } from "./viewer.types";
 
-const CLOSEST = 8;
+const MAX_SCALE = 8;
 
 // The image is decoded for a box twice the screen's size and shown at half. That keeps it sharp
 // when zoomed, while decoding a large photo in full would crash Android.
@@ -18,7 +18,7 @@ const DOUBLE_BOX = {
   height: "200%",
 } as const;
 
-export function ImageViewer({ uri, label, zoom, onFault }: ViewerProps): ReactElement {
+export function ImageViewer({ uri, label, zoom, onError }: ViewerProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const scale = useSharedValue(zoom);
   const shift = useSharedValue({ x: 0, y: 0 });
@@ -37,7 +37,7 @@ export function ImageViewer({ uri, label, zoom, onFault }: ViewerProps): ReactEl
 
   const gesture = Gesture.Simultaneous(
     Gesture.Pinch().onChange(({ scaleChange }) =>
-      scale.set(clamp(scale.get() * scaleChange, 1, CLOSEST)),
+      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)),
     ),
     Gesture.Pan().onChange(({ changeX, changeY }) =>
       shift.set(withinEdges(shift.get().x + changeX, shift.get().y + changeY)),
@@ -59,7 +59,7 @@ export function ImageViewer({ uri, label, zoom, onFault }: ViewerProps): ReactEl
             contentFit="contain"
             cachePolicy="none"
             style={StyleSheet.absoluteFill}
-            onError={() => onFault("undisplayable")}
+            onError={() => onError("undisplayable")}
           />
         </Animated.View>
       </View>

@@ -2,12 +2,12 @@ import { Asset } from "expo-asset";
 import { useEffect, useRef, type ReactElement } from "react";
 
 import pdfPage from "@assets/generated/pdf-page.html";
-import { isPdfFault, type PageCommand } from "@/pdf-page/messages";
+import { isPdfError, type PageCommand } from "@/pdf-page/messages";
 import { blobAt } from "@/platform/browser-blob";
 
 import type { ViewerProps } from "./viewer.types";
 
-export function PdfViewer({ uri, label, zoom, onFault }: ViewerProps): ReactElement {
+export function PdfViewer({ uri, label, zoom, onError }: ViewerProps): ReactElement {
   const frame = useRef<HTMLIFrameElement>(null);
   // The sandbox gives the page no origin that could be named here.
   const send = (command: PageCommand): void =>
@@ -19,16 +19,16 @@ export function PdfViewer({ uri, label, zoom, onFault }: ViewerProps): ReactElem
   useEffect(() => {
     function listen({ source, data }: MessageEvent<unknown>): void {
       if (source !== frame.current?.contentWindow) return;
-      if (isPdfFault(data)) onFault(data);
+      if (isPdfError(data)) onError(data);
       if (data === "ready")
         blobAt(uri).then(
           (blob) => send({ blob, open: true }),
-          () => onFault("missing"),
+          () => onError("missing"),
         );
     }
     window.addEventListener("message", listen);
     return () => window.removeEventListener("message", listen);
-  }, [uri, onFault]);
+  }, [uri, onError]);
 
   return (
     <iframe

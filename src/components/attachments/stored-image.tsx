@@ -3,7 +3,7 @@ import ImageOff from "lucide-react-native/icons/image-off";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Glyph } from "@/components/ui/glyph";
+import { Icon } from "@/components/ui/icon";
 import { useFileAddress } from "@/hooks/use-file-address";
 import { mergeClasses } from "@/theme/merge-classes";
 
@@ -22,7 +22,7 @@ export function StoredImage({ path, label, className }: StoredImageProps): React
     >
       {uri === null || uri === failedUri ? (
         <View accessible role="img" aria-label={`${label} cannot be shown`}>
-          <Glyph icon={ImageOff} />
+          <Icon icon={ImageOff} />
         </View>
       ) : (
         uri && (

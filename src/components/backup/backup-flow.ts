@@ -1,4 +1,4 @@
-import { ask, attempt, tell } from "@/components/ui/dialog";
+import { showDialog, runOrAlert, showAlert } from "@/components/ui/dialog";
 import { withProgress } from "@/components/ui/progress-dialog";
 import { showToast } from "@/components/ui/toast";
 import { formatBytes } from "@/lib/format";
@@ -28,24 +28,28 @@ async function handOver(
       if (folder) await withProgress("Saving the backup", () => folder.save(file), false);
       return Boolean(folder);
     }).catch(async (error: unknown) => {
-      await tell("The file was not handed over", messageOf(error));
+      await showAlert("The file was not handed over", messageOf(error));
       return false;
     });
 
   // The share sheet does not say whether the file was kept, so the owner is asked.
   for (let way: Way | "kept" | undefined = "share"; way;) {
     if (way === "kept" || (await send(way))) return true;
-    way = await ask<Way | "kept">({
+    way = await showDialog<Way | "kept">({
       title: "Did you keep the backup?",
       body: `The file is ${name} (${formatBytes(backup.size)}). Keep a copy away from this device. Anyone who holds the file can read it.`,
-      answers: [
+      buttons: [
         { value: "kept", label: "Yes, it is saved" },
         ...(pickFolder
-          ? [{ value: "folder", label: "Save to folder", look: "plain" } as const]
+          ? [{ value: "folder", label: "Save to folder", variant: "secondary" } as const]
           : []),
-        { value: "share", label: pickFolder ? "Share again" : "Download again", look: "plain" },
+        {
+          value: "share",
+          label: pickFolder ? "Share again" : "Download again",
+          variant: "secondary",
+        },
       ],
-      leave: "No",
+      cancelLabel: "No",
     });
   }
   return false;
@@ -66,7 +70,7 @@ let isRunning = false;
 export function startBackup(tracker: Tracker): void {
   if (isRunning) return;
   isRunning = true;
-  attempt("No backup was made", async () => {
+  runOrAlert("No backup was made", async () => {
     try {
       await backUp(tracker);
     } catch (error) {

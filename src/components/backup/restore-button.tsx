@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 
 import { ReminderSummary } from "@/components/reminders/reminder-summary";
 import { Button } from "@/components/ui/button";
-import { Copy } from "@/components/ui/copy";
-import { ask, confirm, tell } from "@/components/ui/dialog";
+import { AppText } from "@/components/ui/app-text";
+import { showDialog, confirm, showAlert } from "@/components/ui/dialog";
 import { withProgress } from "@/components/ui/progress-dialog";
 import { describeSize, type Household } from "@/domain/household";
 import { useExclusiveTask } from "@/hooks/use-exclusive-task";
@@ -26,13 +26,13 @@ async function confirmAndRestore(
   const { snapshot, recovery, zone } = state.getState();
   const present = snapshot ?? recovery?.spare ?? null;
   const replaces = present !== null && present.household.vehicles.length > 0;
-  const agrees = await confirm({
+  const confirmed = await confirm({
     title: "Restore this backup?",
     body: <RestoreSummary manifest={backup.manifest} present={present} zone={zone} />,
-    action: replaces ? "Replace my data" : "Restore",
-    look: replaces ? "danger" : "main",
+    confirmLabel: replaces ? "Replace my data" : "Restore",
+    variant: replaces ? "danger" : "primary",
   });
-  if (!agrees) return null;
+  if (!confirmed) return null;
   const staged = await withProgress("Unpacking the backup", (job) => backups.stage(backup, job));
   if (!(await acceptProblems(staged.problems, "Restore without them"))) return null;
   await withProgress("Restoring", () => backups.swapIn(backup, staged), false);
@@ -52,22 +52,22 @@ async function restore(tracker: Tracker): Promise<void> {
   // The result counts the reminders, so it waits for them, but not for an answer to the prompt.
   await withProgress("Restoring", reminders.settled, false);
   void reminders.askOnce();
-  await ask({
+  await showDialog({
     title: "Backup restored",
     body: (
       <>
-        <Copy>{`${describeSize(restored.vehicles.length, restored.deadlines.length)}, with ${countOf(restored.attachments.length, "attachment")}.`}</Copy>
+        <AppText>{`${describeSize(restored.vehicles.length, restored.deadlines.length)}, with ${countOf(restored.attachments.length, "attachment")}.`}</AppText>
         <ReminderSummary />
       </>
     ),
-    leave: "Done",
+    cancelLabel: "Done",
   });
 }
 
 async function explainFailure(error: unknown): Promise<void> {
   if (error instanceof Cancelled) return;
   const title = error instanceof InvalidBackup ? "Not a valid backup" : "Nothing was restored";
-  await tell(title, `${messageOf(error).replace(/\.?$/, ".")} Your data has not changed.`);
+  await showAlert(title, `${messageOf(error).replace(/\.?$/, ".")} Your data has not changed.`);
 }
 
 export function RestoreButton(): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Callout } from "@/components/ui/callout";
-import { Copy } from "@/components/ui/copy";
+import { AppText } from "@/components/ui/app-text";
 import { EMPTY_HOUSEHOLD, type Records } from "@/domain/household";
 import { formatInstant } from "@/domain/wall-clock";
 import { formatCount } from "@/lib/format";
@@ -22,12 +22,12 @@ function Comparison({ backup, present }: { backup: Records; present: Records }):
   return (
     <View className="gap-2 rounded-card bg-raised p-3">
       <View aria-hidden className="flex-row justify-end">
-        <Copy kind="caption" className={figureClasses}>
+        <AppText variant="caption" className={figureClasses}>
           Backup
-        </Copy>
-        <Copy kind="caption" className={figureClasses}>
+        </AppText>
+        <AppText variant="caption" className={figureClasses}>
           Now
-        </Copy>
+        </AppText>
       </View>
       {COUNTS.map(([label, count]) => (
         <View
@@ -37,11 +37,11 @@ function Comparison({ backup, present }: { backup: Records; present: Records }):
           aria-label={`${label}: ${count(backup)} in the backup, ${count(present)} now`}
           className="flex-row"
         >
-          <Copy className="flex-1">{label}</Copy>
-          <Copy kind="control" className={figureClasses}>
+          <AppText className="flex-1">{label}</AppText>
+          <AppText variant="control" className={figureClasses}>
             {formatCount(count(backup))}
-          </Copy>
-          <Copy className={figureClasses}>{formatCount(count(present))}</Copy>
+          </AppText>
+          <AppText className={figureClasses}>{formatCount(count(present))}</AppText>
         </View>
       ))}
     </View>
@@ -69,25 +69,25 @@ export function RestoreSummary({ manifest, present, zone }: RestoreSummaryProps)
   const going = vehicles.map(({ plate }) => plate).filter((plate) => !inBackup.has(plate));
   return (
     <>
-      <Copy>{`Created ${formatInstant(manifest.createdAt, zone)}.`}</Copy>
+      <AppText>{`Created ${formatInstant(manifest.createdAt, zone)}.`}</AppText>
       <Comparison backup={manifest} present={present?.household ?? EMPTY_HOUSEHOLD} />
       {present && vehicles.length > 0 && (
         <>
           {Date.parse(present.changedAt) > Date.parse(manifest.createdAt) && (
             <Callout
-              tone="soon"
+              tone="warning"
               title="This device has newer changes"
               detail={`The last was on ${formatInstant(present.changedAt, zone)}.`}
             />
           )}
           {going.length > 0 && (
             <Callout
-              tone="late"
+              tone="danger"
               title="These vehicles are not in the backup and will go"
               detail={going.join(", ")}
             />
           )}
-          <Copy>{`Everything here is replaced, and nothing is merged. ${undoNote(present)}`}</Copy>
+          <AppText>{`Everything here is replaced, and nothing is merged. ${undoNote(present)}`}</AppText>
         </>
       )}
     </>

@@ -3,10 +3,10 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { goTo } from "@/components/shell/navigation";
-import { Copy, Plate } from "@/components/ui/copy";
-import { Glyph } from "@/components/ui/glyph";
-import { PANEL_CLASSES } from "@/components/ui/panel";
+import { goTo } from "@/navigation/routes";
+import { AppText, PlateText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
+import { CARD_CLASSES } from "@/components/ui/card";
 import { Touchable } from "@/components/ui/touchable";
 import type { Agenda } from "@/domain/agenda";
 import { daysBetween, formatDay } from "@/domain/calendar";
@@ -23,13 +23,13 @@ function NextReminder({ deadline }: { deadline: Deadline }): ReactElement {
   const next = useReminderLister()(deadline).find(({ hasPassed }) => !hasPassed);
   const areOff = useTrackerState((state) => remindersOffReason(state) !== null);
   const willCome = next !== undefined && !areOff;
-  const colour = willCome ? "ink-soft" : "soon";
+  const color = willCome ? "ink-soft" : "warning";
   return (
     <View className="flex-row items-center gap-1.5 pt-1">
-      <Glyph icon={willCome ? Bell : BellOff} colour={colour} size={14} />
-      <Copy kind="caption" colour={colour} className="shrink">
+      <Icon icon={willCome ? Bell : BellOff} color={color} size={14} />
+      <AppText variant="caption" color={color} className="shrink">
         {willCome ? `Next reminder ${formatWallTime(next)}` : "You will not be reminded"}
-      </Copy>
+      </AppText>
     </View>
   );
 }
@@ -41,20 +41,21 @@ export function HeroCard({ first, overdue }: { first: Deadline; overdue: number 
   const countdown = days === 0 ? "Today" : countOf(days, "day");
   return (
     <Touchable
-      className={mergeClasses(PANEL_CLASSES, "gap-1 rounded-hero p-4")}
+      className={mergeClasses(CARD_CLASSES, "gap-1 rounded-hero p-4")}
       onPress={() => goTo.deadline(first.id)}
     >
-      <Copy kind="eyebrow">{overdue > 0 ? "Needs attention" : "Next deadline"}</Copy>
-      <Copy kind="hero" colour={overdue > 0 ? "late" : "ink"} allowFontScaling={false}>
+      <AppText variant="eyebrow">{overdue > 0 ? "Needs attention" : "Next deadline"}</AppText>
+      <AppText variant="hero" color={overdue > 0 ? "danger" : "ink"} allowFontScaling={false}>
         {overdue > 0 ? `${formatCount(overdue)} overdue` : countdown}
-      </Copy>
-      <Copy colour="ink" numberOfLines={1}>
+      </AppText>
+      <AppText color="ink" numberOfLines={1}>
         {`${overdue > 1 ? "Oldest: " : ""}${first.title}`}
-      </Copy>
+      </AppText>
       {vehicle && (
-        <Copy numberOfLines={1}>
-          {formatDay(first.dueDate)} · <Plate>{vehicle.plate}</Plate> · {vehicleName(vehicle)}
-        </Copy>
+        <AppText numberOfLines={1}>
+          {formatDay(first.dueDate)} · <PlateText>{vehicle.plate}</PlateText> ·{" "}
+          {vehicleName(vehicle)}
+        </AppText>
       )}
       {overdue === 0 && <NextReminder deadline={first} />}
     </Touchable>
@@ -73,12 +74,12 @@ export function CountTiles({ agenda }: { agenda: Agenda }): ReactElement {
         <View
           key={label}
           accessible
-          className={mergeClasses(PANEL_CLASSES, "min-w-[28%] grow items-center p-3")}
+          className={mergeClasses(CARD_CLASSES, "min-w-[28%] grow items-center p-3")}
         >
-          <Copy kind="headline" colour={isTrouble ? "late" : "ink"}>
+          <AppText variant="headline" color={isTrouble ? "danger" : "ink"}>
             {formatCount(count)}
-          </Copy>
-          <Copy kind="eyebrow">{label}</Copy>
+          </AppText>
+          <AppText variant="eyebrow">{label}</AppText>
         </View>
       ))}
     </View>

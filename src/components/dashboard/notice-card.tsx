@@ -6,10 +6,10 @@ import Globe from "lucide-react-native/icons/globe";
 import type { ReactElement } from "react";
 
 import { startBackup } from "@/components/backup/backup-flow";
-import { goTo } from "@/components/shell/navigation";
+import { goTo } from "@/navigation/routes";
 import { Callout, type CalloutProps } from "@/components/ui/callout";
-import { attempt } from "@/components/ui/dialog";
-import { askForMileage } from "@/components/vehicles/ask-for-mileage";
+import { runOrAlert } from "@/components/ui/dialog";
+import { promptForMileage } from "@/components/vehicles/prompt-for-mileage";
 import { formatDay } from "@/domain/calendar";
 import { deadlineName, vehicleOf, type Household } from "@/domain/household";
 import type { Notice } from "@/domain/notices";
@@ -40,7 +40,7 @@ function describe(notice: Notice, household: Household, tracker: Tracker): Callo
   switch (notice.kind) {
     case "scheduling failed":
       return {
-        tone: "late",
+        tone: "danger",
         title: "Some reminders could not be scheduled",
         actions: [
           action("Try again", () => void reminders.refresh()),
@@ -49,7 +49,7 @@ function describe(notice: Notice, household: Household, tracker: Tracker): Callo
       };
     case "reminders run out":
       return {
-        tone: "soon",
+        tone: "warning",
         icon: BellRing,
         title: `Reminders run out soon. Open the app again by ${formatDay(notice.openBy)}`,
         actions: [action("See reminders", goTo.reminders)],
@@ -61,7 +61,7 @@ function describe(notice: Notice, household: Household, tracker: Tracker): Callo
           skippedByZone: state.getState().notes.skippedByZone.filter((other) => other !== id),
         });
       return {
-        tone: "soon",
+        tone: "warning",
         icon: Globe,
         title: `A time zone change skipped a reminder for ${deadlineName(household, notice.deadline)}`,
         actions: [action("Open", () => goTo.deadline(id)), answer("Dismiss", forget)],
@@ -69,37 +69,37 @@ function describe(notice: Notice, household: Household, tracker: Tracker): Callo
     }
     case "mileage reached":
       return {
-        tone: "soon",
+        tone: "warning",
         icon: Gauge,
         title: `Mileage reached for ${deadlineName(household, notice.deadline)}`,
         actions: [
           action("Open", () => goTo.deadline(notice.deadline.id)),
           action("Update mileage", () =>
-            askForMileage(records, vehicleOf(household.vehicles, notice.deadline)),
+            promptForMileage(records, vehicleOf(household.vehicles, notice.deadline)),
           ),
         ],
       };
     case "no next date":
       return {
-        tone: "soon",
+        tone: "warning",
         icon: CalendarX,
         title: `No next date for ${deadlineName(household, notice.deadline)}`,
         actions: [
           action("Prepare next", () => goTo.nextDeadline(notice.deadline.id)),
           answer("Not needed", () =>
-            attempt("Not saved", () => records.declineNextDeadline(notice.deadline.id)),
+            runOrAlert("Not saved", () => records.declineNextDeadline(notice.deadline.id)),
           ),
         ],
       };
     case "records nearly full":
       return {
-        tone: "soon",
+        tone: "warning",
         title: "Room for records is running out",
         actions: [action("See Settings", goTo.settings)],
       };
     case "backup due":
       return {
-        tone: "calm",
+        tone: "neutral",
         icon: Archive,
         title: lastBackupOf(state.getState())
           ? "Your last backup is out of date"
@@ -114,12 +114,12 @@ function describe(notice: Notice, household: Household, tracker: Tracker): Callo
       };
     case "overdue offer":
       return {
-        tone: "calm",
+        tone: "neutral",
         icon: BellRing,
         title: "Keep reminding you when overdue?",
         actions: [
           action("Yes, keep reminding", () =>
-            attempt("Not saved", () => reminders.setRemindWhenOverdue(true)),
+            runOrAlert("Not saved", () => reminders.setRemindWhenOverdue(true)),
           ),
           action("No thanks", () => void notebook.note({ overdueOfferAnswered: true })),
         ],

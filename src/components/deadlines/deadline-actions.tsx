@@ -1,6 +1,6 @@
-import { MomentField } from "@/components/forms/moment-field";
-import { askForValue } from "@/components/forms/value-dialog";
-import { goBack, goTo } from "@/components/shell/navigation";
+import { DateTimeField } from "@/components/forms/date-time-field";
+import { promptForValue } from "@/components/forms/prompt-dialog";
+import { goBack, goTo } from "@/navigation/routes";
 import { confirm } from "@/components/ui/dialog";
 import { showToast } from "@/components/ui/toast";
 import { formatDay } from "@/domain/calendar";
@@ -16,14 +16,14 @@ export async function markCompleted(
   deadline: Deadline,
 ): Promise<void> {
   const { today } = state.getState();
-  const isCompleted = await askForValue({
+  const isCompleted = await promptForValue({
     title: `Complete ${deadline.title}`,
-    action: "Confirm",
+    confirmLabel: "Confirm",
     initial: today,
     schema: completionDay(today),
     save: (day) => records.completeDeadline(deadline.id, day),
     Input: ({ value, onChange, error }) => (
-      <MomentField
+      <DateTimeField
         mode="date"
         label="Completion date"
         latest={today}
@@ -42,26 +42,26 @@ export async function markCompleted(
     body: successor
       ? `The next one is already there, due ${formatDay(successor.dueDate)}. Prepare next opens it.`
       : `The next one would be due ${formatDay(renewalOf(deadline, settings).fromDueDate)}. You can change that before you save it.`,
-    action: "Prepare next",
-    look: "main",
-    leave: "Not now",
+    confirmLabel: "Prepare next",
+    variant: "primary",
+    cancelLabel: "Not now",
   });
   if (goesOn) goTo.nextDeadline(deadline.id);
 }
 
-export async function confirmAndRemove(
+export async function confirmAndDelete(
   { records, state }: Tracker,
   { id, title }: Deadline,
 ): Promise<void> {
   const attached = householdOf(state.getState()).attachments.filter(
     ({ deadlineId }) => deadlineId === id,
   );
-  const agrees = await confirm({
+  const confirmed = await confirm({
     title: `Delete ${title}?`,
     body: `Its reminders${attached.length > 0 ? ` and ${countOf(attached.length, "attachment")}` : ""} go too. This cannot be undone.`,
-    action: "Delete deadline",
+    confirmLabel: "Delete deadline",
   });
-  if (!agrees) return;
+  if (!confirmed) return;
   await records.removeDeadline(id);
   showToast("Deadline deleted");
   goBack();

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { AttachmentEditor } from "@/components/attachments/attachment-editor";
-import { FormPage, type Leave } from "@/components/forms/form-page";
+import { FormScreen, type NavigateAway } from "@/components/forms/form-screen";
 import { useFormFiles } from "@/components/forms/use-form-files";
-import { goBack, returnToTabs } from "@/components/shell/navigation";
+import { goBack, returnToTabs } from "@/navigation/routes";
 import { showToast } from "@/components/ui/toast";
 import { changedFields } from "@/domain/edits";
 import { deadlineForm, type DeadlineEntry, type TypedDeadline } from "@/domain/forms";
@@ -18,7 +18,7 @@ import { LIMITS } from "@/registry/limits";
 
 import { DeadlineInputs } from "./deadline-inputs";
 import { ReminderInputs } from "./reminder-inputs";
-import { startingValues, type DeadlineFormParams } from "./starting-values";
+import { getDefaultValues, type DeadlineFormParams } from "./default-values";
 
 const resolver = zodResolver(deadlineForm(DEVICE_LOCALE));
 
@@ -35,7 +35,7 @@ export function DeadlineForm({ household, params }: DeadlineFormProps): ReactEle
   const draft = useDraft("/deadline/edit");
   const form = useForm<TypedDeadline, unknown, DeadlineEntry>({
     resolver,
-    defaultValues: { ...startingValues(household, params), ...draft?.values },
+    defaultValues: { ...getDefaultValues(household, params), ...draft?.values },
   });
   const removedIds = useWatch({ control: form.control, name: "removedAttachmentIds" });
   const kept = household.attachments.filter(
@@ -47,7 +47,7 @@ export function DeadlineForm({ household, params }: DeadlineFormProps): ReactEle
     holds: LIMITS.attachmentsPerDeadline - kept.length,
   });
 
-  async function save({ removedAttachmentIds, ...fields }: DeadlineEntry): Promise<Leave> {
+  async function save({ removedAttachmentIds, ...fields }: DeadlineEntry): Promise<NavigateAway> {
     const { added } = files;
     if (original) {
       await records.editDeadline(original.id, changedFields<typeof fields>(original, fields), {
@@ -63,7 +63,7 @@ export function DeadlineForm({ household, params }: DeadlineFormProps): ReactEle
   }
 
   return (
-    <FormPage
+    <FormScreen
       title={original ? "Edit deadline" : previous ? "Next deadline" : "New deadline"}
       caption={basis && deadlineName(household, basis)}
       form={form}
@@ -79,6 +79,6 @@ export function DeadlineForm({ household, params }: DeadlineFormProps): ReactEle
           form.setValue("removedAttachmentIds", [...removedIds, id], { shouldDirty: true })
         }
       />
-    </FormPage>
+    </FormScreen>
   );
 }

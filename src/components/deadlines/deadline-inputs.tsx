@@ -2,16 +2,16 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactElement } from "react";
 import { Controller, useController, useWatch, type UseFormReturn } from "react-hook-form";
 
-import { FormText } from "@/components/forms/form-text";
-import { MomentField } from "@/components/forms/moment-field";
+import { FormTextField } from "@/components/forms/form-text-field";
+import { DateTimeField } from "@/components/forms/date-time-field";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
-import { ChipChoice } from "@/components/ui/chips";
-import { choose } from "@/components/ui/choice-sheet";
-import { Copy } from "@/components/ui/copy";
+import { ChipGroup } from "@/components/ui/chips";
+import { showOptionSheet } from "@/components/ui/option-sheet";
+import { AppText } from "@/components/ui/app-text";
 import { PickerField } from "@/components/ui/field";
-import { Panel } from "@/components/ui/panel";
-import { vehicleChoice } from "@/components/vehicles/vehicle-filter";
+import { Card } from "@/components/ui/card";
+import { toVehicleOption } from "@/components/vehicles/vehicle-filter";
 import { formatDay } from "@/domain/calendar";
 import type { DeadlineEntry, TypedDeadline } from "@/domain/forms";
 import { vehicleName } from "@/domain/household";
@@ -46,7 +46,9 @@ function VehicleInput({ form }: InputsProps): ReactElement {
       placeholder="Choose a vehicle"
       value={vehicle ? `${vehicle.plate} · ${vehicleName(vehicle)}` : ""}
       error={fieldState.error?.message}
-      onPress={() => choose("Vehicle", vehicles.map(vehicleChoice), field.value, field.onChange)}
+      onPress={() =>
+        showOptionSheet("Vehicle", vehicles.map(toVehicleOption), field.value, field.onChange)
+      }
     />
   );
 }
@@ -67,7 +69,7 @@ function RenewalHint({ previous, dueDate, onChange }: RenewalHintProps): ReactEl
   return (
     <>
       {used?.start && (
-        <Copy kind="caption">{`${countOf(months, "month")} after ${used.name}, ${formatDay(used.start)}.`}</Copy>
+        <AppText variant="caption">{`${countOf(months, "month")} after ${used.name}, ${formatDay(used.start)}.`}</AppText>
       )}
       {starts.map(
         ({ name, result }) =>
@@ -90,7 +92,7 @@ function DueDateInput({ form, previous }: InputsProps): ReactElement {
   const isPast = daySchema.safeParse(field.value).success && field.value < today;
   return (
     <>
-      <MomentField
+      <DateTimeField
         mode="date"
         label="Due date"
         value={field.value}
@@ -99,7 +101,7 @@ function DueDateInput({ form, previous }: InputsProps): ReactElement {
       />
       {isPast && (
         <Callout
-          tone="soon"
+          tone="warning"
           title="This date is in the past"
           detail="You can save it, and it will show as overdue."
         />
@@ -122,13 +124,13 @@ export function DeadlineInputs({ form, previous }: InputsProps): ReactElement {
     lastThreshold !== null && `The last threshold was ${formatKm(lastThreshold)}.`,
   ];
   return (
-    <Panel>
+    <Card>
       <VehicleInput form={form} />
       <Controller
         control={control}
         name="type"
         render={({ field }) => (
-          <ChipChoice
+          <ChipGroup
             label="Type"
             options={DEADLINE_TYPES}
             labels={DEADLINE_TYPE_LABELS}
@@ -138,7 +140,7 @@ export function DeadlineInputs({ form, previous }: InputsProps): ReactElement {
           />
         )}
       />
-      <FormText
+      <FormTextField
         control={control}
         name="title"
         label="Title"
@@ -146,7 +148,7 @@ export function DeadlineInputs({ form, previous }: InputsProps): ReactElement {
       />
       <DueDateInput form={form} previous={previous} />
       {TYPES_WITH_MILEAGE.includes(type) && (
-        <FormText
+        <FormTextField
           control={control}
           name="mileageThresholdKm"
           label="Mileage threshold"
@@ -154,14 +156,14 @@ export function DeadlineInputs({ form, previous }: InputsProps): ReactElement {
           inputMode="numeric"
         />
       )}
-      <FormText
+      <FormTextField
         control={control}
         name="amount"
         label="Amount"
         placeholder="Optional"
         inputMode="decimal"
       />
-      <FormText
+      <FormTextField
         control={control}
         name="notes"
         label="Notes"
@@ -169,6 +171,6 @@ export function DeadlineInputs({ form, previous }: InputsProps): ReactElement {
         multiline
         className="min-h-24"
       />
-    </Panel>
+    </Card>
   );
 }

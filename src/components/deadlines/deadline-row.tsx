@@ -2,11 +2,11 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { goTo } from "@/components/shell/navigation";
-import { Copy, Plate } from "@/components/ui/copy";
-import { Glyph, GlyphTile } from "@/components/ui/glyph";
-import { line, type Line } from "@/components/ui/page-body";
-import { Row } from "@/components/ui/row";
+import { goTo } from "@/navigation/routes";
+import { AppText, PlateText } from "@/components/ui/app-text";
+import { Icon, IconTile } from "@/components/ui/icon";
+import { listItem, type ListItem } from "@/components/ui/screen-content";
+import { ListRow } from "@/components/ui/list-row";
 import { TONES } from "@/components/ui/tone";
 import { describeKmToGo, kmToGo, standingOf } from "@/domain/agenda";
 import { formatDay } from "@/domain/calendar";
@@ -34,41 +34,43 @@ const DeadlineRow = memo(function DeadlineRow({
   const km = isOpen ? kmToGo(deadline, vehicle) : null;
 
   return (
-    <Row
-      leading={<GlyphTile icon={DEADLINE_ICONS[deadline.type]} tone={level} />}
+    <ListRow
+      leading={<IconTile icon={DEADLINE_ICONS[deadline.type]} tone={level} />}
       title={deadline.title}
       status={
-        <Copy kind="tag" colour={TONES[level].colour}>
+        <AppText variant="tag" color={TONES[level].color}>
           {label}
-        </Copy>
+        </AppText>
       }
       onPress={() => goTo.deadline(deadline.id)}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Copy kind="caption" numberOfLines={1} className="min-w-32 flex-1">
-          <Plate>{vehicle.plate}</Plate> · {vehicleName(vehicle)}
-        </Copy>
-        <Copy kind="caption">
+        <AppText variant="caption" numberOfLines={1} className="min-w-32 flex-1">
+          <PlateText>{vehicle.plate}</PlateText> · {vehicleName(vehicle)}
+        </AppText>
+        <AppText variant="caption">
           {isOpen ? formatDay(deadline.dueDate) : `Due ${formatDay(deadline.dueDate)}`}
-        </Copy>
+        </AppText>
       </View>
       {km !== null && (
-        <Copy kind="caption" colour={km > 0 ? "ink-soft" : "soon"}>
+        <AppText variant="caption" color={km > 0 ? "ink-soft" : "warning"}>
           {describeKmToGo(km)}
-        </Copy>
+        </AppText>
       )}
       {isOpen && remindersOf(deadline).every(({ hasPassed }) => hasPassed) && (
         <View className="flex-row items-center gap-1">
-          <Glyph icon={BellOff} colour="soon" size={12} />
-          <Copy kind="caption" colour="soon" className="shrink">
+          <Icon icon={BellOff} color="warning" size={12} />
+          <AppText variant="caption" color="warning" className="shrink">
             No reminder to come
-          </Copy>
+          </AppText>
         </View>
       )}
-    </Row>
+    </ListRow>
   );
 });
 
-export function deadlineLines(deadlines: readonly Deadline[]): Line[] {
-  return deadlines.map((deadline) => line(deadline.id, () => <DeadlineRow deadline={deadline} />));
+export function deadlineItems(deadlines: readonly Deadline[]): ListItem[] {
+  return deadlines.map((deadline) =>
+    listItem(deadline.id, () => <DeadlineRow deadline={deadline} />),
+  );
 }

@@ -2,10 +2,10 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
-import { ReminderChoices } from "@/components/reminders/reminder-choices";
+import { ReminderFields } from "@/components/reminders/reminder-fields";
 import { Callout } from "@/components/ui/callout";
-import { Copy } from "@/components/ui/copy";
-import { Panel } from "@/components/ui/panel";
+import { AppText } from "@/components/ui/app-text";
+import { Card } from "@/components/ui/card";
 import { formatDay } from "@/domain/calendar";
 import { daySchema } from "@/domain/records";
 import type { ReminderRule } from "@/domain/reminder-plan";
@@ -16,14 +16,14 @@ import type { DeadlineFormState } from "./deadline-inputs";
 function Preview({ rule }: { rule: ReminderRule }): ReactElement {
   const remindersOf = useReminderLister();
   if (!daySchema.safeParse(rule.dueDate).success) {
-    return <Copy>Choose the due date to see when you will be reminded.</Copy>;
+    return <AppText>Choose the due date to see when you will be reminded.</AppText>;
   }
   const days = remindersOf(rule).flatMap(({ day, hasPassed }) => (hasPassed ? [] : formatDay(day)));
   return days.length > 0 ? (
-    <Copy>{`Reminders at ${rule.reminderTime} on ${days.join(", ")}.`}</Copy>
+    <AppText>{`Reminders at ${rule.reminderTime} on ${days.join(", ")}.`}</AppText>
   ) : (
     <Callout
-      tone="soon"
+      tone="warning"
       icon={BellOff}
       title="No reminder will come"
       detail={
@@ -42,8 +42,8 @@ export function ReminderInputs({ form }: { form: DeadlineFormState }): ReactElem
   });
   const asEdit = { shouldDirty: true };
   return (
-    <Panel title="Reminders">
-      <ReminderChoices
+    <Card title="Reminders">
+      <ReminderFields
         offsets={offsets}
         time={time}
         sound={sound}
@@ -58,6 +58,6 @@ export function ReminderInputs({ form }: { form: DeadlineFormState }): ReactElem
         onSound={(value) => form.setValue("reminderSound", value, asEdit)}
       />
       <Preview rule={{ dueDate, reminderOffsetsDays: offsets, reminderTime: time }} />
-    </Panel>
+    </Card>
   );
 }

@@ -38,7 +38,7 @@ export function PickButtons({
         </View>
       )}
       {files.refusals.map((refusal, index) => (
-        <Callout key={index} isAlert tone="late" title={refusal} />
+        <Callout key={index} isAlert tone="danger" title={refusal} />
       ))}
     </>
   );

@@ -1,14 +1,14 @@
 import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactElement } from "react";
 
-import { goTo } from "@/components/shell/navigation";
+import { goTo } from "@/navigation/routes";
 import { Banner } from "@/components/ui/callout";
 import { openDeadlines } from "@/domain/agenda";
 import { useTrackerState } from "@/hooks/use-tracker";
 import { remindersOffReason } from "@/store/selectors";
 import { householdOf } from "@/store/state";
 
-const TROUBLES = {
+const WARNINGS = {
   off: { title: "Reminders are off", detail: "Notifications are not allowed." },
   "channel blocked": {
     title: "Some reminders are blocked",
@@ -16,9 +16,9 @@ const TROUBLES = {
   },
 };
 
-type Trouble = keyof typeof TROUBLES;
+type ReminderWarning = keyof typeof WARNINGS;
 
-export function useReminderTrouble(): Trouble | null {
+export function useReminderWarning(): ReminderWarning | null {
   return useTrackerState((state) => {
     if (remindersOffReason(state)) return "off";
     const open = openDeadlines(householdOf(state).deadlines);
@@ -29,6 +29,6 @@ export function useReminderTrouble(): Trouble | null {
   });
 }
 
-export function ReminderBanner({ trouble }: { trouble: Trouble }): ReactElement {
-  return <Banner icon={BellOff} {...TROUBLES[trouble]} onPress={goTo.reminders} />;
+export function ReminderBanner({ warning }: { warning: ReminderWarning }): ReactElement {
+  return <Banner icon={BellOff} {...WARNINGS[warning]} onPress={goTo.reminders} />;
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { Platform, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { Copy } from "@/components/ui/copy";
+import { AppText } from "@/components/ui/app-text";
 
 const TIPS = Platform.select<[title: string, advice: string][]>({
   android: [
@@ -51,7 +51,7 @@ export function ReminderHelp(): ReactElement {
   return (
     <>
       <Button
-        look="link"
+        variant="link"
         label="Not getting reminders?"
         isExpanded={isShown}
         onPress={() => setShown(!isShown)}
@@ -59,8 +59,8 @@ export function ReminderHelp(): ReactElement {
       {isShown &&
         TIPS.map(([title, advice]) => (
           <View key={title}>
-            <Copy kind="control">{title}</Copy>
-            <Copy>{advice}</Copy>
+            <AppText variant="control">{title}</AppText>
+            <AppText>{advice}</AppText>
           </View>
         ))}
     </>

@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
-import { Copy } from "@/components/ui/copy";
-import { attempt } from "@/components/ui/dialog";
-import { Fact } from "@/components/ui/panel";
+import { AppText } from "@/components/ui/app-text";
+import { runOrAlert } from "@/components/ui/dialog";
+import { DetailRow } from "@/components/ui/card";
 import { Tag } from "@/components/ui/tag";
 import { formatDay } from "@/domain/calendar";
 import { useTracker, useTrackerState } from "@/hooks/use-tracker";
@@ -28,20 +28,20 @@ function Permission(): ReactElement {
   const isAllowed = access?.permission === "granted";
   return (
     <>
-      <Fact label="Notification permission">
+      <DetailRow label="Notification permission">
         {isAllowed ? (
-          <Tag tone="done">Allowed</Tag>
+          <Tag tone="success">Allowed</Tag>
         ) : offReason ? (
-          <Tag tone="late">Not allowed</Tag>
+          <Tag tone="danger">Not allowed</Tag>
         ) : (
           <Tag>{access ? "Not asked yet" : "Not known"}</Tag>
         )}
-      </Fact>
-      {offReason && <Callout tone="late" title="Reminders are off" detail={advice[offReason]} />}
+      </DetailRow>
+      {offReason && <Callout tone="danger" title="Reminders are off" detail={advice[offReason]} />}
       {access?.blockedSounds.map((sound) => (
         <Callout
           key={sound}
-          tone="late"
+          tone="danger"
           title={`Reminders with the sound “${SOUND_LABELS[sound]}” are blocked`}
           detail="Switch their category on in the system's notification settings."
         />
@@ -49,7 +49,7 @@ function Permission(): ReactElement {
       {access?.permission === "askable" && (
         <Button
           label="Turn on reminders"
-          look="main"
+          variant="primary"
           onPress={() => void reminders.requestPermission()}
         />
       )}
@@ -57,7 +57,7 @@ function Permission(): ReactElement {
         <Button
           label="Open system settings"
           icon={ExternalLink}
-          onPress={() => attempt("The settings did not open", openSystemSettings)}
+          onPress={() => runOrAlert("The settings did not open", openSystemSettings)}
         />
       )}
     </>
@@ -71,24 +71,24 @@ export function ReminderSummary(): ReactElement {
   const { openBy, hasFailed } = useTrackerState((state) => state.reminders);
   return (
     <>
-      <Copy kind="subtitle">{`${countOf(scheduled, "reminder")} scheduled`}</Copy>
+      <AppText variant="subtitle">{`${countOf(scheduled, "reminder")} scheduled`}</AppText>
       {hasFailed && (
         <Callout
-          tone="late"
+          tone="danger"
           title="Some reminders could not be scheduled"
           actions={[{ label: "Try again", onPress: () => void reminders.refresh() }]}
         />
       )}
       {openBy && (
         <Callout
-          tone="soon"
+          tone="warning"
           icon={BellRing}
           title="Some far reminders are not yet scheduled"
           detail={`Only the earliest ${LIMITS.scheduledReminders} can be. Open the app by ${formatDay(openBy)} to schedule more.`}
         />
       )}
       {device.notifications.needsOpenApp && (
-        <Copy>In a browser, reminders show only while this page is open.</Copy>
+        <AppText>In a browser, reminders show only while this page is open.</AppText>
       )}
       <Permission />
     </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { Copy } from "@/components/ui/copy";
-import { Fact, Panel } from "@/components/ui/panel";
+import { AppText } from "@/components/ui/app-text";
+import { DetailRow, Card } from "@/components/ui/card";
 import { Tag } from "@/components/ui/tag";
 import type { Deadline } from "@/domain/records";
 import { describeOffset } from "@/domain/reminder-plan";
@@ -10,35 +10,39 @@ import { useReminderLister } from "@/hooks/use-reminder-lister";
 import { useTrackerState } from "@/hooks/use-tracker";
 import { SOUND_LABELS } from "@/registry/sounds";
 
-import { ReminderBanner, useReminderTrouble } from "./reminder-banner";
+import { ReminderBanner, useReminderWarning } from "./reminder-banner";
 
 const STATES = {
-  scheduled: <Tag tone="done">Scheduled</Tag>,
-  waiting: <Tag tone="soon">Waiting</Tag>,
+  scheduled: <Tag tone="success">Scheduled</Tag>,
+  waiting: <Tag tone="warning">Waiting</Tag>,
   passed: <Tag>Passed</Tag>,
 };
 
 export function ReminderTimes({ deadline }: { deadline: Deadline }): ReactElement {
   const reminders = useReminderLister()(deadline);
   const scheduled = useTrackerState((state) => state.notes.scheduled);
-  const trouble = useReminderTrouble();
+  const warning = useReminderWarning();
   const isScheduled = (offset: number): boolean =>
     scheduled.some(
       ({ deadlineId, offsetDays }) => deadlineId === deadline.id && offsetDays === offset,
     );
   return (
-    <Panel title="Reminders" className="gap-3">
-      {trouble && <ReminderBanner trouble={trouble} />}
+    <Card title="Reminders" className="gap-3">
+      {warning && <ReminderBanner warning={warning} />}
       {reminders.map(({ offsetDays, hasPassed, ...wall }) => (
-        <Fact key={offsetDays} label={formatWallTime(wall)} detail={describeOffset(offsetDays)}>
+        <DetailRow
+          key={offsetDays}
+          label={formatWallTime(wall)}
+          detail={describeOffset(offsetDays)}
+        >
           {hasPassed ? STATES.passed : STATES[isScheduled(offsetDays) ? "scheduled" : "waiting"]}
-        </Fact>
+        </DetailRow>
       ))}
       {reminders.length > 0 ? (
-        <Fact label="Sound">{SOUND_LABELS[deadline.reminderSound]}</Fact>
+        <DetailRow label="Sound">{SOUND_LABELS[deadline.reminderSound]}</DetailRow>
       ) : (
-        <Copy>This deadline has no reminders.</Copy>
+        <AppText>This deadline has no reminders.</AppText>
       )}
-    </Panel>
+    </Card>
   );
 }

@@ -2,17 +2,17 @@ import { cva } from "class-variance-authority";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 
-import { Copy } from "./copy";
-import { Glyph } from "./glyph";
-import type { TextColour } from "./tone";
+import { AppText } from "./app-text";
+import { Icon } from "./icon";
+import type { TextColor } from "./tone";
 import { Touchable } from "./touchable";
 
 const buttonClasses = cva("max-w-full flex-row items-center justify-center gap-2", {
   variants: {
-    look: {
-      main: "bg-brand",
-      plain: "border border-edge bg-pressed",
-      danger: "bg-late/tint",
+    variant: {
+      primary: "bg-brand",
+      secondary: "border border-edge bg-pressed",
+      danger: "bg-danger/tint",
       link: "",
     },
     shape: {
@@ -21,25 +21,25 @@ const buttonClasses = cva("max-w-full flex-row items-center justify-center gap-2
       round: "h-11 w-11 rounded-full",
     },
   },
-  compoundVariants: [{ look: "link", class: "px-0 py-0" }],
+  compoundVariants: [{ variant: "link", class: "px-0 py-0" }],
 });
 
-export type ButtonLook = "main" | "plain" | "danger" | "link";
+export type ButtonVariant = "primary" | "secondary" | "danger" | "link";
 
-const LABEL_COLOURS: Record<ButtonLook, TextColour> = {
-  main: "on-brand",
-  plain: "ink",
-  danger: "late",
-  link: "done",
+const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
+  primary: "on-brand",
+  secondary: "ink",
+  danger: "danger",
+  link: "success",
 };
 
 interface ButtonProps {
   label: string;
   /** The name for a screen reader, where the label needs its surroundings. */
-  fullLabel?: string;
+  accessibilityLabel?: string;
   onPress(): void;
   icon?: LucideIcon;
-  look?: ButtonLook;
+  variant?: ButtonVariant;
   /** A round button shows only its icon. */
   shape?: "block" | "pill" | "round";
   disabled?: boolean;
@@ -49,28 +49,28 @@ interface ButtonProps {
 
 export function Button({
   label,
-  fullLabel = label,
+  accessibilityLabel = label,
   icon,
-  look = "plain",
+  variant = "secondary",
   shape = "block",
   isExpanded,
   onPress,
   disabled,
 }: ButtonProps): ReactElement {
-  const colour = LABEL_COLOURS[look];
+  const color = LABEL_COLORS[variant];
   return (
     <Touchable
-      aria-label={fullLabel}
-      className={buttonClasses({ look, shape })}
+      aria-label={accessibilityLabel}
+      className={buttonClasses({ variant, shape })}
       aria-expanded={isExpanded}
       disabled={disabled}
       onPress={() => onPress()}
     >
-      {icon && <Glyph icon={icon} colour={colour} size={shape === "round" ? 20 : 18} />}
+      {icon && <Icon icon={icon} color={color} size={shape === "round" ? 20 : 18} />}
       {shape !== "round" && (
-        <Copy kind="control" colour={colour} className="shrink text-center">
+        <AppText variant="control" color={color} className="shrink text-center">
           {label}
-        </Copy>
+        </AppText>
       )}
     </Touchable>
   );

@@ -6,8 +6,8 @@ import { View } from "react-native";
 
 import { mergeClasses } from "@/theme/merge-classes";
 
-import { Copy } from "./copy";
-import { Glyph } from "./glyph";
+import { AppText } from "./app-text";
+import { Icon } from "./icon";
 import { TONES, type Tone } from "./tone";
 import { Touchable } from "./touchable";
 
@@ -29,7 +29,7 @@ export function Callout({
   actions = [],
   isAlert,
 }: CalloutProps): ReactElement {
-  const { colour, tint } = TONES[tone];
+  const { color, tint } = TONES[tone];
   return (
     <View
       className={mergeClasses(
@@ -38,22 +38,22 @@ export function Callout({
         tint,
       )}
     >
-      <Glyph icon={icon} colour={colour} />
+      <Icon icon={icon} color={color} />
       <View className="flex-1">
-        <Copy
-          kind="control"
+        <AppText
+          variant="control"
           role={isAlert ? "alert" : undefined}
           aria-live={isAlert ? "assertive" : undefined}
         >
           {title}
-        </Copy>
-        {detail && <Copy>{detail}</Copy>}
+        </AppText>
+        {detail && <AppText>{detail}</AppText>}
         <View className="flex-row flex-wrap gap-x-6">
           {actions.map(({ label, onPress }) => (
             <Touchable key={label} className="max-w-full justify-center" onPress={() => onPress()}>
-              <Copy kind="control" colour={tone === "calm" ? "done" : colour}>
+              <AppText variant="control" color={tone === "neutral" ? "success" : color}>
                 {label}
-              </Copy>
+              </AppText>
             </Touchable>
           ))}
         </View>
@@ -75,21 +75,21 @@ export function Banner({
 }: BannerProps): ReactElement {
   return (
     <Touchable
-      className="flex-row items-center gap-3 rounded-card bg-late/tint px-4 py-1.5"
+      className="flex-row items-center gap-3 rounded-card bg-danger/tint px-4 py-1.5"
       onPress={() => onPress()}
     >
-      <Glyph icon={icon} colour="late" />
+      <Icon icon={icon} color="danger" />
       <View className="flex-1">
-        <Copy kind="control" colour="late">
+        <AppText variant="control" color="danger">
           {title}
-        </Copy>
+        </AppText>
         {detail && (
-          <Copy kind="caption" colour="ink-soft">
+          <AppText variant="caption" color="ink-soft">
             {detail}
-          </Copy>
+          </AppText>
         )}
       </View>
-      <Glyph icon={ChevronRight} colour="late" size={18} />
+      <Icon icon={ChevronRight} color="danger" size={18} />
     </Touchable>
   );
 }

@@ -4,40 +4,40 @@ import { View } from "react-native";
 
 import { mergeClasses } from "@/theme/merge-classes";
 
-import { Copy } from "./copy";
+import { AppText } from "./app-text";
 import { Field, type FieldProps } from "./field";
-import { Glyph } from "./glyph";
+import { Icon } from "./icon";
 import { Touchable } from "./touchable";
 
 interface ChipProps {
   label: string;
   icon?: LucideIcon;
   role: "radio" | "checkbox" | "button";
-  isChosen?: boolean;
+  isSelected?: boolean;
   onPress(): void;
 }
 
-export function Chip({ label, icon, role, isChosen, onPress }: ChipProps): ReactElement {
-  const colour = isChosen ? "done" : "ink-soft";
+export function Chip({ label, icon, role, isSelected, onPress }: ChipProps): ReactElement {
+  const color = isSelected ? "success" : "ink-soft";
   return (
     <Touchable
       role={role}
-      aria-checked={isChosen}
+      aria-checked={isSelected}
       onPress={() => onPress()}
       className={mergeClasses(
         "max-w-full flex-row items-center justify-center gap-1.5 rounded-control border px-3",
-        isChosen ? "border-done bg-done/tint" : "border-edge bg-raised",
+        isSelected ? "border-success bg-success/tint" : "border-edge bg-raised",
       )}
     >
-      {icon && <Glyph icon={icon} colour={colour} size={16} />}
-      <Copy kind="tag" colour={colour} className="shrink">
+      {icon && <Icon icon={icon} color={color} size={16} />}
+      <AppText variant="tag" color={color} className="shrink">
         {label}
-      </Copy>
+      </AppText>
     </Touchable>
   );
 }
 
-interface ChipChoiceProps<Value extends string> extends FieldProps {
+interface ChipGroupProps<Value extends string> extends FieldProps {
   options: readonly Value[];
   labels: Record<Value, string>;
   icons?: Record<Value, LucideIcon>;
@@ -45,14 +45,14 @@ interface ChipChoiceProps<Value extends string> extends FieldProps {
   onChange(value: Value): void;
 }
 
-export function ChipChoice<Value extends string>({
+export function ChipGroup<Value extends string>({
   options,
   labels,
   icons,
   value,
   onChange,
   ...field
-}: ChipChoiceProps<Value>): ReactElement {
+}: ChipGroupProps<Value>): ReactElement {
   return (
     <Field {...field}>
       <View role="radiogroup" aria-label={field.label} className="flex-row flex-wrap gap-2">
@@ -62,7 +62,7 @@ export function ChipChoice<Value extends string>({
             role="radio"
             label={labels[option]}
             icon={icons?.[option]}
-            isChosen={option === value}
+            isSelected={option === value}
             onPress={() => onChange(option)}
           />
         ))}

@@ -6,10 +6,10 @@ import { messageOf } from "@/lib/refusal";
 import { mergeClasses } from "@/theme/merge-classes";
 import { GUTTER } from "@/theme/tokens";
 
-import { Button, type ButtonLook } from "./button";
-import { Copy } from "./copy";
+import { Button, type ButtonVariant } from "./button";
+import { AppText } from "./app-text";
 import { showOverlay } from "./overlay-host";
-import { SCROLL_TAB_INDEX } from "./page-body";
+import { SCROLL_TAB_INDEX } from "./screen-content";
 
 interface DialogProps {
   title: string;
@@ -31,9 +31,9 @@ export function Dialog({ title, isAtTop, buttons, children }: DialogProps): Reac
       <View className="w-full max-w-[420px] shrink overflow-hidden rounded-sheet border border-edge-firm/50 bg-panel">
         <ScrollView keyboardShouldPersistTaps="handled" tabIndex={SCROLL_TAB_INDEX}>
           <View className="gap-3 px-5 pb-3 pt-5">
-            <Copy kind="title" role="heading" aria-level={2}>
+            <AppText variant="title" role="heading" aria-level={2}>
               {title}
-            </Copy>
+            </AppText>
             {children}
           </View>
         </ScrollView>
@@ -43,55 +43,58 @@ export function Dialog({ title, isAtTop, buttons, children }: DialogProps): Reac
   );
 }
 
-interface Question<Answer> {
+interface DialogOptions<Result> {
   title: string;
   body?: ReactNode;
-  answers?: readonly { value: Answer; label: string; look?: ButtonLook }[];
+  buttons?: readonly { value: Result; label: string; variant?: ButtonVariant }[];
   /** The button that gives no answer. */
-  leave?: string;
+  cancelLabel?: string;
 }
 
-export function ask<Answer>({
+export function showDialog<Result>({
   title,
   body,
-  answers = [],
-  leave = "Cancel",
-}: Question<Answer>): Promise<Answer | undefined> {
-  return showOverlay<Answer>(title, (close) => (
+  buttons = [],
+  cancelLabel = "Cancel",
+}: DialogOptions<Result>): Promise<Result | undefined> {
+  return showOverlay<Result>(title, (close) => (
     <Dialog
       title={title}
       buttons={
         <>
-          {answers.map(({ value, label, look = "main" }) => (
-            <Button key={label} label={label} look={look} onPress={() => close(value)} />
+          {buttons.map(({ value, label, variant = "primary" }) => (
+            <Button key={label} label={label} variant={variant} onPress={() => close(value)} />
           ))}
-          <Button label={leave} onPress={close} />
+          <Button label={cancelLabel} onPress={close} />
         </>
       }
     >
-      {typeof body === "string" ? <Copy>{body}</Copy> : body}
+      {typeof body === "string" ? <AppText>{body}</AppText> : body}
     </Dialog>
   ));
 }
 
-interface Confirmation extends Omit<Question<true>, "answers"> {
-  action: string;
-  look?: ButtonLook;
+interface ConfirmOptions extends Omit<DialogOptions<true>, "answers"> {
+  confirmLabel: string;
+  variant?: ButtonVariant;
 }
 
 export async function confirm({
-  action,
-  look = "danger",
+  confirmLabel,
+  variant = "danger",
   ...question
-}: Confirmation): Promise<boolean> {
-  return (await ask({ ...question, answers: [{ value: true, label: action, look }] })) ?? false;
+}: ConfirmOptions): Promise<boolean> {
+  return (
+    (await showDialog({ ...question, buttons: [{ value: true, label: confirmLabel, variant }] })) ??
+    false
+  );
 }
 
-export async function tell(title: string, body: ReactNode): Promise<void> {
-  await ask({ title, body, leave: "OK" });
+export async function showAlert(title: string, body: ReactNode): Promise<void> {
+  await showDialog({ title, body, cancelLabel: "OK" });
 }
 
 /** Starts a task from a press, and shows the owner its failure under a title. */
-export function attempt(failureTitle: string, task: () => Promise<unknown>): void {
-  task().catch((error: unknown) => tell(failureTitle, messageOf(error)));
+export function runOrAlert(failureTitle: string, task: () => Promise<unknown>): void {
+  task().catch((error: unknown) => showAlert(failureTitle, messageOf(error)));
 }

@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode, Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
 import { mergeClasses } from "@/theme/merge-classes";
-import { useSchemeColours } from "@/theme/use-scheme-colours";
+import { useThemeColors } from "@/theme/use-theme-colors";
 
-import { Copy } from "./copy";
-import { Glyph } from "./glyph";
+import { AppText } from "./app-text";
+import { Icon } from "./icon";
 import { Touchable } from "./touchable";
 
 export interface FieldProps {
@@ -18,7 +18,7 @@ export interface FieldProps {
 const boxClasses = (error: string | undefined, more: string): string =>
   mergeClasses(
     "min-h-12 w-full rounded-control border bg-raised px-3 py-2.5",
-    error ? "border-late" : "border-edge-firm",
+    error ? "border-danger" : "border-edge-firm",
     more,
   );
 
@@ -35,14 +35,14 @@ export function Field({
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
     <View className="gap-1.5">
-      <Copy kind="tag">{label}</Copy>
+      <AppText variant="tag">{label}</AppText>
       {children}
       {error ? (
-        <Copy colour="late" role="alert" aria-live="polite">
+        <AppText color="danger" role="alert" aria-live="polite">
           {error}
-        </Copy>
+        </AppText>
       ) : (
-        hint && <Copy kind="caption">{hint}</Copy>
+        hint && <AppText variant="caption">{hint}</AppText>
       )}
     </View>
   );
@@ -64,7 +64,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
-        placeholderTextColor={useSchemeColours()["ink-faint"]}
+        placeholderTextColor={useThemeColors()["ink-faint"]}
         textAlignVertical={input.multiline ? "top" : "center"}
         className={inputClasses(error, className)}
         {...input}
@@ -98,10 +98,14 @@ export function PickerField({
         className={boxClasses(field.error, "flex-row items-center gap-2")}
         onPress={() => onPress()}
       >
-        <Copy colour={value ? "ink" : "ink-faint"} numberOfLines={2} className="flex-1 text-input">
+        <AppText
+          color={value ? "ink" : "ink-faint"}
+          numberOfLines={2}
+          className="flex-1 text-input"
+        >
           {value || placeholder}
-        </Copy>
-        <Glyph icon={icon} />
+        </AppText>
+        <Icon icon={icon} />
       </Touchable>
       {children}
     </Field>

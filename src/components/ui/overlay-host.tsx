@@ -17,18 +17,18 @@ interface Overlay {
 const useOverlays = create<{ stack: Overlay[] }>(() => ({ stack: [] }));
 let overlaysShown = 0;
 
-export type Close<Answer> = (answer?: Answer) => void;
+export type Close<Result> = (answer?: Result) => void;
 
 /** Shows a dialog or sheet over everything. It gives undefined if dismissed without an answer. */
-export function showOverlay<Answer>(
+export function showOverlay<Result>(
   label: string,
-  render: (close: Close<Answer>) => ReactNode,
+  render: (close: Close<Result>) => ReactNode,
   isDismissible = true,
-): Promise<Answer | undefined> {
+): Promise<Result | undefined> {
   Keyboard.dismiss();
   return new Promise((resolve) => {
     const key = overlaysShown++;
-    const close: Close<Answer> = (answer) => {
+    const close: Close<Result> = (answer) => {
       useOverlays.setState(({ stack }) => ({
         stack: stack.filter((overlay) => overlay.key !== key),
       }));

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { Button } from "./button";
-import { Copy } from "./copy";
+import { AppText } from "./app-text";
 import { Dialog } from "./dialog";
 import { showOverlay } from "./overlay-host";
 
@@ -33,7 +33,7 @@ function ProgressDialog({ title, percent, onCancel }: ProgressDialogProps): Reac
       >
         <View className="h-2 bg-brand" style={{ width: `${Math.max(done, 3)}%` }} />
       </View>
-      <Copy>Keep the app open until this is done.</Copy>
+      <AppText>Keep the app open until this is done.</AppText>
     </Dialog>
   );
 }

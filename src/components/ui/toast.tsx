@@ -4,23 +4,23 @@ import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
-import { Copy } from "./copy";
-import { Glyph } from "./glyph";
+import { AppText } from "./app-text";
+import { Icon } from "./icon";
 
 const ABOVE_TABS = 92;
 const SHOWN_MS = 2_500;
 
-const LOOKS: ToastConfig = {
+const TOAST_CONFIG: ToastConfig = {
   success: ({ text1 }) =>
     text1 && (
       <View
         role="status"
         className="mx-4 flex-row items-center gap-2 rounded-full border border-edge-firm bg-raised px-4 py-2.5"
       >
-        <Glyph icon={CircleCheck} colour="done" size={18} />
-        <Copy kind="control" className="shrink">
+        <Icon icon={CircleCheck} color="success" size={18} />
+        <AppText variant="control" className="shrink">
           {text1}
-        </Copy>
+        </AppText>
       </View>
     ),
 };
@@ -30,7 +30,7 @@ export function ToastHost(): ReactElement {
   return (
     <View pointerEvents="none" className="absolute inset-0 overflow-hidden">
       <Toast
-        config={LOOKS}
+        config={TOAST_CONFIG}
         position="bottom"
         bottomOffset={bottom + ABOVE_TABS}
         swipeable={false}

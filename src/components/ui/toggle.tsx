@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { mergeClasses } from "@/theme/merge-classes";
 
-import { Copy } from "./copy";
+import { AppText } from "./app-text";
 import { Touchable } from "./touchable";
 
 interface ToggleProps {
@@ -23,8 +23,8 @@ export function Toggle({ label, detail, isOn, onChange }: ToggleProps): ReactEle
       onPress={() => onChange(!isOn)}
     >
       <View className="flex-1">
-        <Copy kind="control">{label}</Copy>
-        <Copy kind="caption">{detail}</Copy>
+        <AppText variant="control">{label}</AppText>
+        <AppText variant="caption">{detail}</AppText>
       </View>
       <View
         className={mergeClasses(

@@ -1,23 +1,23 @@
-import type { Colour } from "@/theme/tokens";
+import type { Color } from "@/theme/tokens";
 
 /** A status shows as a tint under full-strength text, and always in words too. */
-export type Tone = "calm" | "done" | "soon" | "late";
+export type Tone = "neutral" | "success" | "warning" | "danger";
 
-export const TONES: Record<Tone, { colour: TextColour; tint: string }> = {
-  calm: { colour: "ink-soft", tint: "bg-ink-soft/tint" },
-  done: { colour: "done", tint: "bg-done/tint" },
-  soon: { colour: "soon", tint: "bg-soon/tint" },
-  late: { colour: "late", tint: "bg-late/tint" },
+export const TONES: Record<Tone, { color: TextColor; tint: string }> = {
+  neutral: { color: "ink-soft", tint: "bg-ink-soft/tint" },
+  success: { color: "success", tint: "bg-success/tint" },
+  warning: { color: "warning", tint: "bg-warning/tint" },
+  danger: { color: "danger", tint: "bg-danger/tint" },
 };
 
-export const TEXT_COLOURS = {
+export const TEXT_COLORS = {
   ink: "text-ink",
   "ink-soft": "text-ink-soft",
   "ink-faint": "text-ink-faint",
   "on-brand": "text-on-brand",
-  done: "text-done",
-  soon: "text-soon",
-  late: "text-late",
-} satisfies Partial<Record<Colour, string>>;
+  success: "text-success",
+  warning: "text-warning",
+  danger: "text-danger",
+} satisfies Partial<Record<Color, string>>;
 
-export type TextColour = keyof typeof TEXT_COLOURS;
+export type TextColor = keyof typeof TEXT_COLORS;

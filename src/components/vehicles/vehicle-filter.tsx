@@ -1,7 +1,7 @@
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import type { ReactElement } from "react";
 
-import { choose, type Choice } from "@/components/ui/choice-sheet";
+import { showOptionSheet, type SheetOption } from "@/components/ui/option-sheet";
 import { FilterPill } from "@/components/ui/filter-pill";
 import { countDueBefore, openOf } from "@/domain/agenda";
 import { vehicleName } from "@/domain/household";
@@ -10,11 +10,11 @@ import { useTracker } from "@/hooks/use-tracker";
 import { formatCount } from "@/lib/format";
 import { householdOf } from "@/store/state";
 
-import { VEHICLE_ICONS } from "./vehicle-picture";
+import { VEHICLE_ICONS } from "./vehicle-thumbnail";
 
-const EVERY_VEHICLE: Choice<null> = { value: null, label: "All vehicles", icon: LayoutGrid };
+const ALL_VEHICLES: SheetOption<null> = { value: null, label: "All vehicles", icon: LayoutGrid };
 
-export function vehicleChoice(vehicle: Vehicle): Choice<string> {
+export function toVehicleOption(vehicle: Vehicle): SheetOption<string> {
   return {
     value: vehicle.id,
     label: vehicle.plate,
@@ -33,18 +33,18 @@ export function VehicleFilter({ vehicle, onChange }: VehicleFilterProps): ReactE
 
   function openSwitcher(): void {
     const { vehicles, deadlines } = householdOf(state.getState());
-    const choices = [EVERY_VEHICLE, ...vehicles.map(vehicleChoice)].map((choice) => {
+    const options = [ALL_VEHICLES, ...vehicles.map(toVehicleOption)].map((choice) => {
       const overdue = countDueBefore(openOf(deadlines, choice.value), state.getState().today);
       return { ...choice, warning: overdue > 0 ? `${formatCount(overdue)} overdue` : undefined };
     });
-    choose("Filter by vehicle", choices, vehicle?.id ?? null, onChange);
+    showOptionSheet("Filter by vehicle", options, vehicle?.id ?? null, onChange);
   }
 
   return (
     <FilterPill
       purpose="Filter by vehicle"
-      value={vehicle?.plate ?? EVERY_VEHICLE.label}
-      isNarrowed={vehicle !== undefined}
+      value={vehicle?.plate ?? ALL_VEHICLES.label}
+      isActive={vehicle !== undefined}
       onPress={openSwitcher}
     />
   );

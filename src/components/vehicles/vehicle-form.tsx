@@ -4,15 +4,15 @@ import type { ReactElement } from "react";
 import { Controller, useForm, useWatch } from "react-hook-form";
 
 import { StoredImage } from "@/components/attachments/stored-image";
-import { FormPage, type Leave } from "@/components/forms/form-page";
-import { FormText } from "@/components/forms/form-text";
+import { FormScreen, type NavigateAway } from "@/components/forms/form-screen";
+import { FormTextField } from "@/components/forms/form-text-field";
 import { PickButtons } from "@/components/forms/pick-buttons";
 import { useFormFiles } from "@/components/forms/use-form-files";
-import { goBack, returnToTabs } from "@/components/shell/navigation";
+import { goBack, returnToTabs } from "@/navigation/routes";
 import { Button } from "@/components/ui/button";
-import { ChipChoice } from "@/components/ui/chips";
+import { ChipGroup } from "@/components/ui/chips";
 import { confirm } from "@/components/ui/dialog";
-import { Panel } from "@/components/ui/panel";
+import { Card } from "@/components/ui/card";
 import { showToast } from "@/components/ui/toast";
 import { changedFields, withoutVehicle, type VehicleFields } from "@/domain/edits";
 import { vehicleForm, type TypedVehicle } from "@/domain/forms";
@@ -23,9 +23,9 @@ import { useHousehold, useTracker, useTrackerState } from "@/hooks/use-tracker";
 import { countOf } from "@/lib/format";
 import { FUEL_LABELS, FUELS, VEHICLE_KIND_LABELS, VEHICLE_KINDS } from "@/registry/vehicle-options";
 
-import { VEHICLE_ICONS } from "./vehicle-picture";
+import { VEHICLE_ICONS } from "./vehicle-thumbnail";
 
-const startingValues = (vehicle?: Vehicle): TypedVehicle => ({
+const getDefaultValues = (vehicle?: Vehicle): TypedVehicle => ({
   kind: vehicle?.kind ?? "car",
   make: vehicle?.make ?? "",
   model: vehicle?.model ?? "",
@@ -43,7 +43,7 @@ function confirmRemoval(household: Household, { id, plate }: Vehicle): Promise<b
   return confirm({
     title: `Delete ${plate}?`,
     body: `Its ${deadlines} and ${attachments} go too, with its history and reminders. This cannot be undone.`,
-    action: "Delete vehicle",
+    confirmLabel: "Delete vehicle",
   });
 }
 
@@ -55,7 +55,7 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
   const others = household.vehicles.filter(({ id }) => id !== original?.id);
   const form = useForm<TypedVehicle, unknown, VehicleFields>({
     resolver: zodResolver(vehicleForm(others, today)),
-    defaultValues: { ...startingValues(original), ...draft?.values },
+    defaultValues: { ...getDefaultValues(original), ...draft?.values },
   });
   const { control } = form;
   const files = useFormFiles({
@@ -71,7 +71,7 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
   const keptPhotoPath = useWatch({ control, name: "photoPath" });
   const photoPath = newPhoto?.path ?? keptPhotoPath;
 
-  async function save(entry: VehicleFields): Promise<Leave> {
+  async function save(entry: VehicleFields): Promise<NavigateAway> {
     const fields = { ...entry, photoPath };
     if (original) {
       await records.editVehicle(
@@ -85,7 +85,7 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
     return () => router.replace({ pathname: "/vehicle", params: { id } });
   }
 
-  async function remove(vehicle: Vehicle): Promise<Leave | null> {
+  async function remove(vehicle: Vehicle): Promise<NavigateAway | null> {
     if (!(await confirmRemoval(household, vehicle))) return null;
     await records.removeVehicle(vehicle.id);
     showToast("Vehicle deleted");
@@ -98,7 +98,7 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
   }
 
   return (
-    <FormPage
+    <FormScreen
       title={original ? "Edit vehicle" : "New vehicle"}
       caption={original?.plate}
       form={form}
@@ -106,12 +106,12 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
       save={save}
       remove={original && (() => remove(original))}
     >
-      <Panel>
+      <Card>
         <Controller
           control={control}
           name="kind"
           render={({ field }) => (
-            <ChipChoice
+            <ChipGroup
               label="Kind"
               options={VEHICLE_KINDS}
               labels={VEHICLE_KIND_LABELS}
@@ -121,21 +121,21 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
             />
           )}
         />
-        <FormText
+        <FormTextField
           control={control}
           name="make"
           label="Make"
           autoCapitalize="words"
           autoCorrect={false}
         />
-        <FormText
+        <FormTextField
           control={control}
           name="model"
           label="Model"
           autoCapitalize="words"
           autoCorrect={false}
         />
-        <FormText
+        <FormTextField
           control={control}
           name="plate"
           label="Plate"
@@ -143,8 +143,8 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
           autoCorrect={false}
           className="font-plate"
         />
-        <FormText control={control} name="year" label="Year" inputMode="numeric" />
-        <FormText
+        <FormTextField control={control} name="year" label="Year" inputMode="numeric" />
+        <FormTextField
           control={control}
           name="mileageKm"
           label="Mileage"
@@ -155,7 +155,7 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
           control={control}
           name="fuel"
           render={({ field }) => (
-            <ChipChoice
+            <ChipGroup
               label="Fuel"
               options={FUELS}
               labels={FUEL_LABELS}
@@ -164,8 +164,8 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
             />
           )}
         />
-      </Panel>
-      <Panel title="Photo">
+      </Card>
+      <Card title="Photo">
         {photoPath && (
           <StoredImage
             path={photoPath}
@@ -175,7 +175,7 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
         )}
         <PickButtons files={files} />
         {photoPath && <Button label="Remove photo" onPress={removePhoto} />}
-      </Panel>
-    </FormPage>
+      </Card>
+    </FormScreen>
   );
 }

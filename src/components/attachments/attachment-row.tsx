@@ -1,0 +1,35 @@
+import FileText from "lucide-react-native/icons/file-text";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { IconTile } from "@/components/ui/icon";
+import type { Attachment } from "@/domain/records";
+import { formatBytes } from "@/lib/format";
+
+import { StoredImage } from "./stored-image";
+
+export type AttachmentRowProps = Pick<Attachment, "kind" | "fileName" | "filePath" | "sizeBytes">;
+
+export function AttachmentRow({
+  kind,
+  fileName,
+  filePath,
+  sizeBytes,
+}: AttachmentRowProps): ReactElement {
+  return (
+    <View className="flex-1 flex-row items-center gap-3">
+      {kind === "image" ? (
+        <StoredImage path={filePath} label="Thumbnail" className="h-16 w-16 rounded-hero" />
+      ) : (
+        <IconTile icon={FileText} isLarge />
+      )}
+      <View className="flex-1">
+        <AppText variant="control" numberOfLines={2}>
+          {fileName}
+        </AppText>
+        <AppText variant="caption">{`${kind === "pdf" ? "PDF" : "Image"} · ${formatBytes(sizeBytes)}`}</AppText>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,175 @@
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { deadlineItems } from "@/components/deadlines/deadline-row";
+import { ReminderBanner, useReminderWarning } from "@/components/reminders/reminder-banner";
+import { goTo } from "@/navigation/routes";
+import { EmptyView } from "@/components/ui/empty-view";
+import { Button } from "@/components/ui/button";
+import { Banner } from "@/components/ui/callout";
+import { AppText } from "@/components/ui/app-text";
+import { listItem, listSection, type ListItem } from "@/components/ui/screen-content";
+import { NoVehicles } from "@/components/vehicles/no-vehicles";
+import type { Agenda } from "@/domain/agenda";
+import type { Household } from "@/domain/household";
+import { isPressing, type Notice } from "@/domain/notices";
+import { useNotices } from "@/hooks/use-notices";
+import { groupInto } from "@/lib/collections";
+import { countOf, formatCount } from "@/lib/format";
+import { DISCLAIMER } from "@/registry/disclaimer";
+
+import { fitAboveFirstRow } from "./fit-above-first-row";
+import { CountTiles, HeroCard } from "./hero-card";
+import { NoticeCard } from "./notice-card";
+
+const NOTICES_AT_A_TIME = 2;
+const LINES_BEFORE_NOTICES = 6;
+
+const FOOTER = listItem("footer", () => (
+  <AppText variant="caption" className="px-4 pt-3 text-center">
+    {DISCLAIMER}
+  </AppText>
+));
+
+const when = (isShown: boolean, shown: ListItem): ListItem[] => (isShown ? [shown] : []);
+
+function useNoticeItems(household: Household): {
+  items: ListItem[];
+  folded: number;
+  total: number;
+  arePressing: boolean;
+} {
+  const notices = useNotices();
+  const [areAllShown, setAllShown] = useState(false);
+  const leading = [...groupInto(notices, ({ kind }) => kind).values()].slice(0, NOTICES_AT_A_TIME);
+  const hidden = notices.length - leading.length;
+  const card = (notice: Notice, others: number): ListItem =>
+    listItem(`${notice.kind} ${"deadline" in notice ? notice.deadline.id : ""}`, () => (
+      <NoticeCard notice={notice} household={household} others={others} />
+    ));
+  const cards = areAllShown
+    ? notices.map((notice) => card(notice, 0))
+    : leading.flatMap((group) => group.slice(0, 1).map((notice) => card(notice, group.length - 1)));
+  const toggle = listItem("more notices", () => (
+    <Button
+      variant="link"
+      label={areAllShown ? "Show fewer" : `${formatCount(hidden)} more`}
+      onPress={() => setAllShown(!areAllShown)}
+    />
+  ));
+  return {
+    items: [...cards, ...when(hidden > 0, toggle)],
+    folded: leading.length,
+    total: notices.length,
+    arePressing: notices.some(isPressing),
+  };
+}
+
+function useSections(
+  { overdue, upcoming, later }: Agenda,
+  windowDays: number,
+): { due: ListItem[]; later: ListItem[] } {
+  const [isLaterShown, setLaterShown] = useState(false);
+  const nothingUpcoming = [
+    listItem("nothing upcoming", () => (
+      <AppText className="px-1">{`Nothing is due in the next ${countOf(windowDays, "day")}.`}</AppText>
+    )),
+  ];
+  const laterToggle = listItem("later", () => (
+    <Button
+      label={`Later (${formatCount(later.length)})`}
+      icon={isLaterShown ? ChevronUp : ChevronDown}
+      isExpanded={isLaterShown}
+      onPress={() => setLaterShown(!isLaterShown)}
+    />
+  ));
+  return {
+    due: [
+      ...listSection("Overdue", deadlineItems(overdue)),
+      ...listSection("Upcoming", upcoming.length > 0 ? deadlineItems(upcoming) : nothingUpcoming),
+    ],
+    later: [...when(later.length > 0, laterToggle), ...(isLaterShown ? deadlineItems(later) : [])],
+  };
+}
+
+interface Dashboard {
+  household: Household;
+  agenda: Agenda;
+  vehicleId: string | null;
+  showAllVehicles(): void;
+}
+
+/** Answers in order: is anything wrong, what is next, and will a reminder really come. */
+export function useDashboardItems({
+  household,
+  agenda,
+  vehicleId,
+  showAllVehicles,
+}: Dashboard): ListItem[] {
+  const { height, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const warning = useReminderWarning();
+  const notices = useNoticeItems(household);
+  const { due, later } = useSections(agenda, household.settings.upcomingWindowDays);
+  const first = agenda.overdue[0] ?? agenda.upcoming[0] ?? agenda.later[0];
+
+  const warnings = [
+    ...(warning ? [listItem("banner", () => <ReminderBanner warning={warning} />)] : []),
+    ...when(
+      agenda.overdueElsewhere > 0,
+      listItem("elsewhere", () => (
+        <Banner
+          title={`${formatCount(agenda.overdueElsewhere)} overdue on other vehicles`}
+          onPress={showAllVehicles}
+        />
+      )),
+    ),
+  ];
+  if (household.vehicles.length === 0)
+    return [...warnings, listItem("no vehicles", () => <NoVehicles />), FOOTER];
+  if (!first) {
+    const noDeadlines = listItem("no deadlines", () => (
+      <EmptyView
+        icon={CalendarPlus}
+        title="No deadlines"
+        message="Add the next insurance, road tax or inspection date to be reminded in time."
+      >
+        <Button
+          label="Add deadline"
+          icon={Plus}
+          variant="primary"
+          onPress={() => goTo.newDeadline(vehicleId)}
+        />
+      </EmptyView>
+    ));
+    return [...warnings, ...notices.items, noDeadlines, FOOTER];
+  }
+
+  const { hasTiles, hasNotices } = fitAboveFirstRow((height - top - bottom) / fontScale, {
+    warnings: warnings.length,
+    notices: notices.arePressing ? notices.folded : 0,
+    hasMoreButton: notices.arePressing && notices.total > notices.folded,
+  });
+  // Notices that can wait or do not fit follow the first few rows, so a long list cannot bury them.
+  const endsInTitle = due[LINES_BEFORE_NOTICES - 1]?.key === "Upcoming";
+  const noticesAt =
+    hasNotices && notices.arePressing ? 0 : LINES_BEFORE_NOTICES - Number(endsInTitle);
+  return [
+    listItem("hero", () => <HeroCard first={first} overdue={agenda.overdue.length} />),
+    ...when(
+      hasTiles,
+      listItem("tiles", () => <CountTiles agenda={agenda} />),
+    ),
+    ...warnings,
+    ...due.slice(0, noticesAt),
+    ...notices.items,
+    ...due.slice(noticesAt),
+    ...later,
+    FOOTER,
+  ];
+}

@@ -1,0 +1,57 @@
+import type { TypedDeadline } from "@/domain/forms";
+import type { Household } from "@/domain/household";
+import type { Deadline } from "@/domain/records";
+import { renewalOf } from "@/domain/series";
+import { indexById } from "@/lib/collections";
+import { DEADLINE_TYPE_LABELS } from "@/registry/deadline-types";
+
+/** The deadline to edit, the one to renew, or the vehicle of a new one. Those unused are empty. */
+export type DeadlineFormParams = Record<"id" | "after" | "vehicle", string>;
+
+function toFormValues(deadline: Deadline): TypedDeadline {
+  const { type, title } = deadline;
+  return {
+    vehicleId: deadline.vehicleId,
+    type,
+    // A default title stays blank, so that it follows a change of type.
+    title: type !== "custom" && title === DEADLINE_TYPE_LABELS[type] ? "" : title,
+    dueDate: deadline.dueDate,
+    amount: deadline.amount?.toFixed(2) ?? "",
+    notes: deadline.notes ?? "",
+    mileageThresholdKm: String(deadline.mileageThresholdKm ?? ""),
+    reminderOffsetsDays: deadline.reminderOffsetsDays,
+    reminderTime: deadline.reminderTime,
+    reminderSound: deadline.reminderSound,
+    removedAttachmentIds: [],
+  };
+}
+
+export function getDefaultValues(
+  { vehicles, deadlines, settings }: Household,
+  params: DeadlineFormParams,
+): TypedDeadline {
+  const original = indexById(deadlines).get(params.id);
+  if (original) return toFormValues(original);
+
+  const previous = indexById(deadlines).get(params.after);
+  if (previous) {
+    const dueDate = renewalOf(previous, settings).fromDueDate;
+    return { ...toFormValues(previous), dueDate, notes: "", mileageThresholdKm: "" };
+  }
+
+  // With several vehicles, a guess would put deadlines on the wrong one.
+  const vehicle = vehicles.length === 1 ? vehicles[0] : indexById(vehicles).get(params.vehicle);
+  return {
+    vehicleId: vehicle?.id ?? "",
+    type: "insurance",
+    title: "",
+    dueDate: "",
+    amount: "",
+    notes: "",
+    mileageThresholdKm: "",
+    reminderOffsetsDays: settings.defaultOffsetsDays,
+    reminderTime: settings.defaultTime,
+    reminderSound: settings.defaultSound,
+    removedAttachmentIds: [],
+  };
+}

@@ -1,0 +1,65 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import Calendar from "lucide-react-native/icons/calendar";
+import Clock from "lucide-react-native/icons/clock";
+import { useState, type ReactElement } from "react";
+import { Keyboard, Platform } from "react-native";
+
+import { showAlert } from "@/components/ui/dialog";
+import { PickerField } from "@/components/ui/field";
+import { formatDay } from "@/domain/calendar";
+import { useTrackerState } from "@/hooks/use-tracker";
+
+import type { DateTimeFieldProps } from "./date-time-field.types";
+
+// The picker deals in instants. Holding it to GMT keeps the phone's zone out of days and times.
+const noonOf = (day: string): Date => new Date(`${day}T12:00:00Z`);
+
+export function DateTimeField({
+  mode,
+  value,
+  onChange,
+  latest,
+  ...field
+}: DateTimeFieldProps): ReactElement {
+  const today = useTrackerState((state) => state.today);
+  const [isExpanded, setExpanded] = useState(false);
+  const isDate = mode === "date";
+  const shown = value && isDate ? formatDay(value) : value;
+
+  const picker = {
+    mode,
+    timeZoneName: "GMT",
+    value: isDate ? noonOf(value || today) : new Date(`${today}T${value}:00Z`),
+    maximumDate: latest ? new Date(`${latest}T23:59:59Z`) : undefined,
+    onValueChange(_event: unknown, picked: Date): void {
+      const iso = picked.toISOString();
+      onChange(isDate ? iso.slice(0, 10) : iso.slice(11, 16));
+    },
+  };
+
+  function open(): void {
+    Keyboard.dismiss();
+    if (Platform.OS === "android") {
+      DateTimePickerAndroid.open({
+        ...picker,
+        onError: ({ message }) => void showAlert("The picker did not open", message),
+      });
+      return;
+    }
+    // iOS reports nothing when the day that it shows is accepted, so the field takes it now.
+    if (!value) onChange(today);
+    setExpanded(!isExpanded);
+  }
+
+  return (
+    <PickerField
+      {...field}
+      value={shown}
+      placeholder="Choose a date"
+      icon={isDate ? Calendar : Clock}
+      onPress={open}
+    >
+      {isExpanded && <DateTimePicker {...picker} display={isDate ? "inline" : "spinner"} />}
+    </PickerField>
+  );
+}

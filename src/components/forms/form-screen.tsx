@@ -1,0 +1,100 @@
+import { useIsFocused, useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { Platform } from "react-native";
+
+import { goBack } from "@/navigation/routes";
+import { Button } from "@/components/ui/button";
+import { Callout } from "@/components/ui/callout";
+import { confirm } from "@/components/ui/dialog";
+import { Screen, ScreenTitle } from "@/components/ui/screen";
+import { ScreenScrollView } from "@/components/ui/screen-content";
+import { useBrowserBack } from "@/components/ui/use-browser-back";
+import { messageOf } from "@/lib/refusal";
+
+/** Where to go once the form's work is done. It is not asked about unsaved changes. */
+export type NavigateAway = () => void;
+
+interface FormScreenProps<Values extends FieldValues, Parsed> {
+  title: string;
+  caption?: string;
+  form: UseFormReturn<Values, unknown, Parsed>;
+  /** Whether there is something to lose besides edits to the fields. */
+  hasUnsavedWork: boolean;
+  save(values: Parsed): Promise<NavigateAway>;
+  /** Gives null if the owner thinks better of it. */
+  remove?: () => Promise<NavigateAway | null>;
+  children: ReactNode;
+}
+
+function useLeaveGuard(hasUnsaved: boolean, isDone: () => boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(hasUnsaved, ({ data: { action } }) => {
+    if (isDone()) return navigation.dispatch(action);
+    void confirm({
+      title: "Leave without saving?",
+      body: "What is in this form will be lost.",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep editing",
+    }).then((discards) => discards && navigation.dispatch(action));
+  });
+
+  useBrowserBack(useIsFocused() && hasUnsaved, goBack);
+  useEffect(() => {
+    if (Platform.OS !== "web" || !hasUnsaved) return;
+    const askFirst = (event: Event): void => event.preventDefault();
+    window.addEventListener("beforeunload", askFirst);
+    return () => window.removeEventListener("beforeunload", askFirst);
+  }, [hasUnsaved]);
+}
+
+/** Save stands in the header, where no keyboard can cover it. */
+export function FormScreen<Values extends FieldValues, Parsed>({
+  title,
+  caption,
+  form,
+  hasUnsavedWork,
+  save,
+  remove,
+  children,
+}: FormScreenProps<Values, Parsed>): ReactElement {
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const [failure, setFailure] = useState<string>();
+  const phase = useRef<"editing" | "working" | "done">("editing");
+  useLeaveGuard(isDirty || hasUnsavedWork, () => phase.current === "done");
+
+  async function finish(work: () => Promise<NavigateAway | null>): Promise<void> {
+    // A second tap can come before the screen has drawn the first.
+    if (phase.current !== "editing") return;
+    phase.current = "working";
+    setFailure(undefined);
+    try {
+      const navigateAway = await work();
+      phase.current = navigateAway ? "done" : "editing";
+      navigateAway?.();
+    } catch (error) {
+      phase.current = "editing";
+      setFailure(messageOf(error));
+    }
+  }
+
+  const submit = (): void => void form.handleSubmit((values) => finish(() => save(values)))();
+  const problem = Object.keys(errors).length > 0 ? "Not saved. Check the marked fields." : failure;
+  return (
+    <Screen
+      header={
+        <>
+          <ScreenTitle title={title} caption={caption} onBack={goBack} />
+          <Button label="Save" variant="primary" shape="pill" onPress={submit} />
+        </>
+      }
+      pinned={problem && <Callout isAlert tone="danger" title={problem} />}
+    >
+      <ScreenScrollView>
+        {children}
+        {remove && <Button label="Delete" variant="danger" onPress={() => void finish(remove)} />}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { cva, type VariantProps } from "class-variance-authority";
+import type { ReactElement } from "react";
+import { Text, type TextProps } from "react-native";
+
+import { mergeClasses } from "@/theme/merge-classes";
+
+import { TEXT_COLORS, type TextColor } from "./tone";
+
+const textClasses = cva("min-w-0", {
+  variants: {
+    variant: {
+      hero: "font-strongest text-hero text-ink",
+      banner: "font-strongest text-banner text-ink",
+      headline: "font-stronger text-headline text-ink",
+      title: "font-stronger text-title text-ink",
+      subtitle: "font-strong text-subtitle text-ink",
+      control: "font-strong text-control text-ink",
+      tag: "font-strong text-tag text-ink-soft",
+      eyebrow: "font-stronger text-eyebrow uppercase tracking-[1px] text-ink-faint",
+      body: "font-regular text-body text-ink-soft",
+      caption: "font-regular text-caption text-ink-faint",
+    },
+  },
+  defaultVariants: { variant: "body" },
+});
+
+interface AppTextProps extends TextProps, VariantProps<typeof textClasses> {
+  color?: TextColor;
+}
+
+/** All text in the app. */
+export function AppText({ variant, color, className, ...props }: AppTextProps): ReactElement {
+  const classes = mergeClasses(textClasses({ variant }), color && TEXT_COLORS[color], className);
+  return <Text className={classes} {...props} />;
+}
+
+/** A run of a licence plate inside other text. */
+export function PlateText({ children }: { children: string }): ReactElement {
+  return <Text className="font-plate">{children}</Text>;
+}

@@ -1,0 +1,109 @@
+import FileX from "lucide-react-native/icons/file-x";
+import Share2 from "lucide-react-native/icons/share-2";
+import ZoomIn from "lucide-react-native/icons/zoom-in";
+import ZoomOut from "lucide-react-native/icons/zoom-out";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { goBack } from "@/navigation/routes";
+import { EmptyView } from "@/components/ui/empty-view";
+import { Button } from "@/components/ui/button";
+import { runOrAlert } from "@/components/ui/dialog";
+import { Screen, ScreenTitle } from "@/components/ui/screen";
+import { ScreenScrollView } from "@/components/ui/screen-content";
+import type { Attachment } from "@/domain/records";
+import { useExclusiveTask } from "@/hooks/use-exclusive-task";
+import { useFileAddress } from "@/hooks/use-file-address";
+import { useTracker } from "@/hooks/use-tracker";
+import { formatBytes } from "@/lib/format";
+import { shareAttachment } from "@/services/share-file";
+
+import { ImageViewer } from "@/components/attachments/image-viewer";
+import { PdfViewer } from "@/components/attachments/pdf-viewer";
+import type { ViewerError } from "@/components/attachments/viewer.types";
+
+const MAX_ZOOM = 4;
+
+const ERROR_TEXTS: Record<ViewerError, { title: string; message: string }> = {
+  missing: {
+    title: "This file is missing",
+    message: "It is no longer on this device. Restore a backup, or attach it again.",
+  },
+  locked: {
+    title: "This PDF is locked",
+    message: "It needs a password. Share it to an app that can ask for one.",
+  },
+  damaged: {
+    title: "This PDF is damaged",
+    message: "It cannot be read here. Share it to try another app.",
+  },
+  undisplayable: {
+    title: "This file cannot be shown",
+    message: "It is damaged, or this device cannot show its format. Share it to try another app.",
+  },
+};
+
+export function AttachmentScreen({ attachment }: { attachment: Attachment }): ReactElement {
+  const { device } = useTracker();
+  const { bottom } = useSafeAreaInsets();
+  const uri = useFileAddress(attachment.filePath);
+  const [zoom, setZoom] = useState(1);
+  const [viewerError, setViewerError] = useState<ViewerError>();
+  const [share] = useExclusiveTask(() => shareAttachment(device, attachment));
+  const error = uri === null ? "missing" : viewerError;
+  const Viewer = attachment.kind === "pdf" ? PdfViewer : ImageViewer;
+
+  return (
+    <Screen
+      isWide
+      header={
+        <>
+          <ScreenTitle
+            title={attachment.fileName}
+            caption={formatBytes(attachment.sizeBytes)}
+            onBack={goBack}
+          />
+          {error !== "missing" && (
+            <Button
+              label="Share"
+              icon={Share2}
+              shape="round"
+              onPress={() => runOrAlert("Not shared", share)}
+            />
+          )}
+        </>
+      }
+    >
+      {error ? (
+        <ScreenScrollView>
+          <EmptyView icon={FileX} tone="danger" {...ERROR_TEXTS[error]} />
+        </ScreenScrollView>
+      ) : (
+        <View className="flex-1" style={{ paddingBottom: bottom }}>
+          <View className="flex-1">
+            {uri && (
+              <Viewer uri={uri} label={attachment.fileName} zoom={zoom} onError={setViewerError} />
+            )}
+          </View>
+          <View className="flex-row justify-center gap-2.5 p-2.5">
+            <Button
+              label="Zoom out"
+              icon={ZoomOut}
+              shape="round"
+              disabled={zoom === 1}
+              onPress={() => setZoom(zoom - 1)}
+            />
+            <Button
+              label="Zoom in"
+              icon={ZoomIn}
+              shape="round"
+              disabled={zoom === MAX_ZOOM}
+              onPress={() => setZoom(zoom + 1)}
+            />
+          </View>
+        </View>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import BellRing from "lucide-react-native/icons/bell-ring";
+import { useMemo, type ReactElement } from "react";
+
+import { DEADLINE_ICONS } from "@/components/deadlines/deadline-icons";
+import { goBack, goTo } from "@/navigation/routes";
+import { Button } from "@/components/ui/button";
+import { AppText } from "@/components/ui/app-text";
+import { runOrAlert } from "@/components/ui/dialog";
+import { IconTile } from "@/components/ui/icon";
+import { Screen, ScreenTitle } from "@/components/ui/screen";
+import { listItem, ScreenList, listSection, type ListItem } from "@/components/ui/screen-content";
+import { Card } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { showToast } from "@/components/ui/toast";
+import { deadlineName } from "@/domain/household";
+import type { Deadline } from "@/domain/records";
+import { describeOffset, planReminders } from "@/domain/reminder-plan";
+import { formatWallTime, wallTimeAt } from "@/domain/wall-clock";
+import { useHousehold, useTracker, useTrackerState } from "@/hooks/use-tracker";
+import { indexById } from "@/lib/collections";
+import { formatCount } from "@/lib/format";
+import { reminderId } from "@/services/reminders/notification";
+
+import { ReminderHelp } from "@/components/reminders/reminder-help";
+import { ReminderSummary } from "@/components/reminders/reminder-summary";
+
+/** The scheduled reminders and the first of the waiting ones. Each deadline shows all of its own. */
+const MAX_LISTED = 200;
+
+function StatusCard(): ReactElement {
+  const { reminders } = useTracker();
+  const isAllowed = useTrackerState((state) => state.reminders.access?.permission === "granted");
+  const sendTest = (): void =>
+    runOrAlert("The test was not sent", () =>
+      reminders.sendTest().then(() => showToast("Test reminder sent")),
+    );
+  return (
+    <Card className="gap-3">
+      <ReminderSummary />
+      {isAllowed && <Button label="Send a test reminder" icon={BellRing} onPress={sendTest} />}
+      <ReminderHelp />
+    </Card>
+  );
+}
+
+export function RemindersScreen(): ReactElement {
+  const { clock } = useTracker().device;
+  const household = useHousehold();
+  const zone = useTrackerState((state) => state.zone);
+  const scheduled = useTrackerState((state) => state.notes.scheduled);
+
+  const items = useMemo(() => {
+    const reminderItem = (
+      deadline: Deadline,
+      offsetDays: number,
+      fireAt: number,
+      tone: "success" | "neutral",
+    ): ListItem =>
+      listItem(reminderId(deadline.id, offsetDays), () => (
+        <ListRow
+          leading={<IconTile icon={DEADLINE_ICONS[deadline.type]} tone={tone} />}
+          title={deadlineName(household, deadline)}
+          onPress={() => goTo.deadline(deadline.id)}
+        >
+          <AppText variant="caption">{`${formatWallTime(wallTimeAt(fireAt, zone))} · ${describeOffset(offsetDays)}`}</AppText>
+        </ListRow>
+      ));
+    const held = scheduled.flatMap(({ deadlineId, offsetDays, fireAt }) => {
+      const deadline = indexById(household.deadlines).get(deadlineId);
+      return deadline ? reminderItem(deadline, offsetDays, Date.parse(fireAt), "success") : [];
+    });
+    const heldIds = new Set(scheduled.map(({ systemId }) => systemId));
+    const { earliest, total } = planReminders(
+      household.deadlines,
+      household.settings,
+      { now: clock.now(), zone },
+      MAX_LISTED,
+    );
+    const waiting = earliest
+      .filter(({ deadline, offsetDays }) => !heldIds.has(reminderId(deadline.id, offsetDays)))
+      .map(({ deadline, offsetDays, fireAt }) =>
+        reminderItem(deadline, offsetDays, fireAt, "neutral"),
+      );
+    const unlisted = total - earliest.length;
+    return [
+      listItem("status", () => <StatusCard />),
+      ...listSection("Scheduled", held),
+      ...listSection("Waiting", waiting),
+      ...(unlisted > 0
+        ? [
+            listItem("rest", () => (
+              <AppText className="text-center">{`${formatCount(unlisted)} more are waiting.`}</AppText>
+            )),
+          ]
+        : []),
+    ];
+  }, [clock, household, scheduled, zone]);
+
+  return (
+    <Screen
+      header={
+        <ScreenTitle
+          title="Reminders"
+          caption="What this device will show, and when"
+          onBack={goBack}
+        />
+      }
+    >
+      <ScreenList items={items} />
+    </Screen>
+  );
+}
