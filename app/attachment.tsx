@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { AttachmentScreen } from "@/screens/attachment-screen";
 import { NotFoundScreen } from "@/screens/not-found-screen";
-import { useRecord } from "@/hooks/use-tracker";
+import { useRecord } from "@/hooks/use-store";
 
 export default function AttachmentRoute(): ReactElement {
   const attachment = useRecord("attachments", useLocalSearchParams<{ id?: string }>().id);

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 
 import { NotFoundScreen } from "@/screens/not-found-screen";
 import { VehicleForm } from "@/components/vehicles/vehicle-form";
-import { useRecord } from "@/hooks/use-tracker";
+import { useRecord } from "@/hooks/use-store";
 
 export default function VehicleFormRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();

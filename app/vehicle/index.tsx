@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { VehicleScreen } from "@/screens/vehicle-screen";
 import { NotFoundScreen } from "@/screens/not-found-screen";
-import { useRecord } from "@/hooks/use-tracker";
+import { useRecord } from "@/hooks/use-store";
 
 export default function VehicleRoute(): ReactElement {
   const vehicle = useRecord("vehicles", useLocalSearchParams<{ id?: string }>().id);

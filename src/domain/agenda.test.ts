@@ -2,7 +2,7 @@ import { dueIn, householdWith } from "@tests/support/households";
 import { TODAY } from "@tests/support/now";
 import { sampleVehicle } from "@tests/support/samples";
 
-import { agendaOf, completedDeadlines, standingOf } from "./agenda";
+import { getAgenda, selectCompletedDeadlines, getDeadlineStatus } from "./agenda";
 import { daysBetween } from "./calendar";
 
 const [panda, vespa] = [sampleVehicle(), sampleVehicle({ plate: "EX40917" })];
@@ -11,7 +11,7 @@ const daysOf = (deadlines) => deadlines.map(({ dueDate }) => daysBetween(TODAY, 
 test("Upcoming runs from today to day 60, and each section is in date order", () => {
   const deadlines = [61, 0, -1, 60, -30, 5].map((days) => dueIn(panda, "tyres", days));
   const completed = dueIn(panda, "tyres", -9, { completedAt: TODAY });
-  const { overdue, upcoming, later } = agendaOf(
+  const { overdue, upcoming, later } = getAgenda(
     householdWith([panda], [...deadlines, completed]),
     TODAY,
     null,
@@ -22,7 +22,7 @@ test("Upcoming runs from today to day 60, and each section is in date order", ()
 test("ties have the same order however the records are stored", () => {
   const ties = [1, 2, 3, 4].map(() => dueIn(panda, "tyres", 3));
   const upcomingOf = (deadlines) =>
-    agendaOf(householdWith([panda], deadlines), TODAY, null).upcoming;
+    getAgenda(householdWith([panda], deadlines), TODAY, null).upcoming;
   expect(upcomingOf(ties.toReversed())).toEqual(upcomingOf(ties));
 });
 
@@ -32,7 +32,7 @@ test("a filter counts what is overdue on the other vehicles", () => {
     dueIn(vespa, "custom", -1),
     dueIn(panda, "tyres", -5),
   ];
-  expect(agendaOf(householdWith([panda, vespa], deadlines), TODAY, panda.id)).toMatchObject({
+  expect(getAgenda(householdWith([panda, vespa], deadlines), TODAY, panda.id)).toMatchObject({
     overdue: [deadlines[2]],
     overdueElsewhere: 2,
   });
@@ -43,7 +43,7 @@ test("history is ordered by completion, not by due date", () => {
     dueIn(panda, "tyres", -1, { completedAt: "2026-12-01" }),
     dueIn(panda, "tyres", -90, { completedAt: TODAY }),
   ];
-  expect(daysOf(completedDeadlines(deadlines))).toEqual([-90, -1]);
+  expect(daysOf(selectCompletedDeadlines(deadlines))).toEqual([-90, -1]);
 });
 
 test.each([
@@ -53,6 +53,6 @@ test.each([
   [1, "1 day left", "warning"],
   [7, "7 days left", "warning"],
   [10, "10 days left", "neutral"],
-])("%i days ahead reads “%s”", (days, label, level) => {
-  expect(standingOf(dueIn(panda, "tyres", days), TODAY)).toEqual({ label, level });
+])("%i days ahead reads “%s”", (days, label, tone) => {
+  expect(getDeadlineStatus(dueIn(panda, "tyres", days), TODAY)).toEqual({ label, tone });
 });

@@ -1,42 +1,45 @@
-import { compareText, derivedOnce, groupInto } from "@/lib/collections";
-import { countOf, formatKm } from "@/lib/format";
+import { compareStrings, memoizeByRef, groupByKey } from "@/lib/collections";
+import { pluralize, formatKm } from "@/lib/format";
 import { TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
 
-import { daysBetween, formatDay, plusDays, type Day } from "./calendar";
-import type { Records } from "./household";
+import { daysBetween, formatDay, shiftDays, type Day } from "./calendar";
+import type { Household } from "./household";
 import type { Deadline, Vehicle } from "./records";
 
 const SOON_DAYS = 7;
 
 const byCreation = (left: Deadline, right: Deadline): number =>
-  compareText(left.createdAt, right.createdAt) || compareText(left.id, right.id);
+  compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id);
 
 /** Earliest due date first. */
-export const openDeadlines = derivedOnce((deadlines: readonly Deadline[]) =>
+export const sortOpenDeadlines = memoizeByRef((deadlines: readonly Deadline[]) =>
   deadlines
     .filter(({ status }) => status === "open")
-    .sort((left, right) => compareText(left.dueDate, right.dueDate) || byCreation(left, right)),
+    .sort((left, right) => compareStrings(left.dueDate, right.dueDate) || byCreation(left, right)),
 );
 
 /** Newest completion first. */
-export const completedDeadlines = derivedOnce((deadlines: readonly Deadline[]) =>
+export const selectCompletedDeadlines = memoizeByRef((deadlines: readonly Deadline[]) =>
   deadlines
     .filter(({ status }) => status === "completed")
     .sort(
       (left, right) =>
-        compareText(right.completedAt ?? "", left.completedAt ?? "") ||
-        compareText(right.dueDate, left.dueDate) ||
+        compareStrings(right.completedAt ?? "", left.completedAt ?? "") ||
+        compareStrings(right.dueDate, left.dueDate) ||
         byCreation(right, left),
     ),
 );
 
-const openByVehicle = derivedOnce((deadlines: readonly Deadline[]) =>
-  groupInto(openDeadlines(deadlines), ({ vehicleId }) => vehicleId),
+const openByVehicle = memoizeByRef((deadlines: readonly Deadline[]) =>
+  groupByKey(sortOpenDeadlines(deadlines), ({ vehicleId }) => vehicleId),
 );
 
 /** A null vehicle means all of them. */
-export function openOf(deadlines: readonly Deadline[], vehicleId: string | null): Deadline[] {
-  return vehicleId ? (openByVehicle(deadlines).get(vehicleId) ?? []) : openDeadlines(deadlines);
+export function selectOpenDeadlines(
+  deadlines: readonly Deadline[],
+  vehicleId: string | null,
+): Deadline[] {
+  return vehicleId ? (openByVehicle(deadlines).get(vehicleId) ?? []) : sortOpenDeadlines(deadlines);
 }
 
 /** How many of these, which are in date order, are due before a day. */
@@ -53,43 +56,46 @@ export interface Agenda {
   overdueElsewhere: number;
 }
 
-export function agendaOf(
-  { deadlines, settings }: Records,
+export function getAgenda(
+  { deadlines, settings }: Household,
   today: Day,
   vehicleId: string | null,
 ): Agenda {
-  const open = openOf(deadlines, vehicleId);
+  const open = selectOpenDeadlines(deadlines, vehicleId);
   const upcomingFrom = countDueBefore(open, today);
-  const laterFrom = countDueBefore(open, plusDays(today, settings.upcomingWindowDays + 1));
+  const laterFrom = countDueBefore(open, shiftDays(today, settings.upcomingWindowDays + 1));
   return {
     overdue: open.slice(0, upcomingFrom),
     upcoming: open.slice(upcomingFrom, laterFrom),
     later: open.slice(laterFrom),
-    overdueElsewhere: countDueBefore(openDeadlines(deadlines), today) - upcomingFrom,
+    overdueElsewhere: countDueBefore(sortOpenDeadlines(deadlines), today) - upcomingFrom,
   };
 }
 
-interface Standing {
-  level: "danger" | "warning" | "neutral" | "success";
+interface DeadlineStatus {
+  tone: "danger" | "warning" | "neutral" | "success";
   label: string;
 }
 
-export function standingOf({ dueDate, completedAt }: Deadline, today: Day): Standing {
-  if (completedAt) return { level: "success", label: `Done ${formatDay(completedAt)}` };
+export function getDeadlineStatus({ dueDate, completedAt }: Deadline, today: Day): DeadlineStatus {
+  if (completedAt) return { tone: "success", label: `Done ${formatDay(completedAt)}` };
   const days = daysBetween(today, dueDate);
-  if (days < 0) return { level: "danger", label: `${countOf(-days, "day")} overdue` };
+  if (days < 0) return { tone: "danger", label: `${pluralize(-days, "day")} overdue` };
   return {
-    level: days <= SOON_DAYS ? "warning" : "neutral",
-    label: days === 0 ? "Due today" : `${countOf(days, "day")} left`,
+    tone: days <= SOON_DAYS ? "warning" : "neutral",
+    label: days === 0 ? "Due today" : `${pluralize(days, "day")} left`,
   };
 }
 
 /** Null for a deadline without a mileage threshold. Zero or less means that it is reached. */
-export function kmToGo({ type, mileageThresholdKm }: Deadline, vehicle: Vehicle): number | null {
+export function getKmRemaining(
+  { type, mileageThresholdKm }: Deadline,
+  vehicle: Vehicle,
+): number | null {
   const hasThreshold = mileageThresholdKm !== null && TYPES_WITH_MILEAGE.includes(type);
   return hasThreshold ? mileageThresholdKm - vehicle.mileageKm : null;
 }
 
-export function describeKmToGo(km: number): string {
+export function formatKmRemaining(km: number): string {
   return km > 0 ? `${formatKm(km)} to go` : "Mileage reached";
 }

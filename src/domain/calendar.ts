@@ -19,12 +19,12 @@ export function daysBetween(from: Day, to: Day): number {
   return dayNumber(to) - dayNumber(from);
 }
 
-export function plusDays(day: Day, days: number): Day {
+export function shiftDays(day: Day, days: number): Day {
   return toDay(addDays(new UTCDateMini(day), days));
 }
 
 /** A day that the month lacks becomes its last day. */
-export function plusMonths(day: Day, months: number): Day {
+export function shiftMonths(day: Day, months: number): Day {
   return toDay(addMonths(new UTCDateMini(day), months));
 }
 

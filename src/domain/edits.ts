@@ -1,10 +1,10 @@
 import { indexById } from "@/lib/collections";
-import { Refusal } from "@/lib/refusal";
+import { UserFacingError } from "@/lib/errors";
 
 import type { Day } from "./calendar";
-import { filePathsOf, type Household } from "./household";
+import { getFilePaths, type Household } from "./household";
 import type { Attachment, Deadline, Settings, StoredFile, Vehicle } from "./records";
-import { linkedSuccessorsIn } from "./series";
+import { getLinkedSuccessors } from "./series";
 
 // Pure edits: each takes the household and returns the next one.
 
@@ -15,17 +15,17 @@ export type DeadlineFields = Omit<
   "id" | "createdAt" | "updatedAt" | "status" | "completedAt" | "nextNotNeeded"
 >;
 
-function amend<Item extends Vehicle | Deadline>(
+function patchById<Item extends Vehicle | Deadline>(
   items: readonly Item[],
   id: string,
   changes: Partial<Item>,
   updatedAt: string,
 ): Item[] {
-  if (!indexById(items).has(id)) throw new Refusal("This record no longer exists.");
+  if (!indexById(items).has(id)) throw new UserFacingError("This record no longer exists.");
   return items.map((item) => (item.id === id ? { ...item, ...changes, updatedAt } : item));
 }
 
-export function withVehicle(
+export function addVehicle(
   household: Household,
   id: string,
   fields: VehicleFields,
@@ -35,29 +35,29 @@ export function withVehicle(
   return { ...household, vehicles: [...household.vehicles, vehicle] };
 }
 
-export function withVehicleChanges(
+export function patchVehicle(
   household: Household,
   id: string,
   changes: Partial<VehicleFields>,
   now: string,
 ): Household {
-  return { ...household, vehicles: amend<Vehicle>(household.vehicles, id, changes, now) };
+  return { ...household, vehicles: patchById<Vehicle>(household.vehicles, id, changes, now) };
 }
 
-export function withoutVehicle(household: Household, id: string): Household {
+export function removeVehicle(household: Household, id: string): Household {
   const vehicles = household.vehicles.filter((vehicle) => vehicle.id !== id);
-  return withoutDeadlines({ ...household, vehicles }, (deadline) => deadline.vehicleId === id);
+  return removeDeadlines({ ...household, vehicles }, (deadline) => deadline.vehicleId === id);
 }
 
-export function withDeadline(
+export function addDeadline(
   household: Household,
   id: string,
   fields: DeadlineFields,
   now: string,
 ): Household {
   const previousId = fields.previousDeadlineId;
-  if (previousId && linkedSuccessorsIn(household.deadlines).has(previousId)) {
-    throw new Refusal("The next deadline has already been prepared.");
+  if (previousId && getLinkedSuccessors(household.deadlines).has(previousId)) {
+    throw new UserFacingError("The next deadline has already been prepared.");
   }
   const deadline: Deadline = {
     id,
@@ -73,25 +73,27 @@ export function withDeadline(
   return { ...household, deadlines: [...household.deadlines, deadline] };
 }
 
-export function withDeadlineChanges(
+export function patchDeadline(
   household: Household,
   id: string,
   changes: Partial<Deadline>,
   now: string,
 ): Household {
-  return { ...household, deadlines: amend(household.deadlines, id, changes, now) };
+  return { ...household, deadlines: patchById(household.deadlines, id, changes, now) };
 }
 
 /** Completes a deadline on a day, or reopens it when the day is null. */
-export function completionChanges(completedAt: Day | null): Partial<Deadline> {
+export function getCompletionPatch(completedAt: Day | null): Partial<Deadline> {
   return { status: completedAt ? "completed" : "open", completedAt, nextNotNeeded: false };
 }
 
-export function withoutDeadlines(
+export function removeDeadlines(
   household: Household,
-  goes: (deadline: Deadline) => boolean,
+  shouldRemove: (deadline: Deadline) => boolean,
 ): Household {
-  const gone = new Map(household.deadlines.filter(goes).map((deadline) => [deadline.id, deadline]));
+  const gone = new Map(
+    household.deadlines.filter(shouldRemove).map((deadline) => [deadline.id, deadline]),
+  );
   const relink = (deadline: Deadline): Deadline => {
     const previous = gone.get(deadline.previousDeadlineId ?? "");
     if (!previous) return deadline;
@@ -108,7 +110,7 @@ export function withoutDeadlines(
   };
 }
 
-export function withAttachmentChanges(
+export function patchAttachments(
   household: Household,
   added: readonly Attachment[],
   removedIds: readonly string[],
@@ -118,21 +120,22 @@ export function withAttachmentChanges(
   return { ...household, attachments: [...kept, ...added] };
 }
 
-export function withSettingsChanges(household: Household, changes: Partial<Settings>): Household {
+export function patchSettings(household: Household, changes: Partial<Settings>): Household {
   return { ...household, settings: { ...household.settings, ...changes } };
 }
 
 /** Brings the list of files into line with the paths that the records name. */
-export function withFilesInUse(household: Household, added: readonly StoredFile[]): Household {
-  const inUse = new Set(filePathsOf(household));
+export function syncFileList(household: Household, added: readonly StoredFile[]): Household {
+  const inUse = new Set(getFilePaths(household));
   const files = [...household.files, ...added].filter((file) => inUse.delete(file.path));
-  if (inUse.size > 0) throw new Refusal("A file is no longer there. Remove it and add it again.");
+  if (inUse.size > 0)
+    throw new UserFacingError("A file is no longer there. Remove it and add it again.");
   const isUnchanged = added.length === 0 && files.length === household.files.length;
   return isUnchanged ? household : { ...household, files };
 }
 
 /** Saving only what a form changed keeps another tab's edits to the other fields. */
-export function changedFields<Fields extends object>(
+export function getChangedFields<Fields extends object>(
   before: Fields,
   after: Fields,
 ): Partial<Fields> {

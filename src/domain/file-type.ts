@@ -6,7 +6,7 @@ export const SIGNATURE_BYTES = 1024;
 const HEIC_BRANDS = /heic|heix|heim|heis|hevc|hevx/;
 
 /** Pickers misreport names and types, so only a file's first bytes say what it is. */
-export function extensionFromBytes(start: Uint8Array): FileExtension | null {
+export function detectFileExtension(start: Uint8Array): FileExtension | null {
   const text = String.fromCharCode(...start.subarray(0, SIGNATURE_BYTES));
   if (text.startsWith("\xff\xd8\xff")) return "jpg";
   if (text.startsWith("\x89PNG\r\n\x1a\n")) return "png";
@@ -16,12 +16,12 @@ export function extensionFromBytes(start: Uint8Array): FileExtension | null {
 }
 
 /** The app names each stored file after its content, so the extension can be trusted. */
-export function extensionOfPath(path: string): string {
+export function getFileExtension(path: string): string {
   return path.slice(path.lastIndexOf(".") + 1);
 }
 
-export function mimeTypeOfPath(path: string): string {
-  const extension = extensionOfPath(path);
+export function getMimeType(path: string): string {
+  const extension = getFileExtension(path);
   return extension in FILE_TYPES
     ? FILE_TYPES[extension as FileExtension].mimeType
     : "application/octet-stream";

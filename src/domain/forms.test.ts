@@ -4,12 +4,12 @@ import typedValues from "@tests/fixtures/cases/typed-values.json";
 import { TODAY } from "@tests/support/now";
 import { deadlineFields, sampleVehicle, vehicleFields } from "@tests/support/samples";
 
-import { completionDay, deadlineForm, vehicleForm } from "./forms";
+import { createCompletionDateSchema, createDeadlineSchema, createVehicleSchema } from "./forms";
 
 const panda = sampleVehicle();
 
 const readVehicle = (typed: object, others = []) =>
-  vehicleForm(others, TODAY).safeParse({
+  createVehicleSchema(others, TODAY).safeParse({
     ...vehicleFields(),
     year: "2019",
     mileageKm: "0",
@@ -17,7 +17,7 @@ const readVehicle = (typed: object, others = []) =>
   });
 
 const readDeadline = (typed: object, locale = "en-US") =>
-  deadlineForm(locale).safeParse({
+  createDeadlineSchema(locale).safeParse({
     ...deadlineFields(panda.id),
     ...{ title: "", amount: "", notes: "", mileageThresholdKm: "", removedAttachmentIds: [] },
     ...typed,
@@ -88,7 +88,7 @@ test.each([
   [{ make: "  " }, "make: Enter the make."],
   [{ model: "x".repeat(40) }, undefined],
   [{ model: "x".repeat(41) }, "model: Use at most 40 characters."],
-])("vehicle %j: %s", (typed, refusal) => expect(refusalOf(readVehicle(typed))).toBe(refusal));
+])("vehicle %j: %s", (typed, message) => expect(refusalOf(readVehicle(typed))).toBe(message));
 
 test.each([
   [{ type: "custom" }, "title: Enter a title for a custom deadline."],
@@ -101,7 +101,7 @@ test.each([
   [{ reminderOffsetsDays: [1, 1] }, "reminderOffsetsDays: Each reminder needs a day of its own."],
   [{ reminderOffsetsDays: [0, 1, 2, 3, 4, 5] }, "reminderOffsetsDays: Choose at most 5 reminders."],
   [{ reminderOffsetsDays: [366] }, "reminderOffsetsDays,0: Enter whole days from 0 to 365."],
-])("deadline rule %#", (typed, refusal) => expect(refusalOf(readDeadline(typed))).toBe(refusal));
+])("deadline rule %#", (typed, message) => expect(refusalOf(readDeadline(typed))).toBe(message));
 
 test("the title defaults to the type's label, and only some types keep a mileage threshold", () => {
   expect(readDeadline({ type: "road_tax", mileageThresholdKm: "nonsense" }).data).toMatchObject({
@@ -116,8 +116,8 @@ test("the title defaults to the type's label, and only some types keep a mileage
 });
 
 test("a completion date is never in the future", () => {
-  expect(completionDay(TODAY).safeParse(TODAY).data).toBe(TODAY);
-  expect(refusalOf(completionDay(TODAY).safeParse("2027-01-07"))).toMatch(
+  expect(createCompletionDateSchema(TODAY).safeParse(TODAY).data).toBe(TODAY);
+  expect(refusalOf(createCompletionDateSchema(TODAY).safeParse("2027-01-07"))).toMatch(
     "cannot be in the future",
   );
 });

@@ -5,7 +5,7 @@ import { LIMITS } from "@/registry/limits";
 
 import type { Day } from "./calendar";
 import type { VehicleFields } from "./edits";
-import { vehicleName } from "./household";
+import { getVehicleName } from "./household";
 import {
   daySchema,
   deadlineSchema,
@@ -14,14 +14,17 @@ import {
   vehicleSchema,
   type Vehicle,
 } from "./records";
-import { readAmount, readKilometres, readWholeNumber, type Reading } from "./typed-values";
+import { parseAmount, parseKilometres, parseInteger, type ParseResult } from "./parse-input";
 
 // Forms read typed text, apply the records' own rules, and add the rules that hold only today.
 
-type Typed<Value> = z.ZodType<Value, string>;
+type TextSchema<Value> = z.ZodType<Value, string>;
 
 /** Blank text gives null, or is refused with `whenBlank` if there is one. */
-const typedNumber = (read: (text: string) => Reading, whenBlank?: string): Typed<number | null> =>
+const numberInput = (
+  read: (text: string) => ParseResult,
+  whenBlank?: string,
+): TextSchema<number | null> =>
   z.string().transform((text, context) => {
     const isBlank = text.trim() === "";
     if (isBlank && !whenBlank) return null;
@@ -33,23 +36,23 @@ const typedNumber = (read: (text: string) => Reading, whenBlank?: string): Typed
 
 const required = (
   schema: z.ZodInt,
-  read: (text: string) => Reading,
+  read: (text: string) => ParseResult,
   whenBlank: string,
-): Typed<number> => typedNumber(read, whenBlank).pipe(z.number().pipe(schema));
+): TextSchema<number> => numberInput(read, whenBlank).pipe(z.number().pipe(schema));
 
-const typedWhole = (schema: z.ZodInt, problem: string): Typed<number> =>
-  required(schema, (text) => readWholeNumber(text, problem), problem);
+const integerInput = (schema: z.ZodInt, problem: string): TextSchema<number> =>
+  required(schema, (text) => parseInteger(text, problem), problem);
 
-export const typedMileage = required(
+export const mileageInput = required(
   vehicleSchema.shape.mileageKm,
-  readKilometres,
+  parseKilometres,
   "Enter the mileage.",
 );
-export const typedOffset = typedWhole(
+export const offsetInput = integerInput(
   offsetSchema,
   `Enter whole days from 0 to ${LIMITS.offsetDays}.`,
 );
-export const typedInterval = typedWhole(
+export const intervalInput = integerInput(
   intervalSchema,
   `Enter whole months from 1 to ${LIMITS.intervalMonths}.`,
 );
@@ -61,21 +64,21 @@ const vehicleEntrySchema = vehicleSchema.omit({
   createdAt: true,
   updatedAt: true,
 });
-export type TypedVehicle = WithText<VehicleFields, "year" | "mileageKm">;
+export type VehicleFormValues = WithText<VehicleFields, "year" | "mileageKm">;
 
-export function vehicleForm(
+export function createVehicleSchema(
   others: readonly Vehicle[],
   today: Day,
-): z.ZodType<VehicleFields, TypedVehicle> {
+): z.ZodType<VehicleFields, VehicleFormValues> {
   const latestYear = Number(today.slice(0, 4)) + 1;
   const yearRule = `Enter a year from ${LIMITS.firstYear} to ${latestYear}.`;
   return vehicleEntrySchema.extend({
     plate: vehicleSchema.shape.plate.superRefine((plate, context) => {
       const holder = others.find((other) => other.plate === plate);
-      if (holder) context.addIssue(`${vehicleName(holder)} already has the plate ${plate}.`);
+      if (holder) context.addIssue(`${getVehicleName(holder)} already has the plate ${plate}.`);
     }),
-    year: typedWhole(z.int().min(LIMITS.firstYear, yearRule).max(latestYear, yearRule), yearRule),
-    mileageKm: typedMileage,
+    year: integerInput(z.int().min(LIMITS.firstYear, yearRule).max(latestYear, yearRule), yearRule),
+    mileageKm: mileageInput,
   });
 }
 
@@ -93,34 +96,39 @@ const deadlineEntrySchema = deadlineSchema
     reminderSound: true,
   })
   .extend({ removedAttachmentIds: z.array(z.string()) });
-export type DeadlineEntry = z.infer<typeof deadlineEntrySchema>;
-export type TypedDeadline = WithText<DeadlineEntry, "amount" | "notes" | "mileageThresholdKm">;
+export type DeadlineFormData = z.infer<typeof deadlineEntrySchema>;
+export type DeadlineFormValues = WithText<
+  DeadlineFormData,
+  "amount" | "notes" | "mileageThresholdKm"
+>;
 
-export function deadlineForm(locale: string): z.ZodType<DeadlineEntry, TypedDeadline> {
+export function createDeadlineSchema(
+  locale: string,
+): z.ZodType<DeadlineFormData, DeadlineFormValues> {
   const { amount, notes, mileageThresholdKm, vehicleId } = deadlineSchema.shape;
-  const withTypeDefaults = (typed: TypedDeadline): TypedDeadline => ({
+  const withTypeDefaults = (typed: DeadlineFormValues): DeadlineFormValues => ({
     ...typed,
     title: typed.title.trim() || (typed.type === "custom" ? "" : DEADLINE_TYPE_LABELS[typed.type]),
     mileageThresholdKm: TYPES_WITH_MILEAGE.includes(typed.type) ? typed.mileageThresholdKm : "",
   });
   return z
-    .custom<TypedDeadline>()
+    .custom<DeadlineFormValues>()
     .transform(withTypeDefaults)
     .pipe(
       deadlineEntrySchema.extend({
         vehicleId: z.string().min(1, "Choose a vehicle.").pipe(vehicleId),
         dueDate: z.string().min(1, "Choose the due date.").pipe(daySchema),
-        amount: typedNumber((text) => readAmount(text, locale)).pipe(amount),
+        amount: numberInput((text) => parseAmount(text, locale)).pipe(amount),
         notes: z
           .string()
           .transform((text) => text.trim() || null)
           .pipe(notes),
-        mileageThresholdKm: typedNumber(readKilometres).pipe(mileageThresholdKm),
+        mileageThresholdKm: numberInput(parseKilometres).pipe(mileageThresholdKm),
       }),
     );
 }
 
-export function completionDay(today: Day): Typed<Day> {
+export function createCompletionDateSchema(today: Day): TextSchema<Day> {
   return z
     .string()
     .min(1, "Choose the completion date.")

@@ -1,19 +1,16 @@
-import { groupInto, indexById } from "@/lib/collections";
-import { countOf, formatKm } from "@/lib/format";
+import { groupByKey, indexById } from "@/lib/collections";
+import { pluralize, formatKm } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
 import { FUEL_LABELS, VEHICLE_KIND_LABELS } from "@/registry/vehicle-options";
 
 import type { Attachment, Deadline, Settings, StoredFile, Vehicle } from "./records";
 
-export interface Records {
+/** Everything that the owner has entered. It is replaced on each edit and never changed in place. */
+export interface Household {
   vehicles: readonly Vehicle[];
   deadlines: readonly Deadline[];
   attachments: readonly Attachment[];
   settings: Settings;
-}
-
-/** Everything that the owner has entered. It is replaced on each edit and never changed in place. */
-export interface Household extends Records {
   /** One entry for each photo and attachment path. */
   files: readonly StoredFile[];
 }
@@ -40,23 +37,23 @@ export const EMPTY_HOUSEHOLD: Household = {
   },
 };
 
-export function vehicleName(vehicle: Vehicle): string {
+export function getVehicleName(vehicle: Vehicle): string {
   return `${vehicle.make} ${vehicle.model}`;
 }
 
 /** "Insurance · AB123CD" */
-export function deadlineName({ vehicles }: Records, deadline: Deadline): string {
-  return `${deadline.title} · ${vehicleOf(vehicles, deadline).plate}`;
+export function getDeadlineName({ vehicles }: Household, deadline: Deadline): string {
+  return `${deadline.title} · ${getVehicleFor(vehicles, deadline).plate}`;
 }
 
 /** Every stored deadline has a vehicle, or the household would contradict itself. */
-export function vehicleOf(vehicles: readonly Vehicle[], deadline: Deadline): Vehicle {
+export function getVehicleFor(vehicles: readonly Vehicle[], deadline: Deadline): Vehicle {
   const vehicle = indexById(vehicles).get(deadline.vehicleId);
   if (!vehicle) throw new Error(`Deadline ${deadline.id} has no vehicle.`);
   return vehicle;
 }
 
-export function vehicleFacts(vehicle: Vehicle): [label: string, value: string][] {
+export function getVehicleDetails(vehicle: Vehicle): [label: string, value: string][] {
   return [
     ["Make", vehicle.make],
     ["Model", vehicle.model],
@@ -69,11 +66,11 @@ export function vehicleFacts(vehicle: Vehicle): [label: string, value: string][]
 }
 
 /** "2 vehicles and 14 deadlines" */
-export function describeSize(vehicles: number, deadlines: number): string {
-  return `${countOf(vehicles, "vehicle")} and ${countOf(deadlines, "deadline")}`;
+export function formatRecordCounts(vehicles: number, deadlines: number): string {
+  return `${pluralize(vehicles, "vehicle")} and ${pluralize(deadlines, "deadline")}`;
 }
 
-export function filePathsOf({ vehicles, attachments }: Records): string[] {
+export function getFilePaths({ vehicles, attachments }: Household): string[] {
   return [
     ...vehicles.flatMap((vehicle) => vehicle.photoPath ?? []),
     ...attachments.map((attachment) => attachment.filePath),
@@ -81,15 +78,15 @@ export function filePathsOf({ vehicles, attachments }: Records): string[] {
 }
 
 /** The first way in which well-shaped records contradict each other, in words for the owner. */
-export function findContradiction({ vehicles, deadlines, attachments }: Records): string | null {
+export function findIntegrityError({ vehicles, deadlines, attachments }: Household): string | null {
   const [vehicleIds, deadlineIds, attachmentIds] = [vehicles, deadlines, attachments].map(
-    (records) => new Set(records.map((record) => record.id)),
+    (household) => new Set(household.map((record) => record.id)),
   ) as [Set<string>, Set<string>, Set<string>];
   if (vehicleIds.size < vehicles.length) return "Two vehicles share an id.";
   if (deadlineIds.size < deadlines.length) return "Two deadlines share an id.";
   if (attachmentIds.size < attachments.length) return "Two attachments share an id.";
 
-  for (const [plate, holders] of groupInto(vehicles, (vehicle) => vehicle.plate)) {
+  for (const [plate, holders] of groupByKey(vehicles, (vehicle) => vehicle.plate)) {
     if (holders.length > 1) return `Two vehicles share the plate ${plate}.`;
   }
   for (const { title, vehicleId, status, completedAt } of deadlines) {
@@ -98,7 +95,7 @@ export function findContradiction({ vehicles, deadlines, attachments }: Records)
       return `The status and completion date of the deadline “${title}” disagree.`;
     }
   }
-  for (const [deadlineId, files] of groupInto(attachments, (file) => file.deadlineId)) {
+  for (const [deadlineId, files] of groupByKey(attachments, (file) => file.deadlineId)) {
     if (!deadlineIds.has(deadlineId)) {
       return `The attachment “${files[0]?.fileName}” belongs to no deadline.`;
     }

@@ -2,8 +2,8 @@ import { dueIn, householdWith } from "@tests/support/households";
 import { TODAY } from "@tests/support/now";
 import { sampleVehicle } from "@tests/support/samples";
 
-import { plusDays } from "./calendar";
-import { noticesFor } from "./notices";
+import { shiftDays } from "./calendar";
+import { getNotices } from "./notices";
 
 const panda = sampleVehicle({ mileageKm: 60_000 });
 const service = dueIn(panda, "maintenance", 300, { mileageThresholdKm: 60_000 });
@@ -13,7 +13,7 @@ const quiet = householdWith(
 );
 
 const kindsOf = (household, changes = {}) =>
-  noticesFor(household, {
+  getNotices(household, {
     today: TODAY,
     schedulingFailed: false,
     openBy: null,
@@ -32,7 +32,7 @@ test("notices are ranked", () => {
   );
   const everything = {
     schedulingFailed: true,
-    openBy: plusDays(TODAY, 30),
+    openBy: shiftDays(TODAY, 30),
     skippedByZone: [service.id],
     recordsNearlyFull: true,
     lastBackup: null,
@@ -51,18 +51,22 @@ test("notices are ranked", () => {
 });
 
 test("nothing is said about far-off limits or deadlines that are gone", () => {
-  expect(kindsOf(quiet, { openBy: plusDays(TODAY, 31), skippedByZone: [service.id] })).toEqual([]);
+  expect(kindsOf(quiet, { openBy: shiftDays(TODAY, 31), skippedByZone: [service.id] })).toEqual([]);
 });
 
 test.each([
   ["never backed up", { lastBackup: null }, true],
-  ["changes after 30 days", { lastBackup: { day: plusDays(TODAY, -30), isCurrent: false } }, true],
-  ["changes after 29 days", { lastBackup: { day: plusDays(TODAY, -29), isCurrent: false } }, false],
+  ["changes after 30 days", { lastBackup: { day: shiftDays(TODAY, -30), isCurrent: false } }, true],
+  [
+    "changes after 29 days",
+    { lastBackup: { day: shiftDays(TODAY, -29), isCurrent: false } },
+    false,
+  ],
   ["an old backup and no changes", { lastBackup: { day: "2020-01-01", isCurrent: true } }, false],
-  ["dismissed lately", { lastBackup: null, backupNoticeDismissedOn: plusDays(TODAY, -29) }, false],
+  ["dismissed lately", { lastBackup: null, backupNoticeDismissedOn: shiftDays(TODAY, -29) }, false],
   [
     "dismissed a month ago",
-    { lastBackup: null, backupNoticeDismissedOn: plusDays(TODAY, -30) },
+    { lastBackup: null, backupNoticeDismissedOn: shiftDays(TODAY, -30) },
     true,
   ],
 ])("backup notice: %s", (_name, changes, isDue) => {

@@ -6,7 +6,7 @@ import { LIMITS } from "@/registry/limits";
 import { SOUNDS } from "@/registry/sounds";
 import { FUELS, VEHICLE_KINDS } from "@/registry/vehicle-options";
 
-import { normalisePlate } from "./typed-values";
+import { normalizePlate } from "./parse-input";
 
 // These schemas serve forms, loading and restore. No rule here may depend on today's date,
 // because stored data must never turn invalid.
@@ -68,7 +68,7 @@ export const vehicleSchema = z.object({
   model: atMost(LIMITS.nameLength).min(1, "Enter the model."),
   plate: z
     .string()
-    .overwrite(normalisePlate)
+    .overwrite(normalizePlate)
     .regex(/^[\p{L}\p{M}\p{N}]*$/u, "A plate has letters and digits only.")
     .min(LIMITS.plateLength.min, plateLengthRule)
     .max(LIMITS.plateLength.max, plateLengthRule),

@@ -4,8 +4,8 @@ import reminders from "@tests/fixtures/cases/reminders.json";
 import { oracleReminders, ZONES } from "@tests/support/reminder-oracle";
 import { sampleDeadline } from "@tests/support/samples";
 
-import { plusDays } from "./calendar";
-import { planReminders, reminderLister } from "./reminder-plan";
+import { shiftDays } from "./calendar";
+import { planReminders, createReminderLister } from "./reminder-plan";
 
 const SETTINGS = { remindWhenOverdue: false };
 
@@ -21,7 +21,7 @@ test.each(reminders.cases)("$name", ({ zone, now, dueDate, offsets, time, fireAt
     planReminders([deadline], SETTINGS, moment).earliest.map((reminder) => reminder.fireAt),
   ).toEqual(fireAt.map(Date.parse));
   expect(
-    reminderLister(SETTINGS, moment)(deadline).filter(({ hasPassed }) => !hasPassed),
+    createReminderLister(SETTINGS, moment)(deadline).filter(({ hasPassed }) => !hasPassed),
   ).toHaveLength(fireAt.length);
 });
 
@@ -64,7 +64,7 @@ test("the plan equals the oracle's earliest reminders around clock changes", () 
     fc.property(scene, ({ day, zone, minutes, rules, limit, remindWhenOverdue }) => {
       const now = Date.parse(day) + minutes * 60_000;
       const deadlines = rules.map(({ days, ...rest }) =>
-        sampleDeadline("v", { ...rest, dueDate: plusDays(day, days) }),
+        sampleDeadline("v", { ...rest, dueDate: shiftDays(day, days) }),
       );
       const expected = oracleReminders(deadlines, remindWhenOverdue, now, zone);
       const { earliest, total } = planReminders(

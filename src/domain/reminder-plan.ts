@@ -1,11 +1,11 @@
-import { compareText } from "@/lib/collections";
-import { countOf } from "@/lib/format";
+import { compareStrings } from "@/lib/collections";
+import { pluralize } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
 
-import { dayNumber, plusDays } from "./calendar";
+import { dayNumber, shiftDays } from "./calendar";
 import type { Deadline, Settings } from "./records";
 import {
-  instantsIn,
+  createInstantResolver,
   minuteOfDay,
   MINUTES_PER_DAY,
   wallMinute,
@@ -25,32 +25,32 @@ const minutesByText: Record<string, number> = {};
 export type ReminderRule = Pick<Deadline, "dueDate" | "reminderOffsetsDays" | "reminderTime">;
 type PlanSettings = Pick<Settings, "remindWhenOverdue">;
 
-export function offsetsOf(rule: ReminderRule, settings: PlanSettings): readonly number[] {
+export function getOffsets(rule: ReminderRule, settings: PlanSettings): readonly number[] {
   const offsets = rule.reminderOffsetsDays;
   return settings.remindWhenOverdue ? offsets.concat(OVERDUE_OFFSETS) : offsets;
 }
 
-export function describeOffset(offsetDays: number): string {
+export function formatOffset(offsetDays: number): string {
   if (offsetDays === 0) return "On the day";
-  return `${countOf(Math.abs(offsetDays), "day")} ${offsetDays > 0 ? "before" : "after"}`;
+  return `${pluralize(Math.abs(offsetDays), "day")} ${offsetDays > 0 ? "before" : "after"}`;
 }
 
 function reminderWallTime(rule: ReminderRule, offsetDays: number): WallTime {
-  return { day: plusDays(rule.dueDate, -offsetDays), time: rule.reminderTime };
+  return { day: shiftDays(rule.dueDate, -offsetDays), time: rule.reminderTime };
 }
 
-export interface Moment {
+export interface ClockReading {
   now: number;
   zone: string;
 }
 
 /** Tells whether a wall minute is still to come, and makes an instant only for a close call. */
-function futureTest({ now, zone }: Moment): (minute: number) => boolean {
-  const instantOf = instantsIn(zone);
+function createFutureCheck({ now, zone }: ClockReading): (minute: number) => boolean {
+  const toInstant = createInstantResolver(zone);
   const nowMinute = wallMinute(wallTimeAt(now, zone));
   const surelyFrom = nowMinute + CLOCK_CHANGE_MINUTES;
   const perhapsFrom = nowMinute - CLOCK_CHANGE_MINUTES;
-  return (minute) => minute >= surelyFrom || (minute >= perhapsFrom && instantOf(minute) > now);
+  return (minute) => minute >= surelyFrom || (minute >= perhapsFrom && toInstant(minute) > now);
 }
 
 interface ListedReminder extends WallTime {
@@ -61,10 +61,10 @@ interface ListedReminder extends WallTime {
 export type ReminderLister = (rule: ReminderRule) => ListedReminder[];
 
 /** Lists all of one deadline's reminders, earliest first. */
-export function reminderLister(settings: PlanSettings, moment: Moment): ReminderLister {
-  const isFuture = futureTest(moment);
+export function createReminderLister(settings: PlanSettings, moment: ClockReading): ReminderLister {
+  const isFuture = createFutureCheck(moment);
   return (rule) =>
-    [...offsetsOf(rule, settings)]
+    [...getOffsets(rule, settings)]
       .sort((left, right) => right - left)
       .map((offsetDays) => {
         const wall = reminderWallTime(rule, offsetDays);
@@ -90,11 +90,11 @@ interface ReminderPlan {
 export function planReminders(
   deadlines: readonly Deadline[],
   settings: PlanSettings,
-  moment: Moment,
+  moment: ClockReading,
   limit: number = LIMITS.scheduledReminders,
 ): ReminderPlan {
-  const instantOf = instantsIn(moment.zone);
-  const isFuture = futureTest(moment);
+  const toInstant = createInstantResolver(moment.zone);
+  const isFuture = createFutureCheck(moment);
   let shortlist: { deadline: Deadline; offsetDays: number; minute: number }[] = [];
   let horizon = Infinity;
   let pruneAt = 2 * limit;
@@ -113,7 +113,7 @@ export function planReminders(
     const dueMinute =
       (minutesByText[dueDate] ??= dayNumber(dueDate) * MINUTES_PER_DAY) +
       (minutesByText[reminderTime] ??= minuteOfDay(reminderTime));
-    const offsets = offsetsOf(deadline, settings);
+    const offsets = getOffsets(deadline, settings);
     total += offsets.length;
     // Nearly every reminder lies beyond the horizon. Without a JIT, an iterator or any arithmetic
     // on those would be most of the cost.
@@ -132,14 +132,14 @@ export function planReminders(
     .map(({ deadline, offsetDays, minute }) => ({
       deadline,
       offsetDays,
-      fireAt: instantOf(minute),
+      fireAt: toInstant(minute),
     }))
     .sort(
       (left, right) =>
         left.fireAt - right.fireAt ||
         // When the cap falls inside one instant, the most urgent deadlines keep their reminders.
         left.offsetDays - right.offsetDays ||
-        compareText(left.deadline.id, right.deadline.id),
+        compareStrings(left.deadline.id, right.deadline.id),
     );
   return { earliest: earliest.slice(0, limit), total };
 }

@@ -2,9 +2,9 @@ import renewals from "@tests/fixtures/cases/renewals.json";
 import { householdWith } from "@tests/support/households";
 import { deadlineFields, sampleDeadline } from "@tests/support/samples";
 
-import { withDeadline, withoutDeadlines } from "./edits";
+import { addDeadline, removeDeadlines } from "./edits";
 import { EMPTY_HOUSEHOLD } from "./household";
-import { endedSeries, renewalOf, successorsIn } from "./series";
+import { selectWithoutNext, getRenewal, getSuccessors } from "./series";
 
 const done = (dueDate: string, changes = {}) =>
   sampleDeadline("panda", { dueDate, completedAt: dueDate, ...changes });
@@ -18,7 +18,7 @@ test.each(renewals.cases)(
       insurance: intervalMonths,
     };
     expect(
-      renewalOf(done(dueDate, { completedAt }), { ...settings, defaultIntervalsMonths }),
+      getRenewal(done(dueDate, { completedAt }), { ...settings, defaultIntervalsMonths }),
     ).toEqual({ months: intervalMonths, fromDueDate: prefill, fromCompletion });
   },
 );
@@ -28,8 +28,8 @@ test("back-filled history leaves only the newest deadline without a successor", 
     done(day),
   );
   const deadlines = [newest, oldest, middle];
-  expect(endedSeries(deadlines)).toEqual([newest]);
-  expect(successorsIn(deadlines).get(oldest.id)).toBe(middle);
+  expect(selectWithoutNext(deadlines)).toEqual([newest]);
+  expect(getSuccessors(deadlines).get(oldest.id)).toBe(middle);
 });
 
 test.each([
@@ -51,18 +51,18 @@ test.each([
   ],
 ])("successor: %s", (_name, first, second, follows) => {
   const deadlines = [done("2026-03-01", first), sampleDeadline("panda", second)];
-  expect(endedSeries(deadlines)).toHaveLength(follows ? 0 : 1);
+  expect(selectWithoutNext(deadlines)).toHaveLength(follows ? 0 : 1);
 });
 
 test("a linked deadline is the successor whatever its date, and Not needed ends the notice", () => {
   const first = done("2026-03-01");
   expect(
-    endedSeries([
+    selectWithoutNext([
       first,
       sampleDeadline("panda", { dueDate: "2026-01-01", previousDeadlineId: first.id }),
     ]),
   ).toEqual([]);
-  expect(endedSeries([{ ...first, nextNotNeeded: true }])).toEqual([]);
+  expect(selectWithoutNext([{ ...first, nextNotNeeded: true }])).toEqual([]);
 });
 
 test("a series cannot fork, and deleting from its middle mends the link", () => {
@@ -71,22 +71,22 @@ test("a series cannot fork, and deleting from its middle mends the link", () => 
   const third = sampleDeadline("panda", { previousDeadlineId: second.id });
   const household = householdWith([], [first, second, third]);
   expect(() =>
-    withDeadline(household, "id", deadlineFields("panda", { previousDeadlineId: first.id }), ""),
+    addDeadline(household, "id", deadlineFields("panda", { previousDeadlineId: first.id }), ""),
   ).toThrow("already been prepared");
   expect(
-    withoutDeadlines(household, ({ id }) => id === second.id).deadlines[1].previousDeadlineId,
+    removeDeadlines(household, ({ id }) => id === second.id).deadlines[1].previousDeadlineId,
   ).toBe(first.id);
 });
 
 test("an early renewal does not make its own origin its successor", () => {
   const first = done("2027-10-15");
   const second = done("2027-07-06", { previousDeadlineId: first.id });
-  expect(endedSeries([first, second])).toEqual([second]);
+  expect(selectWithoutNext([first, second])).toEqual([second]);
 });
 
 test("a renewal that was moved to another vehicle leaves its origin without a next date", () => {
   const first = done("2026-03-01");
-  expect(endedSeries([first, sampleDeadline("vespa", { previousDeadlineId: first.id })])).toEqual([
-    first,
-  ]);
+  expect(
+    selectWithoutNext([first, sampleDeadline("vespa", { previousDeadlineId: first.id })]),
+  ).toEqual([first]);
 });

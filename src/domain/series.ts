@@ -1,14 +1,14 @@
-import { compareText, derivedOnce, groupInto, indexById } from "@/lib/collections";
+import { compareStrings, memoizeByRef, groupByKey, indexById } from "@/lib/collections";
 
-import { completedDeadlines } from "./agenda";
-import { plusMonths, type Day } from "./calendar";
+import { selectCompletedDeadlines } from "./agenda";
+import { shiftMonths, type Day } from "./calendar";
 import type { Deadline, Settings } from "./records";
 
 const seriesKey = ({ vehicleId, type, title }: Deadline): string =>
   type === "custom" ? `${vehicleId} ${title.toLowerCase()}` : `${type} ${vehicleId}`;
 
 /** By id. A link counts only while both deadlines are of the same vehicle and type. */
-export const linkedSuccessorsIn = derivedOnce((deadlines: readonly Deadline[]) => {
+export const getLinkedSuccessors = memoizeByRef((deadlines: readonly Deadline[]) => {
   const linked = new Map<string, Deadline>();
   for (const deadline of deadlines) {
     const previous = indexById(deadlines).get(deadline.previousDeadlineId ?? "");
@@ -19,7 +19,7 @@ export const linkedSuccessorsIn = derivedOnce((deadlines: readonly Deadline[]) =
   return linked;
 });
 
-function ancestorsOf(
+function getAncestorIds(
   { previousDeadlineId }: Deadline,
   deadlines: readonly Deadline[],
 ): Set<string> {
@@ -32,17 +32,17 @@ function ancestorsOf(
 }
 
 /** By id: the linked deadline, or else the next later one of the same series. */
-export const successorsIn = derivedOnce((deadlines: readonly Deadline[]) => {
-  const successors = new Map(linkedSuccessorsIn(deadlines));
-  for (const series of groupInto(deadlines, seriesKey).values()) {
-    series.sort((left, right) => compareText(left.dueDate, right.dueDate));
+export const getSuccessors = memoizeByRef((deadlines: readonly Deadline[]) => {
+  const successors = new Map(getLinkedSuccessors(deadlines));
+  for (const series of groupByKey(deadlines, seriesKey).values()) {
+    series.sort((left, right) => compareStrings(left.dueDate, right.dueDate));
     let laterFrom = 0;
     for (const deadline of series) {
       if (successors.has(deadline.id)) continue;
       while (laterFrom < series.length && (series[laterFrom]?.dueDate ?? "") <= deadline.dueDate)
         laterFrom++;
       // After an early renewal, the deadline that this one came from can have the later date.
-      const ancestors = ancestorsOf(deadline, deadlines);
+      const ancestors = getAncestorIds(deadline, deadlines);
       let index = laterFrom;
       while (ancestors.has(series[index]?.id ?? "")) index++;
       const later = series[index];
@@ -53,9 +53,9 @@ export const successorsIn = derivedOnce((deadlines: readonly Deadline[]) => {
 });
 
 /** Completed deadlines after which nothing follows, unless the owner said that nothing needs to. */
-export const endedSeries = derivedOnce((deadlines: readonly Deadline[]) =>
-  completedDeadlines(deadlines).filter(
-    ({ id, nextNotNeeded }) => !nextNotNeeded && !successorsIn(deadlines).has(id),
+export const selectWithoutNext = memoizeByRef((deadlines: readonly Deadline[]) =>
+  selectCompletedDeadlines(deadlines).filter(
+    ({ id, nextNotNeeded }) => !nextNotNeeded && !getSuccessors(deadlines).has(id),
   ),
 );
 
@@ -66,11 +66,11 @@ export interface Renewal {
   fromCompletion: Day | null;
 }
 
-export function renewalOf({ type, dueDate, completedAt }: Deadline, settings: Settings): Renewal {
+export function getRenewal({ type, dueDate, completedAt }: Deadline, settings: Settings): Renewal {
   const months = settings.defaultIntervalsMonths[type];
   return {
     months,
-    fromDueDate: plusMonths(dueDate, months),
-    fromCompletion: completedAt && plusMonths(completedAt, months),
+    fromDueDate: shiftMonths(dueDate, months),
+    fromCompletion: completedAt && shiftMonths(completedAt, months),
   };
 }

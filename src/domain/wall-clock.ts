@@ -52,7 +52,7 @@ export function wallMinute({ day, time }: WallTime): number {
  * Turns wall minutes into instants. A time that the clocks skip moves forward, and one that they
  * repeat is taken the first time. Intl is slow on phones, so it is asked about once per day.
  */
-export function instantsIn(zone: string): (minute: number) => number {
+export function createInstantResolver(zone: string): (minute: number) => number {
   const offsets = offsetsByZone.get(zone) ?? new Map<number, number>();
   offsetsByZone.set(zone, offsets);
   function offsetAt(instant: number): number {

@@ -1,12 +1,12 @@
 import { useState } from "react";
 
-import type { FormDraft } from "@/storage/device-notes";
+import type { FormDraft } from "@/storage/device-state";
 
-import { useTracker } from "./use-tracker";
+import { useAppStore } from "./use-store";
 
 /** The draft that this form left behind when Android closed the app, as found when the form opens. */
 export function useDraft(pathname: FormDraft["pathname"]): FormDraft | null {
-  const { state } = useTracker();
-  const [draft] = useState(state.getState().notes.draft);
+  const { state } = useAppStore();
+  const [draft] = useState(state.getState().local.draft);
   return draft?.pathname === pathname ? draft : null;
 }

@@ -1,36 +1,41 @@
 import { useMemo } from "react";
 
-import { noticesFor, type Notice } from "@/domain/notices";
+import { getNotices, type Notice } from "@/domain/notices";
 import { wallTimeAt } from "@/domain/wall-clock";
-import { isBackupCurrent, lastBackupOf, recordsFill, remindersOffReason } from "@/store/selectors";
+import {
+  selectIsBackupCurrent,
+  selectLastBackup,
+  getStoreUsage,
+  selectRemindersOffReason,
+} from "@/store/selectors";
 
-import { useHousehold, useTrackerState } from "./use-tracker";
+import { useHousehold, useStoreState } from "./use-store";
 
 export function useNotices(): Notice[] {
   const household = useHousehold();
-  const today = useTrackerState((state) => state.today);
-  const zone = useTrackerState((state) => state.zone);
-  const openBy = useTrackerState((state) => state.reminders.openBy);
+  const today = useStoreState((state) => state.today);
+  const zone = useStoreState((state) => state.zone);
+  const openBy = useStoreState((state) => state.reminders.openBy);
   // Without permission iOS refuses to schedule, and the banner already says what is wrong.
-  const schedulingFailed = useTrackerState(
-    (state) => state.reminders.hasFailed && remindersOffReason(state) === null,
+  const schedulingFailed = useStoreState(
+    (state) => state.reminders.hasFailed && selectRemindersOffReason(state) === null,
   );
-  const skippedByZone = useTrackerState((state) => state.notes.skippedByZone);
-  const backupNoticeDismissedOn = useTrackerState((state) => state.notes.backupNoticeDismissedOn);
-  const overdueOfferAnswered = useTrackerState((state) => state.notes.overdueOfferAnswered);
-  const backupAt = useTrackerState((state) => lastBackupOf(state)?.at);
-  const isCurrent = useTrackerState(isBackupCurrent);
+  const skippedByZone = useStoreState((state) => state.local.skippedByZone);
+  const backupNoticeDismissedOn = useStoreState((state) => state.local.backupNoticeDismissedOn);
+  const overdueOfferAnswered = useStoreState((state) => state.local.overdueOfferAnswered);
+  const backupAt = useStoreState((state) => selectLastBackup(state)?.at);
+  const isCurrent = useStoreState(selectIsBackupCurrent);
 
   return useMemo(
     () =>
-      noticesFor(household, {
+      getNotices(household, {
         today,
         openBy,
         schedulingFailed,
         skippedByZone,
         backupNoticeDismissedOn,
         overdueOfferAnswered,
-        recordsNearlyFull: recordsFill(household).isNearlyFull,
+        recordsNearlyFull: getStoreUsage(household).isNearlyFull,
         lastBackup: backupAt
           ? { day: wallTimeAt(Date.parse(backupAt), zone).day, isCurrent }
           : null,

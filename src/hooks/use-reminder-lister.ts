@@ -1,13 +1,13 @@
-import { reminderLister, type ReminderLister } from "@/domain/reminder-plan";
-import { householdOf } from "@/store/state";
+import { createReminderLister, type ReminderLister } from "@/domain/reminder-plan";
+import { selectHousehold } from "@/store/state";
 
-import { useTracker, useTrackerState } from "./use-tracker";
+import { useAppStore, useStoreState } from "./use-store";
 
 /** Lists a deadline's reminders as of now. The component draws again when a scheduled one passes. */
 export function useReminderLister(): ReminderLister {
-  const { clock } = useTracker().device;
-  const settings = useTrackerState((state) => householdOf(state).settings);
-  const zone = useTrackerState((state) => state.zone);
-  useTrackerState((state) => state.reminders.staleAt);
-  return (rule) => reminderLister(settings, { now: clock.now(), zone })(rule);
+  const { clock } = useAppStore().device;
+  const settings = useStoreState((state) => selectHousehold(state).settings);
+  const zone = useStoreState((state) => state.zone);
+  useStoreState((state) => state.reminders.staleAt);
+  return (rule) => createReminderLister(settings, { now: clock.now(), zone })(rule);
 }

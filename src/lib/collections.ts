@@ -1,4 +1,4 @@
-export function groupInto<Item, Key>(
+export function groupByKey<Item, Key>(
   items: readonly Item[],
   keyOf: (item: Item) => Key,
 ): Map<Key, Item[]> {
@@ -13,12 +13,12 @@ export function groupInto<Item, Key>(
 }
 
 /** Orders by code unit, which is the same on every phone and right for ISO dates. */
-export function compareText(left: string, right: string): number {
+export function compareStrings(left: string, right: string): number {
   return left < right ? -1 : left > right ? 1 : 0;
 }
 
 /** Caches by identity, for values derived from state that is replaced and never changed. */
-export function derivedOnce<Source extends object, Result extends object>(
+export function memoizeByRef<Source extends object, Result extends object>(
   derive: (source: Source) => Result,
 ): (source: Source) => Result {
   const results = new WeakMap<Source, Result>();
@@ -29,7 +29,7 @@ export function derivedOnce<Source extends object, Result extends object>(
   };
 }
 
-const indexOfList = derivedOnce(
+const indexOfList = memoizeByRef(
   (items: readonly { id: string }[]) => new Map(items.map((item) => [item.id, item])),
 );
 

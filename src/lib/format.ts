@@ -12,7 +12,7 @@ export function formatCount(count: number): string {
 }
 
 /** "1 day", "2 days". */
-export function countOf(count: number, noun: string): string {
+export function pluralize(count: number, noun: string): string {
   return `${formatCount(count)} ${noun}${count === 1 ? "" : "s"}`;
 }
 

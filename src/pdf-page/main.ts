@@ -11,7 +11,7 @@ declare const SUPPORT_FILES: Record<string, string>;
 declare const ReactNativeWebView: { postMessage(text: string): void } | undefined;
 
 /** iOS refuses larger canvases. */
-const MOST_PIXELS = 12_000_000;
+const MAX_PIXELS = 12_000_000;
 
 const pieces: BlobPart[] = [];
 const sheets = document.createElement("main");
@@ -44,7 +44,7 @@ async function draw(pdf: PDFDocumentProxy, sheet: HTMLElement): Promise<void> {
   // Twice as sharp as a plain screen at least, which leaves something for a pinch to show.
   const sharp = (sheet.clientWidth / width) * Math.max(2, devicePixelRatio);
   const viewport = page.getViewport({
-    scale: Math.min(sharp, Math.sqrt(MOST_PIXELS / width / height)),
+    scale: Math.min(sharp, Math.sqrt(MAX_PIXELS / width / height)),
   });
   const canvas = Object.assign(document.createElement("canvas"), {
     width: viewport.width,
@@ -99,7 +99,7 @@ function zoomTo(zoom: number): void {
   drawAgain();
 }
 
-function obey({ data }: MessageEvent<string | PageCommand>): void {
+function handleCommand({ data }: MessageEvent<string | PageCommand>): void {
   const command = typeof data === "string" ? (JSON.parse(data) as PageCommand) : data;
   if (command.base64) pieces.push(bytesOf(command.base64));
   if (command.blob) pieces.push(command.blob);
@@ -113,5 +113,5 @@ function obey({ data }: MessageEvent<string | PageCommand>): void {
 
 document.body.append(sheets);
 // Android sends its messages to the document and iOS to the window. Capturing hears both.
-addEventListener("message", obey, true);
+addEventListener("message", handleCommand, true);
 report("ready");

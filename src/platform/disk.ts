@@ -17,7 +17,7 @@ function volumeAt(root: () => Directory): Volume {
       const directory = new Directory(root(), folder);
       return directory.exists ? directory.list().map((entry) => entry.name) : [];
     },
-    async sizeOf(path) {
+    async getSize(path) {
       const file = fileAt(path);
       return file.exists ? file.size : null;
     },
@@ -54,7 +54,7 @@ function volumeAt(root: () => Directory): Volume {
       const entry = [fileAt(path), new Directory(root(), path)].find(({ exists }) => exists);
       entry?.delete();
     },
-    async addressOf(path) {
+    async getUri(path) {
       const file = fileAt(path);
       return file.exists ? { uri: file.uri, release: () => undefined } : null;
     },

@@ -1,5 +1,5 @@
 /** A file outside app storage, as a picker hands it over. Only its bytes can be trusted. */
-export interface OutsideFile {
+export interface PickedFile {
   uri: string;
   name: string | null;
   size: number | null;
@@ -23,7 +23,7 @@ export interface FileSink {
 }
 
 /** An address for an image view, a web view or the share sheet. */
-interface FileAddress {
+interface FileUri {
   uri: string;
   release(): void;
 }
@@ -33,7 +33,7 @@ export interface Volume {
   /** The names of the files and folders in a folder ("" is the top); none if it is missing. */
   list(folder: string): Promise<string[]>;
   /** Null if the file is missing. */
-  sizeOf(path: string): Promise<number | null>;
+  getSize(path: string): Promise<number | null>;
   /** Rejects if the file is missing. */
   openSource(path: string): Promise<FileSource>;
   openSink(path: string): Promise<FileSink>;
@@ -45,7 +45,7 @@ export interface Volume {
   /** Removes a file, or a folder with all that it holds. A missing one is no error. */
   remove(path: string): Promise<void>;
   /** Null if the file is missing. */
-  addressOf(path: string): Promise<FileAddress | null>;
+  getUri(path: string): Promise<FileUri | null>;
 }
 
 export interface Disk {

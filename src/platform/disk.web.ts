@@ -1,9 +1,9 @@
 import { createStore, get, promisifyRequest, set } from "idb-keyval";
 
-import { mimeTypeOfPath } from "@/domain/file-type";
-import { logFailure } from "@/lib/refusal";
+import { getMimeType } from "@/domain/file-type";
+import { logError } from "@/lib/errors";
 
-import { blobAt } from "./browser-blob";
+import { fetchBlob } from "./browser-blob";
 import type { Disk, Volume } from "./disk.types";
 
 /** Each read of a blob is a round trip to another process, however small it is. */
@@ -29,7 +29,7 @@ function volumeNamed(name: string): Volume {
       );
       return [...new Set(keys.map((key) => String(key).slice(prefix.length).replace(/\/.*/, "")))];
     },
-    sizeOf: async (path) => (await find(path))?.size ?? null,
+    getSize: async (path) => (await find(path))?.size ?? null,
     async openSource(path) {
       const blob = await existing(path);
       let ahead = { offset: 0, bytes: new Uint8Array(0) };
@@ -56,7 +56,7 @@ function volumeNamed(name: string): Volume {
     },
     readText: async (path) => (await existing(path)).text(),
     writeText: (path, text) => set(path, new Blob([text]), store),
-    copyIn: async (uri, path) => set(path, await blobAt(uri), store),
+    copyIn: async (uri, path) => set(path, await fetchBlob(uri), store),
     md5: null,
     remove: (path) =>
       store("readwrite", (files) => {
@@ -64,10 +64,10 @@ function volumeNamed(name: string): Volume {
         files.delete(keysUnder(`${path}/`));
         return promisifyRequest(files.transaction);
       }),
-    async addressOf(path) {
+    async getUri(path) {
       const blob = await find(path);
       if (!blob) return null;
-      const uri = URL.createObjectURL(blob.slice(0, blob.size, mimeTypeOfPath(path)));
+      const uri = URL.createObjectURL(blob.slice(0, blob.size, getMimeType(path)));
       return { uri, release: () => URL.revokeObjectURL(uri) };
     },
   };
@@ -75,7 +75,7 @@ function volumeNamed(name: string): Volume {
 
 // Unless its storage is persistent, a browser may clear a site's data when the disk runs low.
 if (window.isSecureContext) {
-  navigator.storage.persist().catch((error: unknown) => logFailure("Keeping storage", error));
+  navigator.storage.persist().catch((error: unknown) => logError("Keeping storage", error));
 }
 
 export const disk: Disk = {

@@ -4,7 +4,7 @@ import { Linking, Platform } from "react-native";
 import { SOUND_LABELS, SOUNDS, type Sound } from "@/registry/sounds";
 
 import type {
-  HeldNotification,
+  PendingNotification,
   NotificationAccess,
   NotificationScheduler,
 } from "./notifications.types";
@@ -23,7 +23,7 @@ const CHANNEL_SOUNDS: Record<Sound, { sound?: string | null }> = {
 };
 
 /** A channel cannot be changed once it exists, so a new behaviour needs a new number here. */
-const channelIdOf = (sound: Sound): string => `reminders-${sound}-1`;
+const getChannelId = (sound: Sound): string => `reminders-${sound}-1`;
 
 // Without a handler, a reminder that arrives while the app is open is discarded.
 Notifications.setNotificationHandler({
@@ -39,7 +39,7 @@ Notifications.setNotificationHandler({
 async function prepareChannels(): Promise<Sound[]> {
   const blocked: Sound[] = [];
   for (const sound of isAndroid ? SOUNDS : []) {
-    const channel = await Notifications.setNotificationChannelAsync(channelIdOf(sound), {
+    const channel = await Notifications.setNotificationChannelAsync(getChannelId(sound), {
       name: `Reminders (sound: ${SOUND_LABELS[sound]})`,
       importance: Notifications.AndroidImportance.HIGH,
       enableVibrate: sound !== "none",
@@ -50,7 +50,7 @@ async function prepareChannels(): Promise<Sound[]> {
   return blocked;
 }
 
-function permissionOf({
+function toPermission({
   status,
   canAskAgain,
   ios,
@@ -65,7 +65,10 @@ function permissionOf({
   return canAskAgain && hasPrompt ? "askable" : "blocked";
 }
 
-const toHeld = ({ identifier, content }: Notifications.NotificationRequest): HeldNotification => ({
+const toPending = ({
+  identifier,
+  content,
+}: Notifications.NotificationRequest): PendingNotification => ({
   id: identifier,
   data: content.data,
 });
@@ -77,7 +80,7 @@ export const notifications: NotificationScheduler = {
   needsOpenApp: false,
   async readAccess() {
     const blockedSounds = await prepareChannels();
-    return { permission: permissionOf(await Notifications.getPermissionsAsync()), blockedSounds };
+    return { permission: toPermission(await Notifications.getPermissionsAsync()), blockedSounds };
   },
   async requestPermission() {
     // Android 13 shows no prompt until a channel exists.
@@ -85,7 +88,7 @@ export const notifications: NotificationScheduler = {
     await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
   },
   openSystemSettings: () => Linking.openSettings(),
-  listPending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(toHeld),
+  listPending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(toPending),
   async schedule({ id, fireAt, title, body, sound, data }) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
@@ -93,7 +96,7 @@ export const notifications: NotificationScheduler = {
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: fireAt,
-        channelId: channelIdOf(sound),
+        channelId: getChannelId(sound),
       },
     });
   },
@@ -102,11 +105,11 @@ export const notifications: NotificationScheduler = {
     await Notifications.scheduleNotificationAsync({
       content: { title, body, sound: CONTENT_SOUNDS[sound] },
       // A trigger with a channel and no type fires at once.
-      trigger: { channelId: channelIdOf(sound) },
+      trigger: { channelId: getChannelId(sound) },
     });
   },
   listShown: async () =>
-    (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => toHeld(request)),
+    (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => toPending(request)),
   dismiss: (id) => Notifications.dismissNotificationAsync(id),
   onTap(listener) {
     function handle(response: Notifications.NotificationResponse | null): void {

@@ -14,7 +14,7 @@ export interface NotificationText {
 }
 
 /** The systems do not give a trigger back as it was set, so whatever sync needs travels in `data`. */
-export interface HeldNotification {
+export interface PendingNotification {
   id: string;
   data: unknown;
 }
@@ -36,12 +36,12 @@ export interface NotificationScheduler {
   requestPermission(): Promise<void>;
   /** Null where the app cannot open them. */
   openSystemSettings: (() => Promise<void>) | null;
-  listPending(): Promise<HeldNotification[]>;
+  listPending(): Promise<PendingNotification[]>;
   /** Replaces a pending one with the same id. */
   schedule(notification: DatedNotification): Promise<void>;
   cancel(id: string): Promise<void>;
   showNow(text: NotificationText): Promise<void>;
-  listShown(): Promise<HeldNotification[]>;
+  listShown(): Promise<PendingNotification[]>;
   dismiss(id: string): Promise<void>;
   /** Also reports the tap that started the app. Returns a function that stops listening. */
   onTap(listener: (data: unknown) => void): () => void;

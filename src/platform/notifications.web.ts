@@ -1,4 +1,4 @@
-import { logFailure } from "@/lib/refusal";
+import { logError } from "@/lib/errors";
 
 import type {
   DatedNotification,
@@ -39,7 +39,7 @@ function deliverDue(): void {
     try {
       show(notification.id, notification, notification.data);
     } catch (error) {
-      logFailure("Showing a reminder", error);
+      logError("Showing a reminder", error);
     }
   }
   waitForNext();

@@ -1,4 +1,4 @@
-import { Refusal } from "@/lib/refusal";
+import { UserFacingError } from "@/lib/errors";
 
 import type { OtherTabs } from "./key-value.types";
 
@@ -16,7 +16,8 @@ const holdsOpenLock = new Promise<void>((held) => {
 
 export const otherTabs: OtherTabs | null = {
   async exclusively(task) {
-    if (!window.isSecureContext) throw new Refusal("Open the app over HTTPS or on localhost.");
+    if (!window.isSecureContext)
+      throw new UserFacingError("Open the app over HTTPS or on localhost.");
     return await navigator.locks.request(WRITING, task);
   },
   onWrite: (listener) => window.addEventListener("storage", ({ key }) => key && listener(key)),

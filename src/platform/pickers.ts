@@ -4,11 +4,11 @@ import { Directory, File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import { Platform } from "react-native";
 
-import { Refusal } from "@/lib/refusal";
+import { UserFacingError } from "@/lib/errors";
 import { FILE_TYPES } from "@/registry/file-types";
 
 import { disk } from "./disk";
-import type { OutsideFile } from "./disk.types";
+import type { PickedFile } from "./disk.types";
 import type { Pickers } from "./pickers.types";
 
 // Both libraries work in a browser too, so this adapter has no web twin.
@@ -22,7 +22,7 @@ const IMAGE_OPTIONS: ImagePicker.ImagePickerOptions = {
     ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
-const imagesOf = (result: ImagePicker.ImagePickerResult): OutsideFile[] =>
+const toPickedFiles = (result: ImagePicker.ImagePickerResult): PickedFile[] =>
   (result.assets ?? []).map(({ uri, fileName, fileSize }) => ({
     uri,
     name: fileName ?? null,
@@ -34,14 +34,14 @@ let isImagePickOpen = false;
 /** If Android rebuilds the screens behind this picker, it never answers and then cancels every later pick. */
 async function pickWith(
   launch: () => Promise<ImagePicker.ImagePickerResult>,
-): Promise<OutsideFile[]> {
+): Promise<PickedFile[]> {
   if (isImagePickOpen && Platform.OS === "android") {
-    throw new Refusal(
+    throw new UserFacingError(
       "The photo picker is stuck. Choose a file instead, or save, close the app fully and open it again.",
     );
   }
   isImagePickOpen = true;
-  return imagesOf(await launch().finally(() => (isImagePickOpen = false)));
+  return toPickedFiles(await launch().finally(() => (isImagePickOpen = false)));
 }
 
 /** iOS hands over a copy in a folder that it seldom empties. On Android it is the owner's original. */
@@ -54,7 +54,7 @@ async function adopt(uri: string): Promise<string> {
   return copy.uri;
 }
 
-async function pickFiles(options: DocumentPickerOptions): Promise<OutsideFile[]> {
+async function pickFiles(options: DocumentPickerOptions): Promise<PickedFile[]> {
   // Android would copy a whole file, with the screen frozen, before its size can be checked.
   const { assets } = await getDocumentAsync({
     ...options,
@@ -74,7 +74,7 @@ export const pickers: Pickers = {
   mayCloseApp: Platform.OS === "android",
   async takePhoto() {
     if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-      throw new Refusal(
+      throw new UserFacingError(
         "The app is not allowed to use the camera. Allow it in the system's settings, or choose a file instead.",
       );
     }
@@ -98,7 +98,7 @@ export const pickers: Pickers = {
   async takeInterruptedPick() {
     const result = await ImagePicker.getPendingResultAsync();
     if (result && "code" in result) throw new Error(result.message);
-    return result ? imagesOf(result) : [];
+    return result ? toPickedFiles(result) : [];
   },
   async clearCopies() {
     for (const folder of LIBRARY_CACHE_FOLDERS) await disk.cache.remove(folder);

@@ -1,7 +1,7 @@
 import { Directory, File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import { messageOf, Refusal } from "@/lib/refusal";
+import { getErrorMessage, UserFacingError } from "@/lib/errors";
 
 import type { OutgoingFile, Sharing } from "./sharing.types";
 
@@ -16,8 +16,8 @@ async function copyInto(folder: Directory, { uri, name }: OutgoingFile): Promise
     if (!added().some(({ size }) => size === source.size))
       throw new Error("The copy is incomplete.");
   } catch (error) {
-    if (/already exists|Code=516/.test(messageOf(error))) {
-      throw new Refusal(`That folder already has a file named ${name}.`);
+    if (/already exists|Code=516/.test(getErrorMessage(error))) {
+      throw new UserFacingError(`That folder already has a file named ${name}.`);
     }
     // Another app may have added a file meanwhile, so only one with this name is deleted.
     added()
@@ -35,7 +35,7 @@ export const sharing: Sharing = {
       return { save: (file) => copyInto(folder, file) };
     } catch (error) {
       // Both systems report a cancelled picker as an error, with different codes.
-      if (messageOf(error).includes("cancelled by the user")) return null;
+      if (getErrorMessage(error).includes("cancelled by the user")) return null;
       throw error;
     }
   },

@@ -13,9 +13,9 @@ import { runOrAlert } from "@/components/ui/dialog";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenScrollView } from "@/components/ui/screen-content";
 import type { Attachment } from "@/domain/records";
-import { useExclusiveTask } from "@/hooks/use-exclusive-task";
-import { useFileAddress } from "@/hooks/use-file-address";
-import { useTracker } from "@/hooks/use-tracker";
+import { useAsyncAction } from "@/hooks/use-async-action";
+import { useFileUri } from "@/hooks/use-file-uri";
+import { useAppStore } from "@/hooks/use-store";
 import { formatBytes } from "@/lib/format";
 import { shareAttachment } from "@/services/share-file";
 
@@ -45,12 +45,12 @@ const ERROR_TEXTS: Record<ViewerError, { title: string; message: string }> = {
 };
 
 export function AttachmentScreen({ attachment }: { attachment: Attachment }): ReactElement {
-  const { device } = useTracker();
+  const { device } = useAppStore();
   const { bottom } = useSafeAreaInsets();
-  const uri = useFileAddress(attachment.filePath);
+  const uri = useFileUri(attachment.filePath);
   const [zoom, setZoom] = useState(1);
   const [viewerError, setViewerError] = useState<ViewerError>();
-  const [share] = useExclusiveTask(() => shareAttachment(device, attachment));
+  const [share] = useAsyncAction(() => shareAttachment(device, attachment));
   const error = uri === null ? "missing" : viewerError;
   const Viewer = attachment.kind === "pdf" ? PdfViewer : ImageViewer;
 

@@ -7,19 +7,19 @@ import { Button } from "@/components/ui/button";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenList } from "@/components/ui/screen-content";
 import { VehicleFilter } from "@/components/vehicles/vehicle-filter";
-import { agendaOf, openOf } from "@/domain/agenda";
-import { useHousehold, useRecord, useTrackerState } from "@/hooks/use-tracker";
+import { getAgenda, selectOpenDeadlines } from "@/domain/agenda";
+import { useHousehold, useRecord, useStoreState } from "@/hooks/use-store";
 
 import { useDashboardItems } from "@/components/dashboard/use-dashboard-items";
 
 export function DashboardScreen(): ReactElement {
   const household = useHousehold();
-  const today = useTrackerState((state) => state.today);
+  const today = useStoreState((state) => state.today);
   const [filterId, setFilterId] = useState<string | null>(null);
   // A filter on a vehicle that is gone is no filter.
   const vehicle = useRecord("vehicles", filterId);
   const vehicleId = vehicle?.id ?? null;
-  const agenda = agendaOf(household, today, vehicleId);
+  const agenda = getAgenda(household, today, vehicleId);
   const items = useDashboardItems({
     household,
     agenda,
@@ -31,7 +31,7 @@ export function DashboardScreen(): ReactElement {
     <>
       <Button label="Reminders" icon={Bell} shape="round" onPress={goTo.reminders} />
       <VehicleFilter vehicle={vehicle} onChange={setFilterId} />
-      {openOf(household.deadlines, vehicleId).length > 0 && (
+      {selectOpenDeadlines(household.deadlines, vehicleId).length > 0 && (
         <Button
           label="Add deadline"
           icon={Plus}

@@ -17,12 +17,12 @@ import { ScreenScrollView } from "@/components/ui/screen-content";
 import { DetailRow, Card } from "@/components/ui/card";
 import { Tag } from "@/components/ui/tag";
 import { promptForMileage } from "@/components/vehicles/prompt-for-mileage";
-import { describeKmToGo, kmToGo, standingOf } from "@/domain/agenda";
+import { formatKmRemaining, getKmRemaining, getDeadlineStatus } from "@/domain/agenda";
 import { formatDay } from "@/domain/calendar";
-import { vehicleName, vehicleOf } from "@/domain/household";
+import { getVehicleName, getVehicleFor } from "@/domain/household";
 import type { Deadline, Vehicle } from "@/domain/records";
-import { successorsIn } from "@/domain/series";
-import { useHousehold, useTracker, useTrackerState } from "@/hooks/use-tracker";
+import { getSuccessors } from "@/domain/series";
+import { useHousehold, useAppStore, useStoreState } from "@/hooks/use-store";
 import { formatAmount, formatKm } from "@/lib/format";
 import { DEADLINE_TYPE_LABELS } from "@/registry/deadline-types";
 
@@ -36,22 +36,22 @@ function DeadlineDetails({
   deadline: Deadline;
   vehicle: Vehicle;
 }): ReactElement {
-  const { records } = useTracker();
-  const { level, label } = standingOf(
+  const { records } = useAppStore();
+  const { tone, label } = getDeadlineStatus(
     deadline,
-    useTrackerState((state) => state.today),
+    useStoreState((state) => state.today),
   );
-  const successor = successorsIn(useHousehold().deadlines).get(deadline.id);
-  const km = deadline.status === "open" ? kmToGo(deadline, vehicle) : null;
+  const successor = getSuccessors(useHousehold().deadlines).get(deadline.id);
+  const km = deadline.status === "open" ? getKmRemaining(deadline, vehicle) : null;
   return (
     <Card className="gap-3 rounded-hero">
       <View className="flex-row items-start gap-3">
         <View className="flex-1 items-start gap-1.5">
           <AppText variant="eyebrow">Due date</AppText>
           <AppText variant="banner">{formatDay(deadline.dueDate)}</AppText>
-          <Tag tone={level}>{label}</Tag>
+          <Tag tone={tone}>{label}</Tag>
         </View>
-        <IconTile icon={DEADLINE_ICONS[deadline.type]} tone={level} />
+        <IconTile icon={DEADLINE_ICONS[deadline.type]} tone={tone} />
       </View>
       {deadline.title !== DEADLINE_TYPE_LABELS[deadline.type] && (
         <DetailRow label="Title">{deadline.title}</DetailRow>
@@ -68,7 +68,7 @@ function DeadlineDetails({
       {km !== null && (
         <>
           <DetailRow label={`Odometer at ${formatKm(vehicle.mileageKm)}`}>
-            <Tag tone={km > 0 ? "neutral" : "warning"}>{describeKmToGo(km)}</Tag>
+            <Tag tone={km > 0 ? "neutral" : "warning"}>{formatKmRemaining(km)}</Tag>
           </DetailRow>
           <Button
             label="Update mileage"
@@ -90,8 +90,8 @@ function DeadlineDetails({
 }
 
 export function DeadlineScreen({ deadline }: { deadline: Deadline }): ReactElement {
-  const tracker = useTracker();
-  const vehicle = vehicleOf(useHousehold().vehicles, deadline);
+  const store = useAppStore();
+  const vehicle = getVehicleFor(useHousehold().vehicles, deadline);
   const isOpen = deadline.status === "open";
   return (
     <Screen
@@ -99,7 +99,7 @@ export function DeadlineScreen({ deadline }: { deadline: Deadline }): ReactEleme
         <>
           <ScreenTitle
             title={deadline.title}
-            caption={`${vehicle.plate} · ${vehicleName(vehicle)}`}
+            caption={`${vehicle.plate} · ${getVehicleName(vehicle)}`}
             onBack={goBack}
           />
           {isOpen && (
@@ -116,7 +116,7 @@ export function DeadlineScreen({ deadline }: { deadline: Deadline }): ReactEleme
               label="Mark completed"
               icon={Check}
               variant="primary"
-              onPress={() => void markCompleted(tracker, deadline)}
+              onPress={() => void markCompleted(store, deadline)}
             />
             <ReminderTimes deadline={deadline} />
           </>
@@ -132,7 +132,7 @@ export function DeadlineScreen({ deadline }: { deadline: Deadline }): ReactEleme
               label="Reopen"
               icon={RotateCcw}
               onPress={() =>
-                runOrAlert("Not reopened", () => tracker.records.reopenDeadline(deadline.id))
+                runOrAlert("Not reopened", () => store.records.reopenDeadline(deadline.id))
               }
             />
           </>
@@ -142,7 +142,7 @@ export function DeadlineScreen({ deadline }: { deadline: Deadline }): ReactEleme
           <Button
             label="Delete"
             variant="danger"
-            onPress={() => runOrAlert("Not deleted", () => confirmAndDelete(tracker, deadline))}
+            onPress={() => runOrAlert("Not deleted", () => confirmAndDelete(store, deadline))}
           />
         )}
       </ScreenScrollView>

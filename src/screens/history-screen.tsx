@@ -12,9 +12,9 @@ import { FilterPill } from "@/components/ui/filter-pill";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { listItem, ScreenList } from "@/components/ui/screen-content";
 import { VehicleFilter } from "@/components/vehicles/vehicle-filter";
-import { completedDeadlines } from "@/domain/agenda";
-import { useHousehold, useRecord } from "@/hooks/use-tracker";
-import { countOf } from "@/lib/format";
+import { selectCompletedDeadlines } from "@/domain/agenda";
+import { useHousehold, useRecord } from "@/hooks/use-store";
+import { pluralize } from "@/lib/format";
 import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES, type DeadlineType } from "@/registry/deadline-types";
 
 const ALL_TYPES = "All types";
@@ -31,7 +31,7 @@ const TYPE_OPTIONS: SheetOption<DeadlineType | null>[] = [
 export function HistoryScreen(): ReactElement {
   const vehicle = useRecord("vehicles", useLocalSearchParams<{ vehicle?: string }>().vehicle);
   const [type, setType] = useState<DeadlineType | null>(null);
-  const completed = completedDeadlines(useHousehold().deadlines);
+  const completed = selectCompletedDeadlines(useHousehold().deadlines);
   const shown = completed.filter(
     (deadline) =>
       (!vehicle || deadline.vehicleId === vehicle.id) && (!type || deadline.type === type),
@@ -50,7 +50,9 @@ export function HistoryScreen(): ReactElement {
   ));
   return (
     <Screen
-      header={<ScreenTitle title="History" caption={countOf(shown.length, "completed deadline")} />}
+      header={
+        <ScreenTitle title="History" caption={pluralize(shown.length, "completed deadline")} />
+      }
       pinned={
         completed.length > 0 && (
           <View className="flex-row gap-2.5">

@@ -4,9 +4,9 @@ import { RestoreButton } from "@/components/backup/restore-button";
 import { Button } from "@/components/ui/button";
 import { AppText } from "@/components/ui/app-text";
 import { runOrAlert, confirm } from "@/components/ui/dialog";
-import { describeSize } from "@/domain/household";
+import { formatRecordCounts } from "@/domain/household";
 import { formatInstant } from "@/domain/wall-clock";
-import { useTracker, useTrackerState } from "@/hooks/use-tracker";
+import { useAppStore, useStoreState } from "@/hooks/use-store";
 import type { Recovery } from "@/storage/repository.types";
 
 import { ErrorScreen } from "./error-screen";
@@ -22,8 +22,8 @@ export function RecoveryScreen({
 }: {
   recovery: Recovery;
 }): ReactElement {
-  const { startup } = useTracker();
-  const zone = useTrackerState((state) => state.zone);
+  const { startup } = useAppStore();
+  const zone = useStoreState((state) => state.zone);
 
   async function startEmpty(): Promise<void> {
     const confirmed = await confirm({
@@ -48,7 +48,7 @@ export function RecoveryScreen({
           />
           <AppText variant="caption" className="text-center">
             Saved {formatInstant(spare.savedAt, zone)}, with{" "}
-            {describeSize(spare.household.vehicles.length, spare.household.deadlines.length)}.
+            {formatRecordCounts(spare.household.vehicles.length, spare.household.deadlines.length)}.
           </AppText>
         </>
       )}

@@ -12,14 +12,14 @@ import { listItem, ScreenList, listSection, type ListItem } from "@/components/u
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { showToast } from "@/components/ui/toast";
-import { deadlineName } from "@/domain/household";
+import { getDeadlineName } from "@/domain/household";
 import type { Deadline } from "@/domain/records";
-import { describeOffset, planReminders } from "@/domain/reminder-plan";
+import { formatOffset, planReminders } from "@/domain/reminder-plan";
 import { formatWallTime, wallTimeAt } from "@/domain/wall-clock";
-import { useHousehold, useTracker, useTrackerState } from "@/hooks/use-tracker";
+import { useHousehold, useAppStore, useStoreState } from "@/hooks/use-store";
 import { indexById } from "@/lib/collections";
 import { formatCount } from "@/lib/format";
-import { reminderId } from "@/services/reminders/notification";
+import { getReminderId } from "@/services/reminders/notification";
 
 import { ReminderHelp } from "@/components/reminders/reminder-help";
 import { ReminderSummary } from "@/components/reminders/reminder-summary";
@@ -28,8 +28,8 @@ import { ReminderSummary } from "@/components/reminders/reminder-summary";
 const MAX_LISTED = 200;
 
 function StatusCard(): ReactElement {
-  const { reminders } = useTracker();
-  const isAllowed = useTrackerState((state) => state.reminders.access?.permission === "granted");
+  const { reminders } = useAppStore();
+  const isAllowed = useStoreState((state) => state.reminders.access?.permission === "granted");
   const sendTest = (): void =>
     runOrAlert("The test was not sent", () =>
       reminders.sendTest().then(() => showToast("Test reminder sent")),
@@ -44,10 +44,10 @@ function StatusCard(): ReactElement {
 }
 
 export function RemindersScreen(): ReactElement {
-  const { clock } = useTracker().device;
+  const { clock } = useAppStore().device;
   const household = useHousehold();
-  const zone = useTrackerState((state) => state.zone);
-  const scheduled = useTrackerState((state) => state.notes.scheduled);
+  const zone = useStoreState((state) => state.zone);
+  const scheduled = useStoreState((state) => state.local.scheduled);
 
   const items = useMemo(() => {
     const reminderItem = (
@@ -56,13 +56,13 @@ export function RemindersScreen(): ReactElement {
       fireAt: number,
       tone: "success" | "neutral",
     ): ListItem =>
-      listItem(reminderId(deadline.id, offsetDays), () => (
+      listItem(getReminderId(deadline.id, offsetDays), () => (
         <ListRow
           leading={<IconTile icon={DEADLINE_ICONS[deadline.type]} tone={tone} />}
-          title={deadlineName(household, deadline)}
+          title={getDeadlineName(household, deadline)}
           onPress={() => goTo.deadline(deadline.id)}
         >
-          <AppText variant="caption">{`${formatWallTime(wallTimeAt(fireAt, zone))} · ${describeOffset(offsetDays)}`}</AppText>
+          <AppText variant="caption">{`${formatWallTime(wallTimeAt(fireAt, zone))} · ${formatOffset(offsetDays)}`}</AppText>
         </ListRow>
       ));
     const held = scheduled.flatMap(({ deadlineId, offsetDays, fireAt }) => {
@@ -77,7 +77,7 @@ export function RemindersScreen(): ReactElement {
       MAX_LISTED,
     );
     const waiting = earliest
-      .filter(({ deadline, offsetDays }) => !heldIds.has(reminderId(deadline.id, offsetDays)))
+      .filter(({ deadline, offsetDays }) => !heldIds.has(getReminderId(deadline.id, offsetDays)))
       .map(({ deadline, offsetDays, fireAt }) =>
         reminderItem(deadline, offsetDays, fireAt, "neutral"),
       );

@@ -13,18 +13,18 @@ import { ScreenScrollView } from "@/components/ui/screen-content";
 import { DetailRow, Card } from "@/components/ui/card";
 import { Toggle } from "@/components/ui/toggle";
 import { Touchable } from "@/components/ui/touchable";
-import { typedInterval } from "@/domain/forms";
+import { intervalInput } from "@/domain/forms";
 import type { Settings } from "@/domain/records";
-import { useTracker, useTrackerState } from "@/hooks/use-tracker";
-import { countOf } from "@/lib/format";
+import { useAppStore, useStoreState } from "@/hooks/use-store";
+import { pluralize } from "@/lib/format";
 import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES, type DeadlineType } from "@/registry/deadline-types";
 import { DISCLAIMER } from "@/registry/disclaimer";
-import { householdOf } from "@/store/state";
+import { selectHousehold } from "@/store/state";
 
 import { StorageCard } from "@/components/settings/storage-card";
 
 function ReminderDefaultsCard({ settings }: { settings: Settings }): ReactElement {
-  const { records, reminders } = useTracker();
+  const { records, reminders } = useAppStore();
   const save = (changes: Partial<Settings>): void =>
     runOrAlert("Not saved", () => records.editSettings(changes));
   return (
@@ -53,14 +53,14 @@ function IntervalsCard({
 }: {
   settings: Settings;
 }): ReactElement {
-  const { records } = useTracker();
+  const { records } = useAppStore();
   const edit = (type: DeadlineType): void =>
     promptForNumber({
       title: `${DEADLINE_TYPE_LABELS[type]} interval`,
       label: "Months",
       confirmLabel: "Save",
       initial: String(intervals[type]),
-      schema: typedInterval,
+      schema: intervalInput,
       save: (months) =>
         records.editSettings({ defaultIntervalsMonths: { ...intervals, [type]: months } }),
     });
@@ -71,7 +71,7 @@ function IntervalsCard({
         <Touchable key={type} className="justify-center" onPress={() => edit(type)}>
           <DetailRow label={DEADLINE_TYPE_LABELS[type]}>
             <AppText variant="control" color="success">
-              {countOf(intervals[type], "month")}
+              {pluralize(intervals[type], "month")}
             </AppText>
           </DetailRow>
         </Touchable>
@@ -81,8 +81,8 @@ function IntervalsCard({
 }
 
 export function AppSettingsScreen(): ReactElement {
-  const { appVersion } = useTracker().device;
-  const settings = useTrackerState((state) => householdOf(state).settings);
+  const { appVersion } = useAppStore().device;
+  const settings = useStoreState((state) => selectHousehold(state).settings);
   return (
     <Screen header={<ScreenTitle title="Settings" caption="Reminders, backup and defaults" />}>
       <ScreenScrollView>

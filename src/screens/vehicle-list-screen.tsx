@@ -9,11 +9,11 @@ import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { listItem, ScreenList } from "@/components/ui/screen-content";
 import { ListRow } from "@/components/ui/list-row";
 import { Tag } from "@/components/ui/tag";
-import { countDueBefore, openOf } from "@/domain/agenda";
-import { vehicleName } from "@/domain/household";
+import { countDueBefore, selectOpenDeadlines } from "@/domain/agenda";
+import { getVehicleName } from "@/domain/household";
 import type { Deadline, Vehicle } from "@/domain/records";
-import { useHousehold, useTrackerState } from "@/hooks/use-tracker";
-import { countOf, formatCount } from "@/lib/format";
+import { useHousehold, useStoreState } from "@/hooks/use-store";
+import { pluralize, formatCount } from "@/lib/format";
 
 import { NoVehicles } from "@/components/vehicles/no-vehicles";
 import { VehicleThumbnail } from "@/components/vehicles/vehicle-thumbnail";
@@ -25,18 +25,18 @@ function VehicleCard({
   vehicle: Vehicle;
   open: readonly Deadline[];
 }): ReactElement {
-  const overdue = useTrackerState((state) => countDueBefore(open, state.today));
+  const overdue = useStoreState((state) => countDueBefore(open, state.today));
   return (
     <ListRow
       leading={<VehicleThumbnail vehicle={vehicle} />}
-      title={vehicleName(vehicle)}
+      title={getVehicleName(vehicle)}
       onPress={() => goTo.vehicle(vehicle.id)}
     >
       <AppText>
         <PlateText>{vehicle.plate}</PlateText> · {vehicle.year}
       </AppText>
       <View className="flex-row flex-wrap gap-1.5 pt-0.5">
-        <Tag>{countOf(open.length, "open deadline")}</Tag>
+        <Tag>{pluralize(open.length, "open deadline")}</Tag>
         {overdue > 0 && <Tag tone="danger">{`${formatCount(overdue)} overdue`}</Tag>}
       </View>
     </ListRow>
@@ -47,7 +47,7 @@ export function VehicleListScreen(): ReactElement {
   const { vehicles, deadlines } = useHousehold();
   const cards = vehicles.map((vehicle) =>
     listItem(vehicle.id, () => (
-      <VehicleCard vehicle={vehicle} open={openOf(deadlines, vehicle.id)} />
+      <VehicleCard vehicle={vehicle} open={selectOpenDeadlines(deadlines, vehicle.id)} />
     )),
   );
   return (

@@ -13,19 +13,19 @@ import { runOrAlert, showAlert } from "@/components/ui/dialog";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { listItem, ScreenList, listSection } from "@/components/ui/screen-content";
 import { DetailRow, Card } from "@/components/ui/card";
-import { openOf } from "@/domain/agenda";
-import { vehicleFacts, vehicleName } from "@/domain/household";
+import { selectOpenDeadlines } from "@/domain/agenda";
+import { getVehicleDetails, getVehicleName } from "@/domain/household";
 import type { Vehicle } from "@/domain/records";
-import { useExclusiveTask } from "@/hooks/use-exclusive-task";
-import { useHousehold, useTracker, useTrackerState } from "@/hooks/use-tracker";
-import { groupInto } from "@/lib/collections";
+import { useAsyncAction } from "@/hooks/use-async-action";
+import { useHousehold, useAppStore, useStoreState } from "@/hooks/use-store";
+import { groupByKey } from "@/lib/collections";
 import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES } from "@/registry/deadline-types";
 import { exportSheet } from "@/services/sheet/export-sheet";
 
 import { promptForMileage } from "@/components/vehicles/prompt-for-mileage";
 
 function VehicleSummary({ vehicle }: { vehicle: Vehicle }): ReactElement {
-  const { records } = useTracker();
+  const { records } = useAppStore();
   return (
     <Card className="gap-3">
       {vehicle.photoPath && (
@@ -35,7 +35,7 @@ function VehicleSummary({ vehicle }: { vehicle: Vehicle }): ReactElement {
           className="h-40 w-full rounded-control"
         />
       )}
-      {vehicleFacts(vehicle).map(([label, value]) => (
+      {getVehicleDetails(vehicle).map(([label, value]) => (
         <DetailRow key={label} label={label}>
           {value}
         </DetailRow>
@@ -50,10 +50,10 @@ function VehicleSummary({ vehicle }: { vehicle: Vehicle }): ReactElement {
 }
 
 function ExportButton({ vehicle }: { vehicle: Vehicle }): ReactElement {
-  const { device } = useTracker();
+  const { device } = useAppStore();
   const household = useHousehold();
-  const today = useTrackerState((state) => state.today);
-  const [run, isRunning] = useExclusiveTask(async () => {
+  const today = useStoreState((state) => state.today);
+  const [run, isRunning] = useAsyncAction(async () => {
     const { isPhotoLeftOut } = await exportSheet(device, household, vehicle, today);
     if (isPhotoLeftOut)
       await showAlert("The sheet has no photo", "The vehicle's photo could not be read.");
@@ -69,7 +69,10 @@ function ExportButton({ vehicle }: { vehicle: Vehicle }): ReactElement {
 }
 
 export function VehicleScreen({ vehicle }: { vehicle: Vehicle }): ReactElement {
-  const byType = groupInto(openOf(useHousehold().deadlines, vehicle.id), ({ type }) => type);
+  const byType = groupByKey(
+    selectOpenDeadlines(useHousehold().deadlines, vehicle.id),
+    ({ type }) => type,
+  );
   const items = [
     listItem("summary", () => <VehicleSummary vehicle={vehicle} />),
     listItem("add", () => (
@@ -99,7 +102,7 @@ export function VehicleScreen({ vehicle }: { vehicle: Vehicle }): ReactElement {
     <Screen
       header={
         <>
-          <ScreenTitle title={vehicleName(vehicle)} caption={vehicle.plate} onBack={goBack} />
+          <ScreenTitle title={getVehicleName(vehicle)} caption={vehicle.plate} onBack={goBack} />
           <Button label="Edit" shape="pill" onPress={() => goTo.vehicleForm(vehicle.id)} />
         </>
       }

@@ -1,8 +1,8 @@
-import { extensionOfPath, mimeTypeOfPath } from "@/domain/file-type";
+import { getFileExtension, getMimeType } from "@/domain/file-type";
 import type { Attachment } from "@/domain/records";
 import type { Device } from "@/platform/platform.types";
-import { CACHE_FOLDERS, withAddress } from "@/storage/file-store";
-import { namingFullDisk } from "@/storage/free-space";
+import { CACHE_FOLDERS, withFileUri } from "@/storage/file-store";
+import { mapDiskFullError } from "@/storage/free-space";
 
 /** Short enough for any file system, at four bytes a character. */
 const LONGEST_STEM = 60;
@@ -15,14 +15,14 @@ export async function shareCopy(
   mimeType: string,
 ): Promise<void> {
   const path = `${CACHE_FOLDERS.outgoing}/${name}`;
-  await namingFullDisk(disk, () => disk.cache.copyIn(from, path));
-  await withAddress(disk.cache, path, (uri) => sharing.share({ uri, name, mimeType }));
+  await mapDiskFullError(disk, () => disk.cache.copyIn(from, path));
+  await withFileUri(disk.cache, path, (uri) => sharing.share({ uri, name, mimeType }));
 }
 
 export function shareAttachment(device: Device, { fileName, filePath }: Attachment): Promise<void> {
   const safeName = fileName.replace(/\.\w{2,4}$/, "").replace(/[^\p{L}\p{M}\p{N} ()_-]+/gu, "_");
   const stem = [...safeName].slice(0, LONGEST_STEM).join("").trim() || "attachment";
-  return withAddress(device.disk.documents, filePath, (uri) =>
-    shareCopy(device, uri, `${stem}.${extensionOfPath(filePath)}`, mimeTypeOfPath(filePath)),
+  return withFileUri(device.disk.documents, filePath, (uri) =>
+    shareCopy(device, uri, `${stem}.${getFileExtension(filePath)}`, getMimeType(filePath)),
   );
 }

@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from "react";
 import { useColorScheme, View } from "react-native";
 
 import { useLifecycle } from "@/hooks/use-lifecycle";
-import { useTracker, useTrackerState } from "@/hooks/use-tracker";
+import { useAppStore, useStoreState } from "@/hooks/use-store";
 import { FONT_FILES } from "@/theme/font-files";
 import { useThemeColors } from "@/theme/use-theme-colors";
 
@@ -23,10 +23,10 @@ function Screens(): ReactElement {
 
 /** Shows the screens only once the data is loaded, so that a failure never looks like an empty app. */
 export function LaunchGate(): ReactElement {
-  const { startup } = useTracker();
-  const isLoaded = useTrackerState((state) => state.snapshot !== null);
-  const recovery = useTrackerState((state) => state.recovery);
-  const failure = useTrackerState((state) => state.launchFailure);
+  const { startup } = useAppStore();
+  const isLoaded = useStoreState((state) => state.snapshot !== null);
+  const recovery = useStoreState((state) => state.recovery);
+  const failure = useStoreState((state) => state.launchFailure);
   // If the fonts fail, the system's own serve.
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const isSettled =

@@ -1,7 +1,7 @@
 import { SplashScreen } from "expo-router";
 import { Component, type ReactNode } from "react";
 
-import { messageOf } from "@/lib/refusal";
+import { getErrorMessage } from "@/lib/errors";
 
 import { ErrorScreen } from "@/screens/error-screen";
 
@@ -14,7 +14,7 @@ export class RootErrorBoundary extends Component<{ children: ReactNode }, ErrorB
   override state: ErrorBoundaryState = { cause: null };
 
   static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
-    return { cause: messageOf(error) };
+    return { cause: getErrorMessage(error) };
   }
 
   override componentDidCatch(): void {

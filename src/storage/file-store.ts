@@ -1,7 +1,7 @@
 import { buf as crc32 } from "crc-32";
 
 import type { Pacer } from "@/lib/pacer";
-import { Refusal } from "@/lib/refusal";
+import { UserFacingError } from "@/lib/errors";
 import type { FileSink, FileSource, ReadableBytes, Volume } from "@/platform/disk.types";
 import type { FileExtension } from "@/registry/file-types";
 
@@ -29,17 +29,17 @@ export async function withSource<Result>(
   }
 }
 
-export async function withAddress<Result>(
+export async function withFileUri<Result>(
   volume: Volume,
   path: string,
   task: (uri: string) => Promise<Result>,
 ): Promise<Result> {
-  const address = await volume.addressOf(path);
-  if (!address) throw new Refusal("The file is no longer on this device.");
+  const address = await volume.getUri(path);
+  if (!address) throw new UserFacingError("The file is no longer on this device.");
   return task(address.uri).finally(address.release);
 }
 
-export async function crc32Of(source: ReadableBytes, pace: Pacer): Promise<number> {
+export async function computeCrc32(source: ReadableBytes, pace: Pacer): Promise<number> {
   let crc = 0;
   for (let offset = 0; offset < source.size; offset += CRC_CHUNK_BYTES) {
     crc = crc32(await source.read(offset, CRC_CHUNK_BYTES), crc);

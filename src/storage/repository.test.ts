@@ -8,25 +8,25 @@ import {
   contentsOf,
   household,
   importBytes,
-  launchTracker,
+  launchStore,
   relaunch,
   restore,
   settle,
   storedPaths,
-} from "@tests/support/tracker";
+} from "@tests/support/store";
 
 import { recordBytes } from "./snapshot";
 import { RECORDS_KEY } from "./stored-value";
 
 async function withData() {
-  const tracker = await launchTracker();
-  return { tracker, ...(await addVehicleWithFiles(tracker)) };
+  const store = await launchStore();
+  return { store, ...(await addVehicleWithFiles(store)) };
 }
 
 function launchWith(stored) {
   const device = createMemoryDevice();
   device.values.set(RECORDS_KEY, storedText(stored));
-  return launchTracker(device);
+  return launchStore(device);
 }
 
 describe("saving", () => {
@@ -35,46 +35,46 @@ describe("saving", () => {
     "Failed to write value. Error Domain=NSCocoaErrorDomain Code=640",
     "Setting the value exceeded the quota.",
   ])("a write that fails with “%s” changes nothing", async (message) => {
-    const { tracker, vehicleId } = await withData();
-    const before = contentsOf(tracker);
-    tracker.device.beforeWrite = () => {
+    const { store, vehicleId } = await withData();
+    const before = contentsOf(store);
+    store.device.beforeWrite = () => {
       throw new Error(message);
     };
-    await expect(tracker.records.removeVehicle(vehicleId)).rejects.toThrow(/^Not enough storage/);
-    expect(contentsOf(tracker)).toEqual(before);
+    await expect(store.records.removeVehicle(vehicleId)).rejects.toThrow(/^Not enough storage/);
+    expect(contentsOf(store)).toEqual(before);
   });
 
   test("a translated error counts as a full disk only when the disk is full", async () => {
-    const tracker = await launchTracker();
-    tracker.device.beforeWrite = () => {
+    const store = await launchStore();
+    store.device.beforeWrite = () => {
       throw new Error("Impossibile salvare il file");
     };
-    await expect(tracker.records.addVehicle(vehicleFields())).rejects.toThrow("Impossibile");
-    tracker.device.disk.free = 100;
-    await expect(tracker.records.addVehicle(vehicleFields())).rejects.toThrow("Not enough storage");
+    await expect(store.records.addVehicle(vehicleFields())).rejects.toThrow("Impossibile");
+    store.device.disk.free = 100;
+    await expect(store.records.addVehicle(vehicleFields())).rejects.toThrow("Not enough storage");
   });
 
   test("overlapping saves all count, and the store itself refuses a duplicate plate", async () => {
-    const tracker = await launchTracker();
+    const store = await launchStore();
     const results = await Promise.allSettled(
-      ["AA1", "BB2", "AA1"].map((plate) => tracker.records.addVehicle(vehicleFields({ plate }))),
+      ["AA1", "BB2", "AA1"].map((plate) => store.records.addVehicle(vehicleFields({ plate }))),
     );
     expect(results.map(({ status }) => status)).toEqual(["fulfilled", "fulfilled", "rejected"]);
-    expect(household(await relaunch(tracker)).vehicles).toHaveLength(2);
+    expect(household(await relaunch(store)).vehicles).toHaveLength(2);
   });
 
   test("deleting a vehicle removes its deadlines, files and reminders", async () => {
-    const { tracker, vehicleId } = await withData();
-    expect(tracker.device.notifications.scheduled).toHaveLength(4);
-    await tracker.records.removeVehicle(vehicleId);
-    await settle(tracker);
-    expect(household(tracker)).toMatchObject({ deadlines: [], attachments: [], files: [] });
-    expect(storedPaths(tracker, "documents/")).toEqual([expect.stringContaining("spare/")]);
-    expect(tracker.device.notifications.scheduled).toEqual([]);
+    const { store, vehicleId } = await withData();
+    expect(store.device.notifications.scheduled).toHaveLength(4);
+    await store.records.removeVehicle(vehicleId);
+    await settle(store);
+    expect(household(store)).toMatchObject({ deadlines: [], attachments: [], files: [] });
+    expect(storedPaths(store, "documents/")).toEqual([expect.stringContaining("spare/")]);
+    expect(store.device.notifications.scheduled).toEqual([]);
   });
 
   test("the value never shrinks to where iOS would move it", async () => {
-    expect((await launchTracker()).device.values.get(RECORDS_KEY).length).toBeGreaterThan(1_024);
+    expect((await launchStore()).device.values.get(RECORDS_KEY).length).toBeGreaterThan(1_024);
   });
 });
 
@@ -92,13 +92,13 @@ describe("the size limit", () => {
   test("a full store refuses growth, allows shrinking, and still backs up and restores", async () => {
     const base = generatedHousehold({ seed: 2, vehicles: 1, deadlines: 280 });
     const notes = "€".repeat(LIMITS.notesLength);
-    const tracker = await launchWith({
+    const store = await launchWith({
       ...base,
       deadlines: base.deadlines.map((deadline) => ({ ...deadline, notes })),
     });
     for (const length of [2_000, 100, 0]) {
       const add = () =>
-        tracker.records.addDeadline(
+        store.records.addDeadline(
           deadlineFields(base.vehicles[0].id, { notes: notes.slice(0, length) }),
         );
       await expect(
@@ -107,12 +107,12 @@ describe("the size limit", () => {
         })(),
       ).rejects.toThrow("pass the app's limit");
     }
-    expect(Buffer.byteLength(tracker.device.values.get(RECORDS_KEY))).toBeLessThan(
+    expect(Buffer.byteLength(store.device.values.get(RECORDS_KEY))).toBeLessThan(
       LIMITS.storeBytes + 1_000,
     );
-    await restore(tracker, await backUp(tracker));
-    await tracker.records.removeDeadline(base.deadlines[0].id);
-    expect(household(tracker).deadlines[0].id).toBe(base.deadlines[1].id);
+    await restore(store, await backUp(store));
+    await store.records.removeDeadline(base.deadlines[0].id);
+    expect(household(store).deadlines[0].id).toBe(base.deadlines[1].id);
   });
 });
 
@@ -137,49 +137,49 @@ describe("an unreadable store", () => {
     "that %s is left alone until the spare copy is chosen",
     async (name) => {
       const [breakIt, cause] = BREAKAGES[name];
-      const { tracker } = await withData();
-      const device = createMemoryDevice(tracker.device);
+      const { store } = await withData();
+      const device = createMemoryDevice(store.device);
       breakIt(device.values);
       const writes = jest.fn();
       device.beforeWrite = writes;
-      const next = await launchTracker(device);
+      const next = await launchStore(device);
       await next.reminders.refresh();
       expect(next.state.getState()).toMatchObject({ snapshot: null, recovery: { cause } });
       expect(writes).not.toHaveBeenCalled();
       expect(device.notifications.scheduled).toHaveLength(4);
 
       await next.startup.recoverFromSpare();
-      expect(contentsOf(await relaunch(next))).toEqual(contentsOf(tracker));
+      expect(contentsOf(await relaunch(next))).toEqual(contentsOf(store));
     },
   );
 
   test("is not a fresh install even when no file exists", async () => {
-    const { device } = await launchTracker();
+    const { device } = await launchStore();
     device.values.delete(RECORDS_KEY);
     device.disk.contents.clear();
-    expect((await launchTracker(device)).state.getState().recovery).toMatchObject({
+    expect((await launchStore(device)).state.getState().recovery).toMatchObject({
       cause: "missing",
       spare: null,
     });
   });
 
   test("opens on a second try when the failure passes", async () => {
-    const { tracker } = await withData();
-    const device = createMemoryDevice(tracker.device);
+    const { store } = await withData();
+    const device = createMemoryDevice(store.device);
     const { read } = device.keyValue;
     device.keyValue.read = () => Promise.reject(new Error("busy"));
-    const next = await launchTracker(device);
+    const next = await launchStore(device);
     expect(next.state.getState().recovery).toMatchObject({ detail: "busy" });
     device.keyValue.read = read;
     await next.startup.launch();
-    expect(contentsOf(next)).toEqual(contentsOf(tracker));
+    expect(contentsOf(next)).toEqual(contentsOf(store));
   });
 
   test("keeps its files after Start empty, until the owner discards them", async () => {
-    const { tracker } = await withData();
-    const kept = storedPaths(tracker, "documents/");
-    tracker.device.values.clear();
-    const recovering = await relaunch(tracker);
+    const { store } = await withData();
+    const kept = storedPaths(store, "documents/");
+    store.device.values.clear();
+    const recovering = await relaunch(store);
     await recovering.startup.startEmpty();
     await recovering.records.addVehicle(vehicleFields());
     const next = await relaunch(recovering);
@@ -190,39 +190,39 @@ describe("an unreadable store", () => {
   });
 
   test("can be replaced by a backup, with the spare copy behind Undo restore", async () => {
-    const { tracker } = await withData();
-    const [archive, backedUp] = [await backUp(tracker), contentsOf(tracker)];
-    await addVehicleWithFiles(tracker, "NEWER1");
-    tracker.device.values.clear();
-    const recovering = await relaunch(tracker);
+    const { store } = await withData();
+    const [archive, backedUp] = [await backUp(store), contentsOf(store)];
+    await addVehicleWithFiles(store, "NEWER1");
+    store.device.values.clear();
+    const recovering = await relaunch(store);
     await restore(recovering, archive);
     const next = await relaunch(recovering);
     expect(contentsOf(next)).toEqual(backedUp);
     await next.repository.undoRestore();
-    expect(contentsOf(next)).toEqual(contentsOf(tracker));
+    expect(contentsOf(next)).toEqual(contentsOf(store));
   });
 });
 
 test("a value that the system rolled back is brought forward from the spare copy", async () => {
-  const { tracker } = await withData();
-  const older = tracker.device.values.get(RECORDS_KEY);
-  await addVehicleWithFiles(tracker, "ZZ999");
-  tracker.device.values.set(RECORDS_KEY, older);
-  expect(contentsOf(await relaunch(tracker))).toEqual(contentsOf(tracker));
+  const { store } = await withData();
+  const older = store.device.values.get(RECORDS_KEY);
+  await addVehicleWithFiles(store, "ZZ999");
+  store.device.values.set(RECORDS_KEY, older);
+  expect(contentsOf(await relaunch(store))).toEqual(contentsOf(store));
 });
 
 test("a launch clears unsaved files and exports, but not a draft's files or what is not the app's", async () => {
-  const { tracker } = await withData();
-  await backUp(tracker);
-  const unsaved = await importBytes(tracker, "a.pdf", pdfBytes());
-  const drafted = await importBytes(tracker, "b.pdf", pdfBytes());
-  await tracker.notebook.note({
+  const { store } = await withData();
+  await backUp(store);
+  const unsaved = await importBytes(store, "a.pdf", pdfBytes());
+  const drafted = await importBytes(store, "b.pdf", pdfBytes());
+  await store.deviceState.update({
     draft: { pathname: "/deadline/edit", params: {}, values: {}, files: [drafted] },
   });
-  tracker.device.disk.contents.set("documents/profileInstalled", Buffer.alloc(1));
-  const next = await relaunch(tracker);
+  store.device.disk.contents.set("documents/profileInstalled", Buffer.alloc(1));
+  const next = await relaunch(store);
   expect(storedPaths(next, "documents/")).toEqual(
-    storedPaths(tracker, "documents/").filter((path) => !path.endsWith(unsaved.file.path)),
+    storedPaths(store, "documents/").filter((path) => !path.endsWith(unsaved.file.path)),
   );
   expect(storedPaths(next, "cache/")).toEqual([]);
 });

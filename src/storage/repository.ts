@@ -1,11 +1,11 @@
-import { withFilesInUse } from "@/domain/edits";
-import { EMPTY_HOUSEHOLD, findContradiction } from "@/domain/household";
-import { logFailure, Refusal } from "@/lib/refusal";
+import { syncFileList } from "@/domain/edits";
+import { EMPTY_HOUSEHOLD, findIntegrityError } from "@/domain/household";
+import { logError, UserFacingError } from "@/lib/errors";
 import { createSerialQueue, type SerialQueue } from "@/lib/serial-queue";
 import type { Device } from "@/platform/platform.types";
 import { LIMITS } from "@/registry/limits";
 
-import { namingFullDisk } from "./free-space";
+import { mapDiskFullError } from "./free-space";
 import { foldersOf, removeDropped, removeUnnamed } from "./leftovers";
 import type { Repository } from "./repository.types";
 import { encodeSnapshot, recordBytes, type Snapshot } from "./snapshot";
@@ -16,7 +16,7 @@ import {
   readSpare,
   removeOutdatedSpares,
 } from "./spare-copies";
-import { createStoredValue, RECORDS_KEY, RecordsFull, type Stored } from "./stored-value";
+import { createStoredValue, RECORDS_KEY, StoreFullError, type Stored } from "./stored-value";
 import { afterEdit, afterRestore, afterUndo, startedWith, type Content } from "./transitions";
 
 export function createRepository(device: Device): Repository {
@@ -46,25 +46,25 @@ export function createRepository(device: Device): Repository {
     if (!current || (await device.keyValue.read(RECORDS_KEY)) === current.text) return;
     const found = await storedValue.read();
     if (found === "fresh install" || "cause" in found) {
-      throw new Refusal("The stored data changed outside this tab. Reload the page.");
+      throw new UserFacingError("The stored data changed outside this tab. Reload the page.");
     }
     publish(found.snapshot, found.text);
   }
 
-  const inTurn: SerialQueue = (task) =>
+  const withLock: SerialQueue = (task) =>
     queue(() => otherTabs?.exclusively(() => adoptOtherTabsChanges().then(task)) ?? task());
 
   /** Runs after the caller has its answer. Whatever fails here is done again at the next launch. */
   function queueUpkeep(before: Snapshot | null): void {
     const after = loaded().snapshot;
-    inTurn(async () => {
+    withLock(async () => {
       await clock.pause();
       // Dropping files comes first, since on a full disk it makes the room for the spare copy.
       if (before) await removeDropped(documents, before, after);
       const { snapshot, text } = loaded();
       await ensureSpare(documents, snapshot.commit, text);
       await removeOutdatedSpares(documents, snapshot);
-    }).catch((error: unknown) => logFailure("Tidying storage", error));
+    }).catch((error: unknown) => logError("Tidying storage", error));
   }
 
   async function commit(content: Content, newPaths: readonly string[] = []): Promise<void> {
@@ -97,13 +97,13 @@ export function createRepository(device: Device): Repository {
   /** The spare copy is all that an undo has of the records. */
   async function secureForUndo(): Promise<Snapshot> {
     const { snapshot, text } = loaded();
-    await namingFullDisk(disk, () => ensureSpare(documents, snapshot.commit, text));
+    await mapDiskFullError(disk, () => ensureSpare(documents, snapshot.commit, text));
     return snapshot;
   }
 
   otherTabs?.onWrite((key) => {
     if (key !== RECORDS_KEY) return;
-    queue(adoptOtherTabsChanges).catch((error: unknown) => logFailure("Following a tab", error));
+    queue(adoptOtherTabsChanges).catch((error: unknown) => logError("Following a tab", error));
   });
 
   return {
@@ -112,7 +112,7 @@ export function createRepository(device: Device): Repository {
     settled: () => queue(async () => undefined).then(() => queue(async () => undefined)),
 
     open: () =>
-      inTurn(async () => {
+      withLock(async () => {
         const found = await storedValue.read();
         if (found === "fresh install") return commit(emptyContent()).then(() => null);
         if ("cause" in found) return { ...found, spare: await newestWholeSpare(documents) };
@@ -127,22 +127,22 @@ export function createRepository(device: Device): Repository {
       }),
 
     edit: (change, newFiles = []) =>
-      inTurn(async () => {
+      withLock(async () => {
         const { snapshot } = loaded();
         const usable = newFiles.filter((file) => file.path.startsWith(`${snapshot.folder}/`));
-        const household = withFilesInUse(change(snapshot.household), usable);
-        const contradiction = findContradiction(household);
-        if (contradiction) throw new Refusal(contradiction);
+        const household = syncFileList(change(snapshot.household), usable);
+        const integrityError = findIntegrityError(household);
+        if (integrityError) throw new UserFacingError(integrityError);
         const bytes = recordBytes(household);
         if (bytes > LIMITS.storeBytes && bytes > recordBytes(snapshot.household)) {
-          throw new RecordsFull();
+          throw new StoreFullError();
         }
         const paths = usable.map((file) => file.path);
         await commit(afterEdit(snapshot, household, device.newId(), now()), paths);
       }),
 
     restore: (staged) =>
-      inTurn(async () => {
+      withLock(async () => {
         // During a recovery, the spare copy stands for the data that the restore replaces.
         const present = current ? await secureForUndo() : await newestWholeSpare(documents);
         const restored = present ? afterRestore(present, staged) : startedWith(staged);
@@ -151,25 +151,26 @@ export function createRepository(device: Device): Repository {
       }),
 
     undoRestore: () =>
-      inTurn(async () => {
+      withLock(async () => {
         const snapshot = await secureForUndo();
         const earlier = snapshot.undo && (await readSpare(documents, snapshot.undo.commit));
-        if (!earlier) throw new Refusal("The earlier data cannot be read. Nothing has changed.");
+        if (!earlier)
+          throw new UserFacingError("The earlier data cannot be read. Nothing has changed.");
         await commit(afterUndo(snapshot, earlier));
       }),
 
-    discardUndo: () => inTurn(() => commit({ ...loaded().snapshot, undo: null })),
+    discardUndo: () => withLock(() => commit({ ...loaded().snapshot, undo: null })),
 
     recoverWith: (spare) =>
-      inTurn(async () => {
+      withLock(async () => {
         if (!current) await commit(endingRecovery(spare ?? emptyContent()));
       }),
 
     discardFilesFromBeforeRecovery: () =>
-      inTurn(() => commit({ ...loaded().snapshot, recoveredAt: null })),
+      withLock(() => commit({ ...loaded().snapshot, recoveredAt: null })),
 
     abandon: (paths) =>
-      inTurn(async () => {
+      withLock(async () => {
         const saved = new Set(current?.snapshot.household.files.map((file) => file.path));
         const savedFolders = current ? foldersOf(current.snapshot) : [];
         for (const path of paths) {
@@ -179,7 +180,7 @@ export function createRepository(device: Device): Repository {
       }),
 
     sweep: (spared) =>
-      inTurn(async () => {
+      withLock(async () => {
         // Another tab may have a form or a restore open.
         if (await otherTabs?.anyOpen()) return;
         await removeUnnamed(documents, loaded().snapshot, [...spared, ...inDoubt]);

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { findContradiction, type Household } from "@/domain/household";
+import { findIntegrityError, type Household } from "@/domain/household";
 import {
   attachmentSchema,
   deadlineSchema,
@@ -9,8 +9,8 @@ import {
   storedFileSchema,
   vehicleSchema,
 } from "@/domain/records";
-import { derivedOnce } from "@/lib/collections";
-import { messageOf } from "@/lib/refusal";
+import { memoizeByRef } from "@/lib/collections";
+import { getErrorMessage } from "@/lib/errors";
 
 const SCHEMA_VERSION = 1;
 
@@ -71,7 +71,7 @@ export interface Snapshot extends Omit<z.infer<typeof snapshotSchema>, "househol
 
 /** Most edits leave most tables as they are, so each is encoded only when it is replaced. */
 const encodedTable = <Row extends object>(schema: z.ZodObject): ((rows: readonly Row[]) => Json) =>
-  derivedOnce((records) => {
+  memoizeByRef((records) => {
     const fields = Object.keys(schema.shape) as (keyof Row)[];
     return toJson({ fields, rows: records.map((record) => fields.map((field) => record[field])) });
   });
@@ -132,10 +132,10 @@ export function decodeSnapshot(text: string): Snapshot | Unreadable {
       return { cause: "newer", detail: `Data version ${schemaVersion}` };
     }
     const snapshot = snapshotSchema.parse(value);
-    const contradiction = findContradiction(snapshot.household);
-    return contradiction ? { cause: "damaged", detail: contradiction } : snapshot;
+    const integrityError = findIntegrityError(snapshot.household);
+    return integrityError ? { cause: "damaged", detail: integrityError } : snapshot;
   } catch (error) {
-    const detail = error instanceof z.ZodError ? error.issues[0]?.message : messageOf(error);
+    const detail = error instanceof z.ZodError ? error.issues[0]?.message : getErrorMessage(error);
     return { cause: "damaged", detail: detail ?? "" };
   }
 }

@@ -1,5 +1,5 @@
 import type { Volume } from "@/platform/disk.types";
-import { logFailure } from "@/lib/refusal";
+import { logError } from "@/lib/errors";
 
 import { decodeSnapshot, type Snapshot } from "./snapshot";
 
@@ -23,7 +23,7 @@ export async function readSpare(documents: Volume, commit: number): Promise<Snap
     const decoded = decodeSnapshot(await documents.readText(sparePath(commit)));
     return "cause" in decoded ? null : decoded;
   } catch (error) {
-    logFailure(`Reading spare copy ${commit}`, error);
+    logError(`Reading spare copy ${commit}`, error);
     return null;
   }
 }
@@ -40,7 +40,7 @@ export async function newestWholeSpare(documents: Volume, after = 0): Promise<Sn
 export async function ensureSpare(documents: Volume, commit: number, text: string): Promise<void> {
   const path = sparePath(commit);
   const readsBack = async (): Promise<boolean> =>
-    (await documents.sizeOf(path)) !== null && (await documents.readText(path)) === text;
+    (await documents.getSize(path)) !== null && (await documents.readText(path)) === text;
   if (await readsBack()) return;
   await documents.writeText(path, text);
   if (!(await readsBack())) throw new Error("The spare copy did not read back.");

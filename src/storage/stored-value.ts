@@ -1,16 +1,16 @@
 import { formatBytes } from "@/lib/format";
-import { messageOf, Refusal } from "@/lib/refusal";
+import { getErrorMessage, UserFacingError } from "@/lib/errors";
 import type { Device } from "@/platform/platform.types";
 import { LIMITS } from "@/registry/limits";
 
-import { namingFullDisk } from "./free-space";
+import { mapDiskFullError } from "./free-space";
 import { DATA_FOLDER, decodeSnapshot, type Snapshot, type Unreadable } from "./snapshot";
 import { SPARE_FOLDER } from "./spare-copies";
 
 export const RECORDS_KEY = "vehicle-deadlines/records";
 const MARKER_KEY = "vehicle-deadlines/installed";
 
-export class RecordsFull extends Refusal {
+export class StoreFullError extends UserFacingError {
   constructor() {
     super(
       `The records would pass the app's limit of ${formatBytes(LIMITS.storeBytes)}. Create a backup, then delete old deadlines or shorten their notes.`,
@@ -58,17 +58,17 @@ export function createStoredValue({ keyValue, disk }: Device): StoredValue {
         const snapshot = decodeSnapshot(text);
         return "cause" in snapshot ? snapshot : { snapshot, text };
       } catch (error) {
-        return { cause: "damaged", detail: messageOf(error) };
+        return { cause: "damaged", detail: getErrorMessage(error) };
       }
     },
     establish: (text) =>
-      namingFullDisk(disk, async () => {
+      mapDiskFullError(disk, async () => {
         isIndexed = false;
         await keyValue.write(RECORDS_KEY, text);
         await confirmIndex();
       }),
     replace: (text) =>
-      namingFullDisk(disk, async () => {
+      mapDiskFullError(disk, async () => {
         await confirmIndex();
         await keyValue.write(RECORDS_KEY, text);
       }),

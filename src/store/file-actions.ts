@@ -1,21 +1,21 @@
-import { logFailure, messageOf } from "@/lib/refusal";
-import type { OutsideFile } from "@/platform/disk.types";
+import { logError, getErrorMessage } from "@/lib/errors";
+import type { PickedFile } from "@/platform/disk.types";
 import type { FileKind } from "@/registry/file-types";
 import { LIMITS } from "@/registry/limits";
 import { importFile, type ImportedFile } from "@/services/attachments/import-file";
 
-import { snapshotOf, type Workings } from "./state";
+import { requireSnapshot, type StoreDeps } from "./state";
 
 interface ImportResult {
   imported: ImportedFile[];
   /** One sentence or two for each file that was left out, naming it and the cause. */
-  refusals: string[];
+  errors: string[];
 }
 
 export interface FileActions {
   /** Copies up to `room` picked files into app storage, to be saved with a form. */
   importFiles(
-    picked: readonly OutsideFile[],
+    picked: readonly PickedFile[],
     room: number,
     only?: FileKind,
     onProgress?: (fraction: number) => void,
@@ -24,15 +24,20 @@ export interface FileActions {
   abandonFiles(paths: readonly string[]): Promise<void>;
 }
 
-export function createFileActions({ device, repository, state, fileWork }: Workings): FileActions {
+export function createFileActions({
+  device,
+  repository,
+  state,
+  fileQueue,
+}: StoreDeps): FileActions {
   return {
     async importFiles(picked, room, only, onProgress) {
-      const { folder } = snapshotOf(state.getState());
-      const result: ImportResult = { imported: [], refusals: [] };
+      const { folder } = requireSnapshot(state.getState());
+      const result: ImportResult = { imported: [], errors: [] };
       for (const [index, file] of picked.entries()) {
         onProgress?.(index / picked.length);
         const refuse = (cause: string): number =>
-          result.refusals.push(
+          result.errors.push(
             `${file.name ? `“${file.name}”` : "The photo"} was not added. ${cause}`,
           );
         if (result.imported.length >= room) {
@@ -40,14 +45,14 @@ export function createFileActions({ device, repository, state, fileWork }: Worki
           continue;
         }
         try {
-          result.imported.push(await fileWork(() => importFile(device, file, folder, only)));
+          result.imported.push(await fileQueue(() => importFile(device, file, folder, only)));
         } catch (error) {
-          refuse(messageOf(error));
+          refuse(getErrorMessage(error));
         }
       }
       return result;
     },
     abandonFiles: (paths) =>
-      repository.abandon(paths).catch((error: unknown) => logFailure("Deleting files", error)),
+      repository.abandon(paths).catch((error: unknown) => logError("Deleting files", error)),
   };
 }

@@ -1,10 +1,10 @@
 import { wallTimeAt } from "@/domain/wall-clock";
-import { logFailure, messageOf } from "@/lib/refusal";
+import { logError, getErrorMessage } from "@/lib/errors";
 import type { Clock } from "@/platform/clock.types";
-import type { DeviceNotes } from "@/storage/device-notes";
+import type { DeviceState } from "@/storage/device-state";
 import { CACHE_FOLDERS } from "@/storage/file-store";
 
-import type { TrackerState, Workings } from "./state";
+import type { StoreState, StoreDeps } from "./state";
 
 export interface LaunchActions {
   /** Loads the data, or sets `recovery` or `launchFailure`. Never rejects. */
@@ -16,7 +16,7 @@ export interface LaunchActions {
   readClock(): void;
 }
 
-export function calendarOf(clock: Clock): Pick<TrackerState, "today" | "zone"> {
+export function readCalendar(clock: Clock): Pick<StoreState, "today" | "zone"> {
   const zone = clock.zone();
   return { zone, today: wallTimeAt(clock.now(), zone).day };
 }
@@ -24,11 +24,11 @@ export function calendarOf(clock: Clock): Pick<TrackerState, "today" | "zone"> {
 export function createLaunchActions({
   device,
   repository,
-  notebook,
+  deviceState,
   state,
-  fileWork,
-}: Workings): LaunchActions {
-  async function clearLeftovers({ draft }: DeviceNotes): Promise<void> {
+  fileQueue,
+}: StoreDeps): LaunchActions {
+  async function clearLeftovers({ draft }: DeviceState): Promise<void> {
     await repository.sweep(draft?.files.map(({ file }) => file.path) ?? []);
     if (await device.otherTabs?.anyOpen()) return;
     for (const folder of Object.values(CACHE_FOLDERS)) await device.disk.cache.remove(folder);
@@ -40,18 +40,18 @@ export function createLaunchActions({
     async launch() {
       // Reading again is not safe: after a failed write, iOS answers with the value that failed.
       if (state.getState().snapshot) return;
-      await notebook.load();
-      const { notes } = state.getState();
+      await deviceState.load();
+      const { local } = state.getState();
       try {
         const recovery = await repository.open();
         state.setState({ recovery, launchFailure: null });
         if (recovery) return;
       } catch (error) {
-        state.setState({ launchFailure: messageOf(error) });
+        state.setState({ launchFailure: getErrorMessage(error) });
         return;
       }
-      await fileWork(() => clearLeftovers(notes)).catch((error: unknown) =>
-        logFailure("Clearing leftovers", error),
+      await fileQueue(() => clearLeftovers(local)).catch((error: unknown) =>
+        logError("Clearing leftovers", error),
       );
     },
     async recoverFromSpare() {
@@ -61,10 +61,10 @@ export function createLaunchActions({
     startEmpty: () => repository.recoverWith(null),
     async discardFilesFromBeforeRecovery() {
       await repository.discardFilesFromBeforeRecovery();
-      await fileWork(() => repository.sweep([]));
+      await fileQueue(() => repository.sweep([]));
     },
     readClock() {
-      const { today, zone } = calendarOf(device.clock);
+      const { today, zone } = readCalendar(device.clock);
       const known = state.getState();
       if (today !== known.today || zone !== known.zone) state.setState({ today, zone });
     },

@@ -1,14 +1,14 @@
 import type { Day } from "@/domain/calendar";
 import {
-  completionChanges,
-  withAttachmentChanges,
-  withDeadline,
-  withDeadlineChanges,
-  withoutDeadlines,
-  withoutVehicle,
-  withSettingsChanges,
-  withVehicle,
-  withVehicleChanges,
+  getCompletionPatch,
+  patchAttachments,
+  addDeadline,
+  patchDeadline,
+  removeDeadlines,
+  removeVehicle,
+  patchSettings,
+  addVehicle,
+  patchVehicle,
   type DeadlineFields,
   type VehicleFields,
 } from "@/domain/edits";
@@ -16,7 +16,7 @@ import type { Household } from "@/domain/household";
 import type { Deadline, Settings, StoredFile } from "@/domain/records";
 import type { ImportedFile } from "@/services/attachments/import-file";
 
-import type { Workings } from "./state";
+import type { StoreDeps } from "./state";
 
 interface AttachmentChanges {
   added: readonly ImportedFile[];
@@ -42,11 +42,11 @@ export interface RecordActions {
   editDefaultOffsets(change: (offsets: number[]) => number[]): Promise<void>;
 }
 
-export function createRecordActions({ device, repository }: Workings): RecordActions {
+export function createRecordActions({ device, repository }: StoreDeps): RecordActions {
   const now = (): string => new Date(device.clock.now()).toISOString();
 
-  const amendDeadline = (id: string, changes: Partial<Deadline>): Promise<void> =>
-    repository.edit((household) => withDeadlineChanges(household, id, changes, now()));
+  const patch = (id: string, changes: Partial<Deadline>): Promise<void> =>
+    repository.edit((household) => patchDeadline(household, id, changes, now()));
 
   function saveDeadline(
     deadlineId: string,
@@ -63,7 +63,7 @@ export function createRecordActions({ device, repository }: Workings): RecordAct
       addedAt: now(),
     }));
     return repository.edit(
-      (household) => withAttachmentChanges(change(household), attachments, removedIds),
+      (household) => patchAttachments(change(household), attachments, removedIds),
       added.map(({ file }) => file),
     );
   }
@@ -72,45 +72,37 @@ export function createRecordActions({ device, repository }: Workings): RecordAct
     async addVehicle(fields, photo) {
       const id = device.newId();
       await repository.edit(
-        (household) => withVehicle(household, id, fields, now()),
+        (household) => addVehicle(household, id, fields, now()),
         photo && [photo],
       );
       return id;
     },
     editVehicle: (id, changes, photo) =>
-      repository.edit(
-        (household) => withVehicleChanges(household, id, changes, now()),
-        photo && [photo],
-      ),
-    removeVehicle: (id) => repository.edit((household) => withoutVehicle(household, id)),
+      repository.edit((household) => patchVehicle(household, id, changes, now()), photo && [photo]),
+    removeVehicle: (id) => repository.edit((household) => removeVehicle(household, id)),
 
     async addDeadline(fields, added = []) {
       const id = device.newId();
-      await saveDeadline(id, (household) => withDeadline(household, id, fields, now()), {
+      await saveDeadline(id, (household) => addDeadline(household, id, fields, now()), {
         added,
         removedIds: [],
       });
       return id;
     },
     editDeadline: (id, changes, attachments = { added: [], removedIds: [] }) =>
-      saveDeadline(
-        id,
-        (household) => withDeadlineChanges(household, id, changes, now()),
-        attachments,
-      ),
+      saveDeadline(id, (household) => patchDeadline(household, id, changes, now()), attachments),
     removeDeadline: (id) =>
-      repository.edit((household) => withoutDeadlines(household, (deadline) => deadline.id === id)),
-    completeDeadline: (id, completedAt) => amendDeadline(id, completionChanges(completedAt)),
-    reopenDeadline: (id) => amendDeadline(id, completionChanges(null)),
-    declineNextDeadline: (id) => amendDeadline(id, { nextNotNeeded: true }),
+      repository.edit((household) => removeDeadlines(household, (deadline) => deadline.id === id)),
+    completeDeadline: (id, completedAt) => patch(id, getCompletionPatch(completedAt)),
+    reopenDeadline: (id) => patch(id, getCompletionPatch(null)),
+    declineNextDeadline: (id) => patch(id, { nextNotNeeded: true }),
 
     editDefaultOffsets: (change) =>
       repository.edit((household) =>
-        withSettingsChanges(household, {
+        patchSettings(household, {
           defaultOffsetsDays: change(household.settings.defaultOffsetsDays),
         }),
       ),
-    editSettings: (changes) =>
-      repository.edit((household) => withSettingsChanges(household, changes)),
+    editSettings: (changes) => repository.edit((household) => patchSettings(household, changes)),
   };
 }

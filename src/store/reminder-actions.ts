@@ -1,12 +1,12 @@
-import { changedFields, withSettingsChanges } from "@/domain/edits";
+import { getChangedFields, patchSettings } from "@/domain/edits";
 import { indexById } from "@/lib/collections";
-import { logFailure } from "@/lib/refusal";
+import { logError } from "@/lib/errors";
 import { createSerialQueue } from "@/lib/serial-queue";
-import { readReminderData } from "@/services/reminders/notification";
+import { parseReminderData } from "@/services/reminders/notification";
 import { dismissShown, syncReminders, type SyncOutcome } from "@/services/reminders/sync";
 import type { Snapshot } from "@/storage/snapshot";
 
-import { householdOf, type ReminderStatus, type Workings } from "./state";
+import { selectHousehold, type ReminderStatus, type StoreDeps } from "./state";
 
 /** Syncs also follow every load, edit and change of zone by themselves. They never reject. */
 export interface ReminderActions {
@@ -25,7 +25,7 @@ export interface ReminderActions {
   settled(): Promise<void>;
 }
 
-export const NOT_SYNCED: ReminderStatus = {
+export const INITIAL_REMINDER_STATUS: ReminderStatus = {
   access: null,
   waiting: 0,
   openBy: null,
@@ -36,9 +36,9 @@ export const NOT_SYNCED: ReminderStatus = {
 export function createReminderActions({
   device,
   repository,
-  notebook,
+  deviceState,
   state,
-}: Workings): ReminderActions {
+}: StoreDeps): ReminderActions {
   const { notifications, clock } = device;
   const queue = createSerialQueue();
   let queued: Promise<void> | null = null;
@@ -51,18 +51,18 @@ export function createReminderActions({
 
   async function record({ held, skippedByZone, ...status }: SyncOutcome): Promise<void> {
     report(status);
-    const { notes } = state.getState();
-    const changes = changedFields(notes, {
-      ...notes,
+    const { local } = state.getState();
+    const changes = getChangedFields(local, {
+      ...local,
       scheduled: held.map(({ id, deadlineId, offsetDays, fireAt }) => ({
         deadlineId,
         offsetDays,
         fireAt: new Date(fireAt).toISOString(),
         systemId: id,
       })),
-      skippedByZone: [...new Set([...notes.skippedByZone, ...skippedByZone])],
+      skippedByZone: [...new Set([...local.skippedByZone, ...skippedByZone])],
     });
-    if (Object.keys(changes).length > 0) await notebook.note(changes);
+    if (Object.keys(changes).length > 0) await deviceState.update(changes);
   }
 
   async function clearShown(snapshot: Snapshot, everything: boolean): Promise<void> {
@@ -88,7 +88,7 @@ export function createReminderActions({
     const { snapshot } = state.getState();
     if (!snapshot) return;
     const markFailed = (error: unknown): void => {
-      logFailure("Syncing reminders", error);
+      logError("Syncing reminders", error);
       report({ hasFailed: true, staleAt: Infinity });
       wantsEverything = true;
     };
@@ -101,7 +101,7 @@ export function createReminderActions({
     if (access?.status === "rejected") markFailed(access.reason);
     wantsEverything ||= state.getState().reminders.hasFailed;
     await clearShown(snapshot, everything).catch((error: unknown) =>
-      logFailure("Clearing shown reminders", error),
+      logError("Clearing shown reminders", error),
     );
   }
 
@@ -114,7 +114,7 @@ export function createReminderActions({
   state.subscribe((next, previous) => {
     const isNewStart = next.snapshot?.folder !== previous.snapshot?.folder;
     if (isNewStart || next.zone !== previous.zone) void sync(true);
-    else if (householdOf(next) !== householdOf(previous) || next.today !== previous.today) {
+    else if (selectHousehold(next) !== selectHousehold(previous) || next.today !== previous.today) {
       void sync(false);
     }
   });
@@ -122,8 +122,8 @@ export function createReminderActions({
   async function requestPermission(): Promise<void> {
     await notifications
       .requestPermission()
-      .catch((error: unknown) => logFailure("Asking for permission", error));
-    await notebook.note({ permissionAsked: true });
+      .catch((error: unknown) => logError("Asking for permission", error));
+    await deviceState.update({ permissionAsked: true });
     await sync(true);
   }
 
@@ -140,23 +140,23 @@ export function createReminderActions({
     },
     async askOnce() {
       await settled();
-      const { notes, reminders } = state.getState();
+      const { local, reminders } = state.getState();
       const isAskable = (reminders.access?.permission ?? "askable") === "askable";
-      if (isAskable && !notes.permissionAsked) await requestPermission();
+      if (isAskable && !local.permissionAsked) await requestPermission();
     },
     async setRemindWhenOverdue(remindWhenOverdue) {
-      await repository.edit((household) => withSettingsChanges(household, { remindWhenOverdue }));
-      await notebook.note({ overdueOfferAnswered: true });
+      await repository.edit((household) => patchSettings(household, { remindWhenOverdue }));
+      await deviceState.update({ overdueOfferAnswered: true });
     },
     sendTest: () =>
       notifications.showNow({
         title: "Test reminder",
         body: "Your reminders look and sound like this.",
-        sound: householdOf(state.getState()).settings.defaultSound,
+        sound: selectHousehold(state.getState()).settings.defaultSound,
       }),
     onTap: (listener) =>
       notifications.onTap((data) => {
-        const reminder = readReminderData(data);
+        const reminder = parseReminderData(data);
         if (reminder) listener(reminder.deadlineId);
       }),
   };

@@ -6,7 +6,7 @@ import type { SerialQueue } from "@/lib/serial-queue";
 import type { NotificationAccess } from "@/platform/notifications.types";
 import type { Device } from "@/platform/platform.types";
 import type { SyncOutcome } from "@/services/reminders/sync";
-import type { DeviceNotes, Notebook } from "@/storage/device-notes";
+import type { DeviceState, DeviceStateStore } from "@/storage/device-state";
 import type { Recovery, Repository } from "@/storage/repository.types";
 import type { Snapshot } from "@/storage/snapshot";
 
@@ -15,33 +15,33 @@ export interface ReminderStatus extends Omit<SyncOutcome, "held" | "skippedByZon
   access: NotificationAccess | null;
 }
 
-export interface TrackerState {
+export interface StoreState {
   /** Null until the data is loaded, and during a recovery. */
   snapshot: Snapshot | null;
   recovery: Recovery | null;
   /** Why the app could not start at all. */
   launchFailure: string | null;
-  notes: DeviceNotes;
+  local: DeviceState;
   reminders: ReminderStatus;
   today: Day;
   zone: string;
 }
 
 /** What each group of actions works with. */
-export interface Workings {
+export interface StoreDeps {
   device: Device;
   repository: Repository;
-  notebook: Notebook;
-  state: StoreApi<TrackerState>;
+  deviceState: DeviceStateStore;
+  state: StoreApi<StoreState>;
   /** Keeps the clearing of leftovers apart from work on files that no record names yet. */
-  fileWork: SerialQueue;
+  fileQueue: SerialQueue;
 }
 
-export function householdOf(state: TrackerState): Household {
+export function selectHousehold(state: StoreState): Household {
   return state.snapshot?.household ?? EMPTY_HOUSEHOLD;
 }
 
-export function snapshotOf(state: TrackerState): Snapshot {
+export function requireSnapshot(state: StoreState): Snapshot {
   if (!state.snapshot) throw new Error("The data is not loaded.");
   return state.snapshot;
 }

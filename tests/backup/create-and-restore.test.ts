@@ -1,5 +1,5 @@
-import { Cancelled } from "@/services/backup/job";
-import { lastBackupOf, isBackupCurrent } from "@/store/selectors";
+import { CancelledError } from "@/services/backup/job";
+import { selectLastBackup, selectIsBackupCurrent } from "@/store/selectors";
 import { createRandom } from "@tests/support/random";
 import { pdfBytes, vehicleFields } from "@tests/support/samples";
 import {
@@ -8,24 +8,24 @@ import {
   contentsOf,
   household,
   JOB,
-  launchTracker,
+  launchStore,
   relaunch,
   restore,
   settle,
   storedPaths,
-} from "@tests/support/tracker";
+} from "@tests/support/store";
 import { unzip } from "@tests/support/unzip";
 
 const LARGE_PDF = Buffer.concat([pdfBytes(), createRandom(1).bytes(3_000_000)]);
 
 async function phoneWith(plate: string, pdf?: Buffer) {
-  const tracker = await launchTracker();
-  await addVehicleWithFiles(tracker, plate, pdf);
-  return tracker;
+  const store = await launchStore();
+  await addVehicleWithFiles(store, plate, pdf);
+  return store;
 }
 
 const archiveOf = async (plate: string) => backUp(await phoneWith(plate));
-const plates = (tracker) => household(tracker).vehicles.map(({ plate }) => plate);
+const plates = (store) => household(store).vehicles.map(({ plate }) => plate);
 
 /** Cancels once a tenth is done, on a clock that makes every step take a frame. */
 function cancellingJob({ device }) {
@@ -39,17 +39,17 @@ function cancellingJob({ device }) {
 
 describe("creating", () => {
   test("an independent reader finds the manifest and every file", async () => {
-    const tracker = await phoneWith("AB123CD", LARGE_PDF);
-    const files = await unzip(await backUp(tracker));
+    const store = await phoneWith("AB123CD", LARGE_PDF);
+    const files = await unzip(await backUp(store));
     const manifest = JSON.parse(files["manifest.json"].toString());
-    expect(storedPaths(tracker, "cache/")).toEqual([
+    expect(storedPaths(store, "cache/")).toEqual([
       expect.stringMatching(/\/vehicle-deadlines-2027-01-06-1100\.zip$/),
     ]);
     expect(manifest).toMatchObject({
       formatVersion: 1,
       appVersion: "1.0.0",
       createdAt: "2027-01-06T10:00:00.000Z",
-      deadlines: household(tracker).deadlines,
+      deadlines: household(store).deadlines,
     });
     expect(Object.keys(files)).toEqual([
       "manifest.json",
@@ -67,19 +67,19 @@ describe("creating", () => {
   test.each([true, false])(
     "missing and damaged files are named, and the rest restores (MD5: %s)",
     async (hasMd5) => {
-      const tracker = await phoneWith("AB123CD");
-      await addVehicleWithFiles(tracker, "ZZ999");
-      const { contents, documents } = tracker.device.disk;
+      const store = await phoneWith("AB123CD");
+      await addVehicleWithFiles(store, "ZZ999");
+      const { contents, documents } = store.device.disk;
       if (!hasMd5) documents.md5 = null;
-      const [photo, pdf] = storedPaths(tracker, "documents/data");
+      const [photo, pdf] = storedPaths(store, "documents/data");
       contents.delete(photo);
       contents.get(pdf)[10] ^= 1;
-      expect(await tracker.backups.checkFiles(JOB)).toMatchObject([
+      expect(await store.backups.checkFiles(JOB)).toMatchObject([
         { label: "Photo of AB123CD", cause: "missing" },
         { label: "policy.pdf (Insurance · AB123CD)", cause: "damaged" },
       ]);
-      const other = await launchTracker();
-      expect(await restore(other, await backUp(tracker))).toEqual([]);
+      const other = await launchStore();
+      expect(await restore(other, await backUp(store))).toEqual([]);
       expect(household(other)).toMatchObject({
         vehicles: [{ photoPath: null }, { photoPath: expect.any(String) }],
         attachments: [{}],
@@ -88,47 +88,45 @@ describe("creating", () => {
   );
 
   test("cancelling leaves no partial file", async () => {
-    const tracker = await phoneWith("AB123CD", LARGE_PDF);
-    await expect(tracker.backups.create([], cancellingJob(tracker))).rejects.toBeInstanceOf(
-      Cancelled,
+    const store = await phoneWith("AB123CD", LARGE_PDF);
+    await expect(store.backups.create([], cancellingJob(store))).rejects.toBeInstanceOf(
+      CancelledError,
     );
-    expect(storedPaths(tracker, "cache/")).toEqual([]);
+    expect(storedPaths(store, "cache/")).toEqual([]);
   });
 
   test("an archive that the disk silently cut is not offered", async () => {
-    const tracker = await phoneWith("AB123CD", LARGE_PDF);
-    const { cache } = tracker.device.disk;
+    const store = await phoneWith("AB123CD", LARGE_PDF);
+    const { cache } = store.device.disk;
     const { openSink } = cache;
     cache.openSink = async (path) => {
       const sink = await openSink(path);
       return { ...sink, write: (bytes) => sink.write(bytes.subarray(1)) };
     };
-    await expect(backUp(tracker)).rejects.toThrow("did not read back");
-    expect(storedPaths(tracker, "cache/")).toEqual([]);
+    await expect(backUp(store)).rejects.toThrow("did not read back");
+    expect(storedPaths(store, "cache/")).toEqual([]);
   });
 
   test("too little free space is refused before anything is written", async () => {
-    const tracker = await phoneWith("AB123CD", LARGE_PDF);
-    const archive = await backUp(tracker);
-    tracker.device.disk.free = 10_000_000;
-    tracker.device.beforeWrite = jest.fn();
-    await expect(backUp(tracker)).rejects.toThrow(/^Not enough storage. This needs 10.9 MB/);
-    await expect(restore(tracker, archive)).rejects.toThrow(/^Not enough storage/);
-    expect(tracker.device.beforeWrite).not.toHaveBeenCalled();
+    const store = await phoneWith("AB123CD", LARGE_PDF);
+    const archive = await backUp(store);
+    store.device.disk.free = 10_000_000;
+    store.device.beforeWrite = jest.fn();
+    await expect(backUp(store)).rejects.toThrow(/^Not enough storage. This needs 10.9 MB/);
+    await expect(restore(store, archive)).rejects.toThrow(/^Not enough storage/);
+    expect(store.device.beforeWrite).not.toHaveBeenCalled();
   });
 });
 
 describe("restoring", () => {
   test("cancelling leaves the data and the disk as they were", async () => {
-    const tracker = await phoneWith("MINE1");
-    const before = storedPaths(tracker, "documents/");
+    const store = await phoneWith("MINE1");
+    const before = storedPaths(store, "documents/");
     const archive = await backUp(await phoneWith("AB123CD", LARGE_PDF));
-    await expect(restore(tracker, archive, cancellingJob(tracker))).rejects.toBeInstanceOf(
-      Cancelled,
+    await expect(restore(store, archive, cancellingJob(store))).rejects.toBeInstanceOf(
+      CancelledError,
     );
-    expect([...storedPaths(tracker, "documents/"), ...storedPaths(tracker, "cache/")]).toEqual(
-      before,
-    );
+    expect([...storedPaths(store, "documents/"), ...storedPaths(store, "cache/")]).toEqual(before);
   });
 
   test("undo survives a relaunch and a second wrong restore, and can be reversed", async () => {
@@ -147,32 +145,32 @@ describe("restoring", () => {
   });
 
   test("after an edit, a restore keeps the edited data for undo", async () => {
-    const tracker = await phoneWith("MINE1");
-    await restore(tracker, await archiveOf("FIRST"));
-    await tracker.records.addVehicle(vehicleFields({ plate: "ADDED" }));
-    await restore(tracker, await archiveOf("SECOND"));
-    await tracker.repository.undoRestore();
-    expect(plates(tracker)).toEqual(["FIRST", "ADDED"]);
+    const store = await phoneWith("MINE1");
+    await restore(store, await archiveOf("FIRST"));
+    await store.records.addVehicle(vehicleFields({ plate: "ADDED" }));
+    await restore(store, await archiveOf("SECOND"));
+    await store.repository.undoRestore();
+    expect(plates(store)).toEqual(["FIRST", "ADDED"]);
   });
 
   test("empty data is not kept for undo, and discarding an undo frees its files", async () => {
-    const tracker = await launchTracker();
-    await restore(tracker, await archiveOf("FIRST"));
-    expect(tracker.state.getState().snapshot.undo).toBeNull();
-    await restore(tracker, await archiveOf("SECOND"));
-    await tracker.repository.discardUndo();
-    await settle(tracker);
-    expect(storedPaths(tracker, "documents/")).toHaveLength(3);
-    expect(JSON.stringify(contentsOf(tracker))).not.toContain("missing");
+    const store = await launchStore();
+    await restore(store, await archiveOf("FIRST"));
+    expect(store.state.getState().snapshot.undo).toBeNull();
+    await restore(store, await archiveOf("SECOND"));
+    await store.repository.discardUndo();
+    await settle(store);
+    expect(storedPaths(store, "documents/")).toHaveLength(3);
+    expect(JSON.stringify(contentsOf(store))).not.toContain("missing");
   });
 
   test("the backup status follows the data through a restore, an edit and an undo", async () => {
-    const tracker = await phoneWith("MINE1");
-    await restore(tracker, await archiveOf("OTHER"));
-    expect(isBackupCurrent(tracker.state.getState())).toBe(true);
-    await tracker.records.editSettings({ defaultTime: "08:00" });
-    expect(isBackupCurrent(tracker.state.getState())).toBe(false);
-    await tracker.repository.undoRestore();
-    expect(lastBackupOf(tracker.state.getState())).toBeUndefined();
+    const store = await phoneWith("MINE1");
+    await restore(store, await archiveOf("OTHER"));
+    expect(selectIsBackupCurrent(store.state.getState())).toBe(true);
+    await store.records.editSettings({ defaultTime: "08:00" });
+    expect(selectIsBackupCurrent(store.state.getState())).toBe(false);
+    await store.repository.undoRestore();
+    expect(selectLastBackup(store.state.getState())).toBeUndefined();
   });
 });

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 
 import { strToU8, unzipSync, zipSync } from "fflate";
 
-import { InvalidBackup } from "@/services/backup/job";
+import { InvalidBackupError } from "@/services/backup/job";
 import expected from "@tests/fixtures/backups/expected.json";
 import { createRandom } from "@tests/support/random";
 import { pdfBytes } from "@tests/support/samples";
@@ -10,10 +10,10 @@ import {
   addVehicleWithFiles,
   contentsOf,
   household,
-  launchTracker,
+  launchStore,
   restore,
   storedPaths,
-} from "@tests/support/tracker";
+} from "@tests/support/store";
 
 const fixture = (name: string) => readFileSync(`tests/fixtures/backups/${name}`);
 const plain = unzipSync(fixture("plain.zip"));
@@ -35,22 +35,22 @@ function declaring(archive: Uint8Array, name: string, size: number) {
 }
 
 async function refusalOf(archive: Uint8Array) {
-  const tracker = await launchTracker();
-  await addVehicleWithFiles(tracker, "ZZ999");
-  const [contents, paths] = [contentsOf(tracker), storedPaths(tracker, "documents/")];
-  const error = await restore(tracker, archive).catch((thrown) => thrown);
-  expect(error).toBeInstanceOf(InvalidBackup);
-  expect(contentsOf(tracker)).toEqual(contents);
-  expect([...storedPaths(tracker, "documents/"), ...storedPaths(tracker, "cache/")]).toEqual(paths);
+  const store = await launchStore();
+  await addVehicleWithFiles(store, "ZZ999");
+  const [contents, paths] = [contentsOf(store), storedPaths(store, "documents/")];
+  const error = await restore(store, archive).catch((thrown) => thrown);
+  expect(error).toBeInstanceOf(InvalidBackupError);
+  expect(contentsOf(store)).toEqual(contents);
+  expect([...storedPaths(store, "documents/"), ...storedPaths(store, "cache/")]).toEqual(paths);
   return error.message;
 }
 
 test.each(casesThat("restores"))("$file restores: $why", async ({ file }) => {
-  const tracker = await launchTracker();
-  expect(await restore(tracker, fixture(file))).toEqual([]);
+  const store = await launchStore();
+  expect(await restore(store, fixture(file))).toEqual([]);
   const { vehicles, deadlines, attachments, settings } = plainManifest();
   const base64 = (path: string) => path && Buffer.from(plain[path]).toString("base64");
-  expect(contentsOf(tracker)).toMatchObject({
+  expect(contentsOf(store)).toMatchObject({
     vehicles: vehicles.map((vehicle) => ({ ...vehicle, photoPath: base64(vehicle.photoPath) })),
     deadlines,
     attachments: attachments.map((attachment) => ({
@@ -77,10 +77,10 @@ const PROBLEMS = {
 test.each(casesThat("offers to restore the rest"))(
   "$file restores but for one file",
   async ({ file }) => {
-    const tracker = await launchTracker();
-    expect(await restore(tracker, fixture(file))).toEqual([PROBLEMS[file]]);
-    expect(household(tracker).attachments).toHaveLength(2);
-    expect(storedPaths(tracker, "documents/data")).toHaveLength(3);
+    const store = await launchStore();
+    expect(await restore(store, fixture(file))).toEqual([PROBLEMS[file]]);
+    expect(household(store).attachments).toHaveLength(2);
+    expect(storedPaths(store, "documents/data")).toHaveLength(3);
   },
 );
 
@@ -171,20 +171,20 @@ test.each([
 });
 
 test("instants restore as other programs write them", async () => {
-  const tracker = await launchTracker();
+  const store = await launchStore();
   await restore(
-    tracker,
+    store,
     edited(({ vehicles }) => (vehicles[0].createdAt = "2027-01-02 11:00:00+0100")),
   );
-  expect(household(tracker).vehicles[0].createdAt).toBe("2027-01-02T11:00:00+01:00");
+  expect(household(store).vehicles[0].createdAt).toBe("2027-01-02T11:00:00+01:00");
 });
 
 test("a file that inflates past its declared size is stopped before it is written", async () => {
   const bomb = edited(() => {}, { "attachments/1.pdf": Buffer.concat([pdfBytes()], 19 * 2 ** 20) });
-  const tracker = await launchTracker();
+  const store = await launchStore();
   const writes = jest.fn();
-  tracker.device.beforeWrite = writes;
-  expect(await restore(tracker, declaring(bomb, "attachments/1.pdf", 615))).toMatchObject([
+  store.device.beforeWrite = writes;
+  expect(await restore(store, declaring(bomb, "attachments/1.pdf", 615))).toMatchObject([
     { cause: "damaged" },
   ]);
   expect(writes.mock.calls.filter(([step]) => /^create .*pdf$/.test(step))).toHaveLength(1);
@@ -201,7 +201,7 @@ test("large compressed files, Windows separators and a dangling link all restore
       { "attachments/1.pdf": pdf },
     ),
   );
-  const tracker = await launchTracker();
+  const store = await launchStore();
   const archive = zipSync(
     Object.fromEntries(
       Object.entries(files).map(([name, bytes]) => [
@@ -210,7 +210,7 @@ test("large compressed files, Windows separators and a dangling link all restore
       ]),
     ),
   );
-  expect(await restore(tracker, archive)).toEqual([]);
-  expect(contentsOf(tracker).attachments[0].filePath).toBe(pdf.toString("base64"));
-  expect(household(tracker).deadlines[1].previousDeadlineId).toBeNull();
+  expect(await restore(store, archive)).toEqual([]);
+  expect(contentsOf(store).attachments[0].filePath).toBe(pdf.toString("base64"));
+  expect(household(store).deadlines[1].previousDeadlineId).toBeNull();
 });

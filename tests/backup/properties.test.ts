@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { zipSync } from "fflate";
 
-import { InvalidBackup } from "@/services/backup/job";
+import { InvalidBackupError } from "@/services/backup/job";
 import { createRandom } from "@tests/support/random";
 import { deadlineFields, jpegBytes, pdfBytes, vehicleFields } from "@tests/support/samples";
 import {
@@ -10,10 +10,10 @@ import {
   contentsOf,
   household,
   importBytes,
-  launchTracker,
+  launchStore,
   relaunch,
   restore,
-} from "@tests/support/tracker";
+} from "@tests/support/store";
 import { unzip } from "@tests/support/unzip";
 
 const SIGNATURES = ["PK\x03\x04", "PK\x01\x02", "PK\x05\x06", "PK\x07\x08", "PK\x06\x07"];
@@ -42,46 +42,46 @@ function trickyFile(start: Buffer, seed: number) {
 const oneOf = (items, seed: number) => items[seed % items.length];
 
 const ACTIONS = {
-  async addVehicle(tracker, seed, words) {
-    const { file } = await importBytes(tracker, "p", trickyFile(jpegBytes(), seed));
-    const plate = `Ö${tracker.state.getState().snapshot.commit}`;
-    await tracker.records.addVehicle(
+  async addVehicle(store, seed, words) {
+    const { file } = await importBytes(store, "p", trickyFile(jpegBytes(), seed));
+    const plate = `Ö${store.state.getState().snapshot.commit}`;
+    await store.records.addVehicle(
       vehicleFields({ plate, make: words, photoPath: file.path }),
       file,
     );
   },
-  async addDeadline(tracker, seed, words) {
-    const vehicle = oneOf(household(tracker).vehicles, seed);
-    const attached = await importBytes(tracker, words, trickyFile(pdfBytes(), seed));
+  async addDeadline(store, seed, words) {
+    const vehicle = oneOf(household(store).vehicles, seed);
+    const attached = await importBytes(store, words, trickyFile(pdfBytes(), seed));
     if (vehicle)
-      await tracker.records.addDeadline(
+      await store.records.addDeadline(
         deadlineFields(vehicle.id, { title: words, notes: words, amount: seed / 100 }),
         [attached],
       );
   },
-  async renew(tracker, seed) {
-    const deadline = household(tracker).deadlines.at(-1);
+  async renew(store, seed) {
+    const deadline = household(store).deadlines.at(-1);
     if (!deadline) return;
-    await tracker.records.completeDeadline(deadline.id, "2027-01-05");
-    const { id } = oneOf(household(tracker).vehicles, seed);
-    await tracker.records.addDeadline(deadlineFields(id, { previousDeadlineId: deadline.id }));
+    await store.records.completeDeadline(deadline.id, "2027-01-05");
+    const { id } = oneOf(household(store).vehicles, seed);
+    await store.records.addDeadline(deadlineFields(id, { previousDeadlineId: deadline.id }));
   },
-  async changeDeadline(tracker, seed) {
-    const { removeDeadline, reopenDeadline, declineNextDeadline } = tracker.records;
-    const deadline = oneOf(household(tracker).deadlines, seed >> 2);
+  async changeDeadline(store, seed) {
+    const { removeDeadline, reopenDeadline, declineNextDeadline } = store.records;
+    const deadline = oneOf(household(store).deadlines, seed >> 2);
     if (deadline)
       await oneOf([removeDeadline, reopenDeadline, declineNextDeadline], seed)(deadline.id);
   },
-  async removeVehicle(tracker, seed) {
-    const { vehicles } = household(tracker);
-    if (vehicles.length > 1) await tracker.records.removeVehicle(oneOf(vehicles, seed).id);
+  async removeVehicle(store, seed) {
+    const { vehicles } = household(store);
+    if (vehicles.length > 1) await store.records.removeVehicle(oneOf(vehicles, seed).id);
   },
-  changeSettings: (tracker, seed) =>
-    tracker.records.editSettings({
+  changeSettings: (store, seed) =>
+    store.records.editSettings({
       defaultOffsetsDays: [seed % 366],
       remindWhenOverdue: seed % 2 === 0,
     }),
-  restoreOwn: async (tracker) => restore(tracker, await backUp(tracker)),
+  restoreOwn: async (store) => restore(store, await backUp(store)),
 };
 
 test("every state that the app's actions reach comes back whole on another device", async () => {
@@ -99,7 +99,7 @@ test("every state that the app's actions reach comes back whole on another devic
       fc.boolean(),
       fc.boolean(),
       async (steps, fromHasMd5, toHasMd5) => {
-        const [from, to] = [await launchTracker(), await launchTracker()];
+        const [from, to] = [await launchStore(), await launchStore()];
         if (!fromHasMd5) from.device.disk.documents.md5 = null;
         if (!toHasMd5) to.device.disk.documents.md5 = null;
         await addVehicleWithFiles(from);
@@ -117,7 +117,7 @@ test("every state that the app's actions reach comes back whole on another devic
 });
 
 test("a cut or altered archive is refused, or restores only what is right", async () => {
-  const source = await launchTracker();
+  const source = await launchStore();
   await addVehicleWithFiles(source, "AB123CD", trickyFile(pdfBytes(), 3).subarray(0, 600));
   await addVehicleWithFiles(source, "ZZ999");
   const truth = contentsOf(source);
@@ -143,11 +143,11 @@ test("a cut or altered archive is refused, or restores only what is right", asyn
       if (how === "drop")
         bytes = Buffer.concat([bytes.subarray(0, at), bytes.subarray(at + value)]);
 
-      const target = await launchTracker();
+      const target = await launchStore();
       if (!hasMd5) target.device.disk.documents.md5 = null;
       const problems = await restore(target, bytes).catch((error) => error);
       if (!Array.isArray(problems)) {
-        expect(problems).toBeInstanceOf(InvalidBackup);
+        expect(problems).toBeInstanceOf(InvalidBackupError);
         expect(household(target).vehicles).toEqual([]);
         outcomes.refused++;
         return;

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 
 import { createMemoryDevice } from "@tests/stand-ins/memory-device";
-import { contentsOf, household, launchTracker, restore } from "@tests/support/tracker";
+import { contentsOf, household, launchStore, restore } from "@tests/support/store";
 
 // Each folder holds what a released version wrote. These files must never be changed.
 const RELEASED = "tests/fixtures/released";
@@ -17,15 +17,15 @@ describe.each(readdirSync(RELEASED))("version %s", (version) => {
     for (const [address, base64] of Object.entries<string>(files)) {
       device.disk.contents.set(address, Buffer.from(base64, "base64"));
     }
-    const tracker = await launchTracker(device);
-    expect(contentsOf(tracker)).toMatchObject(contents);
-    await tracker.repository.undoRestore();
-    expect(household(tracker).vehicles).toMatchObject([{ plate: "UNDO1" }]);
+    const store = await launchStore(device);
+    expect(contentsOf(store)).toMatchObject(contents);
+    await store.repository.undoRestore();
+    expect(household(store).vehicles).toMatchObject([{ plate: "UNDO1" }]);
   });
 
   test("its backup restores whole", async () => {
-    const tracker = await launchTracker();
-    expect(await restore(tracker, read("backup.zip"))).toEqual([]);
-    expect(contentsOf(tracker)).toMatchObject(contents);
+    const store = await launchStore();
+    expect(await restore(store, read("backup.zip"))).toEqual([]);
+    expect(contentsOf(store)).toMatchObject(contents);
   });
 });

@@ -1,5 +1,5 @@
 import { fullDiskError, phone, resetPhone, saveDisk } from "@tests/stand-ins/native/phone";
-import { launchOnPhone } from "@tests/support/phone-tracker";
+import { launchOnPhone } from "@tests/support/phone-store";
 import { deadlineFields, jpegBytes, pdfBytes, vehicleFields } from "@tests/support/samples";
 import {
   addVehicleWithFiles,
@@ -7,11 +7,11 @@ import {
   contentsOf,
   household,
   importBytes,
-  launchTracker,
+  launchStore,
   restore,
   settle,
   storedPaths,
-} from "@tests/support/tracker";
+} from "@tests/support/store";
 
 /** Whether a step fails, given the number of steps since the fault began. */
 const FAULTS = {
@@ -23,43 +23,43 @@ const FAULTS = {
 let otherArchive: Buffer;
 
 const OPERATIONS = {
-  async "save a deadline"(tracker) {
-    const attached = await importBytes(tracker, "new.pdf", pdfBytes("new"));
-    const fields = deadlineFields(household(tracker).vehicles[0].id, { title: "New" });
-    await tracker.records
+  async "save a deadline"(store) {
+    const attached = await importBytes(store, "new.pdf", pdfBytes("new"));
+    const fields = deadlineFields(household(store).vehicles[0].id, { title: "New" });
+    await store.records
       .addDeadline(fields, [attached])
-      .finally(() => tracker.files.abandonFiles([attached.file.path]));
+      .finally(() => store.files.abandonFiles([attached.file.path]));
   },
-  async "replace a photo"(tracker) {
-    const { file } = await importBytes(tracker, "new.jpg", jpegBytes("new"));
-    await tracker.records.editVehicle(
-      household(tracker).vehicles[0].id,
+  async "replace a photo"(store) {
+    const { file } = await importBytes(store, "new.jpg", jpegBytes("new"));
+    await store.records.editVehicle(
+      household(store).vehicles[0].id,
       { photoPath: file.path },
       file,
     );
   },
-  "delete a vehicle": (tracker) => tracker.records.removeVehicle(household(tracker).vehicles[0].id),
+  "delete a vehicle": (store) => store.records.removeVehicle(household(store).vehicles[0].id),
   "back up": backUp,
-  restore: (tracker) => restore(tracker, otherArchive),
-  "undo a restore": (tracker) => tracker.repository.undoRestore(),
-  "discard the undo": (tracker) => tracker.repository.discardUndo(),
+  restore: (store) => restore(store, otherArchive),
+  "undo a restore": (store) => store.repository.undoRestore(),
+  "discard the undo": (store) => store.repository.discardUndo(),
 };
 
 /** The data and the data behind Undo restore, without the ids that differ between runs. */
 async function reopenedState() {
-  const tracker = await launchOnPhone();
-  expect(tracker.state.getState()).toMatchObject({ recovery: null, launchFailure: null });
+  const store = await launchOnPhone();
+  expect(store.state.getState()).toMatchObject({ recovery: null, launchFailure: null });
   const withoutIds = () =>
-    JSON.stringify(contentsOf(tracker), (key, value) => (/^id$|Id$/.test(key) ? undefined : value));
+    JSON.stringify(contentsOf(store), (key, value) => (/^id$|Id$/.test(key) ? undefined : value));
   const live = withoutIds();
-  let fileCount = household(tracker).files.length;
-  if (tracker.state.getState().snapshot.undo) {
-    await tracker.repository.undoRestore();
-    await settle(tracker);
-    fileCount += household(tracker).files.length;
+  let fileCount = household(store).files.length;
+  if (store.state.getState().snapshot.undo) {
+    await store.repository.undoRestore();
+    await settle(store);
+    fileCount += household(store).files.length;
   }
-  expect(storedPaths(tracker, "documents/data")).toHaveLength(fileCount);
-  expect(storedPaths(tracker, "cache/")).toEqual([]);
+  expect(storedPaths(store, "documents/data")).toHaveLength(fileCount);
+  expect(storedPaths(store, "cache/")).toEqual([]);
   return `${live} / ${withoutIds()}`;
 }
 
@@ -73,13 +73,13 @@ function injectFault(fault, firstStep: number) {
 }
 
 async function runWithFault(operation, fault, firstStep: number) {
-  const tracker = await launchOnPhone();
+  const store = await launchOnPhone();
   const stepsTaken = injectFault(fault, firstStep);
-  const succeeded = await operation(tracker).then(
+  const succeeded = await operation(store).then(
     () => true,
     () => false,
   );
-  await settle(tracker);
+  await settle(store);
   expect(phone.openHandles).toBe(0);
   return { steps: stepsTaken(), succeeded, state: await reopenedState() };
 }
@@ -127,11 +127,11 @@ test.each(Object.keys(FAULTS))(
     for (let firstStep = 0; firstStep < 8; firstStep++) {
       resetPhone();
       injectFault(FAULTS[faultName], firstStep);
-      let tracker = await launchTracker(device);
+      let store = await launchStore(device);
       phone.beforeWrite = () => {};
-      if (faultName === "the app is killed") tracker = await launchOnPhone();
-      await tracker.startup.launch();
-      await tracker.records.addVehicle(vehicleFields());
+      if (faultName === "the app is killed") store = await launchOnPhone();
+      await store.startup.launch();
+      await store.records.addVehicle(vehicleFields());
       expect(household(await launchOnPhone()).vehicles).toHaveLength(1);
     }
   },

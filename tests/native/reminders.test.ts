@@ -1,47 +1,47 @@
 import { Platform } from "react-native";
 
-import { plusDays } from "@/domain/calendar";
-import { remindersOffReason } from "@/store/selectors";
+import { shiftDays } from "@/domain/calendar";
+import { selectRemindersOffReason } from "@/store/selectors";
 import { system } from "@tests/stand-ins/native/notifications";
 import { isAndroid, phone } from "@tests/stand-ins/native/phone";
 import { TODAY } from "@tests/support/now";
-import { launchOnPhone } from "@tests/support/phone-tracker";
+import { launchOnPhone } from "@tests/support/phone-store";
 import { deadlineFields, vehicleFields } from "@tests/support/samples";
-import { backUp, restore, settle } from "@tests/support/tracker";
+import { backUp, restore, settle } from "@tests/support/store";
 
 const HOUR = 3_600_000;
 const moveClockTo = (iso: string) => jest.setSystemTime(Date.parse(iso));
 
 async function withDeadlines(...deadlines: object[]) {
   phone.permission = "granted";
-  const tracker = await launchOnPhone();
-  const vehicleId = await tracker.records.addVehicle(vehicleFields());
+  const store = await launchOnPhone();
+  const vehicleId = await store.records.addVehicle(vehicleFields());
   const ids = [];
   for (const changes of deadlines)
-    ids.push(await tracker.records.addDeadline(deadlineFields(vehicleId, changes)));
-  await settle(tracker);
-  return { ...tracker, ids, vehicleId };
+    ids.push(await store.records.addDeadline(deadlineFields(vehicleId, changes)));
+  await settle(store);
+  return { ...store, ids, vehicleId };
 }
 
 const many = (count: number) =>
-  Array.from({ length: count }, (_, index) => ({ dueDate: plusDays(TODAY, 40 + 5 * index) }));
-const status = (tracker) => tracker.state.getState().reminders;
+  Array.from({ length: count }, (_, index) => ({ dueDate: shiftDays(TODAY, 40 + 5 * index) }));
+const status = (store) => store.state.getState().reminders;
 
-async function callsDuring(tracker, work) {
+async function callsDuring(store, work) {
   const calls = [];
   phone.beforeNotificationCall = (call) => void calls.push(call);
   await work();
-  await settle(tracker);
+  await settle(store);
   return calls;
 }
 
 describe("text", () => {
   test("stays true when read later, hides amounts and notes, and marks the last reminder", async () => {
-    const tracker = await withDeadlines({
+    const store = await withDeadlines({
       dueDate: "2027-06-15",
       reminderOffsetsDays: [7, 0],
       amount: 412.5,
-      notes: "Secret",
+      local: "Secret",
     });
     const texts = () =>
       system.upcoming().map(({ content }) => `${content.title} | ${content.body}`);
@@ -49,9 +49,9 @@ describe("text", () => {
       "Insurance due in 7 days · AB123CD | Fiat Panda. Due Tue 15 Jun.",
       "Insurance due today · AB123CD | Fiat Panda. Due Tue 15 Jun. This is the last reminder.",
     ]);
-    await tracker.reminders.setRemindWhenOverdue(true);
-    await tracker.records.editVehicle(tracker.vehicleId, { plate: "NEW1" });
-    await settle(tracker);
+    await store.reminders.setRemindWhenOverdue(true);
+    await store.records.editVehicle(store.vehicleId, { plate: "NEW1" });
+    await settle(store);
     expect(texts().slice(1)).toEqual([
       "Insurance due today · NEW1 | Fiat Panda. Due Tue 15 Jun.",
       "Insurance 1 day overdue · NEW1 | Fiat Panda. Was due Tue 15 Jun.",
@@ -114,10 +114,10 @@ test("each sound has its own channel, and none is really silent", async () => {
 
 describe("sync", () => {
   test("an edit makes only the calls that it needs", async () => {
-    const tracker = await withDeadlines(...many(30));
-    const [id] = tracker.ids;
-    const edit = (changes) => callsDuring(tracker, () => tracker.records.editDeadline(id, changes));
-    expect(await edit({ notes: "Paid" })).toEqual(["list"]);
+    const store = await withDeadlines(...many(30));
+    const [id] = store.ids;
+    const edit = (changes) => callsDuring(store, () => store.records.editDeadline(id, changes));
+    expect(await edit({ local: "Paid" })).toEqual(["list"]);
     expect(await edit({ reminderOffsetsDays: [30, 7, 2, 0] })).toEqual([
       "list",
       `cancel ${id}:1`,
@@ -134,26 +134,26 @@ describe("sync", () => {
   });
 
   test("one failing call does not stop the batch, is reported, and is made up for", async () => {
-    const tracker = await withDeadlines();
+    const store = await withDeadlines();
     phone.beforeNotificationCall = (call) => {
       if (call.endsWith(":7")) throw new Error("refused");
     };
-    await tracker.records.addDeadline(deadlineFields(tracker.vehicleId));
-    await settle(tracker);
+    await store.records.addDeadline(deadlineFields(store.vehicleId));
+    await settle(store);
     expect([
       system.upcoming().length,
-      tracker.state.getState().notes.scheduled.length,
-      status(tracker).hasFailed,
+      store.state.getState().local.scheduled.length,
+      status(store).hasFailed,
     ]).toEqual([3, 3, true]);
-    await callsDuring(tracker, tracker.reminders.refresh);
-    expect([system.upcoming().length, status(tracker).hasFailed]).toEqual([4, false]);
+    await callsDuring(store, store.reminders.refresh);
+    expect([system.upcoming().length, status(store).hasFailed]).toEqual([4, false]);
   });
 
   test("a reminder that is seconds away is left alone", async () => {
-    const tracker = await withDeadlines({ dueDate: "2027-01-07", reminderOffsetsDays: [0] });
+    const store = await withDeadlines({ dueDate: "2027-01-07", reminderOffsetsDays: [0] });
     moveClockTo("2027-01-07T07:59:58Z");
     expect(
-      (await callsDuring(tracker, tracker.reminders.refresh)).filter((call) =>
+      (await callsDuring(store, store.reminders.refresh)).filter((call) =>
         /^(cancel|schedule)/.test(call),
       ),
     ).toEqual([]);
@@ -162,62 +162,62 @@ describe("sync", () => {
 
   test("Android keeps a late reminder for a day, outside every count, unless it is edited", async () => {
     const late = { dueDate: "2027-01-07", reminderOffsetsDays: [0] };
-    const tracker = await withDeadlines(late, late, ...many(20));
-    const isPending = () => tracker.ids.slice(0, 2).map((id) => phone.pending.has(`${id}:0`));
+    const store = await withDeadlines(late, late, ...many(20));
+    const isPending = () => store.ids.slice(0, 2).map((id) => phone.pending.has(`${id}:0`));
     moveClockTo("2027-01-07T08:10:00Z");
-    await tracker.reminders.refresh();
+    await store.reminders.refresh();
     expect(isPending()).toEqual([isAndroid, isAndroid]);
-    expect([system.upcoming().length, tracker.state.getState().notes.scheduled.length]).toEqual([
+    expect([system.upcoming().length, store.state.getState().local.scheduled.length]).toEqual([
       60, 60,
     ]);
-    await callsDuring(tracker, () =>
-      tracker.records.editDeadline(tracker.ids[0], { reminderTime: "08:00" }),
+    await callsDuring(store, () =>
+      store.records.editDeadline(store.ids[0], { reminderTime: "08:00" }),
     );
     expect(isPending()).toEqual([false, isAndroid]);
     jest.setSystemTime(Date.now() + 24 * HOUR);
-    await tracker.reminders.syncIfStale();
+    await store.reminders.syncIfStale();
     expect(isPending()).toEqual([false, false]);
   });
 
   test("flying east reschedules, and names the deadline whose reminder was skipped", async () => {
     phone.zone = "America/New_York";
-    const tracker = await withDeadlines(
+    const store = await withDeadlines(
       { dueDate: "2027-01-07", reminderOffsetsDays: [1, 0] },
       { dueDate: "2027-02-01", reminderOffsetsDays: [0] },
     );
     expect(system.upcomingTimes()[0]).toBe("2027-01-06T14:00:00.000Z");
     phone.zone = "Europe/Rome";
-    await callsDuring(tracker, tracker.startup.readClock);
+    await callsDuring(store, store.startup.readClock);
     expect(system.upcomingTimes()).toEqual([
       "2027-01-07T08:00:00.000Z",
       "2027-02-01T08:00:00.000Z",
     ]);
-    expect((await launchOnPhone()).state.getState().notes.skippedByZone).toEqual([tracker.ids[0]]);
+    expect((await launchOnPhone()).state.getState().local.skippedByZone).toEqual([store.ids[0]]);
   });
 
   test("completing, deleting and restoring clear reminders that are already shown", async () => {
-    const tracker = await withDeadlines(
+    const store = await withDeadlines(
       ...Array(3).fill({ dueDate: "2027-01-07", reminderOffsetsDays: [0] }),
     );
     moveClockTo("2027-01-07T09:00:00Z");
     system.deliver();
-    const shownAfter = async (work) => (await callsDuring(tracker, work)) && phone.shown.size;
-    expect(await shownAfter(tracker.reminders.refresh)).toBe(3);
-    expect(await shownAfter(() => tracker.records.completeDeadline(tracker.ids[0], TODAY))).toBe(2);
-    expect(await shownAfter(() => tracker.records.removeDeadline(tracker.ids[1]))).toBe(1);
-    expect(await shownAfter(async () => restore(tracker, await backUp(tracker)))).toBe(0);
+    const shownAfter = async (work) => (await callsDuring(store, work)) && phone.shown.size;
+    expect(await shownAfter(store.reminders.refresh)).toBe(3);
+    expect(await shownAfter(() => store.records.completeDeadline(store.ids[0], TODAY))).toBe(2);
+    expect(await shownAfter(() => store.records.removeDeadline(store.ids[1]))).toBe(1);
+    expect(await shownAfter(async () => restore(store, await backUp(store)))).toBe(0);
   });
 });
 
 describe("permission", () => {
-  const offReason = (tracker) => remindersOffReason(tracker.state.getState());
+  const offReason = (store) => selectRemindersOffReason(store.state.getState());
 
   test("a new owner is not accused, is asked once, and a grant in the settings is noticed", async () => {
     phone.answerToPrompt = "denied";
-    const tracker = await launchOnPhone();
-    expect([offReason(tracker), phone.prompts]).toEqual([null, 0]);
-    await tracker.reminders.askOnce();
-    expect([offReason(tracker), phone.prompts]).toEqual(["blocked", 1]);
+    const store = await launchOnPhone();
+    expect([offReason(store), phone.prompts]).toEqual([null, 0]);
+    await store.reminders.askOnce();
+    expect([offReason(store), phone.prompts]).toEqual(["blocked", 1]);
     phone.permission = "unasked";
     const next = await launchOnPhone();
     await next.reminders.askOnce();

@@ -1,50 +1,50 @@
-import { plusDays } from "@/domain/calendar";
+import { shiftDays } from "@/domain/calendar";
 import { system } from "@tests/stand-ins/native/notifications";
 import { isAndroid, phone } from "@tests/stand-ins/native/phone";
-import { launchOnPhone } from "@tests/support/phone-tracker";
+import { launchOnPhone } from "@tests/support/phone-store";
 import { createRandom, type Random } from "@tests/support/random";
 import { oracleReminders, ZONES } from "@tests/support/reminder-oracle";
 import { deadlineFields, vehicleFields } from "@tests/support/samples";
-import { household, settle } from "@tests/support/tracker";
+import { household, settle } from "@tests/support/store";
 
 const MINUTE = 60_000;
 const DAY = 1_440 * MINUTE;
 const YEARS = 3;
 
 const ruleFrom = (random: Random, today: string) => ({
-  dueDate: plusDays(today, random.pick([random.between(-3, 5), random.between(0, 400)])),
+  dueDate: shiftDays(today, random.pick([random.between(-3, 5), random.between(0, 400)])),
   reminderOffsetsDays: [365, 30, 7, 1, 0].filter(() => random.chance(0.8)),
   reminderTime: random.pick(["00:00", "02:30", "09:00", "09:00", "23:45"]),
 });
 
 /** What happens to the app. Edits are not awaited, so that their syncs overlap. */
-function eventsFor(world: { tracker }, random: Random, vehicleId: string) {
-  const today = () => world.tracker.state.getState().today;
+function eventsFor(world: { store }, random: Random, vehicleId: string) {
+  const today = () => world.store.state.getState().today;
   const onSome = (status: string, act) => () => {
     const deadline = random.pick(
-      household(world.tracker).deadlines.filter((one) => one.status === status),
+      household(world.store).deadlines.filter((one) => one.status === status),
     );
     if (deadline)
-      act(world.tracker.records, deadline.id).catch((error) =>
+      act(world.store.records, deadline.id).catch((error) =>
         expect(error.message).toMatch("no longer exists"),
       );
   };
   const foreground = () => {
-    world.tracker.startup.readClock();
-    void world.tracker.reminders.refresh();
+    world.store.startup.readClock();
+    void world.store.reminders.refresh();
   };
   const tick = () => {
-    world.tracker.startup.readClock();
-    void world.tracker.reminders.syncIfStale();
+    world.store.startup.readClock();
+    void world.store.reminders.syncIfStale();
   };
   async function moveClock(milliseconds: number, then: () => void) {
-    await settle(world.tracker);
+    await settle(world.store);
     jest.setSystemTime(Date.now() + milliseconds);
     system.deliver(isAndroid ? random.between(0, 90) * MINUTE : 0);
     then();
   }
   const add = () =>
-    void world.tracker.records.addDeadline(deadlineFields(vehicleId, ruleFrom(random, today())));
+    void world.store.records.addDeadline(deadlineFields(vehicleId, ruleFrom(random, today())));
   return [
     add,
     add,
@@ -53,7 +53,7 @@ function eventsFor(world: { tracker }, random: Random, vehicleId: string) {
     onSome("open", (records, id) => records.completeDeadline(id, today())),
     onSome("completed", (records, id) => records.reopenDeadline(id)),
     onSome("open", (records, id) => records.removeDeadline(id)),
-    () => void world.tracker.reminders.setRemindWhenOverdue(random.chance(0.3)),
+    () => void world.store.reminders.setRemindWhenOverdue(random.chance(0.3)),
     () => moveClock(random.between(1, 30 * 1_440) * MINUTE, foreground),
     () => moveClock(random.between(1, 1_440) * MINUTE, tick),
     () => moveClock(-random.between(1, 2_880) * MINUTE, random.pick([foreground, tick])),
@@ -66,9 +66,9 @@ function eventsFor(world: { tracker }, random: Random, vehicleId: string) {
       foreground();
     },
     async () => {
-      await settle(world.tracker);
+      await settle(world.store);
       system.forceStop();
-      world.tracker = await launchOnPhone();
+      world.store = await launchOnPhone();
     },
   ];
 }
@@ -77,12 +77,8 @@ test.each([1, 2, 3])(
   `seed %i: through ${YEARS} years, the system holds what the oracle expects`,
   async (seed) => {
     const random = createRandom(seed);
-    const world = { tracker: await launchOnPhone() };
-    const events = eventsFor(
-      world,
-      random,
-      await world.tracker.records.addVehicle(vehicleFields()),
-    );
+    const world = { store: await launchOnPhone() };
+    const events = eventsFor(world, random, await world.store.records.addVehicle(vehicleFields()));
     const seen = { cut: 0, failures: 0 };
 
     for (const end = Date.now() + YEARS * 365 * DAY; Date.now() < end;) {
@@ -91,15 +87,15 @@ test.each([1, 2, 3])(
         if (random.chance(failureRate)) throw new Error("The native call failed.");
       };
       for (let burst = random.between(1, 4); burst > 0; burst--) await random.pick(events)();
-      await settle(world.tracker);
+      await settle(world.store);
       phone.beforeNotificationCall = () => {};
       // The list may be wrong only while the app says so. The owner then taps Try again.
-      if (world.tracker.state.getState().reminders.hasFailed) {
+      if (world.store.state.getState().reminders.hasFailed) {
         seen.failures++;
-        await world.tracker.reminders.refresh();
+        await world.store.reminders.refresh();
       }
 
-      const { deadlines, settings } = household(world.tracker);
+      const { deadlines, settings } = household(world.store);
       const expected = oracleReminders(
         deadlines,
         settings.remindWhenOverdue,
@@ -118,7 +114,7 @@ test.each([1, 2, 3])(
           .map(({ fireAt, id, offset }) => `${fireAt} ${id} ${offset}`)
           .sort(),
       );
-      expect(world.tracker.state.getState().reminders).toMatchObject({
+      expect(world.store.state.getState().reminders).toMatchObject({
         hasFailed: false,
         waiting: Math.max(0, expected.length - 60),
       });

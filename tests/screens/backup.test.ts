@@ -101,7 +101,7 @@ test("lost records lead to the recovery screen, where the spare copy or a backup
 
 test("a crash while drawing offers a retry", async () => {
   const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
-  const broken = jest.spyOn(agenda, "agendaOf").mockImplementation(() => {
+  const broken = jest.spyOn(agenda, "getAgenda").mockImplementation(() => {
     throw new Error("A fault");
   });
   await openApp(familyHousehold());

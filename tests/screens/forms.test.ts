@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { fullDiskError, isAndroid, outsideFile, phone } from "@tests/stand-ins/native/phone";
+import { fullDiskError, isAndroid, pickedFile, phone } from "@tests/stand-ins/native/phone";
 import { dueIn, householdWith } from "@tests/support/households";
 import { jpegBytes, pdfBytes, sampleVehicle } from "@tests/support/samples";
 import {
@@ -28,7 +28,7 @@ test("a double tap on Save saves once", async () => {
   const save = screen.getByRole("button", { name: "Save" });
   await act(async () => [save, save].forEach((button) => fireEvent.press(button)));
   await wait();
-  expect([currentPath(), phone.tracker.state.getState().snapshot.commit]).toEqual(["/vehicle", 2]);
+  expect([currentPath(), phone.store.state.getState().snapshot.commit]).toEqual(["/vehicle", 2]);
 });
 
 test("an edited vehicle does not collide with its own plate", async () => {
@@ -117,7 +117,7 @@ test("a denied camera is explained, and files can still be chosen, up to ten", a
     "ending %s, the form comes back with its text, its files and the new photo",
     async (_what, comeBack) => {
       const endPick = await startPick("Take photo");
-      phone.interruptedPick = [outsideFile("camera.jpg", jpegBytes())];
+      phone.interruptedPick = [pickedFile("camera.jpg", jpegBytes())];
       await comeBack();
       expect(screen.getByLabelText("Notes").props.value).toBe("Half typed");
       await press("Take photo");

@@ -1,4 +1,4 @@
-import type { OutsideFile } from "@/platform/disk.types";
+import type { PickedFile } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import type { OutgoingFile } from "@/platform/sharing.types";
 import { nextId } from "@tests/support/ids";
@@ -14,10 +14,10 @@ export interface MemoryDevice extends Device {
   time: { now: number; zone: string };
   beforeWrite: BeforeWrite;
   /** What the next picker returns. */
-  picks: OutsideFile[];
+  picks: PickedFile[];
   shared: OutgoingFile[];
   /** Puts a file outside app storage, as if a picker had returned it. */
-  outsideFile(name: string, bytes: Uint8Array): OutsideFile;
+  pickedFile(name: string, bytes: Uint8Array): PickedFile;
 }
 
 /** A phone in memory. Given an earlier one, it starts with a copy of that one's storage. */
@@ -43,7 +43,7 @@ export function createMemoryDevice(earlier?: MemoryDevice): MemoryDevice {
     printer: {
       inlineImage: async (uri) =>
         `data:image/jpeg;base64,${device.disk.contents.get(uri).toString("base64")}`,
-      print: async (html) => device.outsideFile("sheet.pdf", Buffer.from(html)).uri,
+      print: async (html) => device.pickedFile("sheet.pdf", Buffer.from(html)).uri,
     },
     picks: [],
     pickers: {
@@ -57,7 +57,7 @@ export function createMemoryDevice(earlier?: MemoryDevice): MemoryDevice {
     },
     shared: [],
     sharing: { share: async (file) => void device.shared.push(file), pickFolder: null },
-    outsideFile(name, bytes) {
+    pickedFile(name, bytes) {
       const uri = `outside/${nextId()}`;
       device.disk.contents.set(uri, Buffer.from(bytes));
       return { uri, name, size: bytes.length };

@@ -36,7 +36,7 @@ export function createMemoryDisk(beforeWrite: BeforeWrite, contents = new Map())
       const inside = [...contents.keys()].filter((address) => address.startsWith(prefix));
       return [...new Set(inside.map((address) => address.slice(prefix.length).split("/")[0]))];
     },
-    sizeOf: async (path) => contents.get(`${root}/${path}`)?.length ?? null,
+    getSize: async (path) => contents.get(`${root}/${path}`)?.length ?? null,
     async openSource(path) {
       const bytes = bytesAt(`${root}/${path}`);
       return {
@@ -70,7 +70,7 @@ export function createMemoryDisk(beforeWrite: BeforeWrite, contents = new Map())
         contents.delete(address);
       }
     },
-    addressOf: async (path) =>
+    getUri: async (path) =>
       contents.has(`${root}/${path}`) ? { uri: `${root}/${path}`, release() {} } : null,
   });
 

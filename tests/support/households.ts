@@ -1,4 +1,4 @@
-import { plusDays } from "@/domain/calendar";
+import { shiftDays } from "@/domain/calendar";
 import { EMPTY_HOUSEHOLD, type Household } from "@/domain/household";
 import type { Attachment, Deadline, Vehicle } from "@/domain/records";
 import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES, type DeadlineType } from "@/registry/deadline-types";
@@ -36,7 +36,7 @@ export const dueIn = (
   sampleDeadline(vehicle.id, {
     type,
     title: DEADLINE_TYPE_LABELS[type],
-    dueDate: plusDays(TODAY, days),
+    dueDate: shiftDays(TODAY, days),
     ...changes,
   });
 
@@ -59,7 +59,7 @@ export function familyHousehold(): Household {
     year: 2021,
     mileageKm: 12_300,
   });
-  const done = (days: number, amount: number) => ({ completedAt: plusDays(TODAY, days), amount });
+  const done = (days: number, amount: number) => ({ completedAt: shiftDays(TODAY, days), amount });
   return householdWith(
     [panda, octavia, vespa],
     [
@@ -108,7 +108,7 @@ export function generatedHousehold({
     return dueIn(vehicles[index % vehicles.length], random.pick(DEADLINE_TYPES), days, {
       amount: random.between(2_000, 90_000) / 100,
       notes: random.chance(0.3) ? "Paid by bank transfer; the receipt is attached." : null,
-      completedAt: isCompleted ? plusDays(TODAY, days) : null,
+      completedAt: isCompleted ? shiftDays(TODAY, days) : null,
       reminderOffsetsDays: [random.between(31, 90), 30, 7, 1, 0],
       reminderTime: random.pick(["07:30", "09:00", "18:45"]),
     });

@@ -49,11 +49,11 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 }));
 
 // A test can start several processes, and modules load only once.
-jest.mock("@/providers/app-tracker", () => ({
-  get appTracker() {
+jest.mock("@/providers/app-store", () => ({
+  get appStore() {
     const { device } = require("@/platform/device");
-    return (require("@tests/stand-ins/native/phone").phone.tracker ??=
-      require("@/store/tracker").createTracker(device));
+    return (require("@tests/stand-ins/native/phone").phone.store ??=
+      require("@/store/create-store").createAppStore(device));
   },
 }));
 

@@ -18,7 +18,7 @@ function clockFace(instant: number, timeZone: string) {
 }
 
 /** Tries every offset that a zone can have. A time that never shows takes the day before's offset. */
-function instantOf(wall: number, zone: string) {
+function toInstant(wall: number, zone: string) {
   const key = `${zone} ${wall}`;
   if (!instants.has(key)) {
     let instant = wall - 14 * HOUR;
@@ -44,7 +44,7 @@ export function oracleReminders(
       [...reminderOffsetsDays, ...(remindWhenOverdue ? [-1, -7, -30] : [])].map((offset) => ({
         id,
         offset,
-        fireAt: instantOf(Date.parse(`${dueDate}T${reminderTime}Z`) - offset * 24 * HOUR, zone),
+        fireAt: toInstant(Date.parse(`${dueDate}T${reminderTime}Z`) - offset * 24 * HOUR, zone),
       })),
     )
     .filter(({ fireAt }) => fireAt > now)

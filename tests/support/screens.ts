@@ -4,7 +4,7 @@ import { AppState } from "react-native";
 
 import type { Household } from "@/domain/household";
 import { RECORDS_KEY } from "@/storage/stored-value";
-import { endProcess, isAndroid, outsideFile, phone } from "@tests/stand-ins/native/phone";
+import { endProcess, isAndroid, pickedFile, phone } from "@tests/stand-ins/native/phone";
 import { androidPicker } from "@tests/stand-ins/native/views";
 
 import { storedText } from "./households";
@@ -70,7 +70,7 @@ export async function pickDateTime(label: string, value: string) {
 }
 
 export async function pickFiles(buttonName: string, files: Record<string, Uint8Array>) {
-  phone.picks.push(Object.entries(files).map(([name, bytes]) => outsideFile(name, bytes)));
+  phone.picks.push(Object.entries(files).map(([name, bytes]) => pickedFile(name, bytes)));
   await press(buttonName);
 }
 

@@ -6,7 +6,7 @@ import { join } from "node:path";
 
 import { createRandom } from "@tests/support/random";
 import { pdfBytes } from "@tests/support/samples";
-import { addVehicleWithFiles, backUp, launchTracker } from "@tests/support/tracker";
+import { addVehicleWithFiles, backUp, launchStore } from "@tests/support/store";
 
 const READERS = [
   ["unzip", "-tq"],
@@ -15,16 +15,16 @@ const READERS = [
 ];
 
 async function main() {
-  const tracker = await launchTracker();
-  const nestedZip = await backUp(tracker);
+  const store = await launchStore();
+  const nestedZip = await backUp(store);
   await addVehicleWithFiles(
-    tracker,
+    store,
     "TÖLAB123",
     Buffer.concat([pdfBytes(), nestedZip, createRandom(1).bytes(3_000_000)]),
   );
   const folder = mkdtempSync(join(tmpdir(), "zip-tools-"));
   const archive = join(folder, "backup.zip");
-  writeFileSync(archive, await backUp(tracker));
+  writeFileSync(archive, await backUp(store));
   for (const [program, ...options] of READERS) {
     const report = execFileSync(program, [...options, archive], { encoding: "utf8" });
     if (/warning|errors?:/i.test(report)) throw new Error(report);

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { goTo } from "@/navigation/routes";
 import { Card } from "@/components/ui/card";
 import { Touchable } from "@/components/ui/touchable";
-import { useHousehold } from "@/hooks/use-tracker";
+import { useHousehold } from "@/hooks/use-store";
 
 import { AttachmentRow } from "./attachment-row";
 

@@ -4,7 +4,7 @@ import { useEffect, useRef, type ReactElement } from "react";
 import { WebView } from "react-native-webview";
 
 import pdfPage from "@assets/generated/pdf-page.html";
-import { logFailure } from "@/lib/refusal";
+import { logError } from "@/lib/errors";
 import { isPdfError, type PageCommand } from "@/pdf-page/messages";
 
 import type { ViewerProps } from "./viewer.types";
@@ -36,7 +36,7 @@ export function PdfViewer({ uri, label, zoom, onError }: ViewerProps): ReactElem
   }
 
   function fail(cause?: unknown): void {
-    logFailure("Showing a PDF", cause);
+    logError("Showing a PDF", cause);
     onError("undisplayable");
   }
 

@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement } from "react";
 
 import pdfPage from "@assets/generated/pdf-page.html";
 import { isPdfError, type PageCommand } from "@/pdf-page/messages";
-import { blobAt } from "@/platform/browser-blob";
+import { fetchBlob } from "@/platform/browser-blob";
 
 import type { ViewerProps } from "./viewer.types";
 
@@ -21,7 +21,7 @@ export function PdfViewer({ uri, label, zoom, onError }: ViewerProps): ReactElem
       if (source !== frame.current?.contentWindow) return;
       if (isPdfError(data)) onError(data);
       if (data === "ready")
-        blobAt(uri).then(
+        fetchBlob(uri).then(
           (blob) => send({ blob, open: true }),
           () => onError("missing"),
         );

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
-import { useFileAddress } from "@/hooks/use-file-address";
+import { useFileUri } from "@/hooks/use-file-uri";
 import { mergeClasses } from "@/theme/merge-classes";
 
 interface StoredImageProps {
@@ -14,7 +14,7 @@ interface StoredImageProps {
 }
 
 export function StoredImage({ path, label, className }: StoredImageProps): ReactElement {
-  const uri = useFileAddress(path);
+  const uri = useFileUri(path);
   const [failedUri, setFailedUri] = useState<string | null>(null);
   return (
     <View

@@ -8,12 +8,12 @@ import { runOrAlert, confirm } from "@/components/ui/dialog";
 import { DetailRow, Card } from "@/components/ui/card";
 import { Tag } from "@/components/ui/tag";
 import { showToast } from "@/components/ui/toast";
-import { describeSize } from "@/domain/household";
+import { formatRecordCounts } from "@/domain/household";
 import { formatInstant } from "@/domain/wall-clock";
-import { useTracker, useTrackerState } from "@/hooks/use-tracker";
+import { useAppStore, useStoreState } from "@/hooks/use-store";
 import { formatBytes } from "@/lib/format";
 import type { Snapshot } from "@/storage/snapshot";
-import { isBackupCurrent, lastBackupOf } from "@/store/selectors";
+import { selectIsBackupCurrent, selectLastBackup } from "@/store/selectors";
 
 import { startBackup } from "./backup-flow";
 import { RestoreButton } from "./restore-button";
@@ -25,8 +25,8 @@ function UndoCard({
   undo: NonNullable<Snapshot["undo"]>;
   zone: string;
 }): ReactElement {
-  const { repository } = useTracker();
-  const contents = `${describeSize(undo.vehicles, undo.deadlines)}, as of ${formatInstant(undo.changedAt, zone)}`;
+  const { repository } = useAppStore();
+  const contents = `${formatRecordCounts(undo.vehicles, undo.deadlines)}, as of ${formatInstant(undo.changedAt, zone)}`;
 
   async function undoRestore(): Promise<void> {
     const body = `This brings back ${contents}. What you have now is kept in its place, so you can switch back.`;
@@ -67,11 +67,11 @@ function UndoCard({
 }
 
 export function BackupCard(): ReactElement {
-  const tracker = useTracker();
-  const last = useTrackerState(lastBackupOf);
-  const isCurrent = useTrackerState(isBackupCurrent);
-  const undo = useTrackerState((state) => state.snapshot?.undo);
-  const zone = useTrackerState((state) => state.zone);
+  const store = useAppStore();
+  const last = useStoreState(selectLastBackup);
+  const isCurrent = useStoreState(selectIsBackupCurrent);
+  const undo = useStoreState((state) => state.snapshot?.undo);
+  const zone = useStoreState((state) => state.zone);
   return (
     <>
       <Card title="Backup" className="gap-3">
@@ -93,7 +93,7 @@ export function BackupCard(): ReactElement {
           label="Create backup"
           icon={Archive}
           variant="primary"
-          onPress={() => startBackup(tracker)}
+          onPress={() => startBackup(store)}
         />
         <RestoreButton />
       </Card>

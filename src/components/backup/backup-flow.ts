@@ -2,33 +2,33 @@ import { showDialog, runOrAlert, showAlert } from "@/components/ui/dialog";
 import { withProgress } from "@/components/ui/progress-dialog";
 import { showToast } from "@/components/ui/toast";
 import { formatBytes } from "@/lib/format";
-import { messageOf } from "@/lib/refusal";
-import { Cancelled } from "@/services/backup/job";
-import { withAddress } from "@/storage/file-store";
+import { getErrorMessage } from "@/lib/errors";
+import { CancelledError } from "@/services/backup/job";
+import { withFileUri } from "@/storage/file-store";
 import type { CreatedBackup } from "@/store/backup-actions";
-import type { Tracker } from "@/store/tracker";
+import type { AppStore } from "@/store/create-store";
 
 import { acceptProblems } from "./file-problems";
 
 type Way = "share" | "folder";
 
 /** True once the owner is known to have the file. */
-async function handOver(
-  { device: { disk, sharing } }: Tracker,
+async function exportBackup(
+  { device: { disk, sharing } }: AppStore,
   backup: CreatedBackup,
 ): Promise<boolean> {
   const { pickFolder } = sharing;
   const { name } = backup;
 
   const send = (way: Way): Promise<boolean> =>
-    withAddress(disk.cache, backup.path, async (uri) => {
+    withFileUri(disk.cache, backup.path, async (uri) => {
       const file = { uri, name, mimeType: "application/zip" };
       if (way === "share") await sharing.share(file);
       const folder = way === "folder" ? await pickFolder?.() : null;
       if (folder) await withProgress("Saving the backup", () => folder.save(file), false);
       return Boolean(folder);
     }).catch(async (error: unknown) => {
-      await showAlert("The file was not handed over", messageOf(error));
+      await showAlert("The file was not handed over", getErrorMessage(error));
       return false;
     });
 
@@ -55,26 +55,26 @@ async function handOver(
   return false;
 }
 
-async function backUp(tracker: Tracker): Promise<void> {
-  const { backups } = tracker;
+async function backUp(store: AppStore): Promise<void> {
+  const { backups } = store;
   const problems = await withProgress("Checking your files", backups.checkFiles);
   if (!(await acceptProblems(problems, "Back up the rest"))) return;
   const backup = await withProgress("Creating the backup", (job) => backups.create(problems, job));
-  if (!(await handOver(tracker, backup))) return;
-  await backups.countAsSaved(backup);
+  if (!(await exportBackup(store, backup))) return;
+  await backups.markSaved(backup);
   showToast("Backup saved");
 }
 
 let isRunning = false;
 
-export function startBackup(tracker: Tracker): void {
+export function startBackup(store: AppStore): void {
   if (isRunning) return;
   isRunning = true;
   runOrAlert("No backup was made", async () => {
     try {
-      await backUp(tracker);
+      await backUp(store);
     } catch (error) {
-      if (!(error instanceof Cancelled)) throw error;
+      if (!(error instanceof CancelledError)) throw error;
     } finally {
       isRunning = false;
     }

@@ -1,6 +1,6 @@
 import { AppText } from "@/components/ui/app-text";
 import { confirm } from "@/components/ui/dialog";
-import { countOf, formatCount } from "@/lib/format";
+import { pluralize, formatCount } from "@/lib/format";
 import type { FileProblem } from "@/services/backup/job";
 
 const MAX_NAMED = 50;
@@ -15,7 +15,7 @@ export async function acceptProblems(
   const rest =
     problems.length > MAX_NAMED ? [`And ${formatCount(problems.length - MAX_NAMED)} more.`] : [];
   return confirm({
-    title: `${countOf(problems.length, "file")} cannot be read`,
+    title: `${pluralize(problems.length, "file")} cannot be read`,
     body: (
       <>
         {[...named, ...rest].map((sentence, index) => (

@@ -6,21 +6,21 @@ import { Button } from "@/components/ui/button";
 import { AppText } from "@/components/ui/app-text";
 import { showDialog, confirm, showAlert } from "@/components/ui/dialog";
 import { withProgress } from "@/components/ui/progress-dialog";
-import { describeSize, type Household } from "@/domain/household";
-import { useExclusiveTask } from "@/hooks/use-exclusive-task";
-import { useTracker } from "@/hooks/use-tracker";
-import { countOf } from "@/lib/format";
-import { messageOf } from "@/lib/refusal";
+import { formatRecordCounts, type Household } from "@/domain/household";
+import { useAsyncAction } from "@/hooks/use-async-action";
+import { useAppStore } from "@/hooks/use-store";
+import { pluralize } from "@/lib/format";
+import { getErrorMessage } from "@/lib/errors";
 import type { InspectedBackup } from "@/services/backup/inspect-backup";
-import { Cancelled, InvalidBackup } from "@/services/backup/job";
-import type { Tracker } from "@/store/tracker";
+import { CancelledError, InvalidBackupError } from "@/services/backup/job";
+import type { AppStore } from "@/store/create-store";
 
 import { acceptProblems } from "./file-problems";
 import { RestoreSummary } from "./restore-summary";
 
 /** Gives the restored data, or null if the owner backs out. */
 async function confirmAndRestore(
-  { backups, state }: Tracker,
+  { backups, state }: AppStore,
   backup: InspectedBackup,
 ): Promise<Household | null> {
   const { snapshot, recovery, zone } = state.getState();
@@ -35,16 +35,16 @@ async function confirmAndRestore(
   if (!confirmed) return null;
   const staged = await withProgress("Unpacking the backup", (job) => backups.stage(backup, job));
   if (!(await acceptProblems(staged.problems, "Restore without them"))) return null;
-  await withProgress("Restoring", () => backups.swapIn(backup, staged), false);
+  await withProgress("Restoring", () => backups.applyRestore(backup, staged), false);
   return staged.household;
 }
 
-async function restore(tracker: Tracker): Promise<void> {
-  const { backups, device, reminders } = tracker;
+async function restore(store: AppStore): Promise<void> {
+  const { backups, device, reminders } = store;
   const picked = await device.pickers.pickAnyFile();
   if (!picked) return;
   const backup = await withProgress("Reading the backup", (job) => backups.inspect(picked, job));
-  const restored = await confirmAndRestore(tracker, backup).finally(
+  const restored = await confirmAndRestore(store, backup).finally(
     () => void backups.release(backup),
   );
   if (!restored) return;
@@ -56,7 +56,7 @@ async function restore(tracker: Tracker): Promise<void> {
     title: "Backup restored",
     body: (
       <>
-        <AppText>{`${describeSize(restored.vehicles.length, restored.deadlines.length)}, with ${countOf(restored.attachments.length, "attachment")}.`}</AppText>
+        <AppText>{`${formatRecordCounts(restored.vehicles.length, restored.deadlines.length)}, with ${pluralize(restored.attachments.length, "attachment")}.`}</AppText>
         <ReminderSummary />
       </>
     ),
@@ -65,13 +65,16 @@ async function restore(tracker: Tracker): Promise<void> {
 }
 
 async function explainFailure(error: unknown): Promise<void> {
-  if (error instanceof Cancelled) return;
-  const title = error instanceof InvalidBackup ? "Not a valid backup" : "Nothing was restored";
-  await showAlert(title, `${messageOf(error).replace(/\.?$/, ".")} Your data has not changed.`);
+  if (error instanceof CancelledError) return;
+  const title = error instanceof InvalidBackupError ? "Not a valid backup" : "Nothing was restored";
+  await showAlert(
+    title,
+    `${getErrorMessage(error).replace(/\.?$/, ".")} Your data has not changed.`,
+  );
 }
 
 export function RestoreButton(): ReactElement {
-  const tracker = useTracker();
-  const [run] = useExclusiveTask(() => restore(tracker).catch(explainFailure));
+  const store = useAppStore();
+  const [run] = useAsyncAction(() => restore(store).catch(explainFailure));
   return <Button label="Restore backup" icon={ArchiveRestore} onPress={() => void run()} />;
 }

@@ -3,21 +3,21 @@ import { View } from "react-native";
 
 import { Callout } from "@/components/ui/callout";
 import { AppText } from "@/components/ui/app-text";
-import { EMPTY_HOUSEHOLD, type Records } from "@/domain/household";
+import { EMPTY_HOUSEHOLD, type Household } from "@/domain/household";
 import { formatInstant } from "@/domain/wall-clock";
 import { formatCount } from "@/lib/format";
 import type { Manifest } from "@/services/backup/manifest";
 import type { Snapshot } from "@/storage/snapshot";
 import { restoreKeepsEarlierUndo } from "@/storage/transitions";
 
-const COUNTS: [label: string, count: (records: Records) => number][] = [
+const COUNTS: [label: string, count: (household: Household) => number][] = [
   ["Vehicles", ({ vehicles }) => vehicles.length],
   ["Deadlines", ({ deadlines }) => deadlines.length],
   ["Attachments", ({ attachments }) => attachments.length],
   ["Photos", ({ vehicles }) => vehicles.filter(({ photoPath }) => photoPath !== null).length],
 ];
 
-function Comparison({ backup, present }: { backup: Records; present: Records }): ReactElement {
+function Comparison({ backup, present }: { backup: Household; present: Household }): ReactElement {
   const figureClasses = "min-w-[22%] text-right";
   return (
     <View className="gap-2 rounded-card bg-raised p-3">

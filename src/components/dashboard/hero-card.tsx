@@ -10,18 +10,18 @@ import { CARD_CLASSES } from "@/components/ui/card";
 import { Touchable } from "@/components/ui/touchable";
 import type { Agenda } from "@/domain/agenda";
 import { daysBetween, formatDay } from "@/domain/calendar";
-import { vehicleName } from "@/domain/household";
+import { getVehicleName } from "@/domain/household";
 import type { Deadline } from "@/domain/records";
 import { formatWallTime } from "@/domain/wall-clock";
 import { useReminderLister } from "@/hooks/use-reminder-lister";
-import { useRecord, useTrackerState } from "@/hooks/use-tracker";
-import { countOf, formatCount } from "@/lib/format";
-import { remindersOffReason } from "@/store/selectors";
+import { useRecord, useStoreState } from "@/hooks/use-store";
+import { pluralize, formatCount } from "@/lib/format";
+import { selectRemindersOffReason } from "@/store/selectors";
 import { mergeClasses } from "@/theme/merge-classes";
 
 function NextReminder({ deadline }: { deadline: Deadline }): ReactElement {
   const next = useReminderLister()(deadline).find(({ hasPassed }) => !hasPassed);
-  const areOff = useTrackerState((state) => remindersOffReason(state) !== null);
+  const areOff = useStoreState((state) => selectRemindersOffReason(state) !== null);
   const willCome = next !== undefined && !areOff;
   const color = willCome ? "ink-soft" : "warning";
   return (
@@ -37,8 +37,8 @@ function NextReminder({ deadline }: { deadline: Deadline }): ReactElement {
 /** `first` is the oldest overdue deadline, or else the next one. */
 export function HeroCard({ first, overdue }: { first: Deadline; overdue: number }): ReactElement {
   const vehicle = useRecord("vehicles", first.vehicleId);
-  const days = useTrackerState((state) => daysBetween(state.today, first.dueDate));
-  const countdown = days === 0 ? "Today" : countOf(days, "day");
+  const days = useStoreState((state) => daysBetween(state.today, first.dueDate));
+  const countdown = days === 0 ? "Today" : pluralize(days, "day");
   return (
     <Touchable
       className={mergeClasses(CARD_CLASSES, "gap-1 rounded-hero p-4")}
@@ -54,7 +54,7 @@ export function HeroCard({ first, overdue }: { first: Deadline; overdue: number 
       {vehicle && (
         <AppText numberOfLines={1}>
           {formatDay(first.dueDate)} · <PlateText>{vehicle.plate}</PlateText> ·{" "}
-          {vehicleName(vehicle)}
+          {getVehicleName(vehicle)}
         </AppText>
       )}
       {overdue === 0 && <NextReminder deadline={first} />}

@@ -11,12 +11,12 @@ import { Callout, type CalloutProps } from "@/components/ui/callout";
 import { runOrAlert } from "@/components/ui/dialog";
 import { promptForMileage } from "@/components/vehicles/prompt-for-mileage";
 import { formatDay } from "@/domain/calendar";
-import { deadlineName, vehicleOf, type Household } from "@/domain/household";
+import { getDeadlineName, getVehicleFor, type Household } from "@/domain/household";
 import type { Notice } from "@/domain/notices";
-import { useTracker } from "@/hooks/use-tracker";
+import { useAppStore } from "@/hooks/use-store";
 import { formatCount } from "@/lib/format";
-import { lastBackupOf } from "@/store/selectors";
-import type { Tracker } from "@/store/tracker";
+import { selectLastBackup } from "@/store/selectors";
+import type { AppStore } from "@/store/create-store";
 
 type Action = NonNullable<CalloutProps["actions"]>[number];
 
@@ -35,8 +35,8 @@ const answer = (label: string, act: () => void): Action => ({
   },
 });
 
-function describe(notice: Notice, household: Household, tracker: Tracker): CalloutProps {
-  const { records, reminders, notebook, state } = tracker;
+function describe(notice: Notice, household: Household, store: AppStore): CalloutProps {
+  const { records, reminders, deviceState, state } = store;
   switch (notice.kind) {
     case "scheduling failed":
       return {
@@ -57,13 +57,13 @@ function describe(notice: Notice, household: Household, tracker: Tracker): Callo
     case "skipped by zone": {
       const { id } = notice.deadline;
       const forget = (): void =>
-        void notebook.note({
-          skippedByZone: state.getState().notes.skippedByZone.filter((other) => other !== id),
+        void deviceState.update({
+          skippedByZone: state.getState().local.skippedByZone.filter((other) => other !== id),
         });
       return {
         tone: "warning",
         icon: Globe,
-        title: `A time zone change skipped a reminder for ${deadlineName(household, notice.deadline)}`,
+        title: `A time zone change skipped a reminder for ${getDeadlineName(household, notice.deadline)}`,
         actions: [action("Open", () => goTo.deadline(id)), answer("Dismiss", forget)],
       };
     }
@@ -71,11 +71,11 @@ function describe(notice: Notice, household: Household, tracker: Tracker): Callo
       return {
         tone: "warning",
         icon: Gauge,
-        title: `Mileage reached for ${deadlineName(household, notice.deadline)}`,
+        title: `Mileage reached for ${getDeadlineName(household, notice.deadline)}`,
         actions: [
           action("Open", () => goTo.deadline(notice.deadline.id)),
           action("Update mileage", () =>
-            promptForMileage(records, vehicleOf(household.vehicles, notice.deadline)),
+            promptForMileage(records, getVehicleFor(household.vehicles, notice.deadline)),
           ),
         ],
       };
@@ -83,7 +83,7 @@ function describe(notice: Notice, household: Household, tracker: Tracker): Callo
       return {
         tone: "warning",
         icon: CalendarX,
-        title: `No next date for ${deadlineName(household, notice.deadline)}`,
+        title: `No next date for ${getDeadlineName(household, notice.deadline)}`,
         actions: [
           action("Prepare next", () => goTo.nextDeadline(notice.deadline.id)),
           answer("Not needed", () =>
@@ -101,14 +101,14 @@ function describe(notice: Notice, household: Household, tracker: Tracker): Callo
       return {
         tone: "neutral",
         icon: Archive,
-        title: lastBackupOf(state.getState())
+        title: selectLastBackup(state.getState())
           ? "Your last backup is out of date"
           : "You have no backup yet",
         actions: [
-          action("Create backup", () => startBackup(tracker)),
+          action("Create backup", () => startBackup(store)),
           action(
             "Dismiss",
-            () => void notebook.note({ backupNoticeDismissedOn: state.getState().today }),
+            () => void deviceState.update({ backupNoticeDismissedOn: state.getState().today }),
           ),
         ],
       };
@@ -121,7 +121,7 @@ function describe(notice: Notice, household: Household, tracker: Tracker): Callo
           action("Yes, keep reminding", () =>
             runOrAlert("Not saved", () => reminders.setRemindWhenOverdue(true)),
           ),
-          action("No thanks", () => void notebook.note({ overdueOfferAnswered: true })),
+          action("No thanks", () => void deviceState.update({ overdueOfferAnswered: true })),
         ],
       };
   }
@@ -136,5 +136,5 @@ interface NoticeCardProps {
 
 export function NoticeCard({ notice, household, others }: NoticeCardProps): ReactElement {
   const detail = others > 0 ? `And ${formatCount(others)} like it.` : undefined;
-  return <Callout {...describe(notice, household, useTracker())} detail={detail} />;
+  return <Callout {...describe(notice, household, useAppStore())} detail={detail} />;
 }

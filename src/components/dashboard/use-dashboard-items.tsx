@@ -17,10 +17,10 @@ import { listItem, listSection, type ListItem } from "@/components/ui/screen-con
 import { NoVehicles } from "@/components/vehicles/no-vehicles";
 import type { Agenda } from "@/domain/agenda";
 import type { Household } from "@/domain/household";
-import { isPressing, type Notice } from "@/domain/notices";
+import { isUrgent, type Notice } from "@/domain/notices";
 import { useNotices } from "@/hooks/use-notices";
-import { groupInto } from "@/lib/collections";
-import { countOf, formatCount } from "@/lib/format";
+import { groupByKey } from "@/lib/collections";
+import { pluralize, formatCount } from "@/lib/format";
 import { DISCLAIMER } from "@/registry/disclaimer";
 
 import { fitAboveFirstRow } from "./fit-above-first-row";
@@ -42,11 +42,11 @@ function useNoticeItems(household: Household): {
   items: ListItem[];
   folded: number;
   total: number;
-  arePressing: boolean;
+  areUrgent: boolean;
 } {
   const notices = useNotices();
   const [areAllShown, setAllShown] = useState(false);
-  const leading = [...groupInto(notices, ({ kind }) => kind).values()].slice(0, NOTICES_AT_A_TIME);
+  const leading = [...groupByKey(notices, ({ kind }) => kind).values()].slice(0, NOTICES_AT_A_TIME);
   const hidden = notices.length - leading.length;
   const card = (notice: Notice, others: number): ListItem =>
     listItem(`${notice.kind} ${"deadline" in notice ? notice.deadline.id : ""}`, () => (
@@ -66,7 +66,7 @@ function useNoticeItems(household: Household): {
     items: [...cards, ...when(hidden > 0, toggle)],
     folded: leading.length,
     total: notices.length,
-    arePressing: notices.some(isPressing),
+    areUrgent: notices.some(isUrgent),
   };
 }
 
@@ -77,7 +77,7 @@ function useSections(
   const [isLaterShown, setLaterShown] = useState(false);
   const nothingUpcoming = [
     listItem("nothing upcoming", () => (
-      <AppText className="px-1">{`Nothing is due in the next ${countOf(windowDays, "day")}.`}</AppText>
+      <AppText className="px-1">{`Nothing is due in the next ${pluralize(windowDays, "day")}.`}</AppText>
     )),
   ];
   const laterToggle = listItem("later", () => (
@@ -152,13 +152,13 @@ export function useDashboardItems({
 
   const { hasTiles, hasNotices } = fitAboveFirstRow((height - top - bottom) / fontScale, {
     warnings: warnings.length,
-    notices: notices.arePressing ? notices.folded : 0,
-    hasMoreButton: notices.arePressing && notices.total > notices.folded,
+    notices: notices.areUrgent ? notices.folded : 0,
+    hasMoreButton: notices.areUrgent && notices.total > notices.folded,
   });
   // Notices that can wait or do not fit follow the first few rows, so a long list cannot bury them.
   const endsInTitle = due[LINES_BEFORE_NOTICES - 1]?.key === "Upcoming";
   const noticesAt =
-    hasNotices && notices.arePressing ? 0 : LINES_BEFORE_NOTICES - Number(endsInTitle);
+    hasNotices && notices.areUrgent ? 0 : LINES_BEFORE_NOTICES - Number(endsInTitle);
   return [
     listItem("hero", () => <HeroCard first={first} overdue={agenda.overdue.length} />),
     ...when(

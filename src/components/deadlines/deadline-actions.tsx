@@ -4,15 +4,15 @@ import { goBack, goTo } from "@/navigation/routes";
 import { confirm } from "@/components/ui/dialog";
 import { showToast } from "@/components/ui/toast";
 import { formatDay } from "@/domain/calendar";
-import { completionDay } from "@/domain/forms";
+import { createCompletionDateSchema } from "@/domain/forms";
 import type { Deadline } from "@/domain/records";
-import { renewalOf, successorsIn } from "@/domain/series";
-import { countOf } from "@/lib/format";
-import { householdOf } from "@/store/state";
-import type { Tracker } from "@/store/tracker";
+import { getRenewal, getSuccessors } from "@/domain/series";
+import { pluralize } from "@/lib/format";
+import { selectHousehold } from "@/store/state";
+import type { AppStore } from "@/store/create-store";
 
 export async function markCompleted(
-  { records, state }: Tracker,
+  { records, state }: AppStore,
   deadline: Deadline,
 ): Promise<void> {
   const { today } = state.getState();
@@ -20,7 +20,7 @@ export async function markCompleted(
     title: `Complete ${deadline.title}`,
     confirmLabel: "Confirm",
     initial: today,
-    schema: completionDay(today),
+    schema: createCompletionDateSchema(today),
     save: (day) => records.completeDeadline(deadline.id, day),
     Input: ({ value, onChange, error }) => (
       <DateTimeField
@@ -35,13 +35,13 @@ export async function markCompleted(
   });
   if (!isCompleted) return;
 
-  const { deadlines, settings } = householdOf(state.getState());
-  const successor = successorsIn(deadlines).get(deadline.id);
+  const { deadlines, settings } = selectHousehold(state.getState());
+  const successor = getSuccessors(deadlines).get(deadline.id);
   const goesOn = await confirm({
     title: "Marked completed",
     body: successor
       ? `The next one is already there, due ${formatDay(successor.dueDate)}. Prepare next opens it.`
-      : `The next one would be due ${formatDay(renewalOf(deadline, settings).fromDueDate)}. You can change that before you save it.`,
+      : `The next one would be due ${formatDay(getRenewal(deadline, settings).fromDueDate)}. You can change that before you save it.`,
     confirmLabel: "Prepare next",
     variant: "primary",
     cancelLabel: "Not now",
@@ -50,15 +50,15 @@ export async function markCompleted(
 }
 
 export async function confirmAndDelete(
-  { records, state }: Tracker,
+  { records, state }: AppStore,
   { id, title }: Deadline,
 ): Promise<void> {
-  const attached = householdOf(state.getState()).attachments.filter(
+  const attached = selectHousehold(state.getState()).attachments.filter(
     ({ deadlineId }) => deadlineId === id,
   );
   const confirmed = await confirm({
     title: `Delete ${title}?`,
-    body: `Its reminders${attached.length > 0 ? ` and ${countOf(attached.length, "attachment")}` : ""} go too. This cannot be undone.`,
+    body: `Its reminders${attached.length > 0 ? ` and ${pluralize(attached.length, "attachment")}` : ""} go too. This cannot be undone.`,
     confirmLabel: "Delete deadline",
   });
   if (!confirmed) return;

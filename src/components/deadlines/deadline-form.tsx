@@ -7,11 +7,15 @@ import { FormScreen, type NavigateAway } from "@/components/forms/form-screen";
 import { useFormFiles } from "@/components/forms/use-form-files";
 import { goBack, returnToTabs } from "@/navigation/routes";
 import { showToast } from "@/components/ui/toast";
-import { changedFields } from "@/domain/edits";
-import { deadlineForm, type DeadlineEntry, type TypedDeadline } from "@/domain/forms";
-import { deadlineName, type Household } from "@/domain/household";
+import { getChangedFields } from "@/domain/edits";
+import {
+  createDeadlineSchema,
+  type DeadlineFormData,
+  type DeadlineFormValues,
+} from "@/domain/forms";
+import { getDeadlineName, type Household } from "@/domain/household";
 import { useDraft } from "@/hooks/use-draft";
-import { useTracker } from "@/hooks/use-tracker";
+import { useAppStore } from "@/hooks/use-store";
 import { indexById } from "@/lib/collections";
 import { DEVICE_LOCALE } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
@@ -20,7 +24,7 @@ import { DeadlineInputs } from "./deadline-inputs";
 import { ReminderInputs } from "./reminder-inputs";
 import { getDefaultValues, type DeadlineFormParams } from "./default-values";
 
-const resolver = zodResolver(deadlineForm(DEVICE_LOCALE));
+const resolver = zodResolver(createDeadlineSchema(DEVICE_LOCALE));
 
 interface DeadlineFormProps {
   household: Household;
@@ -28,12 +32,12 @@ interface DeadlineFormProps {
 }
 
 export function DeadlineForm({ household, params }: DeadlineFormProps): ReactElement {
-  const { records, reminders } = useTracker();
+  const { records, reminders } = useAppStore();
   const original = indexById(household.deadlines).get(params.id);
   const previous = indexById(household.deadlines).get(params.after);
   const basis = original ?? previous;
   const draft = useDraft("/deadline/edit");
-  const form = useForm<TypedDeadline, unknown, DeadlineEntry>({
+  const form = useForm<DeadlineFormValues, unknown, DeadlineFormData>({
     resolver,
     defaultValues: { ...getDefaultValues(household, params), ...draft?.values },
   });
@@ -47,10 +51,13 @@ export function DeadlineForm({ household, params }: DeadlineFormProps): ReactEle
     holds: LIMITS.attachmentsPerDeadline - kept.length,
   });
 
-  async function save({ removedAttachmentIds, ...fields }: DeadlineEntry): Promise<NavigateAway> {
+  async function save({
+    removedAttachmentIds,
+    ...fields
+  }: DeadlineFormData): Promise<NavigateAway> {
     const { added } = files;
     if (original) {
-      await records.editDeadline(original.id, changedFields<typeof fields>(original, fields), {
+      await records.editDeadline(original.id, getChangedFields<typeof fields>(original, fields), {
         added,
         removedIds: removedAttachmentIds,
       });
@@ -65,7 +72,7 @@ export function DeadlineForm({ household, params }: DeadlineFormProps): ReactEle
   return (
     <FormScreen
       title={original ? "Edit deadline" : previous ? "Next deadline" : "New deadline"}
-      caption={basis && deadlineName(household, basis)}
+      caption={basis && getDeadlineName(household, basis)}
       form={form}
       hasUnsavedWork={files.added.length > 0 || previous !== undefined || draft !== null}
       save={save}

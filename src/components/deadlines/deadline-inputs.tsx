@@ -13,12 +13,12 @@ import { PickerField } from "@/components/ui/field";
 import { Card } from "@/components/ui/card";
 import { toVehicleOption } from "@/components/vehicles/vehicle-filter";
 import { formatDay } from "@/domain/calendar";
-import type { DeadlineEntry, TypedDeadline } from "@/domain/forms";
-import { vehicleName } from "@/domain/household";
+import type { DeadlineFormData, DeadlineFormValues } from "@/domain/forms";
+import { getVehicleName } from "@/domain/household";
 import { daySchema, type Deadline } from "@/domain/records";
-import { renewalOf } from "@/domain/series";
-import { useHousehold, useRecord, useTrackerState } from "@/hooks/use-tracker";
-import { countOf, formatKm } from "@/lib/format";
+import { getRenewal } from "@/domain/series";
+import { useHousehold, useRecord, useStoreState } from "@/hooks/use-store";
+import { pluralize, formatKm } from "@/lib/format";
 import {
   DEADLINE_TYPE_LABELS,
   DEADLINE_TYPES,
@@ -27,7 +27,7 @@ import {
 
 import { DEADLINE_ICONS } from "./deadline-icons";
 
-export type DeadlineFormState = UseFormReturn<TypedDeadline, unknown, DeadlineEntry>;
+export type DeadlineFormState = UseFormReturn<DeadlineFormValues, unknown, DeadlineFormData>;
 
 interface InputsProps {
   form: DeadlineFormState;
@@ -44,7 +44,7 @@ function VehicleInput({ form }: InputsProps): ReactElement {
       label="Vehicle"
       icon={ChevronDown}
       placeholder="Choose a vehicle"
-      value={vehicle ? `${vehicle.plate} · ${vehicleName(vehicle)}` : ""}
+      value={vehicle ? `${vehicle.plate} · ${getVehicleName(vehicle)}` : ""}
       error={fieldState.error?.message}
       onPress={() =>
         showOptionSheet("Vehicle", vehicles.map(toVehicleOption), field.value, field.onChange)
@@ -60,7 +60,7 @@ interface RenewalHintProps {
 }
 
 function RenewalHint({ previous, dueDate, onChange }: RenewalHintProps): ReactElement {
-  const { months, fromDueDate, fromCompletion } = renewalOf(previous, useHousehold().settings);
+  const { months, fromDueDate, fromCompletion } = getRenewal(previous, useHousehold().settings);
   const starts = [
     { name: "the last due date", start: previous.dueDate, result: fromDueDate },
     { name: "the completion date", start: previous.completedAt, result: fromCompletion },
@@ -69,7 +69,7 @@ function RenewalHint({ previous, dueDate, onChange }: RenewalHintProps): ReactEl
   return (
     <>
       {used?.start && (
-        <AppText variant="caption">{`${countOf(months, "month")} after ${used.name}, ${formatDay(used.start)}.`}</AppText>
+        <AppText variant="caption">{`${pluralize(months, "month")} after ${used.name}, ${formatDay(used.start)}.`}</AppText>
       )}
       {starts.map(
         ({ name, result }) =>
@@ -87,7 +87,7 @@ function RenewalHint({ previous, dueDate, onChange }: RenewalHintProps): ReactEl
 }
 
 function DueDateInput({ form, previous }: InputsProps): ReactElement {
-  const today = useTrackerState((state) => state.today);
+  const today = useStoreState((state) => state.today);
   const { field, fieldState } = useController({ control: form.control, name: "dueDate" });
   const isPast = daySchema.safeParse(field.value).success && field.value < today;
   return (

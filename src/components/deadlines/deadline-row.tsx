@@ -8,12 +8,12 @@ import { Icon, IconTile } from "@/components/ui/icon";
 import { listItem, type ListItem } from "@/components/ui/screen-content";
 import { ListRow } from "@/components/ui/list-row";
 import { TONES } from "@/components/ui/tone";
-import { describeKmToGo, kmToGo, standingOf } from "@/domain/agenda";
+import { formatKmRemaining, getKmRemaining, getDeadlineStatus } from "@/domain/agenda";
 import { formatDay } from "@/domain/calendar";
-import { vehicleName } from "@/domain/household";
+import { getVehicleName } from "@/domain/household";
 import type { Deadline } from "@/domain/records";
 import { useReminderLister } from "@/hooks/use-reminder-lister";
-import { useRecord, useTrackerState } from "@/hooks/use-tracker";
+import { useRecord, useStoreState } from "@/hooks/use-store";
 
 import { DEADLINE_ICONS } from "./deadline-icons";
 
@@ -23,22 +23,22 @@ const DeadlineRow = memo(function DeadlineRow({
   deadline: Deadline;
 }): ReactElement | null {
   const vehicle = useRecord("vehicles", deadline.vehicleId);
-  const { level, label } = standingOf(
+  const { tone, label } = getDeadlineStatus(
     deadline,
-    useTrackerState((state) => state.today),
+    useStoreState((state) => state.today),
   );
-  const remindersOf = useReminderLister();
-  // A row hears of a deleted vehicle before its list does.
+  const listReminders = useReminderLister();
+  // The row can re-render after its vehicle is deleted, before the list drops it.
   if (!vehicle) return null;
   const isOpen = deadline.status === "open";
-  const km = isOpen ? kmToGo(deadline, vehicle) : null;
+  const km = isOpen ? getKmRemaining(deadline, vehicle) : null;
 
   return (
     <ListRow
-      leading={<IconTile icon={DEADLINE_ICONS[deadline.type]} tone={level} />}
+      leading={<IconTile icon={DEADLINE_ICONS[deadline.type]} tone={tone} />}
       title={deadline.title}
       status={
-        <AppText variant="tag" color={TONES[level].color}>
+        <AppText variant="tag" color={TONES[tone].color}>
           {label}
         </AppText>
       }
@@ -46,7 +46,7 @@ const DeadlineRow = memo(function DeadlineRow({
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <AppText variant="caption" numberOfLines={1} className="min-w-32 flex-1">
-          <PlateText>{vehicle.plate}</PlateText> · {vehicleName(vehicle)}
+          <PlateText>{vehicle.plate}</PlateText> · {getVehicleName(vehicle)}
         </AppText>
         <AppText variant="caption">
           {isOpen ? formatDay(deadline.dueDate) : `Due ${formatDay(deadline.dueDate)}`}
@@ -54,10 +54,10 @@ const DeadlineRow = memo(function DeadlineRow({
       </View>
       {km !== null && (
         <AppText variant="caption" color={km > 0 ? "ink-soft" : "warning"}>
-          {describeKmToGo(km)}
+          {formatKmRemaining(km)}
         </AppText>
       )}
-      {isOpen && remindersOf(deadline).every(({ hasPassed }) => hasPassed) && (
+      {isOpen && listReminders(deadline).every(({ hasPassed }) => hasPassed) && (
         <View className="flex-row items-center gap-1">
           <Icon icon={BellOff} color="warning" size={12} />
           <AppText variant="caption" color="warning" className="shrink">

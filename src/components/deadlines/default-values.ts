@@ -1,14 +1,14 @@
-import type { TypedDeadline } from "@/domain/forms";
+import type { DeadlineFormValues } from "@/domain/forms";
 import type { Household } from "@/domain/household";
 import type { Deadline } from "@/domain/records";
-import { renewalOf } from "@/domain/series";
+import { getRenewal } from "@/domain/series";
 import { indexById } from "@/lib/collections";
 import { DEADLINE_TYPE_LABELS } from "@/registry/deadline-types";
 
 /** The deadline to edit, the one to renew, or the vehicle of a new one. Those unused are empty. */
 export type DeadlineFormParams = Record<"id" | "after" | "vehicle", string>;
 
-function toFormValues(deadline: Deadline): TypedDeadline {
+function toFormValues(deadline: Deadline): DeadlineFormValues {
   const { type, title } = deadline;
   return {
     vehicleId: deadline.vehicleId,
@@ -29,13 +29,13 @@ function toFormValues(deadline: Deadline): TypedDeadline {
 export function getDefaultValues(
   { vehicles, deadlines, settings }: Household,
   params: DeadlineFormParams,
-): TypedDeadline {
+): DeadlineFormValues {
   const original = indexById(deadlines).get(params.id);
   if (original) return toFormValues(original);
 
   const previous = indexById(deadlines).get(params.after);
   if (previous) {
-    const dueDate = renewalOf(previous, settings).fromDueDate;
+    const dueDate = getRenewal(previous, settings).fromDueDate;
     return { ...toFormValues(previous), dueDate, notes: "", mileageThresholdKm: "" };
   }
 

@@ -14,11 +14,13 @@ import { useReminderLister } from "@/hooks/use-reminder-lister";
 import type { DeadlineFormState } from "./deadline-inputs";
 
 function Preview({ rule }: { rule: ReminderRule }): ReactElement {
-  const remindersOf = useReminderLister();
+  const listReminders = useReminderLister();
   if (!daySchema.safeParse(rule.dueDate).success) {
     return <AppText>Choose the due date to see when you will be reminded.</AppText>;
   }
-  const days = remindersOf(rule).flatMap(({ day, hasPassed }) => (hasPassed ? [] : formatDay(day)));
+  const days = listReminders(rule).flatMap(({ day, hasPassed }) =>
+    hasPassed ? [] : formatDay(day),
+  );
   return days.length > 0 ? (
     <AppText>{`Reminders at ${rule.reminderTime} on ${days.join(", ")}.`}</AppText>
   ) : (

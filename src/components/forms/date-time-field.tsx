@@ -7,7 +7,7 @@ import { Keyboard, Platform } from "react-native";
 import { showAlert } from "@/components/ui/dialog";
 import { PickerField } from "@/components/ui/field";
 import { formatDay } from "@/domain/calendar";
-import { useTrackerState } from "@/hooks/use-tracker";
+import { useStoreState } from "@/hooks/use-store";
 
 import type { DateTimeFieldProps } from "./date-time-field.types";
 
@@ -21,7 +21,7 @@ export function DateTimeField({
   latest,
   ...field
 }: DateTimeFieldProps): ReactElement {
-  const today = useTrackerState((state) => state.today);
+  const today = useStoreState((state) => state.today);
   const [isExpanded, setExpanded] = useState(false);
   const isDate = mode === "date";
   const shown = value && isDate ? formatDay(value) : value;

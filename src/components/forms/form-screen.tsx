@@ -11,7 +11,7 @@ import { confirm } from "@/components/ui/dialog";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenScrollView } from "@/components/ui/screen-content";
 import { useBrowserBack } from "@/components/ui/use-browser-back";
-import { messageOf } from "@/lib/refusal";
+import { getErrorMessage } from "@/lib/errors";
 
 /** Where to go once the form's work is done. It is not asked about unsaved changes. */
 export type NavigateAway = () => void;
@@ -75,7 +75,7 @@ export function FormScreen<Values extends FieldValues, Parsed>({
       navigateAway?.();
     } catch (error) {
       phase.current = "editing";
-      setFailure(messageOf(error));
+      setFailure(getErrorMessage(error));
     }
   }
 

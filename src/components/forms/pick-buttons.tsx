@@ -37,8 +37,8 @@ export function PickButtons({
           ))}
         </View>
       )}
-      {files.refusals.map((refusal, index) => (
-        <Callout key={index} isAlert tone="danger" title={refusal} />
+      {files.errors.map((message, index) => (
+        <Callout key={index} isAlert tone="danger" title={message} />
       ))}
     </>
   );

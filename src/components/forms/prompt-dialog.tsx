@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/button";
 import { Dialog } from "@/components/ui/dialog";
 import { TextField } from "@/components/ui/field";
 import { showOverlay, type Close } from "@/components/ui/overlay-host";
-import { messageOf } from "@/lib/refusal";
+import { getErrorMessage } from "@/lib/errors";
 
 interface InputProps {
   value: string;
@@ -45,7 +45,7 @@ function PromptDialog<Value>({
       await request.save(parsed.data);
       close(true);
     } catch (failure) {
-      setError(messageOf(failure));
+      setError(getErrorMessage(failure));
       isSaving.current = false;
     }
   }

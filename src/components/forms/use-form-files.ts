@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { withProgress } from "@/components/ui/progress-dialog";
-import { useTracker } from "@/hooks/use-tracker";
-import { messageOf } from "@/lib/refusal";
-import type { OutsideFile } from "@/platform/disk.types";
+import { useAppStore } from "@/hooks/use-store";
+import { getErrorMessage } from "@/lib/errors";
+import type { PickedFile } from "@/platform/disk.types";
 import type { ImportedFile } from "@/services/attachments/import-file";
-import type { FormDraft } from "@/storage/device-notes";
+import type { FormDraft } from "@/storage/device-state";
 
 type PickSource = "camera" | "library" | "files";
 
@@ -13,7 +13,7 @@ export interface FormFiles {
   /** Copied into app storage for this form, and deleted again unless it is saved. */
   added: readonly ImportedFile[];
   /** Why files of the last pick were left out. */
-  refusals: readonly string[];
+  errors: readonly string[];
   pick(source: PickSource): void;
   drop(path: string): void;
 }
@@ -30,10 +30,10 @@ export function useFormFiles({ draft, describeForm, holds }: FormFilesOptions): 
   const {
     device: { pickers },
     files,
-    notebook,
-  } = useTracker();
+    deviceState,
+  } = useAppStore();
   const [added, setAdded] = useState<readonly ImportedFile[]>(draft?.files ?? []);
-  const [refusals, setRefusals] = useState<readonly string[]>([]);
+  const [errors, setErrors] = useState<readonly string[]>([]);
   const everAdded = useRef(added.map(({ file }) => file.path));
   const isPicking = useRef(false);
   // Android can rebuild the screens behind a picker. The draft and its files then belong to the next form.
@@ -41,13 +41,13 @@ export function useFormFiles({ draft, describeForm, holds }: FormFilesOptions): 
   const replaces = holds === "one photo";
   const room = replaces ? 1 : holds - added.length;
 
-  async function take(pick: () => Promise<OutsideFile[]>): Promise<void> {
+  async function take(pick: () => Promise<PickedFile[]>): Promise<void> {
     // A second pick while one is open throws.
     if (isPicking.current) return;
     isPicking.current = true;
     try {
       if (pickers.mayCloseApp)
-        await notebook.note({ draft: { ...describeForm(), files: [...added] } });
+        await deviceState.update({ draft: { ...describeForm(), files: [...added] } });
       const picked = await pick();
       if (picked.length === 0 || isHandedOn.current) return;
       const result = await withProgress(
@@ -59,12 +59,12 @@ export function useFormFiles({ draft, describeForm, holds }: FormFilesOptions): 
       setAdded((earlier) =>
         replaces && result.imported.length > 0 ? result.imported : [...earlier, ...result.imported],
       );
-      setRefusals(result.refusals);
+      setErrors(result.errors);
     } catch (error) {
-      setRefusals([messageOf(error)]);
+      setErrors([getErrorMessage(error)]);
     } finally {
       isPicking.current = false;
-      if (pickers.mayCloseApp && !isHandedOn.current) await notebook.note({ draft: null });
+      if (pickers.mayCloseApp && !isHandedOn.current) await deviceState.update({ draft: null });
     }
   }
 
@@ -79,14 +79,14 @@ export function useFormFiles({ draft, describeForm, holds }: FormFilesOptions): 
     };
   }, [files, pickers]);
 
-  const sources: Record<PickSource, () => Promise<OutsideFile[]>> = {
+  const sources: Record<PickSource, () => Promise<PickedFile[]>> = {
     camera: pickers.takePhoto,
     library: () => pickers.pickImages(room),
     files: () => pickers.pickDocuments(room),
   };
   return {
     added,
-    refusals,
+    errors,
     pick: (source) => void take(sources[source]),
     drop: (path) => setAdded(added.filter(({ file }) => file.path !== path)),
   };

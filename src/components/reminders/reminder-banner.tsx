@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 
 import { goTo } from "@/navigation/routes";
 import { Banner } from "@/components/ui/callout";
-import { openDeadlines } from "@/domain/agenda";
-import { useTrackerState } from "@/hooks/use-tracker";
-import { remindersOffReason } from "@/store/selectors";
-import { householdOf } from "@/store/state";
+import { sortOpenDeadlines } from "@/domain/agenda";
+import { useStoreState } from "@/hooks/use-store";
+import { selectRemindersOffReason } from "@/store/selectors";
+import { selectHousehold } from "@/store/state";
 
 const WARNINGS = {
   off: { title: "Reminders are off", detail: "Notifications are not allowed." },
@@ -19,9 +19,9 @@ const WARNINGS = {
 type ReminderWarning = keyof typeof WARNINGS;
 
 export function useReminderWarning(): ReminderWarning | null {
-  return useTrackerState((state) => {
-    if (remindersOffReason(state)) return "off";
-    const open = openDeadlines(householdOf(state).deadlines);
+  return useStoreState((state) => {
+    if (selectRemindersOffReason(state)) return "off";
+    const open = sortOpenDeadlines(selectHousehold(state).deadlines);
     const isInUse = state.reminders.access?.blockedSounds.some((sound) =>
       open.some(({ reminderSound }) => reminderSound === sound),
     );

@@ -6,8 +6,8 @@ import { DateTimeField } from "@/components/forms/date-time-field";
 import { promptForNumber } from "@/components/forms/prompt-dialog";
 import { Chip, ChipGroup } from "@/components/ui/chips";
 import { Field } from "@/components/ui/field";
-import { typedOffset } from "@/domain/forms";
-import { countOf } from "@/lib/format";
+import { offsetInput } from "@/domain/forms";
+import { pluralize } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
 import { SOUND_LABELS, SOUNDS, type Sound } from "@/registry/sounds";
 
@@ -52,7 +52,7 @@ export function ReminderFields({
       label: "Days before the due date",
       confirmLabel: "Add",
       initial: "",
-      schema: typedOffset,
+      schema: offsetInput,
       save: add,
     });
 
@@ -71,7 +71,7 @@ export function ReminderFields({
             <Chip
               key={days}
               role="checkbox"
-              label={days === 0 ? "On the day" : countOf(days, "day")}
+              label={days === 0 ? "On the day" : pluralize(days, "day")}
               isSelected={offsets.includes(days)}
               onPress={() =>
                 offsets.includes(days)

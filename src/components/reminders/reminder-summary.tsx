@@ -9,17 +9,17 @@ import { runOrAlert } from "@/components/ui/dialog";
 import { DetailRow } from "@/components/ui/card";
 import { Tag } from "@/components/ui/tag";
 import { formatDay } from "@/domain/calendar";
-import { useTracker, useTrackerState } from "@/hooks/use-tracker";
-import { countOf } from "@/lib/format";
+import { useAppStore, useStoreState } from "@/hooks/use-store";
+import { pluralize } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
 import { SOUND_LABELS } from "@/registry/sounds";
-import { remindersOffReason } from "@/store/selectors";
+import { selectRemindersOffReason } from "@/store/selectors";
 
 function Permission(): ReactElement {
-  const { device, reminders } = useTracker();
+  const { device, reminders } = useAppStore();
   const { openSystemSettings } = device.notifications;
-  const access = useTrackerState((state) => state.reminders.access);
-  const offReason = useTrackerState(remindersOffReason);
+  const access = useStoreState((state) => state.reminders.access);
+  const offReason = useStoreState(selectRemindersOffReason);
   const advice = {
     askable: "The app is not allowed to show notifications yet, so none will come.",
     blocked: `Notifications are blocked, so none will come. Allow them in ${openSystemSettings ? "the system's settings" : "this site's settings in your browser"}.`,
@@ -66,12 +66,12 @@ function Permission(): ReactElement {
 
 /** What the system holds, and whatever stands between that and a reminder on the screen. */
 export function ReminderSummary(): ReactElement {
-  const { device, reminders } = useTracker();
-  const scheduled = useTrackerState((state) => state.notes.scheduled.length);
-  const { openBy, hasFailed } = useTrackerState((state) => state.reminders);
+  const { device, reminders } = useAppStore();
+  const scheduled = useStoreState((state) => state.local.scheduled.length);
+  const { openBy, hasFailed } = useStoreState((state) => state.reminders);
   return (
     <>
-      <AppText variant="subtitle">{`${countOf(scheduled, "reminder")} scheduled`}</AppText>
+      <AppText variant="subtitle">{`${pluralize(scheduled, "reminder")} scheduled`}</AppText>
       {hasFailed && (
         <Callout
           tone="danger"

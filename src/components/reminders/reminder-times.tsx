@@ -4,10 +4,10 @@ import { AppText } from "@/components/ui/app-text";
 import { DetailRow, Card } from "@/components/ui/card";
 import { Tag } from "@/components/ui/tag";
 import type { Deadline } from "@/domain/records";
-import { describeOffset } from "@/domain/reminder-plan";
+import { formatOffset } from "@/domain/reminder-plan";
 import { formatWallTime } from "@/domain/wall-clock";
 import { useReminderLister } from "@/hooks/use-reminder-lister";
-import { useTrackerState } from "@/hooks/use-tracker";
+import { useStoreState } from "@/hooks/use-store";
 import { SOUND_LABELS } from "@/registry/sounds";
 
 import { ReminderBanner, useReminderWarning } from "./reminder-banner";
@@ -20,7 +20,7 @@ const STATES = {
 
 export function ReminderTimes({ deadline }: { deadline: Deadline }): ReactElement {
   const reminders = useReminderLister()(deadline);
-  const scheduled = useTrackerState((state) => state.notes.scheduled);
+  const scheduled = useStoreState((state) => state.local.scheduled);
   const warning = useReminderWarning();
   const isScheduled = (offset: number): boolean =>
     scheduled.some(
@@ -30,11 +30,7 @@ export function ReminderTimes({ deadline }: { deadline: Deadline }): ReactElemen
     <Card title="Reminders" className="gap-3">
       {warning && <ReminderBanner warning={warning} />}
       {reminders.map(({ offsetDays, hasPassed, ...wall }) => (
-        <DetailRow
-          key={offsetDays}
-          label={formatWallTime(wall)}
-          detail={describeOffset(offsetDays)}
-        >
+        <DetailRow key={offsetDays} label={formatWallTime(wall)} detail={formatOffset(offsetDays)}>
           {hasPassed ? STATES.passed : STATES[isScheduled(offsetDays) ? "scheduled" : "waiting"]}
         </DetailRow>
       ))}

@@ -5,14 +5,14 @@ import { Callout } from "@/components/ui/callout";
 import { AppText } from "@/components/ui/app-text";
 import { runOrAlert, confirm } from "@/components/ui/dialog";
 import { Card } from "@/components/ui/card";
-import { useHousehold, useTracker, useTrackerState } from "@/hooks/use-tracker";
-import { recordsFill } from "@/store/selectors";
+import { useHousehold, useAppStore, useStoreState } from "@/hooks/use-store";
+import { getStoreUsage } from "@/store/selectors";
 
 /** Shows only when there is something to do. */
 export function StorageCard(): ReactElement | null {
-  const { startup } = useTracker();
-  const { share, isNearlyFull } = recordsFill(useHousehold());
-  const keepsOldFiles = useTrackerState((state) => typeof state.snapshot?.recoveredAt === "number");
+  const { startup } = useAppStore();
+  const { share, isNearlyFull } = getStoreUsage(useHousehold());
+  const keepsOldFiles = useStoreState((state) => typeof state.snapshot?.recoveredAt === "number");
   if (!isNearlyFull && !keepsOldFiles) return null;
 
   async function discard(): Promise<void> {

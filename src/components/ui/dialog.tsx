@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { messageOf } from "@/lib/refusal";
+import { getErrorMessage } from "@/lib/errors";
 import { mergeClasses } from "@/theme/merge-classes";
 import { GUTTER } from "@/theme/tokens";
 
@@ -96,5 +96,5 @@ export async function showAlert(title: string, body: ReactNode): Promise<void> {
 
 /** Starts a task from a press, and shows the owner its failure under a title. */
 export function runOrAlert(failureTitle: string, task: () => Promise<unknown>): void {
-  task().catch((error: unknown) => showAlert(failureTitle, messageOf(error)));
+  task().catch((error: unknown) => showAlert(failureTitle, getErrorMessage(error)));
 }

@@ -1,5 +1,5 @@
 import { promptForNumber } from "@/components/forms/prompt-dialog";
-import { typedMileage } from "@/domain/forms";
+import { mileageInput } from "@/domain/forms";
 import type { Vehicle } from "@/domain/records";
 import type { RecordActions } from "@/store/record-actions";
 
@@ -10,7 +10,7 @@ export function promptForMileage(records: RecordActions, { id, plate, mileageKm 
     hint: "In kilometres, as the odometer shows it.",
     confirmLabel: "Save",
     initial: String(mileageKm),
-    schema: typedMileage,
+    schema: mileageInput,
     save: (km) => records.editVehicle(id, { mileageKm: km }),
   });
 }

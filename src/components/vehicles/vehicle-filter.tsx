@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 
 import { showOptionSheet, type SheetOption } from "@/components/ui/option-sheet";
 import { FilterPill } from "@/components/ui/filter-pill";
-import { countDueBefore, openOf } from "@/domain/agenda";
-import { vehicleName } from "@/domain/household";
+import { countDueBefore, selectOpenDeadlines } from "@/domain/agenda";
+import { getVehicleName } from "@/domain/household";
 import type { Vehicle } from "@/domain/records";
-import { useTracker } from "@/hooks/use-tracker";
+import { useAppStore } from "@/hooks/use-store";
 import { formatCount } from "@/lib/format";
-import { householdOf } from "@/store/state";
+import { selectHousehold } from "@/store/state";
 
 import { VEHICLE_ICONS } from "./vehicle-thumbnail";
 
@@ -18,7 +18,7 @@ export function toVehicleOption(vehicle: Vehicle): SheetOption<string> {
   return {
     value: vehicle.id,
     label: vehicle.plate,
-    detail: vehicleName(vehicle),
+    detail: getVehicleName(vehicle),
     icon: VEHICLE_ICONS[vehicle.kind],
   };
 }
@@ -29,12 +29,15 @@ interface VehicleFilterProps {
 }
 
 export function VehicleFilter({ vehicle, onChange }: VehicleFilterProps): ReactElement {
-  const { state } = useTracker();
+  const { state } = useAppStore();
 
   function openSwitcher(): void {
-    const { vehicles, deadlines } = householdOf(state.getState());
+    const { vehicles, deadlines } = selectHousehold(state.getState());
     const options = [ALL_VEHICLES, ...vehicles.map(toVehicleOption)].map((choice) => {
-      const overdue = countDueBefore(openOf(deadlines, choice.value), state.getState().today);
+      const overdue = countDueBefore(
+        selectOpenDeadlines(deadlines, choice.value),
+        state.getState().today,
+      );
       return { ...choice, warning: overdue > 0 ? `${formatCount(overdue)} overdue` : undefined };
     });
     showOptionSheet("Filter by vehicle", options, vehicle?.id ?? null, onChange);

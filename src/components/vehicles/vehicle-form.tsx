@@ -14,18 +14,18 @@ import { ChipGroup } from "@/components/ui/chips";
 import { confirm } from "@/components/ui/dialog";
 import { Card } from "@/components/ui/card";
 import { showToast } from "@/components/ui/toast";
-import { changedFields, withoutVehicle, type VehicleFields } from "@/domain/edits";
-import { vehicleForm, type TypedVehicle } from "@/domain/forms";
+import { getChangedFields, removeVehicle, type VehicleFields } from "@/domain/edits";
+import { createVehicleSchema, type VehicleFormValues } from "@/domain/forms";
 import type { Household } from "@/domain/household";
 import type { Vehicle } from "@/domain/records";
 import { useDraft } from "@/hooks/use-draft";
-import { useHousehold, useTracker, useTrackerState } from "@/hooks/use-tracker";
-import { countOf } from "@/lib/format";
+import { useHousehold, useAppStore, useStoreState } from "@/hooks/use-store";
+import { pluralize } from "@/lib/format";
 import { FUEL_LABELS, FUELS, VEHICLE_KIND_LABELS, VEHICLE_KINDS } from "@/registry/vehicle-options";
 
 import { VEHICLE_ICONS } from "./vehicle-thumbnail";
 
-const getDefaultValues = (vehicle?: Vehicle): TypedVehicle => ({
+const getDefaultValues = (vehicle?: Vehicle): VehicleFormValues => ({
   kind: vehicle?.kind ?? "car",
   make: vehicle?.make ?? "",
   model: vehicle?.model ?? "",
@@ -37,9 +37,12 @@ const getDefaultValues = (vehicle?: Vehicle): TypedVehicle => ({
 });
 
 function confirmRemoval(household: Household, { id, plate }: Vehicle): Promise<boolean> {
-  const rest = withoutVehicle(household, id);
-  const deadlines = countOf(household.deadlines.length - rest.deadlines.length, "deadline");
-  const attachments = countOf(household.attachments.length - rest.attachments.length, "attachment");
+  const rest = removeVehicle(household, id);
+  const deadlines = pluralize(household.deadlines.length - rest.deadlines.length, "deadline");
+  const attachments = pluralize(
+    household.attachments.length - rest.attachments.length,
+    "attachment",
+  );
   return confirm({
     title: `Delete ${plate}?`,
     body: `Its ${deadlines} and ${attachments} go too, with its history and reminders. This cannot be undone.`,
@@ -48,13 +51,13 @@ function confirmRemoval(household: Household, { id, plate }: Vehicle): Promise<b
 }
 
 export function VehicleForm({ original }: { original: Vehicle | undefined }): ReactElement {
-  const { records } = useTracker();
+  const { records } = useAppStore();
   const household = useHousehold();
-  const today = useTrackerState((state) => state.today);
+  const today = useStoreState((state) => state.today);
   const draft = useDraft("/vehicle/edit");
   const others = household.vehicles.filter(({ id }) => id !== original?.id);
-  const form = useForm<TypedVehicle, unknown, VehicleFields>({
-    resolver: zodResolver(vehicleForm(others, today)),
+  const form = useForm<VehicleFormValues, unknown, VehicleFields>({
+    resolver: zodResolver(createVehicleSchema(others, today)),
     defaultValues: { ...getDefaultValues(original), ...draft?.values },
   });
   const { control } = form;
@@ -76,7 +79,7 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
     if (original) {
       await records.editVehicle(
         original.id,
-        changedFields<VehicleFields>(original, fields),
+        getChangedFields<VehicleFields>(original, fields),
         newPhoto,
       );
       return goBack;

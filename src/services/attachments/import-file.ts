@@ -1,14 +1,20 @@
-import { extensionFromBytes, SIGNATURE_BYTES } from "@/domain/file-type";
+import { detectFileExtension, SIGNATURE_BYTES } from "@/domain/file-type";
 import type { Attachment, StoredFile } from "@/domain/records";
 import { formatBytes } from "@/lib/format";
 import { createPacer } from "@/lib/pacer";
-import { Refusal } from "@/lib/refusal";
-import type { OutsideFile } from "@/platform/disk.types";
+import { UserFacingError } from "@/lib/errors";
+import type { PickedFile } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import { FILE_TYPES, type FileExtension, type FileKind } from "@/registry/file-types";
 import { LIMITS } from "@/registry/limits";
-import { CACHE_FOLDERS, crc32Of, newFilePath, withAddress, withSource } from "@/storage/file-store";
-import { namingFullDisk, requireFreeSpace } from "@/storage/free-space";
+import {
+  CACHE_FOLDERS,
+  computeCrc32,
+  newFilePath,
+  withFileUri,
+  withSource,
+} from "@/storage/file-store";
+import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 
 /** A file copied into app storage that no saved record names yet. */
 export interface ImportedFile extends Pick<Attachment, "kind" | "fileName"> {
@@ -17,21 +23,23 @@ export interface ImportedFile extends Pick<Attachment, "kind" | "fileName"> {
 
 function checkSize(size: number): void {
   if (size > LIMITS.fileBytes) {
-    throw new Refusal(`It is larger than ${formatBytes(LIMITS.fileBytes)}.`);
+    throw new UserFacingError(`It is larger than ${formatBytes(LIMITS.fileBytes)}.`);
   }
 }
 
 function checkType(start: Uint8Array, only?: FileKind): FileExtension {
-  if (start.length === 0) throw new Refusal("It is empty, or could not be read.");
-  const extension = extensionFromBytes(start);
+  if (start.length === 0) throw new UserFacingError("It is empty, or could not be read.");
+  const extension = detectFileExtension(start);
   if (extension && (!only || FILE_TYPES[extension].kind === only)) return extension;
-  throw new Refusal(`It is not a JPEG, PNG${only ? " or HEIC image" : ", HEIC or PDF file"}.`);
+  throw new UserFacingError(
+    `It is not a JPEG, PNG${only ? " or HEIC image" : ", HEIC or PDF file"}.`,
+  );
 }
 
 /** Copies a picked file into a data folder under a name that tells its real type, and measures it. */
 export async function importFile(
   { disk, clock, newId }: Device,
-  picked: OutsideFile,
+  picked: PickedFile,
   folder: string,
   only?: FileKind,
 ): Promise<ImportedFile> {
@@ -41,19 +49,19 @@ export async function importFile(
   const copyPath = `${CACHE_FOLDERS.incoming}/${newId()}`;
   let path: string | undefined;
   try {
-    return await namingFullDisk(disk, async () => {
+    return await mapDiskFullError(disk, async () => {
       await disk.cache.copyIn(picked.uri, copyPath);
       const { size, crc32, extension } = await withSource(disk.cache, copyPath, async (source) => {
         checkSize(source.size);
         return {
           size: source.size,
           extension: checkType(await source.read(0, SIGNATURE_BYTES), only),
-          crc32: await crc32Of(source, createPacer(clock)),
+          crc32: await computeCrc32(source, createPacer(clock)),
         };
       });
       const target = (path = newFilePath(folder, newId(), extension));
-      await withAddress(disk.cache, copyPath, (uri) => disk.documents.copyIn(uri, target));
-      if ((await disk.documents.sizeOf(path)) !== size) throw new Error("The copy is incomplete.");
+      await withFileUri(disk.cache, copyPath, (uri) => disk.documents.copyIn(uri, target));
+      if ((await disk.documents.getSize(path)) !== size) throw new Error("The copy is incomplete.");
       return {
         kind: FILE_TYPES[extension].kind,
         fileName: picked.name?.trim().slice(0, LIMITS.fileNameLength) || `Photo.${extension}`,

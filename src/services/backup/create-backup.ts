@@ -1,35 +1,41 @@
-import { extensionOfPath } from "@/domain/file-type";
+import { getFileExtension } from "@/domain/file-type";
 import type { Household } from "@/domain/household";
 import type { StoredFile } from "@/domain/records";
 import { wallTimeAt } from "@/domain/wall-clock";
-import { logFailure } from "@/lib/refusal";
+import { logError } from "@/lib/errors";
 import type { ReadableBytes, Volume } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
-import { CACHE_FOLDERS, crc32Of, totalSize, withSink, withSource } from "@/storage/file-store";
-import { namingFullDisk, requireFreeSpace } from "@/storage/free-space";
+import { CACHE_FOLDERS, computeCrc32, totalSize, withSink, withSource } from "@/storage/file-store";
+import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 
-import { fileUsesOf, withFilesMoved } from "./file-uses";
-import { Cancelled, trackProgress, type Advance, type FileProblem, type Job } from "./job";
+import { getFileRefs, relocateFiles } from "./file-refs";
+import {
+  CancelledError,
+  trackProgress,
+  type ReportProgress,
+  type FileProblem,
+  type Job,
+} from "./job";
 import { FORMAT_VERSION, MANIFEST_FILE, type Manifest } from "./manifest";
 import { openArchive } from "./open-archive";
 import { createZipWriter } from "./zip-writer";
 
-async function faultOf(
+async function checkFile(
   documents: Volume,
   { path, size, md5, crc32 }: StoredFile,
-  advance: Advance,
+  advance: ReportProgress,
 ): Promise<FileProblem["cause"] | null> {
   try {
-    const actualSize = await documents.sizeOf(path);
+    const actualSize = await documents.getSize(path);
     if (actualSize !== size) return actualSize === null ? "missing" : "damaged";
     const actualMd5 = md5 && (await documents.md5?.(path));
     const isWhole = actualMd5
       ? actualMd5 === md5
-      : (await withSource(documents, path, (source) => crc32Of(source, advance))) === crc32;
+      : (await withSource(documents, path, (source) => computeCrc32(source, advance))) === crc32;
     return isWhole ? null : "damaged";
   } catch (error) {
-    if (error instanceof Cancelled) throw error;
-    logFailure(`Checking ${path}`, error);
+    if (error instanceof CancelledError) throw error;
+    logError(`Checking ${path}`, error);
     return "damaged";
   }
 }
@@ -43,10 +49,10 @@ export async function findFileProblems(
   const bytes = totalSize(household.files);
   await requireFreeSpace(disk, bytes);
   const advance = trackProgress(clock, job, bytes);
-  const labels = new Map(fileUsesOf(household).map(({ path, label }) => [path, label]));
+  const labels = new Map(getFileRefs(household).map(({ path, label }) => [path, label]));
   const problems: FileProblem[] = [];
   for (const file of household.files) {
-    const cause = await faultOf(disk.documents, file, advance);
+    const cause = await checkFile(disk.documents, file, advance);
     if (cause) problems.push({ path: file.path, label: labels.get(file.path) ?? file.path, cause });
     await advance(file.size);
   }
@@ -69,7 +75,11 @@ function sourceOfText(text: string): ReadableBytes {
   };
 }
 
-async function checkWritten(cache: Volume, backup: BackupFile, advance: Advance): Promise<void> {
+async function checkWritten(
+  cache: Volume,
+  backup: BackupFile,
+  advance: ReportProgress,
+): Promise<void> {
   const isWhole = await withSource(cache, backup.path, async (source) => {
     if (source.size !== backup.size) return false;
     const { manifest, entryAt } = await openArchive(source, advance);
@@ -87,15 +97,15 @@ export async function writeBackup(
 ): Promise<BackupFile> {
   const usable = new Map(household.files.map((file) => [file.path, file]));
   for (const { path } of leftOut) usable.delete(path);
-  const copies = fileUsesOf(household).flatMap(({ key, path }) => {
+  const copies = getFileRefs(household).flatMap(({ key, path }) => {
     const file = usable.get(path);
     return file
-      ? [{ key, from: path, to: { ...file, path: `${key}.${extensionOfPath(path)}` } }]
+      ? [{ key, from: path, to: { ...file, path: `${key}.${getFileExtension(path)}` } }]
       : [];
   });
   const now = new Date(clock.now());
   const createdAt = now.toISOString();
-  const { files, ...records } = withFilesMoved(
+  const { files, ...records } = relocateFiles(
     household,
     new Map(copies.map(({ key, to }) => [key, to])),
   );
@@ -113,11 +123,11 @@ export async function writeBackup(
   const path = `${CACHE_FOLDERS.outgoing}/${newId()}/${name}`;
   const advance = trackProgress(clock, job, totalSize(files));
   try {
-    return await namingFullDisk(disk, async () => {
+    return await mapDiskFullError(disk, async () => {
       const size = await withSink(disk.cache, path, async (sink) => {
         const zip = createZipWriter(sink, now, advance);
         const text = sourceOfText(JSON.stringify(manifest));
-        await zip.add(MANIFEST_FILE, await crc32Of(text, advance), text);
+        await zip.add(MANIFEST_FILE, await computeCrc32(text, advance), text);
         for (const { from, to } of copies) {
           await withSource(disk.documents, from, ({ read }) =>
             zip.add(to.path, to.crc32, { size: to.size, read }),

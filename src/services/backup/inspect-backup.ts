@@ -1,20 +1,20 @@
 import type { StoredFile } from "@/domain/records";
 import { formatBytes } from "@/lib/format";
-import type { OutsideFile } from "@/platform/disk.types";
+import type { PickedFile } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import { LIMITS } from "@/registry/limits";
 import { CACHE_FOLDERS, newFilePath, totalSize, withSource } from "@/storage/file-store";
-import { namingFullDisk, requireFreeSpace } from "@/storage/free-space";
+import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 import { recordBytes } from "@/storage/snapshot";
 
-import { fileUsesOf, withFilesMoved, type FileUse } from "./file-uses";
-import { InvalidBackup, trackProgress, type Job } from "./job";
+import { getFileRefs, relocateFiles, type FileRef } from "./file-refs";
+import { InvalidBackupError, trackProgress, type Job } from "./job";
 import type { Manifest } from "./manifest";
 import { openArchive, type Archive } from "./open-archive";
 import type { ZipEntry } from "./zip-directory";
 import { checkReadable } from "./zip-entry";
 
-export interface ArchivedFile extends FileUse {
+export interface ArchivedFile extends FileRef {
   entry: ZipEntry | undefined;
   /** What the manifest says of it, if anything. */
   recorded: StoredFile | undefined;
@@ -33,11 +33,11 @@ export interface InspectedBackup {
 
 function listFiles({ manifest, entryAt }: Archive): ArchivedFile[] {
   const recorded = new Map(manifest.files.map((file) => [file.path, file]));
-  return fileUsesOf(manifest).map((use) => {
+  return getFileRefs(manifest).map((use) => {
     const entry = entryAt(use.path);
     if (entry) checkReadable(entry);
     if (entry && entry.size > LIMITS.fileBytes) {
-      throw new InvalidBackup(`${use.label} is larger than ${formatBytes(LIMITS.fileBytes)}.`);
+      throw new InvalidBackupError(`${use.label} is larger than ${formatBytes(LIMITS.fileBytes)}.`);
     }
     return { ...use, entry, recorded: recorded.get(use.path) };
   });
@@ -49,8 +49,8 @@ function checkRecordsFit(manifest: Manifest, files: ArchivedFile[], samplePath: 
     key,
     { path: samplePath, size: entry?.size ?? 0, crc32: entry?.crc32 ?? 0, md5: null },
   ]);
-  if (recordBytes(withFilesMoved(manifest, new Map(places))) > LIMITS.storeBytes) {
-    throw new InvalidBackup(
+  if (recordBytes(relocateFiles(manifest, new Map(places))) > LIMITS.storeBytes) {
+    throw new InvalidBackupError(
       `Its records pass the app's limit of ${formatBytes(LIMITS.storeBytes)}.`,
     );
   }
@@ -58,7 +58,7 @@ function checkRecordsFit(manifest: Manifest, files: ArchivedFile[], samplePath: 
 
 export async function inspectBackup(
   { disk, clock, newId }: Device,
-  picked: OutsideFile,
+  picked: PickedFile,
   folder: string,
   job: Job,
 ): Promise<InspectedBackup> {
@@ -66,7 +66,7 @@ export async function inspectBackup(
   // Android cannot read a picked address in place.
   const copyPath = `${CACHE_FOLDERS.incoming}/${newId()}`;
   try {
-    await namingFullDisk(disk, () => disk.cache.copyIn(picked.uri, copyPath));
+    await mapDiskFullError(disk, () => disk.cache.copyIn(picked.uri, copyPath));
     const archive = await withSource(disk.cache, copyPath, (source) =>
       openArchive(source, trackProgress(clock, job, 0)),
     );

@@ -1,5 +1,5 @@
 import { createPacer } from "@/lib/pacer";
-import { Refusal } from "@/lib/refusal";
+import { UserFacingError } from "@/lib/errors";
 import type { Clock } from "@/platform/clock.types";
 
 export interface Job {
@@ -7,10 +7,10 @@ export interface Job {
   onProgress(fraction: number): void;
 }
 
-export class Cancelled extends Error {}
+export class CancelledError extends Error {}
 
 /** The message is the cause. The screen puts "Not a valid backup" over it. */
-export class InvalidBackup extends Refusal {}
+export class InvalidBackupError extends UserFacingError {}
 
 /** A photo or attachment that a backup or restore has to go without. */
 export interface FileProblem {
@@ -20,9 +20,9 @@ export interface FileProblem {
 }
 
 /** Counts bytes as done, lets the interface draw, and throws Cancelled once the owner cancels. */
-export type Advance = (bytes?: number) => Promise<void>;
+export type ReportProgress = (bytes?: number) => Promise<void>;
 
-export function trackProgress(clock: Clock, job: Job, totalBytes: number): Advance {
+export function trackProgress(clock: Clock, job: Job, totalBytes: number): ReportProgress {
   let done = 0;
   const pace = createPacer({
     now: clock.now,
@@ -34,6 +34,6 @@ export function trackProgress(clock: Clock, job: Job, totalBytes: number): Advan
   return async (bytes = 0) => {
     done += bytes;
     await pace();
-    if (job.signal.aborted) throw new Cancelled();
+    if (job.signal.aborted) throw new CancelledError();
   };
 }

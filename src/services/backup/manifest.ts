@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { filePathsOf, findContradiction, type Household } from "@/domain/household";
+import { getFilePaths, findIntegrityError, type Household } from "@/domain/household";
 import {
   attachmentSchema,
   deadlineSchema,
@@ -11,7 +11,7 @@ import {
 } from "@/domain/records";
 import { indexById } from "@/lib/collections";
 
-import { InvalidBackup } from "./job";
+import { InvalidBackupError } from "./job";
 
 export const MANIFEST_FILE = "manifest.json";
 export const FORMAT_VERSION = 1;
@@ -34,7 +34,7 @@ function parseJson(bytes: Uint8Array): unknown {
   try {
     return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
   } catch (cause) {
-    throw new InvalidBackup(`Its ${MANIFEST_FILE} is not JSON in UTF-8.`, { cause });
+    throw new InvalidBackupError(`Its ${MANIFEST_FILE} is not JSON in UTF-8.`, { cause });
   }
 }
 
@@ -52,9 +52,9 @@ const leavesArchive = (path: string): boolean =>
 export function parseManifest(bytes: Uint8Array): Manifest {
   const json = parseJson(bytes);
   const version = z.object({ formatVersion: z.json() }).safeParse(json).data?.formatVersion;
-  if (version === undefined) throw new InvalidBackup("The archive was not made by this app.");
+  if (version === undefined) throw new InvalidBackupError("The archive was not made by this app.");
   if (version !== FORMAT_VERSION) {
-    throw new InvalidBackup(
+    throw new InvalidBackupError(
       typeof version === "number" && version > FORMAT_VERSION
         ? "It was made by a newer version of this app. Update the app and try again."
         : `Its format version, ${JSON.stringify(version).slice(0, 20)}, is unknown.`,
@@ -62,11 +62,11 @@ export function parseManifest(bytes: Uint8Array): Manifest {
   }
 
   const { data: manifest, error } = manifestSchema.safeParse(json);
-  if (!manifest) throw new InvalidBackup(error.issues.slice(0, 1).map(describeIssue).join());
-  const contradiction = findContradiction(manifest);
-  if (contradiction) throw new InvalidBackup(contradiction);
-  if (filePathsOf(manifest).some(leavesArchive)) {
-    throw new InvalidBackup("It names a file outside the archive.");
+  if (!manifest) throw new InvalidBackupError(error.issues.slice(0, 1).map(describeIssue).join());
+  const integrityError = findIntegrityError(manifest);
+  if (integrityError) throw new InvalidBackupError(integrityError);
+  if (getFilePaths(manifest).some(leavesArchive)) {
+    throw new InvalidBackupError("It names a file outside the archive.");
   }
 
   const known = indexById(manifest.deadlines);

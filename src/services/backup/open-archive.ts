@@ -4,10 +4,10 @@ import { formatBytes } from "@/lib/format";
 import type { FileSource } from "@/platform/disk.types";
 import { LIMITS } from "@/registry/limits";
 
-import { InvalidBackup, type Advance } from "./job";
+import { InvalidBackupError, type ReportProgress } from "./job";
 import { MANIFEST_FILE, parseManifest, type Manifest } from "./manifest";
 import { readZipDirectory, type ZipEntry } from "./zip-directory";
-import { checkReadable, DamagedEntry, openZipEntry } from "./zip-entry";
+import { checkReadable, DamagedEntryError, openZipEntry } from "./zip-entry";
 
 export interface Archive {
   manifest: Manifest;
@@ -19,9 +19,9 @@ export interface Archive {
 function findManifest(entries: readonly ZipEntry[]): ZipEntry {
   const found = entries.filter(({ name }) => `/${name}`.endsWith(`/${MANIFEST_FILE}`));
   const manifest = found.find(({ name }) => name === MANIFEST_FILE) ?? found[0];
-  if (!manifest) throw new InvalidBackup(`The archive has no ${MANIFEST_FILE}.`);
+  if (!manifest) throw new InvalidBackupError(`The archive has no ${MANIFEST_FILE}.`);
   if (found.length > 1 && manifest.name !== MANIFEST_FILE) {
-    throw new InvalidBackup(
+    throw new InvalidBackupError(
       "The archive holds several backups. Zip the one that you want by itself.",
     );
   }
@@ -31,11 +31,11 @@ function findManifest(entries: readonly ZipEntry[]): ZipEntry {
 async function readManifest(
   source: FileSource,
   entry: ZipEntry,
-  advance: Advance,
+  advance: ReportProgress,
 ): Promise<Manifest> {
   checkReadable(entry);
   if (entry.size > LIMITS.manifestBytes) {
-    throw new InvalidBackup(
+    throw new InvalidBackupError(
       `Its ${MANIFEST_FILE} is larger than ${formatBytes(LIMITS.manifestBytes)}.`,
     );
   }
@@ -50,16 +50,16 @@ async function readManifest(
       crc = crc32(chunk, crc);
       await advance();
     }
-    if (crc >>> 0 !== entry.crc32) throw new DamagedEntry();
+    if (crc >>> 0 !== entry.crc32) throw new DamagedEntryError();
   } catch (error) {
-    throw error instanceof DamagedEntry
-      ? new InvalidBackup(`Its ${MANIFEST_FILE} is damaged.`)
+    throw error instanceof DamagedEntryError
+      ? new InvalidBackupError(`Its ${MANIFEST_FILE} is damaged.`)
       : error;
   }
   return parseManifest(bytes);
 }
 
-export async function openArchive(source: FileSource, advance: Advance): Promise<Archive> {
+export async function openArchive(source: FileSource, advance: ReportProgress): Promise<Archive> {
   const entries = await readZipDirectory(source, advance);
   const manifestEntry = findManifest(entries);
   const root = manifestEntry.name.slice(0, -MANIFEST_FILE.length);

@@ -1,19 +1,19 @@
 import { buf as crc32 } from "crc-32";
 
-import { extensionFromBytes } from "@/domain/file-type";
+import { detectFileExtension } from "@/domain/file-type";
 import type { Household } from "@/domain/household";
 import type { StoredFile } from "@/domain/records";
 import type { FileSink, FileSource } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import { FILE_TYPES } from "@/registry/file-types";
 import { newFilePath, withSink, withSource } from "@/storage/file-store";
-import { namingFullDisk } from "@/storage/free-space";
+import { mapDiskFullError } from "@/storage/free-space";
 
-import { withFilesMoved } from "./file-uses";
+import { relocateFiles } from "./file-refs";
 import type { ArchivedFile, InspectedBackup } from "./inspect-backup";
-import { trackProgress, type Advance, type FileProblem, type Job } from "./job";
+import { trackProgress, type ReportProgress, type FileProblem, type Job } from "./job";
 import type { ZipEntry } from "./zip-directory";
-import { DamagedEntry, openZipEntry } from "./zip-entry";
+import { DamagedEntryError, openZipEntry } from "./zip-entry";
 
 export interface StagedBackup {
   /** The backup's records, without the files in `problems`. */
@@ -27,13 +27,13 @@ async function unpack(
   source: FileSource,
   folder: string,
   { entry, recorded, kind, size }: ArchivedFile & { entry: ZipEntry },
-  advance: Advance,
+  advance: ReportProgress,
 ): Promise<StoredFile | null> {
   let path: string | undefined;
   try {
     const nextChunk = await openZipEntry(source, entry);
     const first = await nextChunk();
-    const extension = first && extensionFromBytes(first);
+    const extension = first && detectFileExtension(first);
     const isAsRecorded = extension && FILE_TYPES[extension].kind === kind;
     if (!isAsRecorded || entry.size !== (size ?? entry.size)) return null;
 
@@ -49,14 +49,15 @@ async function unpack(
       }
     };
     await withSink(documents, path, fill, entry.size);
-    if ((await documents.sizeOf(path)) !== entry.size) throw new Error("A file was cut short.");
+    if ((await documents.getSize(path)) !== entry.size) throw new Error("A file was cut short.");
 
     const md5 = (await documents.md5?.(path)) ?? null;
     const expectedCrc = recorded?.crc32 ?? entry.crc32;
-    if (expectedMd5 ? md5 !== expectedMd5 : crc >>> 0 !== expectedCrc) throw new DamagedEntry();
+    if (expectedMd5 ? md5 !== expectedMd5 : crc >>> 0 !== expectedCrc)
+      throw new DamagedEntryError();
     return { path, size: entry.size, crc32: expectedCrc, md5 };
   } catch (error) {
-    if (!(error instanceof DamagedEntry)) throw error;
+    if (!(error instanceof DamagedEntryError)) throw error;
     if (path) await documents.remove(path);
     return null;
   }
@@ -79,7 +80,7 @@ export function stageBackup(
         problems.push({ path: file.path, label: file.label, cause: entry ? "damaged" : "missing" });
       await advance();
     }
-    return { household: withFilesMoved(manifest, places), problems };
+    return { household: relocateFiles(manifest, places), problems };
   };
-  return namingFullDisk(device.disk, () => withSource(device.disk.cache, copyPath, stage));
+  return mapDiskFullError(device.disk, () => withSource(device.disk.cache, copyPath, stage));
 }

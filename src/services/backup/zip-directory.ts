@@ -2,7 +2,7 @@ import { formatCount } from "@/lib/format";
 import type { FileSource } from "@/platform/disk.types";
 import { LIMITS } from "@/registry/limits";
 
-import { InvalidBackup, type Advance } from "./job";
+import { InvalidBackupError, type ReportProgress } from "./job";
 
 // fflate's streaming reader finds an entry's end by scanning for signatures, which photos contain
 // by chance. The central directory says where each entry really is.
@@ -28,13 +28,14 @@ const IN_ZIP64_EXTRA = 0xffffffff;
 const LONGEST_COMMENT = 0xffff;
 const LARGEST_DIRECTORY = 16 * 2 ** 20;
 
-export const viewOf = (bytes: Uint8Array): DataView =>
+export const toDataView = (bytes: Uint8Array): DataView =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 const uint64 = (view: DataView, at: number): number =>
   view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32;
 
-const damaged = (): InvalidBackup => new InvalidBackup("The archive's list of files is damaged.");
+const damaged = (): InvalidBackupError =>
+  new InvalidBackupError("The archive's list of files is damaged.");
 
 interface DirectoryPlace {
   count: number;
@@ -43,14 +44,14 @@ interface DirectoryPlace {
 }
 
 async function findDirectory(source: FileSource): Promise<DirectoryPlace> {
-  if (source.size === 0) throw new InvalidBackup("The file is empty.");
+  if (source.size === 0) throw new InvalidBackupError("The file is empty.");
   const tailSize = Math.min(source.size, ZIP64_LOCATOR.length + END.length + LONGEST_COMMENT);
-  const tail = viewOf(await source.read(source.size - tailSize, tailSize));
+  const tail = toDataView(await source.read(source.size - tailSize, tailSize));
   let at = tail.byteLength - END.length;
   while (at >= 0 && tail.getUint32(at, true) !== END.signature) at--;
   if (at < 0) {
     const [first, second] = await source.read(0, 2);
-    throw new InvalidBackup(
+    throw new InvalidBackupError(
       first === 0x50 && second === 0x4b
         ? "The file is cut short, as after an unfinished download or copy."
         : "The file is not a zip archive.",
@@ -67,7 +68,7 @@ async function findDirectory(source: FileSource): Promise<DirectoryPlace> {
   }
   const endOffset = uint64(tail, locator + 8);
   if (endOffset + ZIP64_END.length > source.size) throw damaged();
-  const end = viewOf(await source.read(endOffset, ZIP64_END.length));
+  const end = toDataView(await source.read(endOffset, ZIP64_END.length));
   if (end.getUint32(0, true) !== ZIP64_END.signature) throw damaged();
   return { count: uint64(end, 32), size: uint64(end, 40), offset: uint64(end, 48) };
 }
@@ -86,17 +87,20 @@ function widen(entry: ZipEntry, extra: DataView): void {
   }
 }
 
-export async function readZipDirectory(source: FileSource, advance: Advance): Promise<ZipEntry[]> {
+export async function readZipDirectory(
+  source: FileSource,
+  advance: ReportProgress,
+): Promise<ZipEntry[]> {
   const { count, size, offset } = await findDirectory(source);
   if (count > LIMITS.archiveEntries) {
-    throw new InvalidBackup(
+    throw new InvalidBackupError(
       `The archive holds more than ${formatCount(LIMITS.archiveEntries)} files.`,
     );
   }
   if (size > LARGEST_DIRECTORY || offset + size > source.size) throw damaged();
 
   const bytes = await source.read(offset, size);
-  const view = viewOf(bytes);
+  const view = toDataView(bytes);
   const decoder = new TextDecoder();
   const entries: ZipEntry[] = [];
   for (let at = 0; entries.length < count;) {
@@ -117,7 +121,7 @@ export async function readZipDirectory(source: FileSource, advance: Advance): Pr
       size: view.getUint32(at + 24, true),
       headerOffset: view.getUint32(at + 42, true),
     };
-    widen(entry, viewOf(bytes.subarray(extraAt, commentAt)));
+    widen(entry, toDataView(bytes.subarray(extraAt, commentAt)));
     entries.push(entry);
     at = commentAt + view.getUint16(at + 32, true);
     await advance();

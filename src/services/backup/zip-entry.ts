@@ -2,8 +2,8 @@ import { Inflate } from "fflate";
 
 import type { FileSource } from "@/platform/disk.types";
 
-import { InvalidBackup } from "./job";
-import { LOCAL_HEADER, viewOf, type ZipEntry } from "./zip-directory";
+import { InvalidBackupError } from "./job";
+import { LOCAL_HEADER, toDataView, type ZipEntry } from "./zip-directory";
 
 const STORED = 0;
 export const DEFLATED = 8;
@@ -17,27 +17,31 @@ const WINDOW_BYTES = 16 * WHOLE_BLOCK_BYTES;
 /** Deflate expands about a thousandfold at most, so a slice this small bounds time and memory. */
 const COMPRESSED_SLICE_BYTES = 8 * 2 ** 10;
 
-export class DamagedEntry extends Error {}
+export class DamagedEntryError extends Error {}
 
 export function checkReadable(entry: ZipEntry): void {
   if (entry.isEncrypted) {
-    throw new InvalidBackup("The archive is password-protected. Zip it again without a password.");
+    throw new InvalidBackupError(
+      "The archive is password-protected. Zip it again without a password.",
+    );
   }
   if (entry.method !== STORED && entry.method !== DEFLATED) {
-    throw new InvalidBackup("The archive uses an unusual compression. Zip it again with Deflate.");
+    throw new InvalidBackupError(
+      "The archive uses an unusual compression. Zip it again with Deflate.",
+    );
   }
 }
 
 async function findData(source: FileSource, entry: ZipEntry): Promise<number> {
   const length = LOCAL_HEADER.length + entry.rawName.length;
-  if (entry.headerOffset + length > source.size) throw new DamagedEntry();
+  if (entry.headerOffset + length > source.size) throw new DamagedEntryError();
   const bytes = await source.read(entry.headerOffset, length);
-  const header = viewOf(bytes);
+  const header = toDataView(bytes);
   const start = entry.headerOffset + length + header.getUint16(28, true);
   const isThisEntry =
     header.getUint32(0, true) === LOCAL_HEADER.signature &&
     entry.rawName.every((byte, index) => byte === bytes[LOCAL_HEADER.length + index]);
-  if (!isThisEntry || start + entry.compressedSize > source.size) throw new DamagedEntry();
+  if (!isThisEntry || start + entry.compressedSize > source.size) throw new DamagedEntryError();
   return start;
 }
 
@@ -59,13 +63,13 @@ function createInflater(): Unpacker {
     const slice = ahead.subarray(
       0,
       isAtPlainBlock
-        ? PLAIN_BLOCK.headerLength + viewOf(ahead).getUint16(1, true)
+        ? PLAIN_BLOCK.headerLength + toDataView(ahead).getUint16(1, true)
         : COMPRESSED_SLICE_BYTES,
     );
     try {
       inflate.push(slice);
     } catch (cause) {
-      throw new DamagedEntry("The compressed data is not valid.", { cause });
+      throw new DamagedEntryError("The compressed data is not valid.", { cause });
     }
     return { used: slice.length, output };
   };
@@ -93,10 +97,10 @@ export async function openZipEntry(source: FileSource, entry: ZipEntry): Promise
       ahead = ahead.subarray(used);
       position += used;
       produced += output.length;
-      if (produced > entry.size || used === 0 || position > giveUpAt) throw new DamagedEntry();
+      if (produced > entry.size || used === 0 || position > giveUpAt) throw new DamagedEntryError();
       if (output.length > 0) return output;
     }
-    if (produced !== entry.size) throw new DamagedEntry();
+    if (produced !== entry.size) throw new DamagedEntryError();
     return null;
   };
 }

@@ -2,7 +2,7 @@ import { Zip, type ZipInputFile } from "fflate";
 
 import type { FileSink, ReadableBytes } from "@/platform/disk.types";
 
-import type { Advance } from "./job";
+import type { ReportProgress } from "./job";
 import { DEFLATED, PLAIN_BLOCK } from "./zip-entry";
 
 const READ_BYTES = 16 * PLAIN_BLOCK.longest;
@@ -28,7 +28,7 @@ function plainBlockHeader(length: number, isLast: boolean): Uint8Array<ArrayBuff
 export function createZipWriter(
   sink: Pick<FileSink, "write">,
   modified: Date,
-  advance: Advance,
+  advance: ReportProgress,
 ): ZipWriter {
   const unwritten: Uint8Array[] = [];
   let written = 0;

@@ -1,10 +1,10 @@
 import { z } from "zod";
 
 import { formatWeekday } from "@/domain/calendar";
-import { vehicleName, vehicleOf, type Records } from "@/domain/household";
+import { getVehicleName, getVehicleFor, type Household } from "@/domain/household";
 import type { Deadline } from "@/domain/records";
-import { offsetsOf, type PlannedReminder } from "@/domain/reminder-plan";
-import { countOf } from "@/lib/format";
+import { getOffsets, type PlannedReminder } from "@/domain/reminder-plan";
+import { pluralize } from "@/lib/format";
 import type { DatedNotification } from "@/platform/notifications.types";
 
 /** No app code runs when a reminder is delivered, so only the owner can get the later ones scheduled. */
@@ -23,42 +23,42 @@ const dataSchema = z.object({
 
 export type ReminderData = z.infer<typeof dataSchema>;
 
-export function readReminderData(data: unknown): ReminderData | null {
+export function parseReminderData(data: unknown): ReminderData | null {
   return dataSchema.safeParse(data).data ?? null;
 }
 
-export function dueStamp(deadline: Deadline): string {
+export function getDueKey(deadline: Deadline): string {
   return `${deadline.dueDate} ${deadline.reminderTime}`;
 }
 
-export function reminderId(deadlineId: string, offsetDays: number): string {
+export function getReminderId(deadlineId: string, offsetDays: number): string {
   return `${deadlineId}:${offsetDays}`;
 }
 
 function timing(offsetDays: number): string {
-  if (offsetDays < 0) return `${countOf(-offsetDays, "day")} overdue`;
-  return offsetDays === 0 ? "due today" : `due in ${countOf(offsetDays, "day")}`;
+  if (offsetDays < 0) return `${pluralize(-offsetDays, "day")} overdue`;
+  return offsetDays === 0 ? "due today" : `due in ${pluralize(offsetDays, "day")}`;
 }
 
 // The text shows on the lock screen, so it has no amount and no notes.
 function toNotification(
   { deadline, offsetDays, fireAt }: PlannedReminder,
-  records: Records,
+  household: Household,
   asksToOpen: boolean,
 ): DatedNotification {
-  const vehicle = vehicleOf(records.vehicles, deadline);
+  const vehicle = getVehicleFor(household.vehicles, deadline);
   const year = offsetDays >= YEAR_SHOWN_FROM_DAYS ? ` ${deadline.dueDate.slice(0, 4)}` : "";
-  const isLast = offsetDays === Math.min(...offsetsOf(deadline, records.settings));
+  const isLast = offsetDays === Math.min(...getOffsets(deadline, household.settings));
   const title = `${deadline.title} ${timing(offsetDays)} · ${vehicle.plate}`;
   const body = [
-    `${vehicleName(vehicle)}.`,
+    `${getVehicleName(vehicle)}.`,
     `${offsetDays < 0 ? "Was due" : "Due"} ${formatWeekday(deadline.dueDate)}${year}.`,
     ...(isLast ? ["This is the last reminder."] : []),
     ...(asksToOpen ? ["Open the app to keep your later reminders coming."] : []),
   ].join(" ");
   const sound = deadline.reminderSound;
   return {
-    id: reminderId(deadline.id, offsetDays),
+    id: getReminderId(deadline.id, offsetDays),
     fireAt,
     title,
     body,
@@ -67,22 +67,22 @@ function toNotification(
       deadlineId: deadline.id,
       offsetDays: String(offsetDays),
       fireAt: String(fireAt),
-      due: dueStamp(deadline),
-      fingerprint: JSON.stringify([fireAt, dueStamp(deadline), sound, title, body]),
+      due: getDueKey(deadline),
+      fingerprint: JSON.stringify([fireAt, getDueKey(deadline), sound, title, body]),
     },
   };
 }
 
 /** `firstWaiting` is the earliest reminder that the cap leaves out, if there is one. */
-export function notificationsFor(
+export function buildNotifications(
   planned: readonly PlannedReminder[],
   firstWaiting: PlannedReminder | undefined,
-  records: Records,
+  household: Household,
 ): DatedNotification[] {
   // When the cap falls inside one instant, the very last reminders ask too late to save the rest.
   const inTime = planned.filter(({ fireAt }) => fireAt !== firstWaiting?.fireAt);
   const asking = firstWaiting
     ? [planned, inTime].flatMap((list) => list.slice(-REMINDERS_THAT_ASK_TO_OPEN))
     : [];
-  return planned.map((reminder) => toNotification(reminder, records, asking.includes(reminder)));
+  return planned.map((reminder) => toNotification(reminder, household, asking.includes(reminder)));
 }

@@ -1,14 +1,19 @@
-import { plusDays, type Day } from "@/domain/calendar";
-import type { Records } from "@/domain/household";
-import { planReminders, reminderLister, type Moment } from "@/domain/reminder-plan";
+import { shiftDays, type Day } from "@/domain/calendar";
+import type { Household } from "@/domain/household";
+import { planReminders, createReminderLister, type ClockReading } from "@/domain/reminder-plan";
 import { wallTimeAt } from "@/domain/wall-clock";
 import { indexById } from "@/lib/collections";
-import { logFailure } from "@/lib/refusal";
+import { logError } from "@/lib/errors";
 import type { Clock } from "@/platform/clock.types";
 import type { DatedNotification, NotificationScheduler } from "@/platform/notifications.types";
 import { LIMITS } from "@/registry/limits";
 
-import { dueStamp, notificationsFor, readReminderData, type ReminderData } from "./notification";
+import {
+  getDueKey,
+  buildNotifications,
+  parseReminderData,
+  type ReminderData,
+} from "./notification";
 
 /** iOS refuses a time that passes while it is being scheduled. */
 const TOO_CLOSE_MS = 5_000;
@@ -35,25 +40,25 @@ interface Pending {
 
 async function readPending(scheduler: NotificationScheduler): Promise<Pending[]> {
   const pending = await scheduler.listPending();
-  return pending.map(({ id, data }) => ({ id, data: readReminderData(data) }));
+  return pending.map(({ id, data }) => ({ id, data: parseReminderData(data) }));
 }
 
 /** Decides about the pending reminders that the plan does not have. */
-function sortOutUnplanned(
+function classifyUnplanned(
   unplanned: readonly Pending[],
-  records: Records,
-  moment: Moment,
+  household: Household,
+  moment: ClockReading,
   lateDeliveryMs: number,
 ): { stale: string[]; lateUntil: number[]; skippedByZone: string[] } {
-  const remindersOf = reminderLister(records.settings, moment);
+  const listReminders = createReminderLister(household.settings, moment);
   const stale: string[] = [];
   const lateUntil: number[] = [];
   const skippedByZone: string[] = [];
   for (const { id, data } of unplanned) {
-    const deadline = data && indexById(records.deadlines).get(data.deadlineId);
+    const deadline = data && indexById(household.deadlines).get(data.deadlineId);
     const unchanged =
-      data && deadline?.status === "open" && dueStamp(deadline) === data.due
-        ? remindersOf(deadline).find(({ offsetDays }) => offsetDays === data.offsetDays)
+      data && deadline?.status === "open" && getDueKey(deadline) === data.due
+        ? listReminders(deadline).find(({ offsetDays }) => offsetDays === data.offsetDays)
         : undefined;
     if (data && unchanged?.hasPassed) {
       if (data.fireAt > moment.now) skippedByZone.push(data.deadlineId);
@@ -71,7 +76,7 @@ function dayToOpenBy(planned: DatedNotification[], firstWaiting: number, zone: s
   const dayOf = (instant = firstWaiting): Day => wallTimeAt(instant, zone).day;
   const lastDay = dayOf(planned.at(-1)?.fireAt);
   const isCutWithinADay = lastDay === dayOf(firstWaiting) && lastDay > dayOf(planned[0]?.fireAt);
-  return isCutWithinADay ? plusDays(lastDay, -1) : lastDay;
+  return isCutWithinADay ? shiftDays(lastDay, -1) : lastDay;
 }
 
 /**
@@ -81,19 +86,24 @@ function dayToOpenBy(planned: DatedNotification[], firstWaiting: number, zone: s
 export async function syncReminders(
   scheduler: NotificationScheduler,
   clock: Clock,
-  records: Records,
+  household: Household,
   everything: boolean,
 ): Promise<SyncOutcome> {
   let pending = await readPending(scheduler);
   const moment = { now: clock.now(), zone: clock.zone() };
   const cap = LIMITS.scheduledReminders;
-  const { earliest, total } = planReminders(records.deadlines, records.settings, moment, cap + 1);
+  const { earliest, total } = planReminders(
+    household.deadlines,
+    household.settings,
+    moment,
+    cap + 1,
+  );
   const firstWaiting = earliest[cap];
-  const planned = notificationsFor(earliest.slice(0, cap), firstWaiting, records);
+  const planned = buildNotifications(earliest.slice(0, cap), firstWaiting, household);
   const unplanned = pending.filter(({ id }) => !indexById(planned).has(id));
-  const { stale, lateUntil, skippedByZone } = sortOutUnplanned(
+  const { stale, lateUntil, skippedByZone } = classifyUnplanned(
     unplanned,
-    records,
+    household,
     moment,
     scheduler.lateDeliveryMs,
   );
@@ -106,7 +116,7 @@ export async function syncReminders(
       await call();
       return true;
     } catch (error) {
-      logFailure(what, error);
+      logError(what, error);
       hasFailed = true;
       return false;
     }
@@ -157,7 +167,7 @@ export async function dismissShown(
   isStillWanted: (deadlineId: string) => boolean,
 ): Promise<void> {
   for (const { id, data } of await scheduler.listShown()) {
-    const reminder = readReminderData(data);
+    const reminder = parseReminderData(data);
     if (reminder && !isStillWanted(reminder.deadlineId)) await scheduler.dismiss(id);
   }
 }

@@ -1,4 +1,4 @@
-import { plusDays } from "@/domain/calendar";
+import { shiftDays } from "@/domain/calendar";
 import { createMemoryDevice } from "@tests/stand-ins/memory-device";
 import { dueIn, householdWith } from "@tests/support/households";
 import { TODAY } from "@tests/support/now";
@@ -16,7 +16,7 @@ async function sheetOf(vehicle, deadlines) {
 test("the sheet lists the last 20 completed deadlines of its own vehicle", async () => {
   const panda = sampleVehicle({ photoPath: "photo.jpg" });
   const completed = Array.from({ length: 47 }, (_, age) =>
-    dueIn(panda, "custom", -age, { title: `Job-${age}`, completedAt: plusDays(TODAY, -age) }),
+    dueIn(panda, "custom", -age, { title: `Job-${age}`, completedAt: shiftDays(TODAY, -age) }),
   );
   const { page } = await sheetOf(panda, [
     ...completed.toReversed(),

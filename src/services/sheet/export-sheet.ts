@@ -1,22 +1,22 @@
 import type { Day } from "@/domain/calendar";
-import type { Records } from "@/domain/household";
+import type { Household } from "@/domain/household";
 import type { Vehicle } from "@/domain/records";
-import { logFailure } from "@/lib/refusal";
+import { logError } from "@/lib/errors";
 import type { Device } from "@/platform/platform.types";
 import { FILE_TYPES } from "@/registry/file-types";
 import { shareCopy } from "@/services/share-file";
-import { withAddress } from "@/storage/file-store";
-import { namingFullDisk } from "@/storage/free-space";
+import { withFileUri } from "@/storage/file-store";
+import { mapDiskFullError } from "@/storage/free-space";
 
-import { SHEET_MARGIN_POINTS, sheetHtml, sheetTitle } from "./sheet-html";
+import { SHEET_MARGIN_POINTS, renderSheetHtml, getSheetTitle } from "./sheet-html";
 
 const PHOTO_WIDTH = 720;
 
 async function inlinePhoto({ disk, printer }: Device, path: string): Promise<string | null> {
   try {
-    return await withAddress(disk.documents, path, (uri) => printer.inlineImage(uri, PHOTO_WIDTH));
+    return await withFileUri(disk.documents, path, (uri) => printer.inlineImage(uri, PHOTO_WIDTH));
   } catch (error) {
-    logFailure("Scaling the photo", error);
+    logError("Scaling the photo", error);
     return null;
   }
 }
@@ -24,15 +24,15 @@ async function inlinePhoto({ disk, printer }: Device, path: string): Promise<str
 /** A photo that cannot be read does not stop the sheet. */
 export async function exportSheet(
   device: Device,
-  records: Records,
+  household: Household,
   vehicle: Vehicle,
   today: Day,
 ): Promise<{ isPhotoLeftOut: boolean }> {
   const photo = vehicle.photoPath && (await inlinePhoto(device, vehicle.photoPath));
-  const pdf = await namingFullDisk(device.disk, () =>
-    device.printer.print(sheetHtml(records, vehicle, photo, today), SHEET_MARGIN_POINTS),
+  const pdf = await mapDiskFullError(device.disk, () =>
+    device.printer.print(renderSheetHtml(household, vehicle, photo, today), SHEET_MARGIN_POINTS),
   );
   if (pdf)
-    await shareCopy(device, pdf, `${sheetTitle(vehicle, today)}.pdf`, FILE_TYPES.pdf.mimeType);
+    await shareCopy(device, pdf, `${getSheetTitle(vehicle, today)}.pdf`, FILE_TYPES.pdf.mimeType);
   return { isPhotoLeftOut: vehicle.photoPath !== null && photo === null };
 }

@@ -1,6 +1,6 @@
-import { completedDeadlines, openOf, standingOf } from "@/domain/agenda";
+import { selectCompletedDeadlines, selectOpenDeadlines, getDeadlineStatus } from "@/domain/agenda";
 import { formatDay, type Day } from "@/domain/calendar";
-import { vehicleFacts, vehicleName, type Records } from "@/domain/household";
+import { getVehicleDetails, getVehicleName, type Household } from "@/domain/household";
 import type { Deadline, Vehicle } from "@/domain/records";
 import { formatAmount, formatCount } from "@/lib/format";
 import { html, type Markup } from "@/lib/html";
@@ -111,18 +111,18 @@ function table(
   </table>`;
 }
 
-export function sheetTitle(vehicle: Vehicle, today: Day): string {
+export function getSheetTitle(vehicle: Vehicle, today: Day): string {
   return `vehicle-sheet-${vehicle.plate}-${today}`;
 }
 
 /** `photo` is a data address, since the page may load nothing. */
-export function sheetHtml(
-  { deadlines }: Records,
+export function renderSheetHtml(
+  { deadlines }: Household,
   vehicle: Vehicle,
   photo: string | null,
   today: Day,
 ): string {
-  const completed = completedDeadlines(deadlines).filter(
+  const completed = selectCompletedDeadlines(deadlines).filter(
     ({ vehicleId }) => vehicleId === vehicle.id,
   );
   const extent =
@@ -137,16 +137,16 @@ export function sheetHtml(
           http-equiv="Content-Security-Policy"
           content="default-src 'none'; img-src data:; style-src 'unsafe-inline'"
         />
-        <title>${sheetTitle(vehicle, today)}</title>
+        <title>${getSheetTitle(vehicle, today)}</title>
         ${STYLE}
       </head>
       <body>
         ${photo ? html`<img src="${photo}" alt="Photo of the vehicle" />` : ""}
-        <h1>${vehicleName(vehicle)}</h1>
-        ${vehicleFacts(vehicle).map(([label, value]) => html`<p>${label}: <b>${value}</b></p>`)}
+        <h1>${getVehicleName(vehicle)}</h1>
+        ${getVehicleDetails(vehicle).map(([label, value]) => html`<p>${label}: <b>${value}</b></p>`)}
         <section>
           <h2>Open deadlines</h2>
-          ${table(openOf(deadlines, vehicle.id), "Status", (deadline) => standingOf(deadline, today).label)}
+          ${table(selectOpenDeadlines(deadlines, vehicle.id), "Status", (deadline) => getDeadlineStatus(deadline, today).label)}
           <h2>Completed deadlines <small>${extent}</small></h2>
           ${table(completed.slice(0, COMPLETED_SHOWN), "Completed", ({ completedAt }) => (completedAt ? formatDay(completedAt) : ""))}
         </section>

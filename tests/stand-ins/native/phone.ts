@@ -24,8 +24,8 @@ const freshPhone = () => ({
   loadedIndex: null as Record<string, string | null> | null,
   cachedValues: new Map<string, string>(),
   openHandles: 0,
-  /** The app's one tracker, which lasts as long as its process. */
-  tracker: null,
+  /** The app's one store, which lasts as long as its process. */
+  store: null,
 
   permission: "unasked" as "unasked" | "granted" | "denied" | "provisional",
   answerToPrompt: "granted" as "granted" | "denied",
@@ -56,7 +56,7 @@ export const resetPhone = () => Object.assign(phone, freshPhone());
 
 export function endProcess() {
   Object.assign(phone, {
-    tracker: null,
+    store: null,
     loadedIndex: null,
     cachedValues: new Map(),
     beforeWrite() {},
@@ -95,7 +95,7 @@ export function fullDiskError(step: string) {
 let filesOffered = 0;
 
 /** A file as a picker hands it over: on Android a content address, which can only be copied. */
-export function outsideFile(name: string, bytes: Uint8Array) {
+export function pickedFile(name: string, bytes: Uint8Array) {
   const uri = `${isAndroid ? "content://provider" : "file:///app/tmp"}/${filesOffered++}`;
   phone.files.set(uri, Buffer.from(bytes));
   return { uri, name, size: bytes.length };

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 
 /** Ignores a start while the task runs: a second picker or share sheet would throw. */
-export function useExclusiveTask(
+export function useAsyncAction(
   task: () => Promise<void>,
 ): [run: () => Promise<void>, isRunning: boolean] {
   const [isRunning, setRunning] = useState(false);

@@ -1,18 +1,18 @@
 import { useEffect, useState } from "react";
 
-import { logFailure } from "@/lib/refusal";
+import { logError } from "@/lib/errors";
 
-import { useTracker } from "./use-tracker";
+import { useAppStore } from "./use-store";
 
 /** The address of a stored file: undefined while it is looked up, and null if it is missing. */
-export function useFileAddress(path: string): string | null | undefined {
-  const { documents } = useTracker().device.disk;
+export function useFileUri(path: string): string | null | undefined {
+  const { documents } = useAppStore().device.disk;
   const [found, setFound] = useState<{ path: string; uri: string | null }>();
 
   useEffect(() => {
     let isWanted = true;
-    const lookup = documents.addressOf(path).catch((error: unknown) => {
-      logFailure(`Finding ${path}`, error);
+    const lookup = documents.getUri(path).catch((error: unknown) => {
+      logError(`Finding ${path}`, error);
       return null;
     });
     void lookup.then((address) => isWanted && setFound({ path, uri: address?.uri ?? null }));

@@ -1,10 +1,10 @@
-import { deadlineName, type Household, type Records } from "@/domain/household";
+import { getDeadlineName, type Household } from "@/domain/household";
 import type { StoredFile } from "@/domain/records";
 import { indexById } from "@/lib/collections";
 import type { FileKind } from "@/registry/file-types";
 
 /** One record's use of a file: a vehicle's photo or an attachment. */
-export interface FileUse {
+export interface FileRef {
   /** Unique among the uses, and the file's name in an archive but for its extension. */
   key: string;
   path: string;
@@ -18,24 +18,24 @@ export interface FileUse {
 const photoKey = (vehicleId: string): string => `photos/${vehicleId}`;
 const attachmentKey = (attachmentId: string): string => `attachments/${attachmentId}`;
 
-export function fileUsesOf(records: Records): FileUse[] {
-  const { vehicles, deadlines, attachments } = records;
-  const photos = vehicles.flatMap(({ id, plate, photoPath: path }): FileUse[] =>
+export function getFileRefs(household: Household): FileRef[] {
+  const { vehicles, deadlines, attachments } = household;
+  const photos = vehicles.flatMap(({ id, plate, photoPath: path }): FileRef[] =>
     path === null
       ? []
       : [{ key: photoKey(id), path, kind: "image", label: `Photo of ${plate}`, size: null }],
   );
   const attached = attachments.map(({ id, deadlineId, kind, fileName, filePath, sizeBytes }) => {
     const deadline = indexById(deadlines).get(deadlineId);
-    const label = deadline ? `${fileName} (${deadlineName(records, deadline)})` : fileName;
+    const label = deadline ? `${fileName} (${getDeadlineName(household, deadline)})` : fileName;
     return { key: attachmentKey(id), path: filePath, kind, label, size: sizeBytes };
   });
   return [...photos, ...attached];
 }
 
 /** The same records with their files in new places. A use without a place loses its file. */
-export function withFilesMoved(
-  { vehicles, deadlines, attachments, settings }: Records,
+export function relocateFiles(
+  { vehicles, deadlines, attachments, settings }: Household,
   placesByKey: ReadonlyMap<string, StoredFile>,
 ): Household {
   return {

@@ -1,11 +1,11 @@
 /** A failure whose message is written for the owner and can be shown as it is. */
-export class Refusal extends Error {}
+export class UserFacingError extends Error {}
 
-export function messageOf(error: unknown): string {
+export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
 /** For failures of background upkeep that is tried again later and needs nothing from the owner. */
-export function logFailure(what: string, error: unknown): void {
-  console.warn(`${what}: ${messageOf(error)}`);
+export function logError(what: string, error: unknown): void {
+  console.warn(`${what}: ${getErrorMessage(error)}`);
 }

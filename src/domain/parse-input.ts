@@ -1,10 +1,10 @@
 /** A number read from typed text, or why it could not be read. */
-export type Reading = { value: number } | { problem: string };
+export type ParseResult = { value: number } | { problem: string };
 
 /** The code point of zero in the scripts whose keypads type their own digits. */
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 
-function withPlainDigits(typed: string): string {
+function normalizeDigits(typed: string): string {
   return typed
     .normalize("NFKC")
     .replace(/\p{Cf}/gu, "")
@@ -18,7 +18,7 @@ function withPlainDigits(typed: string): string {
     .trim();
 }
 
-export function normalisePlate(typed: string): string {
+export function normalizePlate(typed: string): string {
   return typed
     .normalize("NFKC")
     .replace(/[\s\p{Pd}\p{Cf}.·•・:_/]/gu, "")
@@ -30,25 +30,22 @@ const GROUPED_DIGITS = /^(?:\d+|[1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\1)*\d{3})$/;
 
 const ungroup = (digits: string): string => digits.replace(/\D/g, "");
 
-export function readWholeNumber(typed: string, problem: string): Reading {
-  const text = withPlainDigits(typed);
+export function parseInteger(typed: string, problem: string): ParseResult {
+  const text = normalizeDigits(typed);
   return GROUPED_DIGITS.test(text) ? { value: Number(ungroup(text)) } : { problem };
 }
 
-export function readKilometres(typed: string): Reading {
+export function parseKilometres(typed: string): ParseResult {
   if (/^\s*[-−]/.test(typed)) return { problem: "Mileage cannot be negative." };
-  return readWholeNumber(
-    typed.replace(/kms?\.?\s*$/i, ""),
-    "Enter whole kilometres, such as 45000.",
-  );
+  return parseInteger(typed.replace(/kms?\.?\s*$/i, ""), "Enter whole kilometres, such as 45000.");
 }
 
 const CURRENCY = String.raw`(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3}|[Ee]ur(?:os?)?|usd|gbp|chf|[Kk]r\.?|Fr\.?|zł|Kč|Ft|lei)`;
 const CURRENCY_AT_EITHER_END = new RegExp(`^${CURRENCY}|${CURRENCY}$`, "gu");
 
 /** The locale decides only "1,234" and "1.234", which could be either a thousand or decimals. */
-export function readAmount(typed: string, locale: string): Reading {
-  const text = withPlainDigits(typed).replace(CURRENCY_AT_EITHER_END, "").trim();
+export function parseAmount(typed: string, locale: string): ParseResult {
+  const text = normalizeDigits(typed).replace(CURRENCY_AT_EITHER_END, "").trim();
   if (/^[-−]/.test(text)) return { problem: "An amount cannot be negative." };
 
   const localDecimalMark = new Intl.NumberFormat(locale).format(0.5).includes(",") ? "," : ".";

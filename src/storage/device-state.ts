@@ -1,14 +1,14 @@
 import { z } from "zod";
 
 import { attachmentSchema, daySchema, instantSchema, storedFileSchema } from "@/domain/records";
-import { logFailure } from "@/lib/refusal";
+import { logError } from "@/lib/errors";
 import { createSerialQueue } from "@/lib/serial-queue";
 import type { Device } from "@/platform/platform.types";
 
-const NOTES_KEY = "vehicle-deadlines/device";
+const DEVICE_STATE_KEY = "vehicle-deadlines/device";
 
 /** What belongs to this phone and to no backup. Losing it loses no record, so a bad field resets. */
-const notesSchema = z.object({
+const deviceStateSchema = z.object({
   permissionAsked: z.boolean().catch(false),
   overdueOfferAnswered: z.boolean().catch(false),
   /** What the system held after the last sync, earliest first. */
@@ -43,44 +43,44 @@ const notesSchema = z.object({
     .catch(null),
 });
 
-export type DeviceNotes = z.infer<typeof notesSchema>;
-export type FormDraft = NonNullable<DeviceNotes["draft"]>;
+export type DeviceState = z.infer<typeof deviceStateSchema>;
+export type FormDraft = NonNullable<DeviceState["draft"]>;
 
-export const BLANK_NOTES: DeviceNotes = notesSchema.parse({});
+export const INITIAL_DEVICE_STATE: DeviceState = deviceStateSchema.parse({});
 
-export interface Notebook {
+export interface DeviceStateStore {
   load(): Promise<void>;
   /** Takes effect at once. It never rejects: a failed write is made up for by the next one. */
-  note(changes: Partial<DeviceNotes>): Promise<void>;
+  update(changes: Partial<DeviceState>): Promise<void>;
 }
 
-export function createNotebook(
+export function createDeviceStateStore(
   { keyValue, otherTabs }: Device,
-  onChange: (notes: DeviceNotes) => void,
-): Notebook {
+  onChange: (local: DeviceState) => void,
+): DeviceStateStore {
   const queue = createSerialQueue();
-  let notes = BLANK_NOTES;
+  let local = INITIAL_DEVICE_STATE;
 
   async function load(): Promise<void> {
     try {
-      notes = notesSchema.parse(JSON.parse((await keyValue.read(NOTES_KEY)) ?? "{}"));
-      onChange(notes);
+      local = deviceStateSchema.parse(JSON.parse((await keyValue.read(DEVICE_STATE_KEY)) ?? "{}"));
+      onChange(local);
     } catch (error) {
-      logFailure("Reading this device's notes", error);
+      logError("Reading the device state", error);
     }
   }
 
   otherTabs?.onWrite((key) => {
-    if (key === NOTES_KEY) void load();
+    if (key === DEVICE_STATE_KEY) void load();
   });
 
   return {
     load,
-    note(changes) {
-      notes = { ...notes, ...changes };
-      onChange(notes);
-      return queue(() => keyValue.write(NOTES_KEY, JSON.stringify(notes))).catch((error: unknown) =>
-        logFailure("Saving this device's notes", error),
+    update(changes) {
+      local = { ...local, ...changes };
+      onChange(local);
+      return queue(() => keyValue.write(DEVICE_STATE_KEY, JSON.stringify(local))).catch(
+        (error: unknown) => logError("Saving the device state", error),
       );
     },
   };

@@ -1,0 +1,92 @@
+import { selectHousehold } from "@/store/state";
+import { createAppStore, type AppStore } from "@/store/create-store";
+import { createMemoryDevice, type MemoryDevice } from "@tests/stand-ins/memory-device";
+
+import { deadlineFields, jpegBytes, pdfBytes, vehicleFields } from "./samples";
+
+export const JOB = { signal: { aborted: false }, onProgress() {} };
+
+export type TestStore = AppStore & { device: MemoryDevice };
+
+export async function settle(store: AppStore) {
+  await store.fileQueue(async () => {});
+  await store.repository.settled();
+  await store.reminders.settled();
+}
+
+export async function launchStore(device = createMemoryDevice()): Promise<TestStore> {
+  const store = { ...createAppStore(device), device };
+  await store.startup.launch();
+  await settle(store);
+  return store;
+}
+
+/** Starts the app again on a copy of its storage. */
+export const relaunch = ({ device }: TestStore) => launchStore(createMemoryDevice(device));
+
+export const household = (store: AppStore) => selectHousehold(store.state.getState());
+
+export async function importBytes({ device, files }: TestStore, name: string, bytes: Uint8Array) {
+  const { imported, errors } = await files.importFiles([device.pickedFile(name, bytes)], 1);
+  if (errors.length > 0) throw new Error(errors[0]);
+  return imported[0];
+}
+
+/** Adds a vehicle with a photo, and a deadline with a PDF. */
+export async function addVehicleWithFiles(
+  store: TestStore,
+  plate = "AB123CD",
+  pdf: Uint8Array = pdfBytes(plate),
+) {
+  const { file } = await importBytes(store, "photo.jpg", jpegBytes(plate));
+  const vehicleId = await store.records.addVehicle(
+    vehicleFields({ plate, photoPath: file.path }),
+    file,
+  );
+  const deadlineId = await store.records.addDeadline(deadlineFields(vehicleId), [
+    await importBytes(store, "policy.pdf", pdf),
+  ]);
+  await settle(store);
+  return { vehicleId, deadlineId };
+}
+
+/** All that the owner has, with each path replaced by its file's bytes, so that two phones compare. */
+export function contentsOf(store: TestStore) {
+  const { vehicles, deadlines, attachments, settings } = household(store);
+  const bytesAt = (path: string) =>
+    store.device.disk.contents.get(`documents/${path}`)?.toString("base64") ?? "missing";
+  return {
+    vehicles: vehicles.map((vehicle) => ({
+      ...vehicle,
+      photoPath: vehicle.photoPath && bytesAt(vehicle.photoPath),
+    })),
+    deadlines,
+    attachments: attachments.map((attachment) => ({
+      ...attachment,
+      filePath: bytesAt(attachment.filePath),
+    })),
+    settings,
+  };
+}
+
+export const storedPaths = ({ device }: TestStore, prefix: string) =>
+  [...device.disk.contents.keys()].filter((address) => address.startsWith(prefix));
+
+export async function backUp({ backups, device }: TestStore): Promise<Buffer> {
+  const { path } = await backups.create(await backups.checkFiles(JOB), JOB);
+  return device.disk.contents.get(`cache/${path}`);
+}
+
+/** Restores whatever can be restored, and gives the files that could not. */
+export async function restore(store: TestStore, archive: Uint8Array, job = JOB) {
+  const { backups, device } = store;
+  const backup = await backups.inspect(device.pickedFile("backup.zip", archive), job);
+  try {
+    const staged = await backups.stage(backup, job);
+    await backups.applyRestore(backup, staged);
+    return staged.problems;
+  } finally {
+    await backups.release(backup);
+    await settle(store);
+  }
+}
