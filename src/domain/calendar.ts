@@ -1,14 +1,16 @@
-import { UTCDateMini } from "@date-fns/utc/date/mini";
-import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { format } from "date-fns/format";
 
-/** A calendar day as YYYY-MM-DD. It belongs to no zone, so all arithmetic on it runs in UTC. */
+/** A calendar day as YYYY-MM-DD. It belongs to no time zone. */
 export type Day = string;
 
 export const MS_PER_DAY = 86_400_000;
 
-const toDay = (date: Date): Day => date.toISOString().slice(0, 10);
+// date-fns reads local fields, so it gets local noon and no instant is kept. Whatever zone the
+// engine assumes, the same day comes back, and no clock change is near.
+function toLocalNoon(day: Day): Date {
+  return new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), 12);
+}
 
 /** Days since 1970-01-01. */
 export function dayNumber(day: Day): number {
@@ -20,20 +22,20 @@ export function daysBetween(from: Day, to: Day): number {
 }
 
 export function shiftDays(day: Day, days: number): Day {
-  return toDay(addDays(new UTCDateMini(day), days));
+  return new Date((dayNumber(day) + days) * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
 /** A day that the month lacks becomes its last day. */
 export function shiftMonths(day: Day, months: number): Day {
-  return toDay(addMonths(new UTCDateMini(day), months));
+  return format(addMonths(toLocalNoon(day), months), "yyyy-MM-dd");
 }
 
-/** "15 Jun 2027" */
-export function formatDay(day: Day): string {
-  return format(new UTCDateMini(day), "d MMM yyyy");
+/** "15 Jun 2027", or another date-fns pattern. */
+export function formatDay(day: Day, pattern = "d MMM yyyy"): string {
+  return format(toLocalNoon(day), pattern);
 }
 
 /** "Tue 15 Jun" */
 export function formatWeekday(day: Day): string {
-  return format(new UTCDateMini(day), "EEE d MMM");
+  return formatDay(day, "EEE d MMM");
 }
