@@ -1,5 +1,7 @@
 import { router } from "expo-router";
 
+import type { DeadlineType } from "@/registry/deadline-types";
+
 // Records are named in the query, so that every screen has a fixed path on a static server.
 
 export function goBack(): void {
@@ -14,11 +16,7 @@ export function returnToTabs(): void {
 }
 
 const open = (pathname: string, params: Record<string, string | undefined> = {}): void =>
-  // A double tap must not stack the same screen twice.
-  router.push(
-    { pathname, params },
-    { dangerouslySingular: (name, shown) => `${name} ${shown.id} ${shown.after}` },
-  );
+  router.push({ pathname, params });
 
 export const goTo = {
   dashboard: (): void => router.dismissTo("/"),
@@ -26,8 +24,10 @@ export const goTo = {
   vehicleForm: (id?: string): void => open("/vehicle/edit", id ? { id } : {}),
   deadline: (id: string): void => open("/deadline", { id }),
   deadlineForm: (id: string): void => open("/deadline/edit", { id }),
-  newDeadline: (vehicle?: string | null): void =>
-    open("/deadline/edit", vehicle ? { vehicle } : {}),
+  /** Opens the deadline with its completion dialog. */
+  completeDeadline: (id: string): void => open("/deadline", { id, action: "complete" }),
+  newDeadline: (vehicle?: string | null, type?: DeadlineType): void =>
+    open("/deadline/edit", { ...(vehicle && { vehicle }), ...(type && { type }) }),
   nextDeadline: (after: string): void => open("/deadline/edit", { after }),
   attachment: (id: string): void => open("/attachment", { id }),
   settings: (): void => router.navigate("/settings"),

@@ -4,43 +4,74 @@ import { View } from "react-native";
 
 import { PickButtons } from "@/components/forms/pick-buttons";
 import type { FormFiles } from "@/components/forms/use-form-files";
-import { Button } from "@/components/ui/button";
 import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import type { Attachment } from "@/domain/records";
+import type { Attachment } from "@/format/current";
 import { formatBytes } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
 
 import { AttachmentRow, type AttachmentRowProps } from "./attachment-row";
 
 interface AttachmentEditorProps {
-  /** The saved attachments that the form has not removed. */
-  kept: readonly Attachment[];
+  saved: readonly Attachment[];
   files: FormFiles;
-  onRemove(id: string): void;
+  /** The saved attachments that go when the form is saved. */
+  removedIds: readonly string[];
+  onRemovedIds(ids: string[]): void;
 }
 
-export function AttachmentEditor({ kept, files, onRemove }: AttachmentEditorProps): ReactElement {
-  const shown: (AttachmentRowProps & { remove(): void })[] = [
-    ...kept.map((attachment) => ({ ...attachment, remove: () => onRemove(attachment.id) })),
-    ...files.added.map(({ file, ...named }) => ({
-      ...named,
-      filePath: file.path,
-      sizeBytes: file.size,
-      remove: () => files.drop(file.path),
+/** A removed file keeps its row until Save, so that no other row moves under the finger. */
+export function AttachmentEditor({
+  saved,
+  files,
+  removedIds,
+  onRemovedIds,
+}: AttachmentEditorProps): ReactElement {
+  const rows: (AttachmentRowProps & { setRemoved(isRemoved: boolean): void })[] = [
+    ...saved.map((attachment) => ({
+      ...attachment,
+      isRemoved: removedIds.includes(attachment.id),
+      setRemoved(isRemoved: boolean) {
+        const others = removedIds.filter((id) => id !== attachment.id);
+        onRemovedIds(isRemoved ? [...others, attachment.id] : others);
+      },
+    })),
+    ...files.picked.map((picked) => ({
+      ...picked,
+      filePath: picked.file.path,
+      sizeBytes: picked.file.size,
+      isRemoved: !files.added.includes(picked),
+      setRemoved: (isRemoved: boolean) => files.setRemoved(picked.file.path, isRemoved),
     })),
   ];
-  const most = LIMITS.attachmentsPerDeadline;
+  const count = rows.filter(({ isRemoved }) => !isRemoved).length;
+  const hasRoom = count < LIMITS.filesPerRecord;
   return (
     <Card title="Attachments" className="gap-3">
-      {shown.map(({ remove, ...attachment }) => (
-        <View key={attachment.filePath} className="flex-row items-center gap-2">
-          <AttachmentRow {...attachment} />
-          <Button label={`Remove ${attachment.fileName}`} icon={X} shape="round" onPress={remove} />
+      {rows.map(({ setRemoved, ...row }) => (
+        <View key={row.filePath} className="flex-row items-center gap-2">
+          <AttachmentRow {...row} />
+          {row.isRemoved ? (
+            <Button
+              label="Undo"
+              accessibilityLabel={`Undo removing ${row.fileName}`}
+              shape="pill"
+              disabled={!hasRoom}
+              onPress={() => setRemoved(false)}
+            />
+          ) : (
+            <Button
+              label={`Remove ${row.fileName}`}
+              icon={X}
+              shape="round"
+              onPress={() => setRemoved(true)}
+            />
+          )}
         </View>
       ))}
-      <PickButtons files={files} hasRoom={shown.length < most} />
-      <AppText variant="caption">{`${shown.length} of ${most}. JPEG, PNG, HEIC or PDF, up to ${formatBytes(LIMITS.fileBytes)} each.`}</AppText>
+      <PickButtons files={files} hasRoom={hasRoom} />
+      <AppText variant="caption">{`${count} of ${LIMITS.filesPerRecord}. JPEG, PNG, HEIC or PDF, up to ${formatBytes(LIMITS.fileBytes)} each.`}</AppText>
     </Card>
   );
 }

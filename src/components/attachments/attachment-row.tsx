@@ -4,18 +4,24 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { IconTile } from "@/components/ui/icon";
-import type { Attachment } from "@/domain/records";
+import type { Attachment } from "@/format/current";
 import { formatBytes } from "@/lib/format";
 
 import { StoredImage } from "./stored-image";
 
-export type AttachmentRowProps = Pick<Attachment, "kind" | "fileName" | "filePath" | "sizeBytes">;
+export interface AttachmentRowProps extends Pick<
+  Attachment,
+  "kind" | "fileName" | "filePath" | "sizeBytes"
+> {
+  isRemoved?: boolean;
+}
 
 export function AttachmentRow({
   kind,
   fileName,
   filePath,
   sizeBytes,
+  isRemoved,
 }: AttachmentRowProps): ReactElement {
   return (
     <View className="flex-1 flex-row items-center gap-3">
@@ -25,10 +31,18 @@ export function AttachmentRow({
         <IconTile icon={FileText} isLarge />
       )}
       <View className="flex-1">
-        <AppText variant="control" numberOfLines={2}>
+        <AppText
+          variant="control"
+          numberOfLines={2}
+          className={isRemoved ? "text-ink-faint line-through" : undefined}
+        >
           {fileName}
         </AppText>
-        <AppText variant="caption">{`${kind === "pdf" ? "PDF" : "Image"} · ${formatBytes(sizeBytes)}`}</AppText>
+        <AppText variant="caption">
+          {isRemoved
+            ? "Removed"
+            : `${kind === "pdf" ? "PDF" : "Image"} · ${formatBytes(sizeBytes)}`}
+        </AppText>
       </View>
     </View>
   );

@@ -4,7 +4,6 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { Platform } from "react-native";
 
-import { goBack } from "@/navigation/routes";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { confirm } from "@/components/ui/dialog";
@@ -12,6 +11,7 @@ import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenScrollView } from "@/components/ui/screen-content";
 import { useBrowserBack } from "@/components/ui/use-browser-back";
 import { getErrorMessage } from "@/lib/errors";
+import { goBack } from "@/navigation/routes";
 
 /** Where to go once the form's work is done. It is not asked about unsaved changes. */
 export type NavigateAway = () => void;
@@ -61,25 +61,21 @@ export function FormScreen<Values extends FieldValues, Parsed>({
 }: FormScreenProps<Values, Parsed>): ReactElement {
   const { isDirty, errors } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<string>();
-  const phase = useRef<"editing" | "working" | "done">("editing");
-  useLeaveGuard(isDirty || hasUnsavedWork, () => phase.current === "done");
+  const isDone = useRef(false);
+  useLeaveGuard(isDirty || hasUnsavedWork, () => isDone.current);
 
   async function finish(work: () => Promise<NavigateAway | null>): Promise<void> {
-    // A second tap can come before the screen has drawn the first.
-    if (phase.current !== "editing") return;
-    phase.current = "working";
     setFailure(undefined);
     try {
       const navigateAway = await work();
-      phase.current = navigateAway ? "done" : "editing";
+      isDone.current = navigateAway !== null;
       navigateAway?.();
     } catch (error) {
-      phase.current = "editing";
       setFailure(getErrorMessage(error));
     }
   }
 
-  const submit = (): void => void form.handleSubmit((values) => finish(() => save(values)))();
+  const submit = (): Promise<void> => form.handleSubmit((values) => finish(() => save(values)))();
   const problem = Object.keys(errors).length > 0 ? "Not saved. Check the marked fields." : failure;
   return (
     <Screen
@@ -93,7 +89,7 @@ export function FormScreen<Values extends FieldValues, Parsed>({
     >
       <ScreenScrollView>
         {children}
-        {remove && <Button label="Delete" variant="danger" onPress={() => void finish(remove)} />}
+        {remove && <Button label="Delete" variant="danger" onPress={() => finish(remove)} />}
       </ScreenScrollView>
     </Screen>
   );

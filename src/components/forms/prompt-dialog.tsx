@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import type { z } from "zod";
 
 import { Button } from "@/components/ui/button";
@@ -34,19 +34,15 @@ function PromptDialog<Value>({
 }): ReactElement {
   const [value, onChange] = useState(request.initial);
   const [error, setError] = useState<string>();
-  const isSaving = useRef(false);
 
   async function save(): Promise<void> {
     const parsed = request.schema.safeParse(value);
     if (!parsed.success) return setError(parsed.error.issues[0]?.message);
-    if (isSaving.current) return;
-    isSaving.current = true;
     try {
       await request.save(parsed.data);
       close(true);
     } catch (failure) {
       setError(getErrorMessage(failure));
-      isSaving.current = false;
     }
   }
 
@@ -57,7 +53,7 @@ function PromptDialog<Value>({
       isAtTop={request.usesKeyboard}
       buttons={
         <>
-          <Button label={request.confirmLabel} variant="primary" onPress={submit} />
+          <Button label={request.confirmLabel} variant="primary" onPress={save} />
           <Button label="Cancel" onPress={close} />
         </>
       }

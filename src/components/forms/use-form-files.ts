@@ -11,11 +11,13 @@ type PickSource = "camera" | "library" | "files";
 
 export interface FormFiles {
   /** Copied into app storage for this form, and deleted again unless it is saved. */
+  picked: readonly ImportedFile[];
+  /** Those of them that the owner has not removed again. */
   added: readonly ImportedFile[];
   /** Why files of the last pick were left out. */
   errors: readonly string[];
-  pick(source: PickSource): void;
-  drop(path: string): void;
+  pick(source: PickSource): Promise<void>;
+  setRemoved(path: string, isRemoved: boolean): void;
 }
 
 interface FormFilesOptions {
@@ -32,7 +34,9 @@ export function useFormFiles({ draft, describeForm, holds }: FormFilesOptions): 
     files,
     deviceState,
   } = useAppStore();
-  const [added, setAdded] = useState<readonly ImportedFile[]>(draft?.files ?? []);
+  const [picked, setPicked] = useState<readonly ImportedFile[]>(draft?.files ?? []);
+  const [removedPaths, setRemovedPaths] = useState<readonly string[]>([]);
+  const added = picked.filter(({ file }) => !removedPaths.includes(file.path));
   const [errors, setErrors] = useState<readonly string[]>([]);
   const everAdded = useRef(added.map(({ file }) => file.path));
   const isPicking = useRef(false);
@@ -42,21 +46,19 @@ export function useFormFiles({ draft, describeForm, holds }: FormFilesOptions): 
   const room = replaces ? 1 : holds - added.length;
 
   async function take(pick: () => Promise<PickedFile[]>): Promise<void> {
-    // A second pick while one is open throws.
-    if (isPicking.current) return;
     isPicking.current = true;
     try {
       if (pickers.mayCloseApp)
         await deviceState.update({ draft: { ...describeForm(), files: [...added] } });
-      const picked = await pick();
-      if (picked.length === 0 || isHandedOn.current) return;
+      const chosen = await pick();
+      if (chosen.length === 0 || isHandedOn.current) return;
       const result = await withProgress(
         "Adding files",
-        (job) => files.importFiles(picked, room, replaces ? "image" : undefined, job.onProgress),
+        (job) => files.importFiles(chosen, room, replaces ? "image" : undefined, job.onProgress),
         false,
       );
       everAdded.current.push(...result.imported.map(({ file }) => file.path));
-      setAdded((earlier) =>
+      setPicked((earlier) =>
         replaces && result.imported.length > 0 ? result.imported : [...earlier, ...result.imported],
       );
       setErrors(result.errors);
@@ -85,9 +87,13 @@ export function useFormFiles({ draft, describeForm, holds }: FormFilesOptions): 
     files: () => pickers.pickDocuments(room),
   };
   return {
+    picked,
     added,
     errors,
-    pick: (source) => void take(sources[source]),
-    drop: (path) => setAdded(added.filter(({ file }) => file.path !== path)),
+    pick: (source) => take(sources[source]),
+    setRemoved: (path, isRemoved) =>
+      setRemovedPaths((paths) =>
+        isRemoved ? [...paths, path] : paths.filter((other) => other !== path),
+      ),
   };
 }

@@ -30,14 +30,15 @@ const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
   primary: "on-brand",
   secondary: "ink",
   danger: "danger",
-  link: "success",
+  link: "accent",
 };
 
 interface ButtonProps {
   label: string;
   /** The name for a screen reader, where the label needs its surroundings. */
   accessibilityLabel?: string;
-  onPress(): void;
+  onPress(): unknown;
+  isRepeatable?: boolean;
   icon?: LucideIcon;
   variant?: ButtonVariant;
   /** A round button shows only its icon. */
@@ -54,6 +55,7 @@ export function Button({
   variant = "secondary",
   shape = "block",
   isExpanded,
+  isRepeatable,
   onPress,
   disabled,
 }: ButtonProps): ReactElement {
@@ -64,7 +66,8 @@ export function Button({
       className={buttonClasses({ variant, shape })}
       aria-expanded={isExpanded}
       disabled={disabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
     >
       {icon && <Icon icon={icon} color={color} size={shape === "round" ? 20 : 18} />}
       {shape !== "round" && (

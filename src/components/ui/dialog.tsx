@@ -6,8 +6,8 @@ import { getErrorMessage } from "@/lib/errors";
 import { mergeClasses } from "@/theme/merge-classes";
 import { GUTTER } from "@/theme/tokens";
 
-import { Button, type ButtonVariant } from "./button";
 import { AppText } from "./app-text";
+import { Button, type ButtonVariant } from "./button";
 import { showOverlay } from "./overlay-host";
 import { SCROLL_TAB_INDEX } from "./screen-content";
 
@@ -46,6 +46,8 @@ export function Dialog({ title, isAtTop, buttons, children }: DialogProps): Reac
 interface DialogOptions<Result> {
   title: string;
   body?: ReactNode;
+  /** False if a tap outside or the back action must not stand for an answer. */
+  isDismissible?: boolean;
   buttons?: readonly { value: Result; label: string; variant?: ButtonVariant }[];
   /** The button that gives no answer. */
   cancelLabel?: string;
@@ -56,22 +58,27 @@ export function showDialog<Result>({
   body,
   buttons = [],
   cancelLabel = "Cancel",
+  isDismissible,
 }: DialogOptions<Result>): Promise<Result | undefined> {
-  return showOverlay<Result>(title, (close) => (
-    <Dialog
-      title={title}
-      buttons={
-        <>
-          {buttons.map(({ value, label, variant = "primary" }) => (
-            <Button key={label} label={label} variant={variant} onPress={() => close(value)} />
-          ))}
-          <Button label={cancelLabel} onPress={close} />
-        </>
-      }
-    >
-      {typeof body === "string" ? <AppText>{body}</AppText> : body}
-    </Dialog>
-  ));
+  return showOverlay<Result>(
+    title,
+    (close) => (
+      <Dialog
+        title={title}
+        buttons={
+          <>
+            {buttons.map(({ value, label, variant = "primary" }) => (
+              <Button key={label} label={label} variant={variant} onPress={() => close(value)} />
+            ))}
+            <Button label={cancelLabel} onPress={close} />
+          </>
+        }
+      >
+        {typeof body === "string" ? <AppText>{body}</AppText> : body}
+      </Dialog>
+    ),
+    isDismissible,
+  );
 }
 
 interface ConfirmOptions extends Omit<DialogOptions<true>, "answers"> {
@@ -94,7 +101,10 @@ export async function showAlert(title: string, body: ReactNode): Promise<void> {
   await showDialog({ title, body, cancelLabel: "OK" });
 }
 
-/** Starts a task from a press, and shows the owner its failure under a title. */
-export function runOrAlert(failureTitle: string, task: () => Promise<unknown>): void {
-  task().catch((error: unknown) => showAlert(failureTitle, getErrorMessage(error)));
+/** Runs a task, and shows its failure in an alert. It never rejects. */
+export async function runOrAlert(
+  failureTitle: string,
+  task: () => Promise<unknown>,
+): Promise<void> {
+  await task().catch((error: unknown) => showAlert(failureTitle, getErrorMessage(error)));
 }

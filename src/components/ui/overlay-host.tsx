@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
 import { create } from "zustand";
 
+import { blockTaps, useGuardedPointerEvents } from "./tap-guard";
 import { useBrowserBack } from "./use-browser-back";
 
 interface Overlay {
@@ -26,9 +27,11 @@ export function showOverlay<Result>(
   isDismissible = true,
 ): Promise<Result | undefined> {
   Keyboard.dismiss();
+  blockTaps();
   return new Promise((resolve) => {
     const key = overlaysShown++;
     const close: Close<Result> = (answer) => {
+      blockTaps();
       useOverlays.setState(({ stack }) => ({
         stack: stack.filter((overlay) => overlay.key !== key),
       }));
@@ -44,11 +47,18 @@ const FILL = { flex: 1 };
 export function OverlayHost(): ReactElement | null {
   const overlay = useOverlays(({ stack }) => stack.at(-1));
   useBrowserBack(overlay !== undefined, () => overlay?.dismiss());
+  const pointerEvents = useGuardedPointerEvents();
   if (!overlay) return null;
   const layer = (
     <GestureHandlerRootView style={FILL} onAccessibilityEscape={overlay.dismiss}>
       <View aria-hidden className="absolute inset-0 bg-black/70">
-        <Pressable focusable={false} tabIndex={-1} className="flex-1" onPress={overlay.dismiss} />
+        <Pressable
+          focusable={false}
+          tabIndex={-1}
+          pointerEvents={pointerEvents}
+          className="flex-1"
+          onPress={overlay.dismiss}
+        />
       </View>
       <Fragment key={overlay.key}>{overlay.content}</Fragment>
     </GestureHandlerRootView>
