@@ -3,7 +3,10 @@ const expoConfig = require("eslint-config-expo/flat");
 
 /** A layer may import only from itself and from those after it. */
 const LAYERS = [
+  "shell",
+  "screens",
   "components",
+  "navigation",
   "hooks",
   "providers",
   "store",
@@ -11,11 +14,14 @@ const LAYERS = [
   "storage",
   "platform",
   "domain",
+  "format",
   "registry",
   "theme",
   "lib",
 ];
-const RUNS_IN_PLAIN_NODE = ["store", "services", "storage", "domain", "registry", "lib"];
+/** The same holds among the folders of components, so none import each other in a circle. */
+const AREAS = ["dashboard", "settings", "deadlines", "vehicles", "backup", "reminders", "attachments", "forms"];
+const RUNS_IN_PLAIN_NODE = ["store", "services", "storage", "domain", "format", "registry", "lib"];
 const TESTS = ["**/*.test.{ts,tsx}", "tests/**"];
 
 const barrels = ["lucide-react-native", "date-fns"].map((name) => ({
@@ -43,15 +49,26 @@ const restrictImports = (files, patterns) => ({
   },
 });
 
-const layerRules = LAYERS.map((layer, depth) =>
-  restrictImports(`src/${layer}/**`, [
-    ...LAYERS.slice(0, depth).map((above) => ({
-      regex: `^@/${above}/`,
-      message: `${layer} sits below ${above}.`,
-    })),
-    ...(RUNS_IN_PLAIN_NODE.includes(layer) ? [deviceCode] : []),
-  ]),
-);
+const belowOthers = (order, name, prefix = "") =>
+  order.slice(0, order.indexOf(name)).map((above) => ({
+    regex: `^@/${prefix}${above}/`,
+    message: `${name} sits below ${above}.`,
+  }));
+
+const layerRules = [
+  ...LAYERS.map((layer) =>
+    restrictImports(`src/${layer}/**`, [
+      ...belowOthers(LAYERS, layer),
+      ...(RUNS_IN_PLAIN_NODE.includes(layer) ? [deviceCode] : []),
+    ]),
+  ),
+  ...AREAS.map((area) =>
+    restrictImports(`src/components/${area}/**`, [
+      ...belowOthers(LAYERS, "components"),
+      ...belowOthers(AREAS, area, "components/"),
+    ]),
+  ),
+];
 
 const missingFromHermes = [
   { property: "toSorted" },

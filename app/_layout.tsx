@@ -6,10 +6,10 @@ import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
-import { RootErrorBoundary } from "@/shell/root-error-boundary";
-import { LaunchGate } from "@/shell/launch-gate";
 import { OverlayHost } from "@/components/ui/overlay-host";
 import { ToastHost } from "@/components/ui/toast";
+import { LaunchGate } from "@/shell/launch-gate";
+import { RootErrorBoundary } from "@/shell/root-error-boundary";
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
+import { useRecord } from "@/hooks/use-store";
 import { AttachmentScreen } from "@/screens/attachment-screen";
 import { NotFoundScreen } from "@/screens/not-found-screen";
-import { useRecord } from "@/hooks/use-store";
 
 export default function AttachmentRoute(): ReactElement {
   const attachment = useRecord("attachments", useLocalSearchParams<{ id?: string }>().id);

@@ -3,10 +3,10 @@ import { useState, type ReactElement } from "react";
 
 import { DeadlineForm } from "@/components/deadlines/deadline-form";
 import type { DeadlineFormParams } from "@/components/deadlines/default-values";
-import { NotFoundScreen } from "@/screens/not-found-screen";
 import { getSuccessors } from "@/domain/series";
 import { useHousehold } from "@/hooks/use-store";
 import { indexById } from "@/lib/collections";
+import { NotFoundScreen } from "@/screens/not-found-screen";
 
 export default function DeadlineFormRoute(): ReactElement {
   const { id = "", after = "", vehicle = "" } = useLocalSearchParams<Partial<DeadlineFormParams>>();

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 
-import { NotFoundScreen } from "@/screens/not-found-screen";
 import { VehicleForm } from "@/components/vehicles/vehicle-form";
 import { useRecord } from "@/hooks/use-store";
+import { NotFoundScreen } from "@/screens/not-found-screen";
 
 export default function VehicleFormRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { VehicleScreen } from "@/screens/vehicle-screen";
-import { NotFoundScreen } from "@/screens/not-found-screen";
 import { useRecord } from "@/hooks/use-store";
+import { NotFoundScreen } from "@/screens/not-found-screen";
+import { VehicleScreen } from "@/screens/vehicle-screen";
 
 export default function VehicleRoute(): ReactElement {
   const vehicle = useRecord("vehicles", useLocalSearchParams<{ id?: string }>().id);

@@ -2,7 +2,7 @@ import { dueIn, householdWith } from "@tests/support/households";
 import { TODAY } from "@tests/support/now";
 import { sampleVehicle } from "@tests/support/samples";
 
-import { getAgenda, selectCompletedDeadlines, getDeadlineStatus } from "./agenda";
+import { getAgenda, getDeadlineStatus, selectCompletedDeadlines } from "./agenda";
 import { daysBetween } from "./calendar";
 
 const [panda, vespa] = [sampleVehicle(), sampleVehicle({ plate: "EX40917" })];

@@ -1,10 +1,8 @@
-import { compareStrings, memoizeByRef, groupByKey } from "@/lib/collections";
-import { pluralize, formatKm } from "@/lib/format";
-import { TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
+import type { Deadline, Household } from "@/format/current";
+import { compareStrings, groupByKey, memoizeByRef } from "@/lib/collections";
+import { pluralize } from "@/lib/format";
 
 import { daysBetween, formatDay, shiftDays, type Day } from "./calendar";
-import type { Household } from "./household";
-import type { Deadline, Vehicle } from "./records";
 
 const SOON_DAYS = 7;
 
@@ -85,17 +83,4 @@ export function getDeadlineStatus({ dueDate, completedAt }: Deadline, today: Day
     tone: days <= SOON_DAYS ? "warning" : "neutral",
     label: days === 0 ? "Due today" : `${pluralize(days, "day")} left`,
   };
-}
-
-/** Null for a deadline without a mileage threshold. Zero or less means that it is reached. */
-export function getKmRemaining(
-  { type, mileageThresholdKm }: Deadline,
-  vehicle: Vehicle,
-): number | null {
-  const hasThreshold = mileageThresholdKm !== null && TYPES_WITH_MILEAGE.includes(type);
-  return hasThreshold ? mileageThresholdKm - vehicle.mileageKm : null;
-}
-
-export function formatKmRemaining(km: number): string {
-  return km > 0 ? `${formatKm(km)} to go` : "Mileage reached";
 }

@@ -1,18 +1,30 @@
+import type { Attachment, Deadline, Household, StoredFile, Vehicle } from "@/format/current";
 import { indexById } from "@/lib/collections";
 import { UserFacingError } from "@/lib/errors";
 
 import type { Day } from "./calendar";
-import { getFilePaths, type Household } from "./household";
-import type { Attachment, Deadline, Settings, StoredFile, Vehicle } from "./records";
+import { getFilePaths } from "./file-owners";
 import { getLinkedSuccessors } from "./series";
 
 // Pure edits: each takes the household and returns the next one.
 
-export type VehicleFields = Omit<Vehicle, "id" | "createdAt" | "updatedAt">;
+export type VehicleFields = Omit<
+  Vehicle,
+  "id" | "createdAt" | "updatedAt" | "distanceUnit" | "readings" | "soldOn"
+>;
 
 export type DeadlineFields = Omit<
   Deadline,
-  "id" | "createdAt" | "updatedAt" | "status" | "completedAt" | "nextNotNeeded"
+  | "id"
+  | "createdAt"
+  | "updatedAt"
+  | "status"
+  | "completedAt"
+  | "nextNotNeeded"
+  | "repeat"
+  | "completedKm"
+  | "snoozedUntil"
+  | "lastCompletedAt"
 >;
 
 function patchById<Item extends Vehicle | Deadline>(
@@ -31,7 +43,15 @@ export function addVehicle(
   fields: VehicleFields,
   now: string,
 ): Household {
-  const vehicle: Vehicle = { id, ...fields, createdAt: now, updatedAt: now };
+  const vehicle: Vehicle = {
+    id,
+    distanceUnit: "km",
+    readings: [],
+    soldOn: null,
+    ...fields,
+    createdAt: now,
+    updatedAt: now,
+  };
   return { ...household, vehicles: [...household.vehicles, vehicle] };
 }
 
@@ -46,7 +66,11 @@ export function patchVehicle(
 
 export function removeVehicle(household: Household, id: string): Household {
   const vehicles = household.vehicles.filter((vehicle) => vehicle.id !== id);
-  return removeDeadlines({ ...household, vehicles }, (deadline) => deadline.vehicleId === id);
+  const documents = household.documents.filter(({ vehicleId }) => vehicleId !== id);
+  return removeDeadlines(
+    { ...household, vehicles, documents },
+    (deadline) => deadline.vehicleId === id,
+  );
 }
 
 export function addDeadline(
@@ -61,12 +85,16 @@ export function addDeadline(
   }
   const deadline: Deadline = {
     id,
+    repeat: null,
     ...fields,
     previousDeadlineId:
       previousId && indexById(household.deadlines).has(previousId) ? previousId : null,
     status: "open",
     completedAt: null,
     nextNotNeeded: false,
+    completedKm: null,
+    snoozedUntil: null,
+    lastCompletedAt: null,
     createdAt: now,
     updatedAt: now,
   };
@@ -84,7 +112,12 @@ export function patchDeadline(
 
 /** Completes a deadline on a day, or reopens it when the day is null. */
 export function getCompletionPatch(completedAt: Day | null): Partial<Deadline> {
-  return { status: completedAt ? "completed" : "open", completedAt, nextNotNeeded: false };
+  return {
+    status: completedAt ? "completed" : "open",
+    completedAt,
+    nextNotNeeded: false,
+    snoozedUntil: null,
+  };
 }
 
 export function removeDeadlines(
@@ -118,10 +151,6 @@ export function patchAttachments(
   if (added.length + removedIds.length === 0) return household;
   const kept = household.attachments.filter((attachment) => !removedIds.includes(attachment.id));
   return { ...household, attachments: [...kept, ...added] };
-}
-
-export function patchSettings(household: Household, changes: Partial<Settings>): Household {
-  return { ...household, settings: { ...household.settings, ...changes } };
 }
 
 /** Brings the list of files into line with the paths that the records name. */

@@ -1,22 +1,26 @@
 import { z } from "zod";
 
+import { schemas, type Vehicle } from "@/format/current";
 import { DEADLINE_TYPE_LABELS, TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
 import { LIMITS } from "@/registry/limits";
 
 import type { Day } from "./calendar";
 import type { VehicleFields } from "./edits";
-import { getVehicleName } from "./household";
 import {
+  amountSchema,
   daySchema,
-  deadlineSchema,
   intervalSchema,
+  kilometresSchema,
   offsetSchema,
-  vehicleSchema,
-  type Vehicle,
-} from "./records";
-import { parseAmount, parseKilometres, parseInteger, type ParseResult } from "./parse-input";
+  offsetsSchema,
+  plateSchema,
+  textUpTo,
+  timeSchema,
+} from "./field-rules";
+import { getVehicleName } from "./household";
+import { parseAmount, parseInteger, parseKilometres, type ParseResult } from "./parse-input";
 
-// Forms read typed text, apply the records' own rules, and add the rules that hold only today.
+// The schemas of the forms. They turn typed text into the values that an action takes.
 
 type TextSchema<Value> = z.ZodType<Value, string>;
 
@@ -43,11 +47,7 @@ const required = (
 const integerInput = (schema: z.ZodInt, problem: string): TextSchema<number> =>
   required(schema, (text) => parseInteger(text, problem), problem);
 
-export const mileageInput = required(
-  vehicleSchema.shape.mileageKm,
-  parseKilometres,
-  "Enter the mileage.",
-);
+export const mileageInput = required(kilometresSchema, parseKilometres, "Enter the mileage.");
 export const offsetInput = integerInput(
   offsetSchema,
   `Enter whole days from 0 to ${LIMITS.offsetDays}.`,
@@ -59,11 +59,6 @@ export const intervalInput = integerInput(
 
 type WithText<Fields, Key extends keyof Fields> = Omit<Fields, Key> & Record<Key, string>;
 
-const vehicleEntrySchema = vehicleSchema.omit({
-  id: true,
-  createdAt: true,
-  updatedAt: true,
-});
 export type VehicleFormValues = WithText<VehicleFields, "year" | "mileageKm">;
 
 export function createVehicleSchema(
@@ -72,9 +67,11 @@ export function createVehicleSchema(
 ): z.ZodType<VehicleFields, VehicleFormValues> {
   const latestYear = Number(today.slice(0, 4)) + 1;
   const yearRule = `Enter a year from ${LIMITS.firstYear} to ${latestYear}.`;
-  return vehicleEntrySchema.extend({
-    plate: vehicleSchema.shape.plate.superRefine((plate, context) => {
-      const holder = others.find((other) => other.plate === plate);
+  return schemas.vehicle.pick({ kind: true, fuel: true, photoPath: true }).extend({
+    make: textUpTo(LIMITS.nameLength).min(1, "Enter the make."),
+    model: textUpTo(LIMITS.nameLength).min(1, "Enter the model."),
+    plate: plateSchema.superRefine((plate, context) => {
+      const holder = others.find((other) => other.plate.normalize() === plate);
       if (holder) context.addIssue(`${getVehicleName(holder)} already has the plate ${plate}.`);
     }),
     year: integerInput(z.int().min(LIMITS.firstYear, yearRule).max(latestYear, yearRule), yearRule),
@@ -82,7 +79,7 @@ export function createVehicleSchema(
   });
 }
 
-const deadlineEntrySchema = deadlineSchema
+const deadlineEntrySchema = schemas.deadline
   .pick({
     vehicleId: true,
     type: true,
@@ -105,7 +102,6 @@ export type DeadlineFormValues = WithText<
 export function createDeadlineSchema(
   locale: string,
 ): z.ZodType<DeadlineFormData, DeadlineFormValues> {
-  const { amount, notes, mileageThresholdKm, vehicleId } = deadlineSchema.shape;
   const withTypeDefaults = (typed: DeadlineFormValues): DeadlineFormValues => ({
     ...typed,
     title: typed.title.trim() || (typed.type === "custom" ? "" : DEADLINE_TYPE_LABELS[typed.type]),
@@ -116,14 +112,17 @@ export function createDeadlineSchema(
     .transform(withTypeDefaults)
     .pipe(
       deadlineEntrySchema.extend({
-        vehicleId: z.string().min(1, "Choose a vehicle.").pipe(vehicleId),
+        vehicleId: z.string().min(1, "Choose a vehicle."),
+        title: textUpTo(LIMITS.titleLength).min(1, "Enter a title for a custom deadline."),
+        reminderOffsetsDays: offsetsSchema,
+        reminderTime: timeSchema,
         dueDate: z.string().min(1, "Choose the due date.").pipe(daySchema),
-        amount: numberInput((text) => parseAmount(text, locale)).pipe(amount),
+        amount: numberInput((text) => parseAmount(text, locale)).pipe(amountSchema.nullable()),
         notes: z
           .string()
           .transform((text) => text.trim() || null)
-          .pipe(notes),
-        mileageThresholdKm: numberInput(parseKilometres).pipe(mileageThresholdKm),
+          .pipe(textUpTo(LIMITS.notesLength).nullable()),
+        mileageThresholdKm: numberInput(parseKilometres).pipe(kilometresSchema.nullable()),
       }),
     );
 }

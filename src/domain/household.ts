@@ -1,24 +1,15 @@
-import { groupByKey, indexById } from "@/lib/collections";
-import { pluralize, formatKm } from "@/lib/format";
-import { LIMITS } from "@/registry/limits";
+import type { Deadline, Household, Vehicle } from "@/format/current";
+import { indexById, isEqual } from "@/lib/collections";
+import { formatCount, pluralize } from "@/lib/format";
 import { FUEL_LABELS, VEHICLE_KIND_LABELS } from "@/registry/vehicle-options";
 
-import type { Attachment, Deadline, Settings, StoredFile, Vehicle } from "./records";
-
-/** Everything that the owner has entered. It is replaced on each edit and never changed in place. */
-export interface Household {
-  vehicles: readonly Vehicle[];
-  deadlines: readonly Deadline[];
-  attachments: readonly Attachment[];
-  settings: Settings;
-  /** One entry for each photo and attachment path. */
-  files: readonly StoredFile[];
-}
+import { formatDistance } from "./distance";
 
 export const EMPTY_HOUSEHOLD: Household = {
   vehicles: [],
   deadlines: [],
   attachments: [],
+  documents: [],
   files: [],
   settings: {
     defaultOffsetsDays: [30, 7, 1, 0],
@@ -34,8 +25,21 @@ export const EMPTY_HOUSEHOLD: Household = {
       custom: 12,
     },
     remindWhenOverdue: false,
+    currency: null,
   },
 };
+
+/** What a new installation starts with. */
+export function createBlankHousehold(deviceCurrency: string | null): Household {
+  const settings = { ...EMPTY_HOUSEHOLD.settings, currency: deviceCurrency };
+  return { ...EMPTY_HOUSEHOLD, settings };
+}
+
+/** Whether the owner has entered nothing and changed no setting. */
+export function isBlank(household: Household, deviceCurrency: string | null): boolean {
+  const currency = household.settings.currency && deviceCurrency;
+  return isEqual(household, createBlankHousehold(currency));
+}
 
 export function getVehicleName(vehicle: Vehicle): string {
   return `${vehicle.make} ${vehicle.model}`;
@@ -46,7 +50,7 @@ export function getDeadlineName({ vehicles }: Household, deadline: Deadline): st
   return `${deadline.title} · ${getVehicleFor(vehicles, deadline).plate}`;
 }
 
-/** Every stored deadline has a vehicle, or the household would contradict itself. */
+/** Every stored deadline has a vehicle, which is checked at each load and save. */
 export function getVehicleFor(vehicles: readonly Vehicle[], deadline: Deadline): Vehicle {
   const vehicle = indexById(vehicles).get(deadline.vehicleId);
   if (!vehicle) throw new Error(`Deadline ${deadline.id} has no vehicle.`);
@@ -61,7 +65,7 @@ export function getVehicleDetails(vehicle: Vehicle): [label: string, value: stri
     ["Kind", VEHICLE_KIND_LABELS[vehicle.kind]],
     ["Year", String(vehicle.year)],
     ["Fuel", FUEL_LABELS[vehicle.fuel]],
-    ["Mileage", formatKm(vehicle.mileageKm)],
+    ["Mileage", formatDistance(vehicle.mileageKm, vehicle.distanceUnit)],
   ];
 }
 
@@ -70,38 +74,11 @@ export function formatRecordCounts(vehicles: number, deadlines: number): string 
   return `${pluralize(vehicles, "vehicle")} and ${pluralize(deadlines, "deadline")}`;
 }
 
-export function getFilePaths({ vehicles, attachments }: Household): string[] {
-  return [
-    ...vehicles.flatMap((vehicle) => vehicle.photoPath ?? []),
-    ...attachments.map((attachment) => attachment.filePath),
-  ];
-}
+const MAX_PLATES_NAMED = 6;
 
-/** The first way in which well-shaped records contradict each other, in words for the owner. */
-export function findIntegrityError({ vehicles, deadlines, attachments }: Household): string | null {
-  const [vehicleIds, deadlineIds, attachmentIds] = [vehicles, deadlines, attachments].map(
-    (household) => new Set(household.map((record) => record.id)),
-  ) as [Set<string>, Set<string>, Set<string>];
-  if (vehicleIds.size < vehicles.length) return "Two vehicles share an id.";
-  if (deadlineIds.size < deadlines.length) return "Two deadlines share an id.";
-  if (attachmentIds.size < attachments.length) return "Two attachments share an id.";
-
-  for (const [plate, holders] of groupByKey(vehicles, (vehicle) => vehicle.plate)) {
-    if (holders.length > 1) return `Two vehicles share the plate ${plate}.`;
-  }
-  for (const { title, vehicleId, status, completedAt } of deadlines) {
-    if (!vehicleIds.has(vehicleId)) return `The deadline “${title}” belongs to no vehicle.`;
-    if ((status === "completed") !== (completedAt !== null)) {
-      return `The status and completion date of the deadline “${title}” disagree.`;
-    }
-  }
-  for (const [deadlineId, files] of groupByKey(attachments, (file) => file.deadlineId)) {
-    if (!deadlineIds.has(deadlineId)) {
-      return `The attachment “${files[0]?.fileName}” belongs to no deadline.`;
-    }
-    if (files.length > LIMITS.attachmentsPerDeadline) {
-      return `A deadline holds at most ${LIMITS.attachmentsPerDeadline} attachments.`;
-    }
-  }
-  return null;
+/** "AB123CD, GF482KL", with a count in place of the rest of a long list. */
+export function formatPlates(plates: readonly string[]): string {
+  const named = plates.slice(0, MAX_PLATES_NAMED).join(", ");
+  const rest = plates.length - MAX_PLATES_NAMED;
+  return rest > 0 ? `${named} and ${formatCount(rest)} more` : named;
 }

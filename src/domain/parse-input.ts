@@ -19,10 +19,14 @@ function normalizeDigits(typed: string): string {
 }
 
 export function normalizePlate(typed: string): string {
-  return typed
-    .normalize("NFKC")
-    .replace(/[\s\p{Pd}\p{Cf}.·•・:_/]/gu, "")
-    .toUpperCase();
+  return (
+    typed
+      .normalize("NFKC")
+      .replace(/[\s\p{Pd}\p{Cf}.·•・:_/]/gu, "")
+      .toUpperCase()
+      // Dropping a separator can leave a letter and its accent side by side.
+      .normalize()
+  );
 }
 
 /** "45000", "45,000", "45 000" or "1,45,000", with one kind of separator throughout. */

@@ -5,7 +5,7 @@ import { oracleReminders, ZONES } from "@tests/support/reminder-oracle";
 import { sampleDeadline } from "@tests/support/samples";
 
 import { shiftDays } from "./calendar";
-import { planReminders, createReminderLister } from "./reminder-plan";
+import { createReminderLister, planReminders } from "./reminder-plan";
 
 const SETTINGS = { remindWhenOverdue: false };
 

@@ -1,9 +1,9 @@
+import type { Deadline, Settings } from "@/format/current";
 import { compareStrings } from "@/lib/collections";
 import { pluralize } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
 
 import { dayNumber, shiftDays } from "./calendar";
-import type { Deadline, Settings } from "./records";
 import {
   createInstantResolver,
   minuteOfDay,

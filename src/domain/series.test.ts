@@ -4,7 +4,7 @@ import { deadlineFields, sampleDeadline } from "@tests/support/samples";
 
 import { addDeadline, removeDeadlines } from "./edits";
 import { EMPTY_HOUSEHOLD } from "./household";
-import { selectWithoutNext, getRenewal, getSuccessors } from "./series";
+import { getRenewal, getSuccessors, selectWithoutNext } from "./series";
 
 const done = (dueDate: string, changes = {}) =>
   sampleDeadline("panda", { dueDate, completedAt: dueDate, ...changes });

@@ -1,8 +1,8 @@
-import { compareStrings, memoizeByRef, groupByKey, indexById } from "@/lib/collections";
+import type { Deadline, Settings } from "@/format/current";
+import { compareStrings, groupByKey, indexById, memoizeByRef } from "@/lib/collections";
 
 import { selectCompletedDeadlines } from "./agenda";
 import { shiftMonths, type Day } from "./calendar";
-import type { Deadline, Settings } from "./records";
 
 const seriesKey = ({ vehicleId, type, title }: Deadline): string =>
   type === "custom" ? `${vehicleId} ${title.toLowerCase()}` : `${type} ${vehicleId}`;

@@ -1,10 +1,10 @@
 import { useStore } from "zustand";
 
-import type { Household } from "@/domain/household";
+import type { Household } from "@/format/current";
 import { indexById } from "@/lib/collections";
 import { appStore } from "@/providers/app-store";
-import { selectHousehold, type StoreState } from "@/store/state";
 import type { AppStore } from "@/store/create-store";
+import { selectHousehold, type StoreState } from "@/store/state";
 
 export function useAppStore(): AppStore {
   return appStore;

@@ -38,3 +38,11 @@ export function indexById<Item extends { id: string }>(
 ): ReadonlyMap<string, Item> {
   return indexOfList(items) as Map<string, Item>;
 }
+
+/** Compares plain data as JSON would store it, whatever the order of the keys. */
+export function isEqual(left: unknown, right: unknown): boolean {
+  if (left === right) return true;
+  if (!left || !right || typeof left !== "object" || typeof right !== "object") return false;
+  const keys = [...new Set([...Object.keys(left), ...Object.keys(right)])] as (keyof object)[];
+  return keys.every((key) => isEqual(left[key], right[key]));
+}

@@ -20,8 +20,8 @@ export function formatKm(km: number): string {
   return `${formatCount(km)} km`;
 }
 
-export function formatAmount(amount: number): string {
-  return twoDecimals.format(amount);
+export function formatAmount(amount: number, currency: string | null = null): string {
+  return currency ? `${twoDecimals.format(amount)} ${currency}` : twoDecimals.format(amount);
 }
 
 export function formatBytes(bytes: number): string {

@@ -3,6 +3,7 @@ import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 
 import { disk } from "./disk";
+import { getLocale } from "./locale";
 import { notifications } from "./notifications";
 import { otherTabs } from "./other-tabs";
 import { pause } from "./pause";
@@ -14,6 +15,7 @@ import { sharing } from "./sharing";
 export const device: Device = {
   appVersion: Constants.expoConfig?.version ?? "unknown",
   newId: randomUUID,
+  getLocale,
   clock: {
     now: () => Date.now(),
     // A new formatter asks the system for its zone; Hermes caches the one that Date uses.

@@ -4,9 +4,9 @@ import { Linking, Platform } from "react-native";
 import { SOUND_LABELS, SOUNDS, type Sound } from "@/registry/sounds";
 
 import type {
-  PendingNotification,
   NotificationAccess,
   NotificationScheduler,
+  PendingNotification,
 } from "./notifications.types";
 
 const isAndroid = Platform.OS === "android";

@@ -1,6 +1,7 @@
 import type { Clock } from "./clock.types";
 import type { Disk } from "./disk.types";
 import type { KeyValueStore, OtherTabs } from "./key-value.types";
+import type { DeviceLocale } from "./locale.types";
 import type { NotificationScheduler } from "./notifications.types";
 import type { Pickers } from "./pickers.types";
 import type { Printer } from "./printer.types";
@@ -10,6 +11,7 @@ import type { Sharing } from "./sharing.types";
 export interface Device {
   appVersion: string;
   newId(): string;
+  getLocale(): DeviceLocale;
   clock: Clock;
   keyValue: KeyValueStore;
   otherTabs: OtherTabs | null;

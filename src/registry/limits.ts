@@ -11,13 +11,16 @@ export const LIMITS = {
   offsetDays: 365,
   offsetsPerDeadline: 5,
   intervalMonths: 120,
-  attachmentsPerDeadline: 10,
+  /** Attachments of a deadline, or documents of a vehicle. Loading checks it, so never lower it. */
+  filesPerRecord: 10,
   fileBytes: 20 * 2 ** 20,
   fileNameLength: 255,
   /** iOS holds 64 pending notifications and drops the rest without an error. */
   scheduledReminders: 60,
-  /** Android saves a value over about 2 MB and then cannot read it. */
   storeBytes: 1_800_000,
+  /** Android saves a value over 2 MiB and then cannot read it. The rest is for the header. */
+  storeBytesWithReserve: 2_000_000,
+  earlierSets: 1_000,
   manifestBytes: 8 * 2 ** 20,
   archiveEntries: 50_000,
 } as const;

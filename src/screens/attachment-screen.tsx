@@ -6,22 +6,20 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { goBack } from "@/navigation/routes";
-import { EmptyView } from "@/components/ui/empty-view";
-import { Button } from "@/components/ui/button";
-import { runOrAlert } from "@/components/ui/dialog";
-import { Screen, ScreenTitle } from "@/components/ui/screen";
-import { ScreenScrollView } from "@/components/ui/screen-content";
-import type { Attachment } from "@/domain/records";
-import { useAsyncAction } from "@/hooks/use-async-action";
-import { useFileUri } from "@/hooks/use-file-uri";
-import { useAppStore } from "@/hooks/use-store";
-import { formatBytes } from "@/lib/format";
-import { shareAttachment } from "@/services/share-file";
-
 import { ImageViewer } from "@/components/attachments/image-viewer";
 import { PdfViewer } from "@/components/attachments/pdf-viewer";
 import type { ViewerError } from "@/components/attachments/viewer.types";
+import { Button } from "@/components/ui/button";
+import { runOrAlert } from "@/components/ui/dialog";
+import { EmptyView } from "@/components/ui/empty-view";
+import { Screen, ScreenTitle } from "@/components/ui/screen";
+import { ScreenScrollView } from "@/components/ui/screen-content";
+import type { Attachment } from "@/format/current";
+import { useFileUri } from "@/hooks/use-file-uri";
+import { useAppStore } from "@/hooks/use-store";
+import { formatBytes } from "@/lib/format";
+import { goBack } from "@/navigation/routes";
+import { shareAttachment } from "@/services/share-file";
 
 const MAX_ZOOM = 4;
 
@@ -50,7 +48,6 @@ export function AttachmentScreen({ attachment }: { attachment: Attachment }): Re
   const uri = useFileUri(attachment.filePath);
   const [zoom, setZoom] = useState(1);
   const [viewerError, setViewerError] = useState<ViewerError>();
-  const [share] = useAsyncAction(() => shareAttachment(device, attachment));
   const error = uri === null ? "missing" : viewerError;
   const Viewer = attachment.kind === "pdf" ? PdfViewer : ImageViewer;
 
@@ -69,7 +66,7 @@ export function AttachmentScreen({ attachment }: { attachment: Attachment }): Re
               label="Share"
               icon={Share2}
               shape="round"
-              onPress={() => runOrAlert("Not shared", share)}
+              onPress={() => runOrAlert("Not shared", () => shareAttachment(device, attachment))}
             />
           )}
         </>
@@ -90,6 +87,7 @@ export function AttachmentScreen({ attachment }: { attachment: Attachment }): Re
             <Button
               label="Zoom out"
               icon={ZoomOut}
+              isRepeatable
               shape="round"
               disabled={zoom === 1}
               onPress={() => setZoom(zoom - 1)}
@@ -97,6 +95,7 @@ export function AttachmentScreen({ attachment }: { attachment: Attachment }): Re
             <Button
               label="Zoom in"
               icon={ZoomIn}
+              isRepeatable
               shape="round"
               disabled={zoom === MAX_ZOOM}
               onPress={() => setZoom(zoom + 1)}

@@ -2,15 +2,14 @@ import Bell from "lucide-react-native/icons/bell";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 
-import { goTo } from "@/navigation/routes";
+import { useDashboardItems } from "@/components/dashboard/use-dashboard-items";
 import { Button } from "@/components/ui/button";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenList } from "@/components/ui/screen-content";
 import { VehicleFilter } from "@/components/vehicles/vehicle-filter";
 import { getAgenda, selectOpenDeadlines } from "@/domain/agenda";
 import { useHousehold, useRecord, useStoreState } from "@/hooks/use-store";
-
-import { useDashboardItems } from "@/components/dashboard/use-dashboard-items";
+import { goTo } from "@/navigation/routes";
 
 export function DashboardScreen(): ReactElement {
   const household = useHousehold();

@@ -6,28 +6,28 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AttachmentGallery } from "@/components/attachments/attachment-gallery";
+import { confirmAndDelete, markCompleted } from "@/components/deadlines/deadline-actions";
+import { DEADLINE_ICONS } from "@/components/deadlines/deadline-icons";
 import { ReminderTimes } from "@/components/reminders/reminder-times";
-import { goBack, goTo } from "@/navigation/routes";
-import { Button } from "@/components/ui/button";
 import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { Card, DetailRow } from "@/components/ui/card";
 import { runOrAlert } from "@/components/ui/dialog";
 import { IconTile } from "@/components/ui/icon";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenScrollView } from "@/components/ui/screen-content";
-import { DetailRow, Card } from "@/components/ui/card";
 import { Tag } from "@/components/ui/tag";
 import { promptForMileage } from "@/components/vehicles/prompt-for-mileage";
-import { formatKmRemaining, getKmRemaining, getDeadlineStatus } from "@/domain/agenda";
+import { getDeadlineStatus } from "@/domain/agenda";
 import { formatDay } from "@/domain/calendar";
-import { getVehicleName, getVehicleFor } from "@/domain/household";
-import type { Deadline, Vehicle } from "@/domain/records";
+import { formatKmRemaining, getKmRemaining } from "@/domain/distance";
+import { getVehicleFor, getVehicleName } from "@/domain/household";
 import { getSuccessors } from "@/domain/series";
-import { useHousehold, useAppStore, useStoreState } from "@/hooks/use-store";
+import type { Deadline, Vehicle } from "@/format/current";
+import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
 import { formatAmount, formatKm } from "@/lib/format";
+import { goBack, goTo } from "@/navigation/routes";
 import { DEADLINE_TYPE_LABELS } from "@/registry/deadline-types";
-
-import { confirmAndDelete, markCompleted } from "@/components/deadlines/deadline-actions";
-import { DEADLINE_ICONS } from "@/components/deadlines/deadline-icons";
 
 function DeadlineDetails({
   deadline,
@@ -68,7 +68,9 @@ function DeadlineDetails({
       {km !== null && (
         <>
           <DetailRow label={`Odometer at ${formatKm(vehicle.mileageKm)}`}>
-            <Tag tone={km > 0 ? "neutral" : "warning"}>{formatKmRemaining(km)}</Tag>
+            <Tag tone={km > 0 ? "neutral" : "warning"}>
+              {formatKmRemaining(km, vehicle.distanceUnit)}
+            </Tag>
           </DetailRow>
           <Button
             label="Update mileage"
@@ -116,7 +118,7 @@ export function DeadlineScreen({ deadline }: { deadline: Deadline }): ReactEleme
               label="Mark completed"
               icon={Check}
               variant="primary"
-              onPress={() => void markCompleted(store, deadline)}
+              onPress={() => markCompleted(store, deadline)}
             />
             <ReminderTimes deadline={deadline} />
           </>

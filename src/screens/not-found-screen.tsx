@@ -1,11 +1,10 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
 
-import { EmptyView } from "@/components/ui/empty-view";
 import { Button } from "@/components/ui/button";
+import { EmptyView } from "@/components/ui/empty-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenScrollView } from "@/components/ui/screen-content";
-
 import { goTo } from "@/navigation/routes";
 
 /** Where a link or a reminder lands when what it names is not there. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
 import { RestoreButton } from "@/components/backup/restore-button";
-import { Button } from "@/components/ui/button";
 import { AppText } from "@/components/ui/app-text";
-import { runOrAlert, confirm } from "@/components/ui/dialog";
+import { Button } from "@/components/ui/button";
+import { confirm, runOrAlert } from "@/components/ui/dialog";
 import { formatRecordCounts } from "@/domain/household";
 import { formatInstant } from "@/domain/wall-clock";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
@@ -13,12 +13,13 @@ import { ErrorScreen } from "./error-screen";
 
 const CAUSES: Record<Recovery["cause"], string> = {
   missing: "The stored records were not found. This can pass, so try again first.",
-  damaged: "The stored records could not be read. This can pass, so try again first.",
+  failed: "The system did not hand over the stored records. This can pass, so try again first.",
+  damaged: "The stored records are damaged.",
   newer: "The records were saved by a newer version of this app. Update the app to open them.",
 };
 
 export function RecoveryScreen({
-  recovery: { cause, detail, spare },
+  recovery: { cause, spare },
 }: {
   recovery: Recovery;
 }): ReactElement {
@@ -28,7 +29,7 @@ export function RecoveryScreen({
   async function startEmpty(): Promise<void> {
     const confirmed = await confirm({
       title: "Start with no data?",
-      body: "The records that cannot be read will be replaced. Photos and attachments stay on this device until you discard them in Settings.",
+      body: "The spare copy, photos and attachments stay on this device, under Earlier data in Settings.",
       confirmLabel: "Start empty",
     });
     if (confirmed) await startup.startEmpty();
@@ -58,11 +59,6 @@ export function RecoveryScreen({
         variant="danger"
         onPress={() => runOrAlert("Not started", startEmpty)}
       />
-      {detail !== "" && (
-        <AppText variant="caption" className="text-center">
-          Cause: {detail}
-        </AppText>
-      )}
     </ErrorScreen>
   );
 }

@@ -2,27 +2,26 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import { useMemo, type ReactElement } from "react";
 
 import { DEADLINE_ICONS } from "@/components/deadlines/deadline-icons";
-import { goBack, goTo } from "@/navigation/routes";
-import { Button } from "@/components/ui/button";
-import { AppText } from "@/components/ui/app-text";
-import { runOrAlert } from "@/components/ui/dialog";
-import { IconTile } from "@/components/ui/icon";
-import { Screen, ScreenTitle } from "@/components/ui/screen";
-import { listItem, ScreenList, listSection, type ListItem } from "@/components/ui/screen-content";
-import { Card } from "@/components/ui/card";
-import { ListRow } from "@/components/ui/list-row";
-import { showToast } from "@/components/ui/toast";
-import { getDeadlineName } from "@/domain/household";
-import type { Deadline } from "@/domain/records";
-import { formatOffset, planReminders } from "@/domain/reminder-plan";
-import { formatWallTime, wallTimeAt } from "@/domain/wall-clock";
-import { useHousehold, useAppStore, useStoreState } from "@/hooks/use-store";
-import { indexById } from "@/lib/collections";
-import { formatCount } from "@/lib/format";
-import { getReminderId } from "@/services/reminders/notification";
-
 import { ReminderHelp } from "@/components/reminders/reminder-help";
 import { ReminderSummary } from "@/components/reminders/reminder-summary";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { runOrAlert } from "@/components/ui/dialog";
+import { IconTile } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
+import { Screen, ScreenTitle } from "@/components/ui/screen";
+import { listItem, listSection, ScreenList, type ListItem } from "@/components/ui/screen-content";
+import { showToast } from "@/components/ui/toast";
+import { getDeadlineName } from "@/domain/household";
+import { formatOffset, planReminders } from "@/domain/reminder-plan";
+import { formatWallTime, wallTimeAt } from "@/domain/wall-clock";
+import type { Deadline } from "@/format/current";
+import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
+import { indexById } from "@/lib/collections";
+import { formatCount } from "@/lib/format";
+import { goBack, goTo } from "@/navigation/routes";
+import { getReminderId } from "@/services/reminders/notification";
 
 /** The scheduled reminders and the first of the waiting ones. Each deadline shows all of its own. */
 const MAX_LISTED = 200;
@@ -30,7 +29,7 @@ const MAX_LISTED = 200;
 function StatusCard(): ReactElement {
   const { reminders } = useAppStore();
   const isAllowed = useStoreState((state) => state.reminders.access?.permission === "granted");
-  const sendTest = (): void =>
+  const sendTest = (): Promise<void> =>
     runOrAlert("The test was not sent", () =>
       reminders.sendTest().then(() => showToast("Test reminder sent")),
     );

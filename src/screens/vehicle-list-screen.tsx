@@ -2,21 +2,20 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { goTo } from "@/navigation/routes";
-import { Button } from "@/components/ui/button";
 import { AppText, PlateText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { ListRow } from "@/components/ui/list-row";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { listItem, ScreenList } from "@/components/ui/screen-content";
-import { ListRow } from "@/components/ui/list-row";
 import { Tag } from "@/components/ui/tag";
-import { countDueBefore, selectOpenDeadlines } from "@/domain/agenda";
-import { getVehicleName } from "@/domain/household";
-import type { Deadline, Vehicle } from "@/domain/records";
-import { useHousehold, useStoreState } from "@/hooks/use-store";
-import { pluralize, formatCount } from "@/lib/format";
-
 import { NoVehicles } from "@/components/vehicles/no-vehicles";
 import { VehicleThumbnail } from "@/components/vehicles/vehicle-thumbnail";
+import { countDueBefore, selectOpenDeadlines } from "@/domain/agenda";
+import { getVehicleName } from "@/domain/household";
+import type { Deadline, Vehicle } from "@/format/current";
+import { useHousehold, useStoreState } from "@/hooks/use-store";
+import { formatCount, pluralize } from "@/lib/format";
+import { goTo } from "@/navigation/routes";
 
 function VehicleCard({
   vehicle,

@@ -1,28 +1,24 @@
-import FileDown from "lucide-react-native/icons/file-down";
 import Gauge from "lucide-react-native/icons/gauge";
 import History from "lucide-react-native/icons/history";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 
+import { ExportSheetButton } from "@/components/attachments/export-sheet-button";
 import { StoredImage } from "@/components/attachments/stored-image";
 import { deadlineItems } from "@/components/deadlines/deadline-row";
-import { goBack, goTo } from "@/navigation/routes";
-import { Button } from "@/components/ui/button";
 import { AppText } from "@/components/ui/app-text";
-import { runOrAlert, showAlert } from "@/components/ui/dialog";
+import { Button } from "@/components/ui/button";
+import { Card, DetailRow } from "@/components/ui/card";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
-import { listItem, ScreenList, listSection } from "@/components/ui/screen-content";
-import { DetailRow, Card } from "@/components/ui/card";
+import { listItem, listSection, ScreenList } from "@/components/ui/screen-content";
+import { promptForMileage } from "@/components/vehicles/prompt-for-mileage";
 import { selectOpenDeadlines } from "@/domain/agenda";
 import { getVehicleDetails, getVehicleName } from "@/domain/household";
-import type { Vehicle } from "@/domain/records";
-import { useAsyncAction } from "@/hooks/use-async-action";
-import { useHousehold, useAppStore, useStoreState } from "@/hooks/use-store";
+import type { Vehicle } from "@/format/current";
+import { useAppStore, useHousehold } from "@/hooks/use-store";
 import { groupByKey } from "@/lib/collections";
+import { goBack, goTo } from "@/navigation/routes";
 import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES } from "@/registry/deadline-types";
-import { exportSheet } from "@/services/sheet/export-sheet";
-
-import { promptForMileage } from "@/components/vehicles/prompt-for-mileage";
 
 function VehicleSummary({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { records } = useAppStore();
@@ -49,25 +45,6 @@ function VehicleSummary({ vehicle }: { vehicle: Vehicle }): ReactElement {
   );
 }
 
-function ExportButton({ vehicle }: { vehicle: Vehicle }): ReactElement {
-  const { device } = useAppStore();
-  const household = useHousehold();
-  const today = useStoreState((state) => state.today);
-  const [run, isRunning] = useAsyncAction(async () => {
-    const { isPhotoLeftOut } = await exportSheet(device, household, vehicle, today);
-    if (isPhotoLeftOut)
-      await showAlert("The sheet has no photo", "The vehicle's photo could not be read.");
-  });
-  return (
-    <Button
-      label="Export PDF sheet"
-      icon={FileDown}
-      disabled={isRunning}
-      onPress={() => runOrAlert("The sheet was not exported", run)}
-    />
-  );
-}
-
 export function VehicleScreen({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const byType = groupByKey(
     selectOpenDeadlines(useHousehold().deadlines, vehicle.id),
@@ -83,7 +60,7 @@ export function VehicleScreen({ vehicle }: { vehicle: Vehicle }): ReactElement {
         onPress={() => goTo.newDeadline(vehicle.id)}
       />
     )),
-    listItem("export", () => <ExportButton vehicle={vehicle} />),
+    listItem("export", () => <ExportSheetButton vehicle={vehicle} />),
     listItem("history", () => (
       <Button
         label="History of this vehicle"

@@ -1,5 +1,5 @@
 import { getFileExtension, getMimeType } from "@/domain/file-type";
-import type { Attachment } from "@/domain/records";
+import type { Attachment } from "@/format/current";
 import type { Device } from "@/platform/platform.types";
 import { CACHE_FOLDERS, withFileUri } from "@/storage/file-store";
 import { mapDiskFullError } from "@/storage/free-space";

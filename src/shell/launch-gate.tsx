@@ -5,11 +5,10 @@ import { useColorScheme, View } from "react-native";
 
 import { useLifecycle } from "@/hooks/use-lifecycle";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
-import { FONT_FILES } from "@/theme/font-files";
-import { useThemeColors } from "@/theme/use-theme-colors";
-
 import { ErrorScreen } from "@/screens/error-screen";
 import { RecoveryScreen } from "@/screens/recovery-screen";
+import { FONT_FILES } from "@/theme/font-files";
+import { useThemeColors } from "@/theme/use-theme-colors";
 
 function Screens(): ReactElement {
   const base = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;

@@ -2,7 +2,6 @@ import { SplashScreen } from "expo-router";
 import { Component, type ReactNode } from "react";
 
 import { getErrorMessage } from "@/lib/errors";
-
 import { ErrorScreen } from "@/screens/error-screen";
 
 interface ErrorBoundaryState {

@@ -29,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         <View role="tablist" className="flex-row rounded-hero border border-edge bg-panel p-1">
           {TABS.map(({ name, label, icon }) => {
             const isShown = name === shownName;
-            const color = isShown ? "success" : "ink-soft";
+            const color = isShown ? "accent" : "ink-soft";
             return (
               <Touchable
                 key={name}
@@ -38,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 onPress={() => navigation.navigate(name)}
                 className={mergeClasses(
                   "flex-1 items-center justify-center gap-0.5 rounded-card py-1.5",
-                  isShown && "bg-success/tint",
+                  isShown && "bg-accent/tint",
                 )}
               >
                 <Icon icon={icon} color={color} />

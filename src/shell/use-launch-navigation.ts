@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import { useEffect } from "react";
 
 import { useAppStore } from "@/hooks/use-store";
-
 import { goTo } from "@/navigation/routes";
 
 /** Opens what the owner came for: a tapped reminder's deadline, or a form that Android closed. */

@@ -1,46 +1,22 @@
 import { z } from "zod";
 
-import { attachmentSchema, daySchema, instantSchema, storedFileSchema } from "@/domain/records";
 import { logError } from "@/lib/errors";
 import { createSerialQueue } from "@/lib/serial-queue";
 import type { Device } from "@/platform/platform.types";
+
+import { BACKUP_FIELDS } from "./device-fields/backup";
+import { DRAFT_FIELDS } from "./device-fields/draft";
+import { REMINDER_FIELDS } from "./device-fields/reminders";
+import { SETUP_FIELDS } from "./device-fields/setup";
 
 const DEVICE_STATE_KEY = "vehicle-deadlines/device";
 
 /** What belongs to this phone and to no backup. Losing it loses no record, so a bad field resets. */
 const deviceStateSchema = z.object({
-  permissionAsked: z.boolean().catch(false),
-  overdueOfferAnswered: z.boolean().catch(false),
-  /** What the system held after the last sync, earliest first. */
-  scheduled: z
-    .array(
-      z.object({
-        deadlineId: z.string(),
-        offsetDays: z.int(),
-        fireAt: instantSchema,
-        systemId: z.string(),
-      }),
-    )
-    .catch([]),
-  /** Deadlines that lost a reminder to a change of zone, until the owner has seen that. */
-  skippedByZone: z.array(z.string()).catch([]),
-  /** The last backup of each data folder, so that an undone restore gets its own status back. */
-  lastBackups: z
-    .array(z.object({ folder: z.string(), at: instantSchema, revision: z.string() }))
-    .catch([]),
-  backupNoticeDismissedOn: daySchema.nullable().catch(null),
-  /** A form as it stood when a picker opened, since Android may close the app behind the picker. */
-  draft: z
-    .object({
-      pathname: z.enum(["/vehicle/edit", "/deadline/edit"]),
-      params: z.record(z.string(), z.string()),
-      values: z.record(z.string(), z.unknown()),
-      files: z.array(
-        attachmentSchema.pick({ kind: true, fileName: true }).extend({ file: storedFileSchema }),
-      ),
-    })
-    .nullable()
-    .catch(null),
+  ...REMINDER_FIELDS,
+  ...BACKUP_FIELDS,
+  ...SETUP_FIELDS,
+  ...DRAFT_FIELDS,
 });
 
 export type DeviceState = z.infer<typeof deviceStateSchema>;

@@ -1,7 +1,7 @@
 import { buf as crc32 } from "crc-32";
 
-import type { Pacer } from "@/lib/pacer";
 import { UserFacingError } from "@/lib/errors";
+import type { Pacer } from "@/lib/pacer";
 import type { FileSink, FileSource, ReadableBytes, Volume } from "@/platform/disk.types";
 import type { FileExtension } from "@/registry/file-types";
 
@@ -10,6 +10,10 @@ export const CACHE_FOLDERS = { incoming: "incoming", outgoing: "outgoing" } as c
 
 /** On Hermes, the CRC of this many bytes takes about half a frame. */
 const CRC_CHUNK_BYTES = 256 * 2 ** 10;
+
+export function newDataFolder(id: string): string {
+  return `data-${id.slice(0, 8)}`;
+}
 
 /** Names are generated and never reused: a file is written once, and images are cached by name. */
 export function newFilePath(folder: string, id: string, extension: FileExtension): string {

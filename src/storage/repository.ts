@@ -1,189 +1,153 @@
 import { syncFileList } from "@/domain/edits";
-import { EMPTY_HOUSEHOLD, findIntegrityError } from "@/domain/household";
-import { logError, UserFacingError } from "@/lib/errors";
-import { createSerialQueue, type SerialQueue } from "@/lib/serial-queue";
+import { createBlankHousehold } from "@/domain/household";
+import { UserFacingError } from "@/lib/errors";
 import type { Device } from "@/platform/platform.types";
 import { LIMITS } from "@/registry/limits";
 
-import { mapDiskFullError } from "./free-space";
-import { foldersOf, removeDropped, removeUnnamed } from "./leftovers";
-import type { Repository } from "./repository.types";
-import { encodeSnapshot, recordBytes, type Snapshot } from "./snapshot";
-import {
-  ensureSpare,
-  listSpares,
-  newestWholeSpare,
-  readSpare,
-  removeOutdatedSpares,
-} from "./spare-copies";
-import { createStoredValue, RECORDS_KEY, StoreFullError, type Stored } from "./stored-value";
-import { afterEdit, afterRestore, afterUndo, startedWith, type Content } from "./transitions";
+import { checkEdit } from "./check-edit";
+import { isWorthKeeping, readEarlier } from "./earlier-data";
+import { getPathsInUse, listUnnamed } from "./file-cleaner";
+import { newDataFolder } from "./file-store";
+import type { Replacement, Repository } from "./repository.types";
+import type { Snapshot } from "./snapshot";
+import { createSnapshotStore } from "./snapshot-store";
+import { readNewestSpare } from "./spare-copies";
 
 export function createRepository(device: Device): Repository {
-  const { clock, disk, otherTabs } = device;
-  const { documents } = disk;
-  const storedValue = createStoredValue(device);
-  const queue = createSerialQueue();
-  const listeners: ((snapshot: Snapshot) => void)[] = [];
-  /** Named by a commit that reported failure. The next launch sees whether it took effect. */
-  const inDoubt = new Set<string>();
-  let current: Stored | null = null;
+  const { documents } = device.disk;
+  const store = createSnapshotStore(device);
+  const { withLock } = store;
+  const newFolder = (): string => newDataFolder(device.newId());
 
-  const now = (): string => new Date(clock.now()).toISOString();
-  const newFolder = (): string => `data-${device.newId().slice(0, 8)}`;
+  const stampChange = (): Pick<Snapshot, "revision" | "changedAt"> => ({
+    revision: device.newId(),
+    changedAt: new Date(device.clock.now()).toISOString(),
+  });
 
-  function publish(snapshot: Snapshot, text: string): void {
-    current = { snapshot, text };
-    for (const listener of listeners) listener(snapshot);
-  }
+  const createBlank = (): Replacement => ({
+    folder: newFolder(),
+    household: createBlankHousehold(device.getLocale().currency),
+    ...stampChange(),
+  });
 
-  function loaded(): Stored {
-    if (!current) throw new Error("The data is not loaded.");
-    return current;
-  }
-
-  async function adoptOtherTabsChanges(): Promise<void> {
-    if (!current || (await device.keyValue.read(RECORDS_KEY)) === current.text) return;
-    const found = await storedValue.read();
-    if (found === "fresh install" || "cause" in found) {
-      throw new UserFacingError("The stored data changed outside this tab. Reload the page.");
-    }
-    publish(found.snapshot, found.text);
-  }
-
-  const withLock: SerialQueue = (task) =>
-    queue(() => otherTabs?.exclusively(() => adoptOtherTabsChanges().then(task)) ?? task());
-
-  /** Runs after the caller has its answer. Whatever fails here is done again at the next launch. */
-  function queueUpkeep(before: Snapshot | null): void {
-    const after = loaded().snapshot;
-    withLock(async () => {
-      await clock.pause();
-      // Dropping files comes first, since on a full disk it makes the room for the spare copy.
-      if (before) await removeDropped(documents, before, after);
-      const { snapshot, text } = loaded();
-      await ensureSpare(documents, snapshot.commit, text);
-      await removeOutdatedSpares(documents, snapshot);
-    }).catch((error: unknown) => logError("Tidying storage", error));
-  }
-
-  async function commit(content: Content, newPaths: readonly string[] = []): Promise<void> {
-    const before = current;
-    const number = (before?.snapshot.commit ?? (await listSpares(documents))[0] ?? 0) + 1;
-    const isRecovery = !before && content.recoveredAt !== null;
-    const recoveredAt = isRecovery ? number : content.recoveredAt;
-    const snapshot: Snapshot = { ...content, commit: number, savedAt: now(), recoveredAt };
-    const text = encodeSnapshot(snapshot);
-    try {
-      await (before ? storedValue.replace(text) : storedValue.establish(text));
-    } catch (error) {
-      for (const path of newPaths) inDoubt.add(path);
-      throw error;
-    }
-    publish(snapshot, text);
-    queueUpkeep(before?.snapshot ?? null);
-  }
-
-  const emptyContent = (): Content =>
-    startedWith({
-      folder: newFolder(),
-      household: EMPTY_HOUSEHOLD,
-      revision: device.newId(),
-      changedAt: now(),
-    });
-
-  const endingRecovery = (content: Content): Content => ({ ...content, recoveredAt: 0 });
-
-  /** The spare copy is all that an undo has of the records. */
-  async function secureForUndo(): Promise<Snapshot> {
-    const { snapshot, text } = loaded();
-    await mapDiskFullError(disk, () => ensureSpare(documents, snapshot.commit, text));
+  function requireLoaded(): Snapshot {
+    const snapshot = store.get();
+    if (!snapshot) throw new Error("The data is not loaded.");
     return snapshot;
   }
 
-  otherTabs?.onWrite((key) => {
-    if (key !== RECORDS_KEY) return;
-    queue(adoptOtherTabsChanges).catch((error: unknown) => logError("Following a tab", error));
-  });
+  /** Makes another set the live one, and keeps the present one unless dropping it loses nothing. */
+  async function switchTo(next: Replacement, isKept: boolean): Promise<void> {
+    const present = requireLoaded();
+    const others = present.earlier.filter(({ folder }) => folder !== next.folder);
+    const earlier = isKept
+      ? [{ folder: present.folder, commit: present.commit }, ...others]
+      : others;
+    if (earlier.length > LIMITS.earlierSets) {
+      throw new UserFacingError("Discard some of the earlier data in Settings first.");
+    }
+    // The spare copy is all that an earlier set has of its records.
+    if (isKept) await store.requireSpare();
+    await store.commit({ ...next, earlier, hasLeftovers: present.hasLeftovers }, [next.folder]);
+  }
+
+  async function hasAllFiles({ household }: Snapshot): Promise<boolean> {
+    for (const { path, size } of household.files) {
+      if ((await documents.getSize(path)) !== size) return false;
+    }
+    return true;
+  }
+
+  async function removeUnsaved(paths: readonly string[], spared: readonly string[]): Promise<void> {
+    const snapshot = store.get();
+    const inUse = snapshot ? getPathsInUse(snapshot) : [];
+    const kept = new Set([...inUse, ...spared, ...(await store.getPathsInDoubt())]);
+    for (const path of paths) {
+      if (!kept.has(path)) await documents.remove(path);
+    }
+  }
 
   return {
     newFolder,
-    onLoad: (listener) => void listeners.push(listener),
-    settled: () => queue(async () => undefined).then(() => queue(async () => undefined)),
+    subscribe: store.subscribe,
+    settled: () => withLock(async () => undefined),
 
     open: () =>
       withLock(async () => {
-        const found = await storedValue.read();
-        if (found === "fresh install") return commit(emptyContent()).then(() => null);
-        if ("cause" in found) return { ...found, spare: await newestWholeSpare(documents) };
-        // A spare copy is written only after its commit, so a newer one means that the system
-        // rolled the value back, as it can after a power cut.
-        const newer = await newestWholeSpare(documents, found.snapshot.commit);
-        const text = newer ? encodeSnapshot(newer) : found.text;
-        if (newer) await storedValue.replace(text);
-        publish(newer ?? found.snapshot, text);
-        queueUpkeep(null);
+        const found = await store.load();
+        if (typeof found === "object") {
+          return { ...found, spare: (await readNewestSpare(documents))?.snapshot ?? null };
+        }
+        if (found === "fresh install") {
+          await store.commit({ ...createBlank(), earlier: [], hasLeftovers: false });
+        }
         return null;
       }),
 
-    edit: (change, newFiles = []) =>
+    edit: (change, { newFiles = [], mayUseReserve = false } = {}) =>
       withLock(async () => {
-        const { snapshot } = loaded();
-        const usable = newFiles.filter((file) => file.path.startsWith(`${snapshot.folder}/`));
-        const household = syncFileList(change(snapshot.household), usable);
-        const integrityError = findIntegrityError(household);
-        if (integrityError) throw new UserFacingError(integrityError);
-        const bytes = recordBytes(household);
-        if (bytes > LIMITS.storeBytes && bytes > recordBytes(snapshot.household)) {
-          throw new StoreFullError();
-        }
+        const before = requireLoaded();
+        const usable = newFiles.filter((file) => file.path.startsWith(`${before.folder}/`));
+        const household = syncFileList(change(before.household), usable);
+        checkEdit(before.household, household, mayUseReserve);
         const paths = usable.map((file) => file.path);
-        await commit(afterEdit(snapshot, household, device.newId(), now()), paths);
+        await store.commit({ ...before, household, ...stampChange() }, paths);
       }),
 
     restore: (staged) =>
-      withLock(async () => {
-        // During a recovery, the spare copy stands for the data that the restore replaces.
-        const present = current ? await secureForUndo() : await newestWholeSpare(documents);
-        const restored = present ? afterRestore(present, staged) : startedWith(staged);
-        const content = current ? restored : endingRecovery(restored);
-        await commit(content, [staged.folder]);
+      withLock(() => {
+        const present = store.get();
+        return present
+          ? switchTo(staged, isWorthKeeping(device, present.household, [staged.household]))
+          : store.commit({ ...staged, earlier: [], hasLeftovers: true }, [staged.folder]);
       }),
 
-    undoRestore: () =>
+    bringBack: (folder) =>
       withLock(async () => {
-        const snapshot = await secureForUndo();
-        const earlier = snapshot.undo && (await readSpare(documents, snapshot.undo.commit));
-        if (!earlier)
+        const { earlier, household } = requireLoaded();
+        const entry = earlier.find((set) => set.folder === folder);
+        const found = entry && (await readEarlier(documents, entry));
+        if (!found) {
           throw new UserFacingError("The earlier data cannot be read. Nothing has changed.");
-        await commit(afterUndo(snapshot, earlier));
+        }
+        // A set that has lost a file cannot stand in for the present one, whatever its records say.
+        const isKept =
+          isWorthKeeping(device, household, [found.household]) ||
+          (household.files.length > 0 && !(await hasAllFiles(found)));
+        await switchTo(found, isKept);
       }),
 
-    discardUndo: () => withLock(() => commit({ ...loaded().snapshot, undo: null })),
+    discard: (folder) =>
+      withLock(() => {
+        const present = requireLoaded();
+        const earlier = present.earlier.filter((set) => set.folder !== folder);
+        return store.commit({ ...present, earlier });
+      }),
 
     recoverWith: (spare) =>
       withLock(async () => {
-        if (!current) await commit(endingRecovery(spare ?? emptyContent()));
+        if (store.get()) return;
+        await store.commit({ earlier: [], ...(spare ?? createBlank()), hasLeftovers: true });
       }),
 
-    discardFilesFromBeforeRecovery: () =>
-      withLock(() => commit({ ...loaded().snapshot, recoveredAt: null })),
+    async withFilesHeld(task) {
+      const release = store.holdFiles();
+      try {
+        return await task(requireLoaded());
+      } finally {
+        release();
+      }
+    },
 
-    abandon: (paths) =>
-      withLock(async () => {
-        const saved = new Set(current?.snapshot.household.files.map((file) => file.path));
-        const savedFolders = current ? foldersOf(current.snapshot) : [];
-        for (const path of paths) {
-          const isSaved = saved.has(path) || savedFolders.includes(path);
-          if (!isSaved && !inDoubt.has(path)) await documents.remove(path);
-        }
-      }),
+    abandon: (paths) => withLock(() => removeUnsaved(paths, [])),
 
     sweep: (spared) =>
       withLock(async () => {
+        const snapshot = requireLoaded();
         // Another tab may have a form or a restore open.
-        if (await otherTabs?.anyOpen()) return;
-        await removeUnnamed(documents, loaded().snapshot, [...spared, ...inDoubt]);
+        if (snapshot.hasLeftovers || (await device.otherTabs?.anyOpen())) return;
+        const { folders, files } = await listUnnamed(documents, snapshot);
+        await removeUnsaved([...folders, ...files], spared);
       }),
   };
 }

@@ -1,13 +1,21 @@
-import type { Household } from "@/domain/household";
-import type { StoredFile } from "@/domain/records";
+import type { Household, StoredFile } from "@/format/current";
 
 import type { Snapshot, Unreadable } from "./snapshot";
-import type { Dataset } from "./transitions";
 
 export interface Recovery extends Unreadable {
-  /** The newest whole spare copy. */
+  /** The newest spare copy that can be read. */
   spare: Snapshot | null;
 }
+
+export interface EditOptions {
+  /** The files, already written, that the edit begins to name. */
+  newFiles?: readonly StoredFile[];
+  /** True for what a full store must still allow: completing, renewing, snoozing and settings. */
+  mayUseReserve?: boolean;
+}
+
+/** A household whose files all lie in one folder. */
+export type Replacement = Pick<Snapshot, "folder" | "household" | "revision" | "changedAt">;
 
 /**
  * Every change runs in one queue, and listeners hear of it only once it is committed,
@@ -16,25 +24,23 @@ export interface Recovery extends Unreadable {
 export interface Repository {
   /** Gives null once the data is loaded. Otherwise nothing is written until the owner chooses. */
   open(): Promise<Recovery | null>;
-  onLoad(listener: (snapshot: Snapshot) => void): void;
-  /** `newFiles` are the files, already written, that the edit begins to name. */
-  edit(
-    change: (household: Household) => Household,
-    newFiles?: readonly StoredFile[],
-  ): Promise<void>;
+  subscribe(listener: (snapshot: Snapshot) => void): void;
+  edit(change: (household: Household) => Household, options?: EditOptions): Promise<void>;
   /** A name for a folder in which to stage a restore. */
   newFolder(): string;
-  /** Commits a staged restore, from the recovery screen too. */
-  restore(staged: Dataset): Promise<void>;
-  undoRestore(): Promise<void>;
-  discardUndo(): Promise<void>;
-  /** Ends a recovery with a spare copy, or with empty data. */
+  /** Commits a staged restore, from the recovery screen too. What it replaces is kept. */
+  restore(staged: Replacement): Promise<void>;
+  /** Makes an earlier set the live one. What it replaces is kept. */
+  bringBack(folder: string): Promise<void>;
+  discard(folder: string): Promise<void>;
+  /** Ends a recovery with a spare copy, or with blank data. */
   recoverWith(spare: Snapshot | null): Promise<void>;
-  discardFilesFromBeforeRecovery(): Promise<void>;
+  /** Runs a task on the present data. Edits go on, but this process deletes no file until it ends. */
+  withFilesHeld<Result>(task: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
   /** Deletes files or a staged folder that were never saved, unless a failed commit may have named them. */
   abandon(paths: readonly string[]): Promise<void>;
   /** Deletes what interrupted work left behind. Call it only while nothing is being staged. */
   sweep(spared: readonly string[]): Promise<void>;
-  /** Resolves once queued changes and their upkeep are done. */
+  /** Resolves once queued changes and their cleanup are done. */
   settled(): Promise<void>;
 }

@@ -1,15 +1,15 @@
-import type { Volume } from "@/platform/disk.types";
 import { logError } from "@/lib/errors";
+import type { Volume } from "@/platform/disk.types";
 
-import { decodeSnapshot, type Snapshot } from "./snapshot";
+import { decodeSnapshot, type SavedSnapshot, type Snapshot } from "./snapshot";
 
 // The system can lose the stored value, so each commit is copied to a file named by its number.
 
 export const SPARE_FOLDER = "spare";
 
-const sparePath = (commit: number): string => `${SPARE_FOLDER}/${commit}.json`;
+const getSparePath = (commit: number): string => `${SPARE_FOLDER}/${commit}.json`;
 
-/** Newest first. */
+/** The commit numbers, newest first. */
 export async function listSpares(documents: Volume): Promise<number[]> {
   return (await documents.list(SPARE_FOLDER))
     .map((name) => Number.parseInt(name, 10))
@@ -17,10 +17,14 @@ export async function listSpares(documents: Volume): Promise<number[]> {
     .sort((left, right) => right - left);
 }
 
-/** Null if the copy is missing or not whole. */
-export async function readSpare(documents: Volume, commit: number): Promise<Snapshot | null> {
+export function readSpareText(documents: Volume, commit: number): Promise<string> {
+  return documents.readText(getSparePath(commit));
+}
+
+/** Null if the copy is missing or cannot be read. */
+export async function readSpare(documents: Volume, commit: number): Promise<SavedSnapshot | null> {
   try {
-    const decoded = decodeSnapshot(await documents.readText(sparePath(commit)));
+    const decoded = decodeSnapshot(await readSpareText(documents, commit));
     return "cause" in decoded ? null : decoded;
   } catch (error) {
     logError(`Reading spare copy ${commit}`, error);
@@ -28,7 +32,7 @@ export async function readSpare(documents: Volume, commit: number): Promise<Snap
   }
 }
 
-export async function newestWholeSpare(documents: Volume, after = 0): Promise<Snapshot | null> {
+export async function readNewestSpare(documents: Volume, after = 0): Promise<SavedSnapshot | null> {
   for (const commit of await listSpares(documents)) {
     const spare = commit > after ? await readSpare(documents, commit) : null;
     if (spare) return spare;
@@ -37,8 +41,11 @@ export async function newestWholeSpare(documents: Volume, after = 0): Promise<Sn
 }
 
 /** Rejects unless the copy reads back. */
-export async function ensureSpare(documents: Volume, commit: number, text: string): Promise<void> {
-  const path = sparePath(commit);
+export async function ensureSpare(
+  documents: Volume,
+  { snapshot, text }: SavedSnapshot,
+): Promise<void> {
+  const path = getSparePath(snapshot.commit);
   const readsBack = async (): Promise<boolean> =>
     (await documents.getSize(path)) !== null && (await documents.readText(path)) === text;
   if (await readsBack()) return;
@@ -46,12 +53,15 @@ export async function ensureSpare(documents: Volume, commit: number, text: strin
   if (!(await readsBack())) throw new Error("The spare copy did not read back.");
 }
 
+/** Keeps the newest copy, the one before it, and the records of each earlier set. */
 export async function removeOutdatedSpares(documents: Volume, snapshot: Snapshot): Promise<void> {
-  for (const commit of await listSpares(documents)) {
-    const isKept =
-      commit === snapshot.commit ||
-      commit === snapshot.undo?.commit ||
-      commit < (snapshot.recoveredAt ?? 0);
-    if (!isKept) await documents.remove(sparePath(commit));
+  const commits = await listSpares(documents);
+  const kept = new Set([
+    snapshot.commit,
+    commits.find((commit) => commit < snapshot.commit),
+    ...snapshot.earlier.map(({ commit }) => commit),
+  ]);
+  for (const commit of commits) {
+    if (!kept.has(commit)) await documents.remove(getSparePath(commit));
   }
 }

@@ -1,39 +1,28 @@
-import { formatBytes } from "@/lib/format";
-import { getErrorMessage, UserFacingError } from "@/lib/errors";
+import { logError } from "@/lib/errors";
 import type { Device } from "@/platform/platform.types";
-import { LIMITS } from "@/registry/limits";
 
 import { mapDiskFullError } from "./free-space";
-import { DATA_FOLDER, decodeSnapshot, type Snapshot, type Unreadable } from "./snapshot";
+import { decodeSnapshot, isDataFolder, type SavedSnapshot, type Unreadable } from "./snapshot";
 import { SPARE_FOLDER } from "./spare-copies";
 
 export const RECORDS_KEY = "vehicle-deadlines/records";
 const MARKER_KEY = "vehicle-deadlines/installed";
 
-export class StoreFullError extends UserFacingError {
-  constructor() {
-    super(
-      `The records would pass the app's limit of ${formatBytes(LIMITS.storeBytes)}. Create a backup, then delete old deadlines or shorten their notes.`,
-    );
-  }
-}
-
-export interface Stored {
-  snapshot: Snapshot;
-  text: string;
-}
-
-type Found = Stored | Unreadable | "fresh install";
-
 interface StoredValue {
-  read(): Promise<Found>;
+  read(): Promise<SavedSnapshot | Unreadable | "fresh install">;
+  /** Whether the value is other than it was when last read or written. */
+  hasChanged(): Promise<boolean>;
   /** The first write to storage that may have no index yet. */
-  establish(text: string): Promise<void>;
+  create(text: string): Promise<void>;
   replace(text: string): Promise<void>;
+  /** A write that reports failure may have taken effect. This undoes it, or gives false. */
+  rollBack(): Promise<boolean>;
 }
 
 /** The AsyncStorage value that holds the snapshot. */
 export function createStoredValue({ keyValue, disk }: Device): StoredValue {
+  let knownText: string | null = null;
+
   // If its first index write fails, iOS reports later saves as done and forgets them.
   // Writing a small value rewrites the index, so one is written before the first save of each run.
   let isIndexed = false;
@@ -45,32 +34,47 @@ export function createStoredValue({ keyValue, disk }: Device): StoredValue {
   async function wasUsedBefore(): Promise<boolean> {
     if ((await keyValue.read(MARKER_KEY)) !== null) return true;
     const names = await disk.documents.list("");
-    return names.some((name) => name === SPARE_FOLDER || DATA_FOLDER.test(name));
+    return names.some((name) => name === SPARE_FOLDER || isDataFolder(name));
   }
 
+  const hasChanged = async (): Promise<boolean> => (await keyValue.read(RECORDS_KEY)) !== knownText;
+
+  const replace = (text: string): Promise<void> =>
+    mapDiskFullError(disk, async () => {
+      await confirmIndex();
+      await keyValue.write(RECORDS_KEY, text);
+      knownText = text;
+    });
+
   return {
+    hasChanged,
+    replace,
     async read() {
       try {
-        const text = await keyValue.read(RECORDS_KEY);
-        if (text === null) {
-          return (await wasUsedBefore()) ? { cause: "missing", detail: "" } : "fresh install";
-        }
-        const snapshot = decodeSnapshot(text);
-        return "cause" in snapshot ? snapshot : { snapshot, text };
+        knownText = await keyValue.read(RECORDS_KEY);
+        if (knownText !== null) return decodeSnapshot(knownText);
+        return (await wasUsedBefore()) ? { cause: "missing" } : "fresh install";
       } catch (error) {
-        return { cause: "damaged", detail: getErrorMessage(error) };
+        logError("Reading the records", error);
+        return { cause: "failed" };
       }
     },
-    establish: (text) =>
+    create: (text) =>
       mapDiskFullError(disk, async () => {
         isIndexed = false;
         await keyValue.write(RECORDS_KEY, text);
         await confirmIndex();
+        knownText = text;
       }),
-    replace: (text) =>
-      mapDiskFullError(disk, async () => {
-        await confirmIndex();
-        await keyValue.write(RECORDS_KEY, text);
-      }),
+    async rollBack() {
+      try {
+        if (!(await hasChanged())) return true;
+        if (knownText !== null) await replace(knownText);
+        return knownText !== null;
+      } catch (error) {
+        logError("Undoing a failed write", error);
+        return false;
+      }
+    },
   };
 }

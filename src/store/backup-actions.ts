@@ -18,6 +18,7 @@ export interface BackupActions {
   create(leftOut: readonly FileProblem[], job: Job): Promise<CreatedBackup>;
   /** Call it only once the owner is known to have the file. */
   markSaved(backup: Pick<CreatedBackup, "of" | "createdAt">): Promise<void>;
+  dismissNotice(): Promise<void>;
   inspect(picked: PickedFile, job: Job): Promise<InspectedBackup>;
   stage(backup: InspectedBackup, job: Job): Promise<StagedBackup>;
   /** Replaces the data in one commit. */
@@ -31,12 +32,15 @@ export function createBackupActions(deps: StoreDeps): BackupActions {
 
   const markSaved: BackupActions["markSaved"] = ({ of, createdAt }) => {
     const { local, snapshot } = state.getState();
-    const ofUndo = local.lastBackups.filter(({ folder }) => folder === snapshot?.undo?.folder);
-    return deviceState.update({ lastBackups: [{ ...of, at: createdAt }, ...ofUndo] });
+    const earlier = local.lastBackups.filter(({ folder }) =>
+      snapshot?.earlier.some((set) => set.folder === folder),
+    );
+    return deviceState.update({ lastBackups: [{ ...of, at: createdAt }, ...earlier] });
   };
 
   return {
     markSaved,
+    dismissNotice: () => deviceState.update({ backupNoticeDismissedOn: state.getState().today }),
     checkFiles: (job) => findFileProblems(device, requireSnapshot(state.getState()).household, job),
     create: (leftOut, job) =>
       fileQueue(async () => {

@@ -2,19 +2,20 @@ import { createStore } from "zustand/vanilla";
 
 import { createSerialQueue } from "@/lib/serial-queue";
 import type { Device } from "@/platform/platform.types";
-import { INITIAL_DEVICE_STATE, createDeviceStateStore } from "@/storage/device-state";
+import { createDeviceStateStore, INITIAL_DEVICE_STATE } from "@/storage/device-state";
 import { createRepository } from "@/storage/repository";
 
 import { createBackupActions, type BackupActions } from "./backup-actions";
+import { INITIAL_BACKUP_PROGRESS } from "./backup-status";
+import { createEarlierDataActions, type EarlierDataActions } from "./earlier-data-actions";
 import { createFileActions, type FileActions } from "./file-actions";
-import { readCalendar, createLaunchActions, type LaunchActions } from "./launch-actions";
+import { createLaunchActions, readCalendar, type LaunchActions } from "./launch-actions";
 import { createRecordActions, type RecordActions } from "./record-actions";
-import {
-  createReminderActions,
-  INITIAL_REMINDER_STATUS,
-  type ReminderActions,
-} from "./reminder-actions";
-import type { StoreState, StoreDeps } from "./state";
+import { createReminderActions, type ReminderActions } from "./reminder-actions";
+import { INITIAL_REMINDER_STATUS } from "./reminder-status";
+import { createSettingsActions, type SettingsActions } from "./settings-actions";
+import { createSetupActions, type SetupActions } from "./setup-actions";
+import type { StoreDeps, StoreState } from "./state";
 
 /** The whole app without its screens. */
 export interface AppStore extends StoreDeps {
@@ -23,6 +24,9 @@ export interface AppStore extends StoreDeps {
   files: FileActions;
   reminders: ReminderActions;
   backups: BackupActions;
+  earlierData: EarlierDataActions;
+  settings: SettingsActions;
+  setup: SetupActions;
 }
 
 export function createAppStore(device: Device): AppStore {
@@ -30,12 +34,15 @@ export function createAppStore(device: Device): AppStore {
     snapshot: null,
     recovery: null,
     launchFailure: null,
+    earlierSets: [],
+    backup: INITIAL_BACKUP_PROGRESS,
+    locale: device.getLocale(),
     local: INITIAL_DEVICE_STATE,
     reminders: INITIAL_REMINDER_STATUS,
     ...readCalendar(device.clock),
   }));
   const repository = createRepository(device);
-  repository.onLoad((snapshot) => state.setState({ snapshot, recovery: null }));
+  repository.subscribe((snapshot) => state.setState({ snapshot, recovery: null }));
   const deviceState = createDeviceStateStore(device, (local) => state.setState({ local }));
   const deps: StoreDeps = {
     device,
@@ -47,6 +54,9 @@ export function createAppStore(device: Device): AppStore {
 
   return {
     ...deps,
+    settings: createSettingsActions(deps),
+    setup: createSetupActions(deps),
+    earlierData: createEarlierDataActions(deps),
     startup: createLaunchActions(deps),
     records: createRecordActions(deps),
     files: createFileActions(deps),

@@ -1,4 +1,4 @@
-import { logError, getErrorMessage } from "@/lib/errors";
+import { getErrorMessage, logError } from "@/lib/errors";
 import type { PickedFile } from "@/platform/disk.types";
 import type { FileKind } from "@/registry/file-types";
 import { LIMITS } from "@/registry/limits";
@@ -41,7 +41,7 @@ export function createFileActions({
             `${file.name ? `“${file.name}”` : "The photo"} was not added. ${cause}`,
           );
         if (result.imported.length >= room) {
-          refuse(`A deadline holds at most ${LIMITS.attachmentsPerDeadline} attachments.`);
+          refuse(`A deadline holds at most ${LIMITS.filesPerRecord} attachments.`);
           continue;
         }
         try {

@@ -1,19 +1,21 @@
 import { wallTimeAt } from "@/domain/wall-clock";
-import { logError, getErrorMessage } from "@/lib/errors";
+import { getErrorMessage, logError } from "@/lib/errors";
 import type { Clock } from "@/platform/clock.types";
 import type { DeviceState } from "@/storage/device-state";
 import { CACHE_FOLDERS } from "@/storage/file-store";
 
-import type { StoreState, StoreDeps } from "./state";
+import type { StoreDeps, StoreState } from "./state";
 
 export interface LaunchActions {
+  appVersion: string;
   /** Loads the data, or sets `recovery` or `launchFailure`. Never rejects. */
   launch(): Promise<void>;
   recoverFromSpare(): Promise<void>;
   startEmpty(): Promise<void>;
-  discardFilesFromBeforeRecovery(): Promise<void>;
   /** Notices midnight and a change of zone. */
   readClock(): void;
+  /** Milliseconds since 1970. */
+  now(): number;
 }
 
 export function readCalendar(clock: Clock): Pick<StoreState, "today" | "zone"> {
@@ -37,6 +39,7 @@ export function createLaunchActions({
   }
 
   return {
+    appVersion: device.appVersion,
     async launch() {
       // Reading again is not safe: after a failed write, iOS answers with the value that failed.
       if (state.getState().snapshot) return;
@@ -59,10 +62,7 @@ export function createLaunchActions({
       if (spare) await repository.recoverWith(spare);
     },
     startEmpty: () => repository.recoverWith(null),
-    async discardFilesFromBeforeRecovery() {
-      await repository.discardFilesFromBeforeRecovery();
-      await fileQueue(() => repository.sweep([]));
-    },
+    now: () => device.clock.now(),
     readClock() {
       const { today, zone } = readCalendar(device.clock);
       const known = state.getState();

@@ -1,19 +1,17 @@
 import type { Day } from "@/domain/calendar";
 import {
+  addDeadline,
+  addVehicle,
   getCompletionPatch,
   patchAttachments,
-  addDeadline,
   patchDeadline,
+  patchVehicle,
   removeDeadlines,
   removeVehicle,
-  patchSettings,
-  addVehicle,
-  patchVehicle,
   type DeadlineFields,
   type VehicleFields,
 } from "@/domain/edits";
-import type { Household } from "@/domain/household";
-import type { Deadline, Settings, StoredFile } from "@/domain/records";
+import type { Deadline, Household, StoredFile } from "@/format/current";
 import type { ImportedFile } from "@/services/attachments/import-file";
 
 import type { StoreDeps } from "./state";
@@ -38,20 +36,21 @@ export interface RecordActions {
   completeDeadline(id: string, completedAt: Day): Promise<void>;
   reopenDeadline(id: string): Promise<void>;
   declineNextDeadline(id: string): Promise<void>;
-  editSettings(changes: Partial<Settings>): Promise<void>;
-  editDefaultOffsets(change: (offsets: number[]) => number[]): Promise<void>;
 }
 
 export function createRecordActions({ device, repository }: StoreDeps): RecordActions {
   const now = (): string => new Date(device.clock.now()).toISOString();
 
   const patch = (id: string, changes: Partial<Deadline>): Promise<void> =>
-    repository.edit((household) => patchDeadline(household, id, changes, now()));
+    repository.edit((household) => patchDeadline(household, id, changes, now()), {
+      mayUseReserve: true,
+    });
 
   function saveDeadline(
     deadlineId: string,
     change: (household: Household) => Household,
     { added, removedIds }: AttachmentChanges,
+    mayUseReserve = false,
   ): Promise<void> {
     const attachments = added.map(({ kind, fileName, file }) => ({
       id: device.newId(),
@@ -64,29 +63,35 @@ export function createRecordActions({ device, repository }: StoreDeps): RecordAc
     }));
     return repository.edit(
       (household) => patchAttachments(change(household), attachments, removedIds),
-      added.map(({ file }) => file),
+      { newFiles: added.map(({ file }) => file), mayUseReserve },
     );
   }
 
   return {
     async addVehicle(fields, photo) {
       const id = device.newId();
-      await repository.edit(
-        (household) => addVehicle(household, id, fields, now()),
-        photo && [photo],
-      );
+      await repository.edit((household) => addVehicle(household, id, fields, now()), {
+        newFiles: photo && [photo],
+      });
       return id;
     },
     editVehicle: (id, changes, photo) =>
-      repository.edit((household) => patchVehicle(household, id, changes, now()), photo && [photo]),
+      repository.edit((household) => patchVehicle(household, id, changes, now()), {
+        newFiles: photo && [photo],
+      }),
     removeVehicle: (id) => repository.edit((household) => removeVehicle(household, id)),
 
     async addDeadline(fields, added = []) {
       const id = device.newId();
-      await saveDeadline(id, (household) => addDeadline(household, id, fields, now()), {
-        added,
-        removedIds: [],
-      });
+      await saveDeadline(
+        id,
+        (household) => addDeadline(household, id, fields, now()),
+        {
+          added,
+          removedIds: [],
+        },
+        fields.previousDeadlineId !== null,
+      );
       return id;
     },
     editDeadline: (id, changes, attachments = { added: [], removedIds: [] }) =>
@@ -96,13 +101,5 @@ export function createRecordActions({ device, repository }: StoreDeps): RecordAc
     completeDeadline: (id, completedAt) => patch(id, getCompletionPatch(completedAt)),
     reopenDeadline: (id) => patch(id, getCompletionPatch(null)),
     declineNextDeadline: (id) => patch(id, { nextNotNeeded: true }),
-
-    editDefaultOffsets: (change) =>
-      repository.edit((household) =>
-        patchSettings(household, {
-          defaultOffsetsDays: change(household.settings.defaultOffsetsDays),
-        }),
-      ),
-    editSettings: (changes) => repository.edit((household) => patchSettings(household, changes)),
   };
 }

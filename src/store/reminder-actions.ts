@@ -1,4 +1,4 @@
-import { getChangedFields, patchSettings } from "@/domain/edits";
+import { getChangedFields } from "@/domain/edits";
 import { indexById } from "@/lib/collections";
 import { logError } from "@/lib/errors";
 import { createSerialQueue } from "@/lib/serial-queue";
@@ -6,7 +6,8 @@ import { parseReminderData } from "@/services/reminders/notification";
 import { dismissShown, syncReminders, type SyncOutcome } from "@/services/reminders/sync";
 import type { Snapshot } from "@/storage/snapshot";
 
-import { selectHousehold, type ReminderStatus, type StoreDeps } from "./state";
+import type { ReminderStatus } from "./reminder-status";
+import { selectHousehold, type StoreDeps } from "./state";
 
 /** Syncs also follow every load, edit and change of zone by themselves. They never reject. */
 export interface ReminderActions {
@@ -17,28 +18,15 @@ export interface ReminderActions {
   requestPermission(): Promise<void>;
   /** Prompts only if this device has never been asked. */
   askOnce(): Promise<void>;
-  /** Also settles the one-time offer of it. */
-  setRemindWhenOverdue(isOn: boolean): Promise<void>;
+  /** Forgets that a change of zone skipped a reminder of this deadline. */
+  dismissSkipped(deadlineId: string): Promise<void>;
   sendTest(): Promise<void>;
   onTap(listener: (deadlineId: string) => void): () => void;
   /** Resolves once the queued syncs are done. */
   settled(): Promise<void>;
 }
 
-export const INITIAL_REMINDER_STATUS: ReminderStatus = {
-  access: null,
-  waiting: 0,
-  openBy: null,
-  hasFailed: false,
-  staleAt: Infinity,
-};
-
-export function createReminderActions({
-  device,
-  repository,
-  deviceState,
-  state,
-}: StoreDeps): ReminderActions {
+export function createReminderActions({ device, deviceState, state }: StoreDeps): ReminderActions {
   const { notifications, clock } = device;
   const queue = createSerialQueue();
   let queued: Promise<void> | null = null;
@@ -144,10 +132,10 @@ export function createReminderActions({
       const isAskable = (reminders.access?.permission ?? "askable") === "askable";
       if (isAskable && !local.permissionAsked) await requestPermission();
     },
-    async setRemindWhenOverdue(remindWhenOverdue) {
-      await repository.edit((household) => patchSettings(household, { remindWhenOverdue }));
-      await deviceState.update({ overdueOfferAnswered: true });
-    },
+    dismissSkipped: (deadlineId) =>
+      deviceState.update({
+        skippedByZone: state.getState().local.skippedByZone.filter((id) => id !== deadlineId),
+      }),
     sendTest: () =>
       notifications.showNow({
         title: "Test reminder",

@@ -1,19 +1,18 @@
 import type { StoreApi } from "zustand/vanilla";
 
 import type { Day } from "@/domain/calendar";
-import { EMPTY_HOUSEHOLD, type Household } from "@/domain/household";
+import { EMPTY_HOUSEHOLD } from "@/domain/household";
+import type { Household } from "@/format/current";
 import type { SerialQueue } from "@/lib/serial-queue";
-import type { NotificationAccess } from "@/platform/notifications.types";
+import type { DeviceLocale } from "@/platform/locale.types";
 import type { Device } from "@/platform/platform.types";
-import type { SyncOutcome } from "@/services/reminders/sync";
 import type { DeviceState, DeviceStateStore } from "@/storage/device-state";
+import type { EarlierSet } from "@/storage/earlier-data";
 import type { Recovery, Repository } from "@/storage/repository.types";
 import type { Snapshot } from "@/storage/snapshot";
 
-export interface ReminderStatus extends Omit<SyncOutcome, "held" | "skippedByZone"> {
-  /** Null until the system has been asked. */
-  access: NotificationAccess | null;
-}
+import type { BackupProgress } from "./backup-status";
+import type { ReminderStatus } from "./reminder-status";
 
 export interface StoreState {
   /** Null until the data is loaded, and during a recovery. */
@@ -21,7 +20,11 @@ export interface StoreState {
   recovery: Recovery | null;
   /** Why the app could not start at all. */
   launchFailure: string | null;
+  earlierSets: readonly EarlierSet[];
+  /** What belongs to this device and to no backup. */
   local: DeviceState;
+  backup: BackupProgress;
+  locale: DeviceLocale;
   reminders: ReminderStatus;
   today: Day;
   zone: string;

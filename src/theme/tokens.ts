@@ -13,6 +13,8 @@ const light = {
   "edge-firm": "#878792",
   brand: "#22C55E",
   "on-brand": "#0E0E11",
+  /** Links and selection. */
+  accent: "#14652F",
   success: "#166534",
   warning: "#92400E",
   danger: "#B91C1C",
@@ -32,6 +34,7 @@ const dark: Record<Color, string> = {
   "edge-firm": "#6A6A74",
   brand: "#22C55E",
   "on-brand": "#0E0E11",
+  accent: "#4ADE80",
   success: "#1FC16B",
   warning: "#F5A623",
   danger: "#FF5247",

@@ -4,6 +4,7 @@ import { strToU8, unzipSync, zipSync } from "fflate";
 
 import { InvalidBackupError } from "@/services/backup/job";
 import expected from "@tests/fixtures/backups/expected.json";
+import { restore } from "@tests/support/backups";
 import { createRandom } from "@tests/support/random";
 import { pdfBytes } from "@tests/support/samples";
 import {
@@ -11,7 +12,6 @@ import {
   contentsOf,
   household,
   launchStore,
-  restore,
   storedPaths,
 } from "@tests/support/store";
 

@@ -2,17 +2,16 @@ import * as fc from "fast-check";
 import { zipSync } from "fflate";
 
 import { InvalidBackupError } from "@/services/backup/job";
+import { backUp, restore } from "@tests/support/backups";
 import { createRandom } from "@tests/support/random";
 import { deadlineFields, jpegBytes, pdfBytes, vehicleFields } from "@tests/support/samples";
 import {
   addVehicleWithFiles,
-  backUp,
   contentsOf,
   household,
   importBytes,
   launchStore,
   relaunch,
-  restore,
 } from "@tests/support/store";
 import { unzip } from "@tests/support/unzip";
 
@@ -77,7 +76,7 @@ const ACTIONS = {
     if (vehicles.length > 1) await store.records.removeVehicle(oneOf(vehicles, seed).id);
   },
   changeSettings: (store, seed) =>
-    store.records.editSettings({
+    store.settings.edit({
       defaultOffsetsDays: [seed % 366],
       remindWhenOverdue: seed % 2 === 0,
     }),

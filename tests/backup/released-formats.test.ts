@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from "node:fs";
 
 import { createMemoryDevice } from "@tests/stand-ins/memory-device";
-import { contentsOf, household, launchStore, restore } from "@tests/support/store";
+import { restore } from "@tests/support/backups";
+import { contentsOf, household, launchStore, undoRestore } from "@tests/support/store";
 
 // Each folder holds what a released version wrote. These files must never be changed.
 const RELEASED = "tests/fixtures/released";
@@ -19,7 +20,7 @@ describe.each(readdirSync(RELEASED))("version %s", (version) => {
     }
     const store = await launchStore(device);
     expect(contentsOf(store)).toMatchObject(contents);
-    await store.repository.undoRestore();
+    await undoRestore(store);
     expect(household(store).vehicles).toMatchObject([{ plate: "UNDO1" }]);
   });
 

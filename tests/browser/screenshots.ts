@@ -4,10 +4,10 @@ import { chromium } from "@playwright/test";
 import { familyHousehold } from "@tests/support/households";
 import { NOW } from "@tests/support/now";
 
-import { chromiumOptions } from "../../scripts/chromium";
 import { serveSite } from "./support/site";
 import { tour } from "./support/tour";
 import { makeUploads } from "./support/uploads";
+import { chromiumOptions } from "../../scripts/chromium";
 
 const PICTURES = {
   dark: ["dashboard", "deadline", "restore"],

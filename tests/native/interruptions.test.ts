@@ -1,16 +1,17 @@
 import { fullDiskError, phone, resetPhone, saveDisk } from "@tests/stand-ins/native/phone";
+import { backUp, restore } from "@tests/support/backups";
 import { launchOnPhone } from "@tests/support/phone-store";
 import { deadlineFields, jpegBytes, pdfBytes, vehicleFields } from "@tests/support/samples";
 import {
   addVehicleWithFiles,
-  backUp,
   contentsOf,
+  earlierSets,
   household,
   importBytes,
   launchStore,
-  restore,
   settle,
   storedPaths,
+  undoRestore,
 } from "@tests/support/store";
 
 /** Whether a step fails, given the number of steps since the fault began. */
@@ -41,11 +42,11 @@ const OPERATIONS = {
   "delete a vehicle": (store) => store.records.removeVehicle(household(store).vehicles[0].id),
   "back up": backUp,
   restore: (store) => restore(store, otherArchive),
-  "undo a restore": (store) => store.repository.undoRestore(),
-  "discard the undo": (store) => store.repository.discardUndo(),
+  "undo a restore": (store) => undoRestore(store),
+  "discard the undo": (store) => store.earlierData.discard(earlierSets(store)[0].folder),
 };
 
-/** The data and the data behind Undo restore, without the ids that differ between runs. */
+/** The data and each earlier set, without the ids that differ between runs. */
 async function reopenedState() {
   const store = await launchOnPhone();
   expect(store.state.getState()).toMatchObject({ recovery: null, launchFailure: null });
@@ -53,14 +54,16 @@ async function reopenedState() {
     JSON.stringify(contentsOf(store), (key, value) => (/^id$|Id$/.test(key) ? undefined : value));
   const live = withoutIds();
   let fileCount = household(store).files.length;
-  if (store.state.getState().snapshot.undo) {
-    await store.repository.undoRestore();
+  const earlier = [];
+  for (const { folder } of earlierSets(store)) {
+    await store.earlierData.bringBack(folder);
     await settle(store);
     fileCount += household(store).files.length;
+    earlier.push(withoutIds());
   }
   expect(storedPaths(store, "documents/data")).toHaveLength(fileCount);
   expect(storedPaths(store, "cache/")).toEqual([]);
-  return `${live} / ${withoutIds()}`;
+  return [live, ...earlier].join(" / ");
 }
 
 function injectFault(fault, firstStep: number) {

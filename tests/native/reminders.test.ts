@@ -1,13 +1,14 @@
 import { Platform } from "react-native";
 
 import { shiftDays } from "@/domain/calendar";
-import { selectRemindersOffReason } from "@/store/selectors";
+import { selectRemindersOffReason } from "@/store/reminder-status";
 import { system } from "@tests/stand-ins/native/notifications";
 import { isAndroid, phone } from "@tests/stand-ins/native/phone";
+import { backUp, restore } from "@tests/support/backups";
 import { TODAY } from "@tests/support/now";
 import { launchOnPhone } from "@tests/support/phone-store";
 import { deadlineFields, vehicleFields } from "@tests/support/samples";
-import { backUp, restore, settle } from "@tests/support/store";
+import { settle } from "@tests/support/store";
 
 const HOUR = 3_600_000;
 const moveClockTo = (iso: string) => jest.setSystemTime(Date.parse(iso));
@@ -41,7 +42,7 @@ describe("text", () => {
       dueDate: "2027-06-15",
       reminderOffsetsDays: [7, 0],
       amount: 412.5,
-      local: "Secret",
+      notes: "Secret",
     });
     const texts = () =>
       system.upcoming().map(({ content }) => `${content.title} | ${content.body}`);
@@ -49,7 +50,7 @@ describe("text", () => {
       "Insurance due in 7 days · AB123CD | Fiat Panda. Due Tue 15 Jun.",
       "Insurance due today · AB123CD | Fiat Panda. Due Tue 15 Jun. This is the last reminder.",
     ]);
-    await store.reminders.setRemindWhenOverdue(true);
+    await store.settings.edit({ remindWhenOverdue: true });
     await store.records.editVehicle(store.vehicleId, { plate: "NEW1" });
     await settle(store);
     expect(texts().slice(1)).toEqual([
@@ -117,7 +118,7 @@ describe("sync", () => {
     const store = await withDeadlines(...many(30));
     const [id] = store.ids;
     const edit = (changes) => callsDuring(store, () => store.records.editDeadline(id, changes));
-    expect(await edit({ local: "Paid" })).toEqual(["list"]);
+    expect(await edit({ notes: "Paid" })).toEqual(["list"]);
     expect(await edit({ reminderOffsetsDays: [30, 7, 2, 0] })).toEqual([
       "list",
       `cancel ${id}:1`,

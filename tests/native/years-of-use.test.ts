@@ -53,7 +53,7 @@ function eventsFor(world: { store }, random: Random, vehicleId: string) {
     onSome("open", (records, id) => records.completeDeadline(id, today())),
     onSome("completed", (records, id) => records.reopenDeadline(id)),
     onSome("open", (records, id) => records.removeDeadline(id)),
-    () => void world.store.reminders.setRemindWhenOverdue(random.chance(0.3)),
+    () => void world.store.settings.edit({ remindWhenOverdue: random.chance(0.3) }),
     () => moveClock(random.between(1, 30 * 1_440) * MINUTE, foreground),
     () => moveClock(random.between(1, 1_440) * MINUTE, tick),
     () => moveClock(-random.between(1, 2_880) * MINUTE, random.pick([foreground, tick])),

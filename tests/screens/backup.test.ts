@@ -76,8 +76,8 @@ test("a restore compares, names damaged files, asks for permission and can be un
   await press("Undo restore");
   await press("Bring it back");
   expect(system.upcomingTimes()).toEqual(reminders);
-  await press("Discard earlier data");
-  await press("Discard");
+  await press("Discard AB123CD, TÖLAB123");
+  await press("Discard for good");
   expect(screen.queryByRole("button", { name: "Undo restore" })).toBeNull();
 });
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { fullDiskError, isAndroid, pickedFile, phone } from "@tests/stand-ins/native/phone";
+import { fullDiskError, isAndroid, phone, pickedFile } from "@tests/stand-ins/native/phone";
 import { dueIn, householdWith } from "@tests/support/households";
 import { jpegBytes, pdfBytes, sampleVehicle } from "@tests/support/samples";
 import {
@@ -26,7 +26,7 @@ test("a double tap on Save saves once", async () => {
   await openApp(undefined, "/vehicle/edit");
   fill(PANDA);
   const save = screen.getByRole("button", { name: "Save" });
-  await act(async () => [save, save].forEach((button) => fireEvent.press(button)));
+  await act(async () => [save, save].forEach((button) => button.props.onClick({})));
   await wait();
   expect([currentPath(), phone.store.state.getState().snapshot.commit]).toEqual(["/vehicle", 2]);
 });

@@ -1,11 +1,13 @@
 import type { PickedFile } from "@/platform/disk.types";
+import type { DeviceLocale } from "@/platform/locale.types";
 import type { Device } from "@/platform/platform.types";
-import type { OutgoingFile } from "@/platform/sharing.types";
 import { nextId } from "@tests/support/ids";
 import { NOW } from "@tests/support/now";
 
 import { createMemoryDisk, type BeforeWrite, type MemoryDisk } from "./memory-disk";
+import { createMemoryMedia } from "./memory-media";
 import { createMemoryScheduler, type MemoryScheduler } from "./memory-scheduler";
+import { createMemorySharing } from "./memory-sharing";
 
 export interface MemoryDevice extends Device {
   disk: MemoryDisk;
@@ -13,21 +15,20 @@ export interface MemoryDevice extends Device {
   values: Map<string, string>;
   time: { now: number; zone: string };
   beforeWrite: BeforeWrite;
-  /** What the next picker returns. */
-  picks: PickedFile[];
-  shared: OutgoingFile[];
+  locale: DeviceLocale;
   /** Puts a file outside app storage, as if a picker had returned it. */
   pickedFile(name: string, bytes: Uint8Array): PickedFile;
 }
 
 /** A phone in memory. Given an earlier one, it starts with a copy of that one's storage. */
 export function createMemoryDevice(earlier?: MemoryDevice): MemoryDevice {
-  const takePicks = async () => device.picks.splice(0);
   const device: MemoryDevice = {
     appVersion: "1.0.0",
     newId: nextId,
     time: { now: Date.parse(NOW), zone: "Europe/Rome", ...earlier?.time },
     clock: { now: () => device.time.now, zone: () => device.time.zone, pause: async () => {} },
+    locale: { region: null, currency: null, ...earlier?.locale },
+    getLocale: () => device.locale,
     beforeWrite() {},
     values: new Map(earlier?.values),
     keyValue: {
@@ -40,23 +41,8 @@ export function createMemoryDevice(earlier?: MemoryDevice): MemoryDevice {
     otherTabs: null,
     disk: createMemoryDisk((step) => device.beforeWrite(step), new Map(earlier?.disk.contents)),
     notifications: createMemoryScheduler(earlier?.notifications),
-    printer: {
-      inlineImage: async (uri) =>
-        `data:image/jpeg;base64,${device.disk.contents.get(uri).toString("base64")}`,
-      print: async (html) => device.pickedFile("sheet.pdf", Buffer.from(html)).uri,
-    },
-    picks: [],
-    pickers: {
-      mayCloseApp: true,
-      takePhoto: takePicks,
-      pickImages: takePicks,
-      pickDocuments: takePicks,
-      pickAnyFile: async () => device.picks.shift() ?? null,
-      takeInterruptedPick: takePicks,
-      clearCopies: async () => {},
-    },
-    shared: [],
-    sharing: { share: async (file) => void device.shared.push(file), pickFolder: null },
+    ...createMemoryMedia(() => device),
+    ...createMemorySharing(),
     pickedFile(name, bytes) {
       const uri = `outside/${nextId()}`;
       device.disk.contents.set(uri, Buffer.from(bytes));

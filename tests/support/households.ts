@@ -1,15 +1,14 @@
 import { shiftDays } from "@/domain/calendar";
-import { EMPTY_HOUSEHOLD, type Household } from "@/domain/household";
-import type { Attachment, Deadline, Vehicle } from "@/domain/records";
+import { EMPTY_HOUSEHOLD } from "@/domain/household";
+import type { Attachment, Deadline, Household, Vehicle } from "@/format/current";
 import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES, type DeadlineType } from "@/registry/deadline-types";
 import { newFilePath } from "@/storage/file-store";
 import { encodeSnapshot } from "@/storage/snapshot";
-import { startedWith } from "@/storage/transitions";
 import { nextId } from "@tests/support/ids";
 
 import { NOW, TODAY } from "./now";
-import { sampleDeadline, sampleVehicle } from "./samples";
 import { createRandom } from "./random";
+import { sampleDeadline, sampleVehicle } from "./samples";
 
 export const FOLDER = "data-0000feed";
 
@@ -22,7 +21,12 @@ export const householdWith = (vehicles: Vehicle[], deadlines: Deadline[] = []): 
 /** The stored value of a household, as the app would have written it. */
 export const storedText = (household: Household): string =>
   encodeSnapshot({
-    ...startedWith({ folder: FOLDER, household, revision: nextId(), changedAt: NOW }),
+    folder: FOLDER,
+    household,
+    revision: nextId(),
+    changedAt: NOW,
+    earlier: [],
+    hasLeftovers: false,
     commit: 1,
     savedAt: NOW,
   });

@@ -25,6 +25,13 @@ jest.mock(
   () => require("@tests/stand-ins/native/views").datePicker,
 );
 jest.mock("react-native-webview", () => require("@tests/stand-ins/native/views"));
+jest.mock("expo-localization", () => {
+  const { phone } = require("@tests/stand-ins/native/phone");
+  return {
+    getLocales: () => [phone.locale],
+    getCalendars: () => [{ uses24hourClock: phone.uses24hourClock }],
+  };
+});
 jest.mock("expo-crypto", () => ({ randomUUID: require("./ids").nextId }));
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),

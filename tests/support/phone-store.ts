@@ -1,5 +1,5 @@
 import { device } from "@/platform/device";
-import { endProcess, pickedFile, phone } from "@tests/stand-ins/native/phone";
+import { endProcess, phone, pickedFile } from "@tests/stand-ins/native/phone";
 
 import { launchStore, type TestStore } from "./store";
 

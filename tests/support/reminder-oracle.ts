@@ -1,4 +1,4 @@
-import type { Deadline } from "@/domain/records";
+import type { Deadline } from "@/format/current";
 
 // A slow and simple statement of which reminders are due, sharing no code with the app.
 

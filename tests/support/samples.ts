@@ -1,5 +1,5 @@
 import type { DeadlineFields, VehicleFields } from "@/domain/edits";
-import type { Deadline, Vehicle } from "@/domain/records";
+import type { Deadline, Vehicle } from "@/format/current";
 
 import { nextId } from "./ids";
 
@@ -37,6 +37,9 @@ export const deadlineFields = (
 
 export const sampleVehicle = (changes: Partial<Vehicle> = {}): Vehicle => ({
   id: nextId(),
+  distanceUnit: "km",
+  readings: [],
+  soldOn: null,
   ...vehicleFields(),
   ...STAMPS,
   ...changes,
@@ -48,6 +51,10 @@ export const sampleDeadline = (vehicleId: string, changes: Partial<Deadline> = {
   status: changes.completedAt ? "completed" : "open",
   completedAt: null,
   nextNotNeeded: false,
+  repeat: null,
+  completedKm: null,
+  snoozedUntil: null,
+  lastCompletedAt: null,
   ...STAMPS,
   ...changes,
 });

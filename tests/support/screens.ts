@@ -2,9 +2,10 @@ import { act, fireEvent, isHiddenFromAccessibility, screen } from "@testing-libr
 import { renderRouter } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
-import type { Household } from "@/domain/household";
+import { areTapsBlocked, TAP_GUARD_MS } from "@/components/ui/tap-guard";
+import type { Household } from "@/format/current";
 import { RECORDS_KEY } from "@/storage/stored-value";
-import { endProcess, isAndroid, pickedFile, phone } from "@tests/stand-ins/native/phone";
+import { endProcess, isAndroid, phone, pickedFile } from "@tests/stand-ins/native/phone";
 import { androidPicker } from "@tests/stand-ins/native/views";
 
 import { storedText } from "./households";
@@ -14,6 +15,9 @@ export async function wait(milliseconds = 50) {
   for (let turn = 0; turn < 3; turn++)
     await act(() => jest.advanceTimersByTimeAsync(milliseconds / 3));
 }
+
+// The guard outlives a test, but its timer does not.
+afterEach(waitForTaps);
 
 let mounted: ReturnType<typeof renderRouter> | undefined;
 
@@ -30,6 +34,8 @@ export async function openApp(household?: Household, initialUrl = "/") {
 export async function rebuildScreens(initialUrl = "/", meanwhile = () => {}) {
   if (!screen.isDetached) mounted.unmount();
   await wait();
+  // Rendering the router resets Jest's timers, and the guard's would be lost.
+  await waitForTaps();
   meanwhile();
   mounted = renderRouter("app", { initialUrl });
   await wait();
@@ -37,15 +43,31 @@ export async function rebuildScreens(initialUrl = "/", meanwhile = () => {}) {
 
 export const currentPath = () => mounted.getPathname();
 
-async function pressLast(elements) {
-  await act(async () => fireEvent.press(elements.at(-1)));
+/** Waits, as a person does, until the screen takes taps again. */
+export async function waitForTaps() {
+  for (let tries = 0; areTapsBlocked(); tries++) {
+    if (tries === 10) throw new Error("The screen never takes taps again.");
+    await wait(TAP_GUARD_MS + 10);
+  }
+}
+
+/** Taps at once. The test library would pass a blocked press on to the component around it. */
+export async function tapNow(role: string, name: string | RegExp) {
+  const element = screen.getAllByRole(role, { name }).at(-1);
+  if (element.props.pointerEvents !== "none") await act(async () => void fireEvent.press(element));
+}
+
+async function pressLast(role: string, name: string | RegExp) {
+  await waitForTaps();
+  await tapNow(role, name);
   await wait();
 }
 
-export const press = (name: string | RegExp) => pressLast(screen.getAllByRole("button", { name }));
-export const choose = (name: string | RegExp) => pressLast(screen.getAllByRole("radio", { name }));
-export const tick = (name: string) => pressLast(screen.getAllByRole("checkbox", { name }));
-export const openTab = (name: string) => pressLast(screen.getAllByRole("tab", { name }));
+export const press = (name: string | RegExp) => pressLast("button", name);
+export const choose = (name: string | RegExp) => pressLast("radio", name);
+export const tick = (name: string | RegExp) => pressLast("checkbox", name);
+export const toggle = (name: string | RegExp) => pressLast("switch", name);
+export const openTab = (name: string) => pressLast("tab", name);
 
 export function fill(values: Record<string, string>) {
   for (const [label, value] of Object.entries(values))

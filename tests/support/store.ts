@@ -1,16 +1,15 @@
-import { selectHousehold } from "@/store/state";
 import { createAppStore, type AppStore } from "@/store/create-store";
+import { selectHousehold } from "@/store/state";
 import { createMemoryDevice, type MemoryDevice } from "@tests/stand-ins/memory-device";
 
 import { deadlineFields, jpegBytes, pdfBytes, vehicleFields } from "./samples";
-
-export const JOB = { signal: { aborted: false }, onProgress() {} };
 
 export type TestStore = AppStore & { device: MemoryDevice };
 
 export async function settle(store: AppStore) {
   await store.fileQueue(async () => {});
   await store.repository.settled();
+  await store.earlierData.settled();
   await store.reminders.settled();
 }
 
@@ -52,19 +51,18 @@ export async function addVehicleWithFiles(
 
 /** All that the owner has, with each path replaced by its file's bytes, so that two phones compare. */
 export function contentsOf(store: TestStore) {
-  const { vehicles, deadlines, attachments, settings } = household(store);
+  const { vehicles, deadlines, attachments, documents, settings } = household(store);
   const bytesAt = (path: string) =>
     store.device.disk.contents.get(`documents/${path}`)?.toString("base64") ?? "missing";
+  const withBytes = (record) => ({ ...record, filePath: bytesAt(record.filePath) });
   return {
     vehicles: vehicles.map((vehicle) => ({
       ...vehicle,
       photoPath: vehicle.photoPath && bytesAt(vehicle.photoPath),
     })),
     deadlines,
-    attachments: attachments.map((attachment) => ({
-      ...attachment,
-      filePath: bytesAt(attachment.filePath),
-    })),
+    attachments: attachments.map(withBytes),
+    documents: documents.map(withBytes),
     settings,
   };
 }
@@ -72,21 +70,10 @@ export function contentsOf(store: TestStore) {
 export const storedPaths = ({ device }: TestStore, prefix: string) =>
   [...device.disk.contents.keys()].filter((address) => address.startsWith(prefix));
 
-export async function backUp({ backups, device }: TestStore): Promise<Buffer> {
-  const { path } = await backups.create(await backups.checkFiles(JOB), JOB);
-  return device.disk.contents.get(`cache/${path}`);
-}
+export const earlierSets = (store: AppStore) => store.state.getState().earlierSets;
 
-/** Restores whatever can be restored, and gives the files that could not. */
-export async function restore(store: TestStore, archive: Uint8Array, job = JOB) {
-  const { backups, device } = store;
-  const backup = await backups.inspect(device.pickedFile("backup.zip", archive), job);
-  try {
-    const staged = await backups.stage(backup, job);
-    await backups.applyRestore(backup, staged);
-    return staged.problems;
-  } finally {
-    await backups.release(backup);
-    await settle(store);
-  }
+/** Brings back the newest earlier set, as Undo restore does. */
+export async function undoRestore(store: AppStore) {
+  await store.earlierData.bringBack(earlierSets(store)[0].folder);
+  await settle(store);
 }

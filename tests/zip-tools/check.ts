@@ -4,9 +4,10 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
+import { backUp } from "@tests/support/backups";
 import { createRandom } from "@tests/support/random";
 import { pdfBytes } from "@tests/support/samples";
-import { addVehicleWithFiles, backUp, launchStore } from "@tests/support/store";
+import { addVehicleWithFiles, launchStore } from "@tests/support/store";
 
 const READERS = [
   ["unzip", "-tq"],

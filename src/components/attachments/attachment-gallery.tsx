@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { goTo } from "@/navigation/routes";
 import { Card } from "@/components/ui/card";
 import { Touchable } from "@/components/ui/touchable";
 import { useHousehold } from "@/hooks/use-store";
+import { goTo } from "@/navigation/routes";
 
 import { AttachmentRow } from "./attachment-row";
 

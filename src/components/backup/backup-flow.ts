@@ -1,8 +1,8 @@
-import { showDialog, runOrAlert, showAlert } from "@/components/ui/dialog";
+import { runOrAlert, showAlert, showDialog } from "@/components/ui/dialog";
 import { withProgress } from "@/components/ui/progress-dialog";
 import { showToast } from "@/components/ui/toast";
-import { formatBytes } from "@/lib/format";
 import { getErrorMessage } from "@/lib/errors";
+import { formatBytes } from "@/lib/format";
 import { CancelledError } from "@/services/backup/job";
 import { withFileUri } from "@/storage/file-store";
 import type { CreatedBackup } from "@/store/backup-actions";
@@ -65,18 +65,10 @@ async function backUp(store: AppStore): Promise<void> {
   showToast("Backup saved");
 }
 
-let isRunning = false;
-
-export function startBackup(store: AppStore): void {
-  if (isRunning) return;
-  isRunning = true;
-  runOrAlert("No backup was made", async () => {
-    try {
-      await backUp(store);
-    } catch (error) {
+export function startBackup(store: AppStore): Promise<void> {
+  return runOrAlert("No backup was made", () =>
+    backUp(store).catch((error: unknown) => {
       if (!(error instanceof CancelledError)) throw error;
-    } finally {
-      isRunning = false;
-    }
-  });
+    }),
+  );
 }

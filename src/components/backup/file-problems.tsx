@@ -1,6 +1,6 @@
 import { AppText } from "@/components/ui/app-text";
 import { confirm } from "@/components/ui/dialog";
-import { pluralize, formatCount } from "@/lib/format";
+import { formatCount, pluralize } from "@/lib/format";
 import type { FileProblem } from "@/services/backup/job";
 
 const MAX_NAMED = 50;

@@ -2,15 +2,15 @@ import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import type { ReactElement } from "react";
 
 import { ReminderSummary } from "@/components/reminders/reminder-summary";
-import { Button } from "@/components/ui/button";
 import { AppText } from "@/components/ui/app-text";
-import { showDialog, confirm, showAlert } from "@/components/ui/dialog";
+import { Button } from "@/components/ui/button";
+import { confirm, showAlert, showDialog } from "@/components/ui/dialog";
 import { withProgress } from "@/components/ui/progress-dialog";
-import { formatRecordCounts, type Household } from "@/domain/household";
-import { useAsyncAction } from "@/hooks/use-async-action";
+import { formatRecordCounts } from "@/domain/household";
+import type { Household } from "@/format/current";
 import { useAppStore } from "@/hooks/use-store";
-import { pluralize } from "@/lib/format";
 import { getErrorMessage } from "@/lib/errors";
+import { pluralize } from "@/lib/format";
 import type { InspectedBackup } from "@/services/backup/inspect-backup";
 import { CancelledError, InvalidBackupError } from "@/services/backup/job";
 import type { AppStore } from "@/store/create-store";
@@ -75,6 +75,11 @@ async function explainFailure(error: unknown): Promise<void> {
 
 export function RestoreButton(): ReactElement {
   const store = useAppStore();
-  const [run] = useAsyncAction(() => restore(store).catch(explainFailure));
-  return <Button label="Restore backup" icon={ArchiveRestore} onPress={() => void run()} />;
+  return (
+    <Button
+      label="Restore backup"
+      icon={ArchiveRestore}
+      onPress={() => restore(store).catch(explainFailure)}
+    />
+  );
 }

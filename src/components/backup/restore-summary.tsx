@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Callout } from "@/components/ui/callout";
 import { AppText } from "@/components/ui/app-text";
-import { EMPTY_HOUSEHOLD, type Household } from "@/domain/household";
+import { Callout } from "@/components/ui/callout";
+import { EMPTY_HOUSEHOLD } from "@/domain/household";
 import { formatInstant } from "@/domain/wall-clock";
+import type { Household } from "@/format/current";
 import { formatCount } from "@/lib/format";
 import type { Manifest } from "@/services/backup/manifest";
 import type { Snapshot } from "@/storage/snapshot";
-import { restoreKeepsEarlierUndo } from "@/storage/transitions";
 
 const COUNTS: [label: string, count: (household: Household) => number][] = [
   ["Vehicles", ({ vehicles }) => vehicles.length],
@@ -48,14 +48,6 @@ function Comparison({ backup, present }: { backup: Household; present: Household
   );
 }
 
-function undoNote(present: Snapshot): string {
-  if (restoreKeepsEarlierUndo(present))
-    return "Undo restore will still bring back the data from before the last restore.";
-  return present.undo
-    ? "You can undo this in Settings. The data kept for the earlier undo will go."
-    : "You can undo this in Settings.";
-}
-
 interface RestoreSummaryProps {
   manifest: Manifest;
   /** On the recovery screen, the spare copy if there is one. */
@@ -65,12 +57,12 @@ interface RestoreSummaryProps {
 
 export function RestoreSummary({ manifest, present, zone }: RestoreSummaryProps): ReactElement {
   const { vehicles } = present?.household ?? EMPTY_HOUSEHOLD;
-  const inBackup = new Set(manifest.vehicles.map(({ plate }) => plate));
+  const inBackup = new Set(manifest.household.vehicles.map(({ plate }) => plate));
   const going = vehicles.map(({ plate }) => plate).filter((plate) => !inBackup.has(plate));
   return (
     <>
       <AppText>{`Created ${formatInstant(manifest.createdAt, zone)}.`}</AppText>
-      <Comparison backup={manifest} present={present?.household ?? EMPTY_HOUSEHOLD} />
+      <Comparison backup={manifest.household} present={present?.household ?? EMPTY_HOUSEHOLD} />
       {present && vehicles.length > 0 && (
         <>
           {Date.parse(present.changedAt) > Date.parse(manifest.createdAt) && (
@@ -87,7 +79,10 @@ export function RestoreSummary({ manifest, present, zone }: RestoreSummaryProps)
               detail={going.join(", ")}
             />
           )}
-          <AppText>{`Everything here is replaced, and nothing is merged. ${undoNote(present)}`}</AppText>
+          <AppText>
+            Everything here is replaced, and nothing is merged. It is kept under Earlier data in
+            Settings, where you can bring it back.
+          </AppText>
         </>
       )}
     </>

@@ -3,20 +3,20 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { goTo } from "@/navigation/routes";
 import { AppText, PlateText } from "@/components/ui/app-text";
-import { Icon } from "@/components/ui/icon";
 import { CARD_CLASSES } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import type { Agenda } from "@/domain/agenda";
 import { daysBetween, formatDay } from "@/domain/calendar";
 import { getVehicleName } from "@/domain/household";
-import type { Deadline } from "@/domain/records";
 import { formatWallTime } from "@/domain/wall-clock";
+import type { Deadline } from "@/format/current";
 import { useReminderLister } from "@/hooks/use-reminder-lister";
 import { useRecord, useStoreState } from "@/hooks/use-store";
-import { pluralize, formatCount } from "@/lib/format";
-import { selectRemindersOffReason } from "@/store/selectors";
+import { formatCount, pluralize } from "@/lib/format";
+import { goTo } from "@/navigation/routes";
+import { selectRemindersOffReason } from "@/store/reminder-status";
 import { mergeClasses } from "@/theme/merge-classes";
 
 function NextReminder({ deadline }: { deadline: Deadline }): ReactElement {

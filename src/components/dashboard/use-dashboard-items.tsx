@@ -8,24 +8,23 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { deadlineItems } from "@/components/deadlines/deadline-row";
 import { ReminderBanner, useReminderWarning } from "@/components/reminders/reminder-banner";
-import { goTo } from "@/navigation/routes";
-import { EmptyView } from "@/components/ui/empty-view";
-import { Button } from "@/components/ui/button";
-import { Banner } from "@/components/ui/callout";
 import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { Banner, Callout } from "@/components/ui/callout";
+import { EmptyView } from "@/components/ui/empty-view";
+import type { Notice } from "@/components/ui/notice";
 import { listItem, listSection, type ListItem } from "@/components/ui/screen-content";
 import { NoVehicles } from "@/components/vehicles/no-vehicles";
 import type { Agenda } from "@/domain/agenda";
-import type { Household } from "@/domain/household";
-import { isUrgent, type Notice } from "@/domain/notices";
-import { useNotices } from "@/hooks/use-notices";
+import type { Household } from "@/format/current";
 import { groupByKey } from "@/lib/collections";
-import { pluralize, formatCount } from "@/lib/format";
+import { formatCount, pluralize } from "@/lib/format";
+import { goTo } from "@/navigation/routes";
 import { DISCLAIMER } from "@/registry/disclaimer";
 
 import { fitAboveFirstRow } from "./fit-above-first-row";
 import { CountTiles, HeroCard } from "./hero-card";
-import { NoticeCard } from "./notice-card";
+import { useNotices } from "./use-notices";
 
 const NOTICES_AT_A_TIME = 2;
 const LINES_BEFORE_NOTICES = 6;
@@ -38,7 +37,7 @@ const FOOTER = listItem("footer", () => (
 
 const when = (isShown: boolean, shown: ListItem): ListItem[] => (isShown ? [shown] : []);
 
-function useNoticeItems(household: Household): {
+function useNoticeItems(): {
   items: ListItem[];
   folded: number;
   total: number;
@@ -49,8 +48,11 @@ function useNoticeItems(household: Household): {
   const leading = [...groupByKey(notices, ({ kind }) => kind).values()].slice(0, NOTICES_AT_A_TIME);
   const hidden = notices.length - leading.length;
   const card = (notice: Notice, others: number): ListItem =>
-    listItem(`${notice.kind} ${"deadline" in notice ? notice.deadline.id : ""}`, () => (
-      <NoticeCard notice={notice} household={household} others={others} />
+    listItem(`${notice.kind} ${notice.id}`, () => (
+      <Callout
+        {...notice}
+        detail={others > 0 ? `And ${formatCount(others)} like it.` : notice.detail}
+      />
     ));
   const cards = areAllShown
     ? notices.map((notice) => card(notice, 0))
@@ -66,7 +68,7 @@ function useNoticeItems(household: Household): {
     items: [...cards, ...when(hidden > 0, toggle)],
     folded: leading.length,
     total: notices.length,
-    areUrgent: notices.some(isUrgent),
+    areUrgent: notices.some(({ tone }) => tone !== "neutral"),
   };
 }
 
@@ -114,7 +116,7 @@ export function useDashboardItems({
   const { height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const warning = useReminderWarning();
-  const notices = useNoticeItems(household);
+  const notices = useNoticeItems();
   const { due, later } = useSections(agenda, household.settings.upcomingWindowDays);
   const first = agenda.overdue[0] ?? agenda.upcoming[0] ?? agenda.later[0];
 

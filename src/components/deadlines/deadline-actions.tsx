@@ -1,15 +1,15 @@
 import { DateTimeField } from "@/components/forms/date-time-field";
 import { promptForValue } from "@/components/forms/prompt-dialog";
-import { goBack, goTo } from "@/navigation/routes";
 import { confirm } from "@/components/ui/dialog";
 import { showToast } from "@/components/ui/toast";
 import { formatDay } from "@/domain/calendar";
 import { createCompletionDateSchema } from "@/domain/forms";
-import type { Deadline } from "@/domain/records";
 import { getRenewal, getSuccessors } from "@/domain/series";
+import type { Deadline } from "@/format/current";
 import { pluralize } from "@/lib/format";
-import { selectHousehold } from "@/store/state";
+import { goBack, goTo } from "@/navigation/routes";
 import type { AppStore } from "@/store/create-store";
+import { selectHousehold } from "@/store/state";
 
 export async function markCompleted(
   { records, state }: AppStore,

@@ -5,7 +5,6 @@ import { useForm, useWatch } from "react-hook-form";
 import { AttachmentEditor } from "@/components/attachments/attachment-editor";
 import { FormScreen, type NavigateAway } from "@/components/forms/form-screen";
 import { useFormFiles } from "@/components/forms/use-form-files";
-import { goBack, returnToTabs } from "@/navigation/routes";
 import { showToast } from "@/components/ui/toast";
 import { getChangedFields } from "@/domain/edits";
 import {
@@ -13,16 +12,18 @@ import {
   type DeadlineFormData,
   type DeadlineFormValues,
 } from "@/domain/forms";
-import { getDeadlineName, type Household } from "@/domain/household";
+import { getDeadlineName } from "@/domain/household";
+import type { Household } from "@/format/current";
 import { useDraft } from "@/hooks/use-draft";
 import { useAppStore } from "@/hooks/use-store";
 import { indexById } from "@/lib/collections";
 import { DEVICE_LOCALE } from "@/lib/format";
+import { goBack, returnToTabs } from "@/navigation/routes";
 import { LIMITS } from "@/registry/limits";
 
 import { DeadlineInputs } from "./deadline-inputs";
-import { ReminderInputs } from "./reminder-inputs";
 import { getDefaultValues, type DeadlineFormParams } from "./default-values";
+import { ReminderInputs } from "./reminder-inputs";
 
 const resolver = zodResolver(createDeadlineSchema(DEVICE_LOCALE));
 
@@ -42,13 +43,11 @@ export function DeadlineForm({ household, params }: DeadlineFormProps): ReactEle
     defaultValues: { ...getDefaultValues(household, params), ...draft?.values },
   });
   const removedIds = useWatch({ control: form.control, name: "removedAttachmentIds" });
-  const kept = household.attachments.filter(
-    ({ id, deadlineId }) => deadlineId === params.id && !removedIds.includes(id),
-  );
+  const saved = household.attachments.filter(({ deadlineId }) => deadlineId === params.id);
   const files = useFormFiles({
     draft,
     describeForm: () => ({ pathname: "/deadline/edit", params, values: form.getValues() }),
-    holds: LIMITS.attachmentsPerDeadline - kept.length,
+    holds: LIMITS.filesPerRecord - saved.length + removedIds.length,
   });
 
   async function save({
@@ -80,11 +79,10 @@ export function DeadlineForm({ household, params }: DeadlineFormProps): ReactEle
       <DeadlineInputs form={form} previous={previous} />
       <ReminderInputs form={form} />
       <AttachmentEditor
-        kept={kept}
+        saved={saved}
+        removedIds={removedIds}
         files={files}
-        onRemove={(id) =>
-          form.setValue("removedAttachmentIds", [...removedIds, id], { shouldDirty: true })
-        }
+        onRemovedIds={(ids) => form.setValue("removedAttachmentIds", ids, { shouldDirty: true })}
       />
     </FormScreen>
   );

@@ -2,23 +2,24 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactElement } from "react";
 import { Controller, useController, useWatch, type UseFormReturn } from "react-hook-form";
 
-import { FormTextField } from "@/components/forms/form-text-field";
 import { DateTimeField } from "@/components/forms/date-time-field";
+import { FormTextField } from "@/components/forms/form-text-field";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
-import { ChipGroup } from "@/components/ui/chips";
-import { showOptionSheet } from "@/components/ui/option-sheet";
-import { AppText } from "@/components/ui/app-text";
-import { PickerField } from "@/components/ui/field";
 import { Card } from "@/components/ui/card";
+import { ChipGroup } from "@/components/ui/chips";
+import { PickerField } from "@/components/ui/field";
+import { showOptionSheet } from "@/components/ui/option-sheet";
 import { toVehicleOption } from "@/components/vehicles/vehicle-filter";
 import { formatDay } from "@/domain/calendar";
+import { daySchema } from "@/domain/field-rules";
 import type { DeadlineFormData, DeadlineFormValues } from "@/domain/forms";
 import { getVehicleName } from "@/domain/household";
-import { daySchema, type Deadline } from "@/domain/records";
 import { getRenewal } from "@/domain/series";
+import type { Deadline } from "@/format/current";
 import { useHousehold, useRecord, useStoreState } from "@/hooks/use-store";
-import { pluralize, formatKm } from "@/lib/format";
+import { formatKm, pluralize } from "@/lib/format";
 import {
   DEADLINE_TYPE_LABELS,
   DEADLINE_TYPES,

@@ -2,18 +2,19 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { goTo } from "@/navigation/routes";
 import { AppText, PlateText } from "@/components/ui/app-text";
 import { Icon, IconTile } from "@/components/ui/icon";
-import { listItem, type ListItem } from "@/components/ui/screen-content";
 import { ListRow } from "@/components/ui/list-row";
+import { listItem, type ListItem } from "@/components/ui/screen-content";
 import { TONES } from "@/components/ui/tone";
-import { formatKmRemaining, getKmRemaining, getDeadlineStatus } from "@/domain/agenda";
+import { getDeadlineStatus } from "@/domain/agenda";
 import { formatDay } from "@/domain/calendar";
+import { formatKmRemaining, getKmRemaining } from "@/domain/distance";
 import { getVehicleName } from "@/domain/household";
-import type { Deadline } from "@/domain/records";
+import type { Deadline } from "@/format/current";
 import { useReminderLister } from "@/hooks/use-reminder-lister";
 import { useRecord, useStoreState } from "@/hooks/use-store";
+import { goTo } from "@/navigation/routes";
 
 import { DEADLINE_ICONS } from "./deadline-icons";
 
@@ -54,7 +55,7 @@ const DeadlineRow = memo(function DeadlineRow({
       </View>
       {km !== null && (
         <AppText variant="caption" color={km > 0 ? "ink-soft" : "warning"}>
-          {formatKmRemaining(km)}
+          {formatKmRemaining(km, vehicle.distanceUnit)}
         </AppText>
       )}
       {isOpen && listReminders(deadline).every(({ hasPassed }) => hasPassed) && (

@@ -1,7 +1,6 @@
 import type { DeadlineFormValues } from "@/domain/forms";
-import type { Household } from "@/domain/household";
-import type { Deadline } from "@/domain/records";
 import { getRenewal } from "@/domain/series";
+import type { Deadline, Household } from "@/format/current";
 import { indexById } from "@/lib/collections";
 import { DEADLINE_TYPE_LABELS } from "@/registry/deadline-types";
 

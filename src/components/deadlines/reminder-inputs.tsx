@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
 import { ReminderFields } from "@/components/reminders/reminder-fields";
-import { Callout } from "@/components/ui/callout";
 import { AppText } from "@/components/ui/app-text";
+import { Callout } from "@/components/ui/callout";
 import { Card } from "@/components/ui/card";
 import { formatDay } from "@/domain/calendar";
-import { daySchema } from "@/domain/records";
+import { daySchema } from "@/domain/field-rules";
 import type { ReminderRule } from "@/domain/reminder-plan";
 import { useReminderLister } from "@/hooks/use-reminder-lister";
 

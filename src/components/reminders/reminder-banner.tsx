@@ -1,11 +1,11 @@
 import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactElement } from "react";
 
-import { goTo } from "@/navigation/routes";
 import { Banner } from "@/components/ui/callout";
 import { sortOpenDeadlines } from "@/domain/agenda";
 import { useStoreState } from "@/hooks/use-store";
-import { selectRemindersOffReason } from "@/store/selectors";
+import { goTo } from "@/navigation/routes";
+import { selectRemindersOffReason } from "@/store/reminder-status";
 import { selectHousehold } from "@/store/state";
 
 const WARNINGS = {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { Platform, View } from "react-native";
 
-import { Button } from "@/components/ui/button";
 import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
 
 const TIPS = Platform.select<[title: string, advice: string][]>({
   android: [

@@ -2,18 +2,18 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import type { ReactElement } from "react";
 
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
-import { AppText } from "@/components/ui/app-text";
-import { runOrAlert } from "@/components/ui/dialog";
 import { DetailRow } from "@/components/ui/card";
+import { runOrAlert } from "@/components/ui/dialog";
 import { Tag } from "@/components/ui/tag";
 import { formatDay } from "@/domain/calendar";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
 import { pluralize } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
 import { SOUND_LABELS } from "@/registry/sounds";
-import { selectRemindersOffReason } from "@/store/selectors";
+import { selectRemindersOffReason } from "@/store/reminder-status";
 
 function Permission(): ReactElement {
   const { device, reminders } = useAppStore();

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/ui/app-text";
-import { DetailRow, Card } from "@/components/ui/card";
+import { Card, DetailRow } from "@/components/ui/card";
 import { Tag } from "@/components/ui/tag";
-import type { Deadline } from "@/domain/records";
 import { formatOffset } from "@/domain/reminder-plan";
 import { formatWallTime } from "@/domain/wall-clock";
+import type { Deadline } from "@/format/current";
 import { useReminderLister } from "@/hooks/use-reminder-lister";
 import { useStoreState } from "@/hooks/use-store";
 import { SOUND_LABELS } from "@/registry/sounds";

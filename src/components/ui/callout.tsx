@@ -10,13 +10,14 @@ import { AppText } from "./app-text";
 import { Icon } from "./icon";
 import { TONES, type Tone } from "./tone";
 import { Touchable } from "./touchable";
+import { useAnnouncement } from "./use-announcement";
 
 export interface CalloutProps {
   tone: Tone;
   icon?: LucideIcon;
   title: string;
   detail?: string;
-  actions?: readonly { label: string; onPress(): void }[];
+  actions?: readonly { label: string; onPress(): unknown }[];
   /** Whether a screen reader announces it as it appears. */
   isAlert?: boolean;
 }
@@ -30,6 +31,7 @@ export function Callout({
   isAlert,
 }: CalloutProps): ReactElement {
   const { color, tint } = TONES[tone];
+  useAnnouncement(isAlert ? title : undefined);
   return (
     <View
       className={mergeClasses(
@@ -40,18 +42,14 @@ export function Callout({
     >
       <Icon icon={icon} color={color} />
       <View className="flex-1">
-        <AppText
-          variant="control"
-          role={isAlert ? "alert" : undefined}
-          aria-live={isAlert ? "assertive" : undefined}
-        >
+        <AppText variant="control" role={isAlert ? "alert" : undefined}>
           {title}
         </AppText>
         {detail && <AppText>{detail}</AppText>}
         <View className="flex-row flex-wrap gap-x-6">
           {actions.map(({ label, onPress }) => (
-            <Touchable key={label} className="max-w-full justify-center" onPress={() => onPress()}>
-              <AppText variant="control" color={tone === "neutral" ? "success" : color}>
+            <Touchable key={label} className="max-w-full justify-center" onPress={onPress}>
+              <AppText variant="control" color={tone === "neutral" ? "accent" : color}>
                 {label}
               </AppText>
             </Touchable>
@@ -63,7 +61,7 @@ export function Callout({
 }
 
 interface BannerProps extends Pick<CalloutProps, "icon" | "title" | "detail"> {
-  onPress(): void;
+  onPress(): unknown;
 }
 
 /** A short warning that leads to its remedy. */
@@ -76,7 +74,7 @@ export function Banner({
   return (
     <Touchable
       className="flex-row items-center gap-3 rounded-card bg-danger/tint px-4 py-1.5"
-      onPress={() => onPress()}
+      onPress={onPress}
     >
       <Icon icon={icon} color="danger" />
       <View className="flex-1">

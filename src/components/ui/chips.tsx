@@ -14,19 +14,19 @@ interface ChipProps {
   icon?: LucideIcon;
   role: "radio" | "checkbox" | "button";
   isSelected?: boolean;
-  onPress(): void;
+  onPress(): unknown;
 }
 
 export function Chip({ label, icon, role, isSelected, onPress }: ChipProps): ReactElement {
-  const color = isSelected ? "success" : "ink-soft";
+  const color = isSelected ? "accent" : "ink-soft";
   return (
     <Touchable
       role={role}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={mergeClasses(
         "max-w-full flex-row items-center justify-center gap-1.5 rounded-control border px-3",
-        isSelected ? "border-success bg-success/tint" : "border-edge bg-raised",
+        isSelected ? "border-accent bg-accent/tint" : "border-edge bg-raised",
       )}
     >
       {icon && <Icon icon={icon} color={color} size={16} />}

@@ -17,7 +17,7 @@ interface EmptyViewProps {
 
 export function EmptyView({
   icon,
-  tone = "success",
+  tone = "accent",
   title,
   message,
   children,

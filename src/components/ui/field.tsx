@@ -8,6 +8,7 @@ import { useThemeColors } from "@/theme/use-theme-colors";
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
 import { Touchable } from "./touchable";
+import { useAnnouncement } from "./use-announcement";
 
 export interface FieldProps {
   label: string;
@@ -33,12 +34,13 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View className="gap-1.5">
       <AppText variant="tag">{label}</AppText>
       {children}
       {error ? (
-        <AppText color="danger" role="alert" aria-live="polite">
+        <AppText color="danger" role="alert">
           {error}
         </AppText>
       ) : (
@@ -77,7 +79,7 @@ interface PickerFieldProps extends FieldProps {
   value: string;
   placeholder: string;
   icon: LucideIcon;
-  onPress(): void;
+  onPress(): unknown;
   /** A picker that unfolds in place. */
   children?: ReactNode;
 }
@@ -96,7 +98,7 @@ export function PickerField({
       <Touchable
         aria-label={value ? `${field.label}: ${value}` : field.label}
         className={boxClasses(field.error, "flex-row items-center gap-2")}
-        onPress={() => onPress()}
+        onPress={onPress}
       >
         <AppText
           color={value ? "ink" : "ink-faint"}

@@ -13,20 +13,20 @@ interface FilterPillProps {
   purpose: string;
   value: string;
   isActive: boolean;
-  onPress(): void;
+  onPress(): unknown;
 }
 
 export function FilterPill({ purpose, value, isActive, onPress }: FilterPillProps): ReactElement {
   return (
     <Touchable
       aria-label={`${purpose}: ${value}`}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={mergeClasses(
         "flex-1 flex-row items-center gap-2 rounded-full border bg-raised px-4",
-        isActive ? "border-success" : "border-edge-firm",
+        isActive ? "border-accent" : "border-edge-firm",
       )}
     >
-      <View className={mergeClasses("h-2 w-2 rounded-full", isActive ? "bg-success" : "bg-ink")} />
+      <View className={mergeClasses("h-2 w-2 rounded-full", isActive ? "bg-accent" : "bg-ink")} />
       <AppText variant="control" numberOfLines={1} className="flex-1">
         {value}
       </AppText>

@@ -8,8 +8,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { mergeClasses } from "@/theme/merge-classes";
 import { COLUMN_WIDTH, GUTTER } from "@/theme/tokens";
 
-import { Button } from "./button";
 import { AppText } from "./app-text";
+import { Button } from "./button";
 import { IconTile } from "./icon";
 import { showOverlay, type Close } from "./overlay-host";
 import { Tag } from "./tag";
@@ -82,10 +82,10 @@ function OptionSheet<Value>({
                 onPress={() => close(value)}
                 className={mergeClasses(
                   "flex-row items-center gap-3 rounded-card border bg-raised p-2 pr-3",
-                  value === selected ? "border-success" : "border-edge",
+                  value === selected ? "border-accent" : "border-edge",
                 )}
               >
-                <IconTile icon={icon} tone={value === selected ? "success" : "neutral"} />
+                <IconTile icon={icon} tone={value === selected ? "accent" : "neutral"} />
                 <View className="flex-1">
                   <View className="flex-row flex-wrap items-center justify-between gap-x-2">
                     <AppText variant="control" className="max-w-full">

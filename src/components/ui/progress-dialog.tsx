@@ -2,8 +2,8 @@ import { useSyncExternalStore, type ReactElement } from "react";
 import { View } from "react-native";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { Button } from "./button";
 import { AppText } from "./app-text";
+import { Button } from "./button";
 import { Dialog } from "./dialog";
 import { showOverlay } from "./overlay-host";
 

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { mergeClasses } from "@/theme/merge-classes";
 
-import { Button } from "./button";
 import { AppText } from "./app-text";
+import { Button } from "./button";
 
 interface ScreenProps {
   header?: ReactNode;

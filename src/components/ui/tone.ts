@@ -1,10 +1,11 @@
 import type { Color } from "@/theme/tokens";
 
 /** A status shows as a tint under full-strength text, and always in words too. */
-export type Tone = "neutral" | "success" | "warning" | "danger";
+export type Tone = "neutral" | "accent" | "success" | "warning" | "danger";
 
 export const TONES: Record<Tone, { color: TextColor; tint: string }> = {
   neutral: { color: "ink-soft", tint: "bg-ink-soft/tint" },
+  accent: { color: "accent", tint: "bg-accent/tint" },
   success: { color: "success", tint: "bg-success/tint" },
   warning: { color: "warning", tint: "bg-warning/tint" },
   danger: { color: "danger", tint: "bg-danger/tint" },
@@ -15,6 +16,7 @@ export const TEXT_COLORS = {
   "ink-soft": "text-ink-soft",
   "ink-faint": "text-ink-faint",
   "on-brand": "text-on-brand",
+  accent: "text-accent",
   success: "text-success",
   warning: "text-warning",
   danger: "text-danger",

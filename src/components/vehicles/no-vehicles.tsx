@@ -3,9 +3,9 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 
 import { RestoreButton } from "@/components/backup/restore-button";
-import { goTo } from "@/navigation/routes";
-import { EmptyView } from "@/components/ui/empty-view";
 import { Button } from "@/components/ui/button";
+import { EmptyView } from "@/components/ui/empty-view";
+import { goTo } from "@/navigation/routes";
 
 export function NoVehicles(): ReactElement {
   return (

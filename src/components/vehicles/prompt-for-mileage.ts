@@ -1,6 +1,6 @@
 import { promptForNumber } from "@/components/forms/prompt-dialog";
 import { mileageInput } from "@/domain/forms";
-import type { Vehicle } from "@/domain/records";
+import type { Vehicle } from "@/format/current";
 import type { RecordActions } from "@/store/record-actions";
 
 export function promptForMileage(records: RecordActions, { id, plate, mileageKm }: Vehicle): void {

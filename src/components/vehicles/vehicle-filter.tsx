@@ -1,11 +1,11 @@
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import type { ReactElement } from "react";
 
-import { showOptionSheet, type SheetOption } from "@/components/ui/option-sheet";
 import { FilterPill } from "@/components/ui/filter-pill";
+import { showOptionSheet, type SheetOption } from "@/components/ui/option-sheet";
 import { countDueBefore, selectOpenDeadlines } from "@/domain/agenda";
 import { getVehicleName } from "@/domain/household";
-import type { Vehicle } from "@/domain/records";
+import type { Vehicle } from "@/format/current";
 import { useAppStore } from "@/hooks/use-store";
 import { formatCount } from "@/lib/format";
 import { selectHousehold } from "@/store/state";

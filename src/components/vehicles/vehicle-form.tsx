@@ -8,19 +8,18 @@ import { FormScreen, type NavigateAway } from "@/components/forms/form-screen";
 import { FormTextField } from "@/components/forms/form-text-field";
 import { PickButtons } from "@/components/forms/pick-buttons";
 import { useFormFiles } from "@/components/forms/use-form-files";
-import { goBack, returnToTabs } from "@/navigation/routes";
 import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
 import { ChipGroup } from "@/components/ui/chips";
 import { confirm } from "@/components/ui/dialog";
-import { Card } from "@/components/ui/card";
 import { showToast } from "@/components/ui/toast";
 import { getChangedFields, removeVehicle, type VehicleFields } from "@/domain/edits";
 import { createVehicleSchema, type VehicleFormValues } from "@/domain/forms";
-import type { Household } from "@/domain/household";
-import type { Vehicle } from "@/domain/records";
+import type { Household, Vehicle } from "@/format/current";
 import { useDraft } from "@/hooks/use-draft";
-import { useHousehold, useAppStore, useStoreState } from "@/hooks/use-store";
+import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
 import { pluralize } from "@/lib/format";
+import { goBack, returnToTabs } from "@/navigation/routes";
 import { FUEL_LABELS, FUELS, VEHICLE_KIND_LABELS, VEHICLE_KINDS } from "@/registry/vehicle-options";
 
 import { VEHICLE_ICONS } from "./vehicle-thumbnail";
@@ -96,7 +95,7 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
   }
 
   function removePhoto(): void {
-    if (newPhoto) files.drop(newPhoto.path);
+    if (newPhoto) files.setRemoved(newPhoto.path, true);
     form.setValue("photoPath", null, { shouldDirty: true });
   }
 

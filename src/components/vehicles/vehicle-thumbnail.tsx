@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 
 import { StoredImage } from "@/components/attachments/stored-image";
 import { IconTile } from "@/components/ui/icon";
-import type { Vehicle } from "@/domain/records";
+import type { Vehicle } from "@/format/current";
 import type { VehicleKind } from "@/registry/vehicle-options";
 
 export const VEHICLE_ICONS: Record<VehicleKind, LucideIcon> = { car: Car, motorcycle: Motorbike };

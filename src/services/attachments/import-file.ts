@@ -1,8 +1,8 @@
 import { detectFileExtension, SIGNATURE_BYTES } from "@/domain/file-type";
-import type { Attachment, StoredFile } from "@/domain/records";
+import type { Attachment, StoredFile } from "@/format/current";
+import { UserFacingError } from "@/lib/errors";
 import { formatBytes } from "@/lib/format";
 import { createPacer } from "@/lib/pacer";
-import { UserFacingError } from "@/lib/errors";
 import type { PickedFile } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import { FILE_TYPES, type FileExtension, type FileKind } from "@/registry/file-types";

@@ -1,22 +1,21 @@
+import { getFileRefs, relocateFiles } from "@/domain/file-owners";
 import { getFileExtension } from "@/domain/file-type";
-import type { Household } from "@/domain/household";
-import type { StoredFile } from "@/domain/records";
 import { wallTimeAt } from "@/domain/wall-clock";
+import type { Household, StoredFile } from "@/format/current";
 import { logError } from "@/lib/errors";
 import type { ReadableBytes, Volume } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import { CACHE_FOLDERS, computeCrc32, totalSize, withSink, withSource } from "@/storage/file-store";
 import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 
-import { getFileRefs, relocateFiles } from "./file-refs";
 import {
   CancelledError,
   trackProgress,
-  type ReportProgress,
   type FileProblem,
   type Job,
+  type ReportProgress,
 } from "./job";
-import { FORMAT_VERSION, MANIFEST_FILE, type Manifest } from "./manifest";
+import { FORMAT_VERSION, MANIFEST_FILE } from "./manifest";
 import { openArchive } from "./open-archive";
 import { createZipWriter } from "./zip-writer";
 
@@ -83,7 +82,7 @@ async function checkWritten(
   const isWhole = await withSource(cache, backup.path, async (source) => {
     if (source.size !== backup.size) return false;
     const { manifest, entryAt } = await openArchive(source, advance);
-    return manifest.files.every(({ path, size }) => entryAt(path)?.size === size);
+    return manifest.household.files.every(({ path, size }) => entryAt(path)?.size === size);
   });
   if (!isWhole) throw new Error("The backup did not read back as it was written.");
 }
@@ -105,23 +104,14 @@ export async function writeBackup(
   });
   const now = new Date(clock.now());
   const createdAt = now.toISOString();
-  const { files, ...records } = relocateFiles(
-    household,
-    new Map(copies.map(({ key, to }) => [key, to])),
-  );
-  const manifest: Manifest = {
-    formatVersion: FORMAT_VERSION,
-    createdAt,
-    appVersion,
-    ...records,
-    files,
-  };
+  const archived = relocateFiles(household, new Map(copies.map(({ key, to }) => [key, to])));
+  const manifest = { formatVersion: FORMAT_VERSION, createdAt, appVersion, ...archived };
 
   const { day, time } = wallTimeAt(now.getTime(), clock.zone());
   const name = `vehicle-deadlines-${day}-${time.replace(":", "")}.zip`;
   // A receiver may still be reading an earlier archive of the same minute.
   const path = `${CACHE_FOLDERS.outgoing}/${newId()}/${name}`;
-  const advance = trackProgress(clock, job, totalSize(files));
+  const advance = trackProgress(clock, job, totalSize(archived.files));
   try {
     return await mapDiskFullError(disk, async () => {
       const size = await withSink(disk.cache, path, async (sink) => {

@@ -1,13 +1,13 @@
-import type { StoredFile } from "@/domain/records";
+import { getFileRefs, relocateFiles, type FileRef } from "@/domain/file-owners";
+import type { StoredFile } from "@/format/current";
+import { getRecordBytes } from "@/format/tables";
 import { formatBytes } from "@/lib/format";
 import type { PickedFile } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import { LIMITS } from "@/registry/limits";
 import { CACHE_FOLDERS, newFilePath, totalSize, withSource } from "@/storage/file-store";
 import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
-import { recordBytes } from "@/storage/snapshot";
 
-import { getFileRefs, relocateFiles, type FileRef } from "./file-refs";
 import { InvalidBackupError, trackProgress, type Job } from "./job";
 import type { Manifest } from "./manifest";
 import { openArchive, type Archive } from "./open-archive";
@@ -32,8 +32,8 @@ export interface InspectedBackup {
 }
 
 function listFiles({ manifest, entryAt }: Archive): ArchivedFile[] {
-  const recorded = new Map(manifest.files.map((file) => [file.path, file]));
-  return getFileRefs(manifest).map((use) => {
+  const recorded = new Map(manifest.household.files.map((file) => [file.path, file]));
+  return getFileRefs(manifest.household).map((use) => {
     const entry = entryAt(use.path);
     if (entry) checkReadable(entry);
     if (entry && entry.size > LIMITS.fileBytes) {
@@ -49,9 +49,12 @@ function checkRecordsFit(manifest: Manifest, files: ArchivedFile[], samplePath: 
     key,
     { path: samplePath, size: entry?.size ?? 0, crc32: entry?.crc32 ?? 0, md5: null },
   ]);
-  if (recordBytes(relocateFiles(manifest, new Map(places))) > LIMITS.storeBytes) {
+  if (
+    getRecordBytes(relocateFiles(manifest.household, new Map(places))) >
+    LIMITS.storeBytesWithReserve
+  ) {
     throw new InvalidBackupError(
-      `Its records pass the app's limit of ${formatBytes(LIMITS.storeBytes)}.`,
+      `Its records pass the app's limit of ${formatBytes(LIMITS.storeBytesWithReserve)}.`,
     );
   }
 }

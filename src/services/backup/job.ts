@@ -1,5 +1,5 @@
-import { createPacer } from "@/lib/pacer";
 import { UserFacingError } from "@/lib/errors";
+import { createPacer } from "@/lib/pacer";
 import type { Clock } from "@/platform/clock.types";
 
 export interface Job {

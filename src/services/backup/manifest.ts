@@ -1,14 +1,10 @@
 import { z } from "zod";
 
-import { getFilePaths, findIntegrityError, type Household } from "@/domain/household";
-import {
-  attachmentSchema,
-  deadlineSchema,
-  instantSchema,
-  settingsSchema,
-  storedFileSchema,
-  vehicleSchema,
-} from "@/domain/records";
+import { getFilePaths } from "@/domain/file-owners";
+import { findIntegrityError } from "@/domain/integrity";
+import { instantRule, ROW_RULES, settingsRule } from "@/domain/record-rules";
+import type { Household } from "@/format/current";
+import { migrateHousehold } from "@/format/migrations";
 import { indexById } from "@/lib/collections";
 
 import { InvalidBackupError } from "./job";
@@ -16,19 +12,29 @@ import { InvalidBackupError } from "./job";
 export const MANIFEST_FILE = "manifest.json";
 export const FORMAT_VERSION = 1;
 
+/** The store version whose records a manifest of this format holds. */
+const RECORDS_VERSION = 1;
+
 const manifestSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
-  createdAt: instantSchema,
+  createdAt: instantRule,
   appVersion: z.string(),
-  vehicles: z.array(vehicleSchema),
-  deadlines: z.array(deadlineSchema),
-  attachments: z.array(attachmentSchema),
-  settings: settingsSchema,
+  vehicles: z.array(ROW_RULES.vehicles),
+  deadlines: z.array(ROW_RULES.deadlines),
+  attachments: z.array(ROW_RULES.attachments),
+  documents: z.array(ROW_RULES.documents).nullish(),
+  settings: settingsRule,
   /** Sizes and checksums by archive path. Without them, the zip's own CRCs are used. */
-  files: z.array(storedFileSchema).default([]),
+  files: z.array(ROW_RULES.files).default([]),
 });
 
-export type Manifest = Omit<z.infer<typeof manifestSchema>, keyof Household> & Household;
+/** In the file, the household's tables stand beside the other fields. */
+export interface Manifest {
+  formatVersion: typeof FORMAT_VERSION;
+  createdAt: string;
+  appVersion: string;
+  household: Household;
+}
 
 function parseJson(bytes: Uint8Array): unknown {
   try {
@@ -61,21 +67,24 @@ export function parseManifest(bytes: Uint8Array): Manifest {
     );
   }
 
-  const { data: manifest, error } = manifestSchema.safeParse(json);
-  if (!manifest) throw new InvalidBackupError(error.issues.slice(0, 1).map(describeIssue).join());
-  const integrityError = findIntegrityError(manifest);
+  const { data, error } = manifestSchema.safeParse(json);
+  if (!data) throw new InvalidBackupError(error.issues.slice(0, 1).map(describeIssue).join());
+  const { formatVersion, createdAt, appVersion, documents, ...records } = data;
+  const household = migrateHousehold(
+    { ...records, ...(documents && { documents }) },
+    RECORDS_VERSION,
+  );
+  const integrityError = findIntegrityError(household);
   if (integrityError) throw new InvalidBackupError(integrityError);
-  if (getFilePaths(manifest).some(leavesArchive)) {
+  if (getFilePaths(household).some(leavesArchive)) {
     throw new InvalidBackupError("It names a file outside the archive.");
   }
 
-  const known = indexById(manifest.deadlines);
-  return {
-    ...manifest,
-    deadlines: manifest.deadlines.map((deadline) => {
-      const { id, previousDeadlineId: previous } = deadline;
-      const isDangling = previous !== null && (previous === id || !known.has(previous));
-      return isDangling ? { ...deadline, previousDeadlineId: null } : deadline;
-    }),
-  };
+  const known = indexById(household.deadlines);
+  const deadlines = household.deadlines.map((deadline) => {
+    const { id, previousDeadlineId: previous } = deadline;
+    const isDangling = previous !== null && (previous === id || !known.has(previous));
+    return isDangling ? { ...deadline, previousDeadlineId: null } : deadline;
+  });
+  return { formatVersion, createdAt, appVersion, household: { ...household, deadlines } };
 }

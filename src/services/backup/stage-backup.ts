@@ -1,17 +1,16 @@
 import { buf as crc32 } from "crc-32";
 
+import { relocateFiles } from "@/domain/file-owners";
 import { detectFileExtension } from "@/domain/file-type";
-import type { Household } from "@/domain/household";
-import type { StoredFile } from "@/domain/records";
+import type { Household, StoredFile } from "@/format/current";
 import type { FileSink, FileSource } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import { FILE_TYPES } from "@/registry/file-types";
 import { newFilePath, withSink, withSource } from "@/storage/file-store";
 import { mapDiskFullError } from "@/storage/free-space";
 
-import { relocateFiles } from "./file-refs";
 import type { ArchivedFile, InspectedBackup } from "./inspect-backup";
-import { trackProgress, type ReportProgress, type FileProblem, type Job } from "./job";
+import { trackProgress, type FileProblem, type Job, type ReportProgress } from "./job";
 import type { ZipEntry } from "./zip-directory";
 import { DamagedEntryError, openZipEntry } from "./zip-entry";
 
@@ -80,7 +79,7 @@ export function stageBackup(
         problems.push({ path: file.path, label: file.label, cause: entry ? "damaged" : "missing" });
       await advance();
     }
-    return { household: relocateFiles(manifest, places), problems };
+    return { household: relocateFiles(manifest.household, places), problems };
   };
   return mapDiskFullError(device.disk, () => withSource(device.disk.cache, copyPath, stage));
 }

@@ -1,9 +1,9 @@
 import { z } from "zod";
 
 import { formatWeekday } from "@/domain/calendar";
-import { getVehicleName, getVehicleFor, type Household } from "@/domain/household";
-import type { Deadline } from "@/domain/records";
+import { getVehicleFor, getVehicleName } from "@/domain/household";
 import { getOffsets, type PlannedReminder } from "@/domain/reminder-plan";
+import type { Deadline, Household } from "@/format/current";
 import { pluralize } from "@/lib/format";
 import type { DatedNotification } from "@/platform/notifications.types";
 

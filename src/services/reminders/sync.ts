@@ -1,7 +1,7 @@
 import { shiftDays, type Day } from "@/domain/calendar";
-import type { Household } from "@/domain/household";
-import { planReminders, createReminderLister, type ClockReading } from "@/domain/reminder-plan";
+import { createReminderLister, planReminders, type ClockReading } from "@/domain/reminder-plan";
 import { wallTimeAt } from "@/domain/wall-clock";
+import type { Household } from "@/format/current";
 import { indexById } from "@/lib/collections";
 import { logError } from "@/lib/errors";
 import type { Clock } from "@/platform/clock.types";
@@ -9,8 +9,8 @@ import type { DatedNotification, NotificationScheduler } from "@/platform/notifi
 import { LIMITS } from "@/registry/limits";
 
 import {
-  getDueKey,
   buildNotifications,
+  getDueKey,
   parseReminderData,
   type ReminderData,
 } from "./notification";

@@ -1,6 +1,5 @@
 import type { Day } from "@/domain/calendar";
-import type { Household } from "@/domain/household";
-import type { Vehicle } from "@/domain/records";
+import type { Household, Vehicle } from "@/format/current";
 import { logError } from "@/lib/errors";
 import type { Device } from "@/platform/platform.types";
 import { FILE_TYPES } from "@/registry/file-types";
@@ -8,7 +7,7 @@ import { shareCopy } from "@/services/share-file";
 import { withFileUri } from "@/storage/file-store";
 import { mapDiskFullError } from "@/storage/free-space";
 
-import { SHEET_MARGIN_POINTS, renderSheetHtml, getSheetTitle } from "./sheet-html";
+import { getSheetTitle, renderSheetHtml, SHEET_MARGIN_POINTS } from "./sheet-html";
 
 const PHOTO_WIDTH = 720;
 

@@ -1,7 +1,7 @@
-import { selectCompletedDeadlines, selectOpenDeadlines, getDeadlineStatus } from "@/domain/agenda";
+import { getDeadlineStatus, selectCompletedDeadlines, selectOpenDeadlines } from "@/domain/agenda";
 import { formatDay, type Day } from "@/domain/calendar";
-import { getVehicleDetails, getVehicleName, type Household } from "@/domain/household";
-import type { Deadline, Vehicle } from "@/domain/records";
+import { getVehicleDetails, getVehicleName } from "@/domain/household";
+import type { Deadline, Household, Vehicle } from "@/format/current";
 import { formatAmount, formatCount } from "@/lib/format";
 import { html, type Markup } from "@/lib/html";
 import { DISCLAIMER } from "@/registry/disclaimer";

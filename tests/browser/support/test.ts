@@ -1,4 +1,4 @@
-import { test as base, expect, type Page } from "@playwright/test";
+import { expect, test as base, type Page } from "@playwright/test";
 
 import { NOW } from "@tests/support/now";
 

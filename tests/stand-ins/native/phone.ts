@@ -1,5 +1,8 @@
 import { Platform } from "react-native";
 
+import { freshMedia } from "./media-state";
+import { freshNotifications } from "./notification-state";
+
 export const isAndroid = Platform.OS === "android";
 
 export const DOCUMENTS = "file:///app/documents";
@@ -27,26 +30,11 @@ const freshPhone = () => ({
   /** The app's one store, which lasts as long as its process. */
   store: null,
 
-  permission: "unasked" as "unasked" | "granted" | "denied" | "provisional",
-  answerToPrompt: "granted" as "granted" | "denied",
-  prompts: 0,
-  channels: new Map<string, { importance: number; sound?: string | null }>(),
-  /** The library's list of pending notifications, and those of them that have a real alarm. */
-  pending: new Map(),
-  alarms: new Set<string>(),
-  shown: new Map(),
-  lastTap: null,
-  droppedByLimit: 0,
-  /** Called before each call into the notification library. It throws to make the call fail. */
-  beforeNotificationCall(_call: string) {},
-
-  isCameraAllowed: true,
-  /** The answers of the next pickers: files, or a function that runs while the picker is open. */
-  picks: [] as unknown[],
-  interruptedPick: null,
+  locale: { regionCode: "US", currencyCode: null },
+  uses24hourClock: true,
   pickedFolder: null as string | null,
-  shared: [] as { uri: string; mimeType: string; bytes: Buffer }[],
-  printed: [] as object[],
+  ...freshNotifications(),
+  ...freshMedia(),
 });
 
 /** The state of the stand-in phone, which all the native stand-ins share. */

@@ -1,0 +1,27 @@
+import FileDown from "lucide-react-native/icons/file-down";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import { runOrAlert, showAlert } from "@/components/ui/dialog";
+import type { Vehicle } from "@/format/current";
+import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
+import { exportSheet } from "@/services/sheet/export-sheet";
+
+export function ExportSheetButton({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const { device } = useAppStore();
+  const household = useHousehold();
+  const today = useStoreState((state) => state.today);
+  async function run(): Promise<void> {
+    const { isPhotoLeftOut } = await exportSheet(device, household, vehicle, today);
+    if (isPhotoLeftOut)
+      await showAlert("The sheet has no photo", "The vehicle's photo could not be read.");
+  }
+  return (
+    <Button
+      label="Export PDF sheet"
+      icon={FileDown}
+
+      onPress={() => runOrAlert("The sheet was not exported", run)}
+    />
+  );
+}

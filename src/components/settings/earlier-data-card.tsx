@@ -1,0 +1,84 @@
+import Undo2 from "lucide-react-native/icons/undo-2";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { confirm, runOrAlert } from "@/components/ui/dialog";
+import { showToast } from "@/components/ui/toast";
+import { formatRecordCounts } from "@/domain/household";
+import { formatInstant } from "@/domain/wall-clock";
+import { useAppStore, useStoreState } from "@/hooks/use-store";
+import { formatBytes, pluralize } from "@/lib/format";
+import type { EarlierSet } from "@/storage/earlier-data";
+import { getEarlierSetName } from "@/store/earlier-data-actions";
+
+function formatContents({ records, files, bytes }: EarlierSet, zone: string): string {
+  const size = `${pluralize(files, "file")}, ${formatBytes(bytes)}`;
+  if (!records) return `${size}. Their records are lost, or need a newer version of the app.`;
+  const counts = formatRecordCounts(records.plates.length, records.deadlines);
+  return `As of ${formatInstant(records.changedAt, zone)}: ${counts}. ${size}.`;
+}
+
+/** Every set of data that a restore, a switch or a recovery replaced, newest first. */
+export function EarlierDataCard(): ReactElement | null {
+  const { earlierData } = useAppStore();
+  const sets = useStoreState((state) => state.earlierSets);
+  const zone = useStoreState((state) => state.zone);
+  const [newest] = sets;
+  if (!newest) return null;
+
+  const bringBack = (set: EarlierSet, title: string): Promise<void> =>
+    runOrAlert("Not brought back", async () => {
+      const body = `${getEarlierSetName(set)}. ${formatContents(set, zone)} What you have now is kept under Earlier data.`;
+      if (!(await confirm({ title, body, confirmLabel: "Bring it back", variant: "primary" })))
+        return;
+      await earlierData.bringBack(set.folder);
+      showToast("Earlier data is back");
+    });
+
+  const discard = (set: EarlierSet): Promise<void> =>
+    runOrAlert("Not discarded", async () => {
+      const body = `${getEarlierSetName(set)}. ${formatContents(set, zone)} It will be deleted for good.`;
+      if (await confirm({ title: "Discard this data?", body, confirmLabel: "Discard for good" })) {
+        await earlierData.discard(set.folder);
+      }
+    });
+
+  return (
+    <Card title="Earlier data" className="gap-3">
+      <AppText>Whatever a restore replaces stays here until you discard it.</AppText>
+      {newest.records && (
+        <Button
+          label="Undo restore"
+          icon={Undo2}
+          onPress={() => bringBack(newest, "Undo the restore?")}
+        />
+      )}
+      {sets.map((set) => (
+        <View key={set.folder} className="gap-1 border-t border-edge pt-3">
+          <AppText variant="control">{getEarlierSetName(set)}</AppText>
+          <AppText>{formatContents(set, zone)}</AppText>
+          <View className="flex-row flex-wrap gap-2.5 pt-1.5">
+            {set.records && (
+              <Button
+                label="Bring back"
+                accessibilityLabel={`Bring back ${getEarlierSetName(set)}`}
+                shape="pill"
+                onPress={() => bringBack(set, "Bring this data back?")}
+              />
+            )}
+            <Button
+              label="Discard"
+              accessibilityLabel={`Discard ${getEarlierSetName(set)}`}
+              variant="danger"
+              shape="pill"
+              onPress={() => discard(set)}
+            />
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,9 @@
+import type { CalloutProps } from "./callout";
+
+/** Something for the dashboard to say. Each area of the app has a hook that lists its own. */
+export interface Notice extends CalloutProps {
+  /** Notices of one kind fold into one card. */
+  kind: string;
+  /** Tells apart those of one kind. */
+  id?: string;
+}

@@ -1,0 +1,48 @@
+import type { Household } from "@/format/current";
+import { groupByKey, indexById } from "@/lib/collections";
+import { LIMITS } from "@/registry/limits";
+
+import { selectActiveVehicles } from "./active";
+
+function findFileError<File extends { fileName: string }>(
+  files: readonly File[],
+  getParentId: (file: File) => string,
+  parents: readonly { id: string }[],
+  [noun, parentNoun]: [string, string],
+): string | null {
+  const counts = new Map<string, number>();
+  const known = indexById(parents);
+  for (const file of files) {
+    const parentId = getParentId(file);
+    if (!known.has(parentId)) return `The ${noun} “${file.fileName}” belongs to no ${parentNoun}.`;
+    const count = (counts.get(parentId) ?? 0) + 1;
+    if (count > LIMITS.filesPerRecord) {
+      return `A ${parentNoun} holds at most ${LIMITS.filesPerRecord} ${noun}s.`;
+    }
+    counts.set(parentId, count);
+  }
+  return null;
+}
+
+/** The first way in which well-shaped records contradict each other, in words for the owner. */
+export function findIntegrityError(household: Household): string | null {
+  const { vehicles, deadlines, attachments, documents } = household;
+  for (const [name, rows] of Object.entries({ vehicles, deadlines, attachments, documents })) {
+    if (indexById<{ id: string }>(rows).size < rows.length) return `Two ${name} share an id.`;
+  }
+  // A sold vehicle's plate is free to be used again.
+  for (const [plate, holders] of groupByKey(selectActiveVehicles(vehicles), (one) => one.plate)) {
+    if (holders.length > 1) return `Two vehicles share the plate ${plate}.`;
+  }
+  const knownVehicles = indexById(vehicles);
+  for (const { title, vehicleId, status, completedAt } of deadlines) {
+    if (!knownVehicles.has(vehicleId)) return `The deadline “${title}” belongs to no vehicle.`;
+    if ((status === "completed") !== (completedAt !== null)) {
+      return `The status and completion date of the deadline “${title}” disagree.`;
+    }
+  }
+  return (
+    findFileError(attachments, (file) => file.deadlineId, deadlines, ["attachment", "deadline"]) ??
+    findFileError(documents, (file) => file.vehicleId, vehicles, ["document", "vehicle"])
+  );
+}

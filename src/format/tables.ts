@@ -1,0 +1,74 @@
+import { memoizeByRef } from "@/lib/collections";
+
+import { schemas, TABLE_NAMES, type Household, type TableName } from "./current";
+
+// A table is stored as { fields, rows }. With the field names given once, about twice as many
+// records fit into the size limit.
+
+interface Json {
+  text: string;
+  bytes: number;
+}
+
+function toJson(value: object): Json {
+  const text = JSON.stringify(value);
+  return { text, bytes: new TextEncoder().encode(text).length };
+}
+
+// Most edits leave most tables as they are, so a table is encoded only when it is replaced.
+const ENCODERS = TABLE_NAMES.map((name): [TableName, (rows: readonly object[]) => Json] => {
+  const fields = Object.keys(schemas.household.shape[name].element.shape) as (keyof object)[];
+  return [
+    name,
+    memoizeByRef((rows: readonly object[]) =>
+      toJson({ fields, rows: rows.map((row) => fields.map((field) => row[field])) }),
+    ),
+  ];
+});
+
+function encodeParts(household: Household): [name: string, Json][] {
+  return [
+    ...ENCODERS.map(([name, encode]): [string, Json] => [name, encode(household[name])]),
+    ["settings", toJson(household.settings)],
+  ];
+}
+
+export function encodeHousehold(household: Household): string {
+  const members = encodeParts(household).map(([name, { text }]) => `"${name}":${text}`);
+  return `{${members.join(",")}}`;
+}
+
+const MD5_BYTES_OVER_NULL = 30;
+
+/**
+ * What counts towards the size limit. It is the same on every device and after a restore,
+ * so whatever could be saved can also be restored.
+ */
+export function getRecordBytes(household: Household): number {
+  const withoutMd5 = household.files.filter((file) => file.md5 === null).length;
+  return encodeParts(household).reduce(
+    (sum, [, { bytes }]) => sum + bytes,
+    withoutMd5 * MD5_BYTES_OVER_NULL,
+  );
+}
+
+function decodeTable({ fields, rows }: { fields: string[]; rows: unknown[][] }): object[] {
+  // Copying a template is quicker than adding each field to an empty object.
+  const template: Record<string, unknown> = Object.fromEntries(fields.map((name) => [name, null]));
+  return rows.map((values) => {
+    const row = { ...template };
+    for (let column = fields.length - 1; column >= 0; column--) {
+      row[fields[column] as string] = values[column];
+    }
+    return row;
+  });
+}
+
+/** Turns the stored tables of any version into lists of records. The result is not yet checked. */
+export function decodeTables({ settings, ...tables }: Record<string, unknown>): unknown {
+  const lists = Object.entries(tables).map(([name, table]): [string, object[]] => [
+    name,
+    decodeTable(table as Parameters<typeof decodeTable>[0]),
+  ]);
+  return { ...Object.fromEntries(lists), settings };
+}

@@ -1,0 +1,5 @@
+import { z } from "zod";
+
+export const SETUP_FIELDS = {
+  overdueOfferAnswered: z.boolean().catch(false),
+};

@@ -1,0 +1,110 @@
+import { haveSameContents } from "@/domain/file-owners";
+import { isBlank } from "@/domain/household";
+import type { Household } from "@/format/current";
+import type { Volume } from "@/platform/disk.types";
+import type { Device } from "@/platform/platform.types";
+
+import { listUnnamed } from "./file-cleaner";
+import { totalSize, withFileUri } from "./file-store";
+import { decodeSnapshot, findFolderName, type Snapshot } from "./snapshot";
+import { listSpares, readSpare, readSpareText } from "./spare-copies";
+
+// The app never deletes a set of data by itself. Whatever is replaced is listed in the snapshot.
+
+export type EarlierEntry = Snapshot["earlier"][number];
+
+export interface EarlierSet {
+  folder: string;
+  files: number;
+  bytes: number;
+  /** Null if only the files survive, or if this version cannot read the records. */
+  records: { changedAt: string; plates: string[]; deadlines: number } | null;
+}
+
+/** Nothing is lost by dropping a household that is blank, or that equals one which stays. */
+export function isWorthKeeping(
+  { getLocale }: Device,
+  household: Household,
+  staying: readonly Household[],
+): boolean {
+  return (
+    !isBlank(household, getLocale().currency) &&
+    !staying.some((other) => haveSameContents(household, other))
+  );
+}
+
+export async function readEarlier(
+  documents: Volume,
+  { commit }: EarlierEntry,
+): Promise<Snapshot | null> {
+  return (commit === null ? null : await readSpare(documents, commit))?.snapshot ?? null;
+}
+
+export async function describeEarlier(documents: Volume, entry: EarlierEntry): Promise<EarlierSet> {
+  const { folder } = entry;
+  const snapshot = await readEarlier(documents, entry);
+  if (snapshot) {
+    const { vehicles, deadlines, files } = snapshot.household;
+    const plates = vehicles.map(({ plate }) => plate);
+    const records = { changedAt: snapshot.changedAt, plates, deadlines: deadlines.length };
+    return { folder, files: files.length, bytes: totalSize(files), records };
+  }
+  const names = await documents.list(folder);
+  let bytes = 0;
+  for (const name of names) bytes += (await documents.getSize(`${folder}/${name}`)) ?? 0;
+  return { folder, files: names.length, bytes, records: null };
+}
+
+interface FoundRecords {
+  commit: number;
+  /** Null if the spare copy cannot be read. A later version of the app may still read it. */
+  household: Household | null;
+}
+
+/** By folder, newest first: its newest readable spare copy, or else its newest one. */
+async function findRecordsOnDisk(documents: Volume): Promise<Map<string, FoundRecords>> {
+  const found = new Map<string, FoundRecords>();
+  for (const commit of await listSpares(documents)) {
+    const text = await readSpareText(documents, commit);
+    const folder = findFolderName(text);
+    if (!folder || found.get(folder)?.household) continue;
+    const decoded = decodeSnapshot(text);
+    const household = "cause" in decoded ? null : decoded.snapshot.household;
+    if (household || !found.has(folder)) found.set(folder, { commit, household });
+  }
+  return found;
+}
+
+/**
+ * Lists what a recovery left on disk. Files in the live folder that no record names are copied
+ * to `spareFolder`, so that each set has a folder to itself.
+ */
+export async function collectLeftovers(
+  device: Device,
+  snapshot: Snapshot,
+  spareFolder: string,
+): Promise<EarlierEntry[]> {
+  const { documents } = device.disk;
+  const listed = new Set([snapshot, ...snapshot.earlier].map(({ folder }) => folder));
+  const staying = [snapshot.household];
+  const withRecords: EarlierEntry[] = [];
+  for (const [folder, { commit, household }] of await findRecordsOnDisk(documents)) {
+    if (listed.has(folder) || (household && !isWorthKeeping(device, household, staying))) continue;
+    withRecords.push({ folder, commit });
+    listed.add(folder);
+    if (household) staying.push(household);
+  }
+
+  const { folders, files } = await listUnnamed(documents, snapshot);
+  for (const path of files) {
+    const target = path.replace(snapshot.folder, spareFolder);
+    await withFileUri(documents, path, (uri) => documents.copyIn(uri, target));
+  }
+  const filesOnly: EarlierEntry[] = [];
+  for (const folder of [spareFolder, ...folders]) {
+    const isLeftover = !listed.has(folder) && (await documents.list(folder)).length > 0;
+    if (isLeftover) filesOnly.push({ folder, commit: null });
+  }
+  const all = [...withRecords, ...snapshot.earlier, ...filesOnly];
+  return all.sort((left, right) => (right.commit ?? 0) - (left.commit ?? 0));
+}
