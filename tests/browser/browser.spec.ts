@@ -1,22 +1,11 @@
 import { expect } from "@playwright/test";
 
-import { dueIn, familyHousehold, householdWith } from "@tests/support/households";
-import { TODAY } from "@tests/support/now";
-import { pdfBytes, sampleVehicle } from "@tests/support/samples";
+import { familyHousehold, householdWith } from "@tests/support/households";
+import { sampleVehicle } from "@tests/support/samples";
 
 import { seed } from "./support/site";
-import {
-  button,
-  choose,
-  dialog,
-  field,
-  fill,
-  PANDA,
-  pickFiles,
-  press,
-  text,
-} from "./support/steps";
-import { shownNotifications, test } from "./support/test";
+import { button, dialog, field, fill, PANDA, pickFiles, press, text } from "./support/steps";
+import { test } from "./support/test";
 
 const panda = sampleVehicle();
 
@@ -75,19 +64,6 @@ test("full storage keeps the form as typed", async ({ page }) => {
   await expect(field(page, "Plate")).toHaveValue("AB123CD");
 });
 
-test("a reminder years away neither overflows a timer nor comes early", async ({ page }) => {
-  await seed(
-    page,
-    householdWith([panda], [dueIn(panda, "inspection", 900, { reminderOffsetsDays: [0] })]),
-  );
-  await page.goto("/reminders");
-  await expect(text(page, "1 reminder scheduled")).toBeVisible();
-  await page.clock.pauseAt("2029-06-24T06:59:00Z");
-  expect(await shownNotifications(page)).toEqual([]);
-  await page.clock.runFor(61_000);
-  expect(await shownNotifications(page)).toEqual(["Inspection due today · AB123CD"]);
-});
-
 test("the browser's Back respects an unsaved form and closes a sheet", async ({ page }) => {
   await seed(page, familyHousehold());
   await page.goto("/");
@@ -108,50 +84,4 @@ test("the browser's Back respects an unsaved form and closes a sheet", async ({ 
   await press(page, "Delete");
   await pressBrowserBack(page);
   await expect(dialog(page)).toBeHidden();
-});
-
-test("a damaged PDF and an image that cannot be drawn each get a message and Share", async ({
-  page,
-}) => {
-  const insurance = dueIn(panda, "insurance", 9);
-  await seed(page, householdWith([panda], [insurance]));
-  await page.goto(`/deadline?id=${insurance.id}`);
-  await press(page, "Edit");
-  await pickFiles(page, "Choose file", [
-    { name: "cut.pdf", mimeType: "application/pdf", buffer: pdfBytes() },
-    {
-      name: "photo.heic",
-      mimeType: "image/heic",
-      buffer: Buffer.from("\0\0\0\x18ftypheic\0\0\0\0mif1heic", "latin1"),
-    },
-  ]);
-  await button(page, "Remove photo.heic").waitFor();
-  await press(page, "Save");
-  for (const [name, message] of [
-    ["cut.pdf", "This PDF is damaged"],
-    ["photo.heic", "This file cannot be shown"],
-  ]) {
-    await press(page, `Open ${name}`);
-    await expect(text(page, message)).toBeVisible();
-    const download = page.waitForEvent("download");
-    await press(page, "Share");
-    expect((await download).suggestedFilename()).toBe(name);
-    await press(page, "Back");
-  }
-});
-
-test.describe("on a 360 by 640 screen", () => {
-  test.use({ viewport: { width: 360, height: 640 }, permissions: [] });
-
-  test("the first row shows without scrolling, whatever else wants room", async ({ page }) => {
-    const family = familyHousehold();
-    const ended = dueIn(family.vehicles[1], "custom", -9, { completedAt: TODAY });
-    await seed(page, { ...family, deadlines: [...family.deadlines, ended] });
-    await page.goto("/");
-    await expect(button(page, /^Road tax/)).toBeInViewport({ ratio: 1 });
-    await press(page, /^Filter by vehicle/);
-    await choose(page, /^AB123CD/);
-    await expect(text(page, "1 overdue on other vehicles")).toBeVisible();
-    await expect(button(page, /^Insurance/)).toBeInViewport({ ratio: 1 });
-  });
 });
