@@ -87,7 +87,14 @@ export const notifications: NotificationScheduler = {
     await prepareChannels();
     await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
   },
-  openSystemSettings: () => Linking.openSettings(),
+  // Both of Android's switches came with version 12.
+  get systemPages() {
+    const hasSwitches = isAndroid && Number(Platform.Version) >= 31;
+    const app = (): Promise<void> => Linking.openSettings();
+    const alarms = (): Promise<void> =>
+      Linking.sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM");
+    return { app, alarms: hasSwitches ? alarms : null, unusedApp: hasSwitches ? app : null };
+  },
   listPending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(toPending),
   async schedule({ id, fireAt, title, body, sound, data }) {
     await Notifications.scheduleNotificationAsync({

@@ -25,6 +25,15 @@ export interface DatedNotification extends NotificationText {
   data: Record<string, string>;
 }
 
+/** Opens pages of the system's settings. Each is null where there is no such page. */
+export interface SystemPages {
+  app: (() => Promise<void>) | null;
+  /** Android's "Alarms & reminders". */
+  alarms: (() => Promise<void>) | null;
+  /** The page with Android's "Pause app activity if unused". */
+  unusedApp: (() => Promise<void>) | null;
+}
+
 export interface NotificationScheduler {
   /** How many pending notifications the system holds before it drops some. */
   capacity: number;
@@ -34,8 +43,7 @@ export interface NotificationScheduler {
   needsOpenApp: boolean;
   readAccess(): Promise<NotificationAccess>;
   requestPermission(): Promise<void>;
-  /** Null where the app cannot open them. */
-  openSystemSettings: (() => Promise<void>) | null;
+  systemPages: SystemPages;
   listPending(): Promise<PendingNotification[]>;
   /** Replaces a pending one with the same id. */
   schedule(notification: DatedNotification): Promise<void>;

@@ -63,7 +63,7 @@ export const notifications: NotificationScheduler = {
   async requestPermission() {
     await Notification.requestPermission();
   },
-  openSystemSettings: null,
+  systemPages: { app: null, alarms: null, unusedApp: null },
   listPending: async () => [...pending.values()],
   async schedule(notification) {
     pending.set(notification.id, notification);

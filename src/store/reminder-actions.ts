@@ -2,6 +2,7 @@ import { getChangedFields } from "@/domain/edits";
 import { indexById } from "@/lib/collections";
 import { logError } from "@/lib/errors";
 import { createSerialQueue } from "@/lib/serial-queue";
+import type { SystemPages } from "@/platform/notifications.types";
 import { parseReminderData } from "@/services/reminders/notification";
 import { dismissShown, syncReminders, type SyncOutcome } from "@/services/reminders/sync";
 import type { Snapshot } from "@/storage/snapshot";
@@ -16,6 +17,9 @@ export interface ReminderActions {
   /** Tops the list up once a reminder's time has come, or the clock was set back. */
   syncIfStale(): Promise<void>;
   requestPermission(): Promise<void>;
+  systemPages: SystemPages;
+  /** True in a browser. */
+  needsOpenApp: boolean;
   /** Prompts only if this device has never been asked. */
   askOnce(): Promise<void>;
   /** Forgets that a change of zone skipped a reminder of this deadline. */
@@ -120,6 +124,8 @@ export function createReminderActions({ device, deviceState, state }: StoreDeps)
   return {
     settled,
     requestPermission,
+    systemPages: notifications.systemPages,
+    needsOpenApp: notifications.needsOpenApp,
     refresh: () => sync(true),
     async syncIfStale() {
       const wasSetBack = clock.now() < lastSeenTime;

@@ -17,7 +17,7 @@ export function createMemoryScheduler(earlier?: MemoryScheduler): MemorySchedule
     capacity: 64,
     lateDeliveryMs: 0,
     needsOpenApp: false,
-    openSystemSettings: null,
+    systemPages: { app: null, alarms: null, unusedApp: null },
     readAccess: async () => ({ permission: scheduler.permission, blockedSounds: [] }),
     async requestPermission() {},
     listPending: async () => [...scheduler.scheduled],

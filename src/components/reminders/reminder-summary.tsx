@@ -16,8 +16,8 @@ import { SOUND_LABELS } from "@/registry/sounds";
 import { selectRemindersOffReason } from "@/store/reminder-status";
 
 function Permission(): ReactElement {
-  const { device, reminders } = useAppStore();
-  const { openSystemSettings } = device.notifications;
+  const { reminders } = useAppStore();
+  const openSystemSettings = reminders.systemPages.app;
   const access = useStoreState((state) => state.reminders.access);
   const offReason = useStoreState(selectRemindersOffReason);
   const advice = {
@@ -66,7 +66,7 @@ function Permission(): ReactElement {
 
 /** What the system holds, and whatever stands between that and a reminder on the screen. */
 export function ReminderSummary(): ReactElement {
-  const { device, reminders } = useAppStore();
+  const { reminders } = useAppStore();
   const scheduled = useStoreState((state) => state.local.scheduled.length);
   const { openBy, hasFailed } = useStoreState((state) => state.reminders);
   return (
@@ -87,7 +87,7 @@ export function ReminderSummary(): ReactElement {
           detail={`Only the earliest ${LIMITS.scheduledReminders} can be. Open the app by ${formatDay(openBy)} to schedule more.`}
         />
       )}
-      {device.notifications.needsOpenApp && (
+      {reminders.needsOpenApp && (
         <AppText>In a browser, reminders show only while this page is open.</AppText>
       )}
       <Permission />
