@@ -17,6 +17,7 @@ const phone = (system) => ({
   displayName: system,
   preset: `jest-expo/${system}`,
   testMatch: ["<rootDir>/tests/{screens,native}/*.test.ts"],
+  globalSetup: "<rootDir>/tests/support/compile-styles.js",
   resolver: "react-native-worklets/jest/resolver.js",
   setupFilesAfterEnv: [
     "<rootDir>/tests/support/quiet-setup.ts",

@@ -1,3 +1,5 @@
+import "./native-styles";
+
 import { act, fireEvent, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { AppState } from "react-native";
