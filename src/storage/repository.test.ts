@@ -1,4 +1,5 @@
 import { getRecordBytes } from "@/format/tables";
+import { createSerialQueue } from "@/lib/serial-queue";
 import { LIMITS } from "@/registry/limits";
 import { createMemoryDevice } from "@tests/stand-ins/memory-device";
 import { backUp, restore } from "@tests/support/backups";
@@ -76,9 +77,92 @@ describe("saving", () => {
     expect(store.device.notifications.scheduled).toEqual([]);
   });
 
+  test.each([
+    ["a time that no clock shows", { reminderTime: "25:00" }],
+    ["text that a restore would trim", { title: " Tax " }],
+    ["a value of the wrong type", { amount: Number.NaN }],
+    ["a field that is not stored", { colour: "red" }],
+    ["a field left out", { repeat: undefined }],
+  ])("a record with %s is refused before it is written", async (_name, changes) => {
+    const { store, deadlineId } = await withData();
+    const stored = store.device.values.get(RECORDS_KEY);
+    const edit = (latest) => ({
+      ...latest,
+      deadlines: latest.deadlines.map((one) =>
+        one.id === deadlineId ? { ...one, ...changes } : one,
+      ),
+    });
+    await expect(store.repository.edit(edit)).rejects.toThrow("This cannot be saved");
+    expect(store.device.values.get(RECORDS_KEY)).toBe(stored);
+  });
+
+  test("files that an edit drops stay while they are held", async () => {
+    const { store, vehicleId } = await withData();
+    await store.repository.withFilesHeld(async () => {
+      await store.records.removeVehicle(vehicleId);
+      await store.repository.settled();
+      expect(storedPaths(store, "documents/data")).toHaveLength(2);
+    });
+    await settle(store);
+    expect(storedPaths(store, "documents/data")).toEqual([]);
+  });
+
   test("the value never shrinks to where iOS would move it", async () => {
     expect((await launchStore()).device.values.get(RECORDS_KEY).length).toBeGreaterThan(1_024);
   });
+});
+
+describe("a write that lands but reports failure", () => {
+  /** Saves a deadline with a file, as a form does, and then leaves the form. */
+  async function saveAndLeave(laterWritesFail: boolean) {
+    const { store, vehicleId } = await withData();
+    const before = contentsOf(store);
+    const attached = await importBytes(store, "new.pdf", pdfBytes("new"));
+    const { keyValue, values } = store.device;
+    const { write } = keyValue;
+    let hasFailed = false;
+    keyValue.write = async (key, value) => {
+      if (key !== RECORDS_KEY || (hasFailed && !laterWritesFail)) return write(key, value);
+      if (!hasFailed) values.set(key, value);
+      hasFailed = true;
+      throw new Error("disk I/O error");
+    };
+    await expect(
+      store.records.addDeadline(deadlineFields(vehicleId), [attached]),
+    ).rejects.toThrow();
+    await store.repository.abandon([attached.file.path]);
+    return { before, next: await relaunch(store) };
+  }
+
+  test("is undone, so that the owner was told the truth", async () => {
+    const { before, next } = await saveAndLeave(false);
+    expect([contentsOf(next), storedPaths(next, "documents/data").length]).toEqual([before, 2]);
+  });
+
+  test("keeps its files if it cannot be undone", async () => {
+    const { next } = await saveAndLeave(true);
+    expect(contentsOf(next).attachments[1].filePath).toBe(pdfBytes("new").toString("base64"));
+  });
+});
+
+test("a tab that sees another's save late still builds on it", async () => {
+  const { store: first } = await withData();
+  const lock = createSerialQueue();
+  const otherTabs = { exclusively: lock, onWrite() {}, anyOpen: async () => true };
+  // The tabs share their files, but each has its own stale view of the stored value.
+  const openTab = () =>
+    launchStore(
+      Object.assign(createMemoryDevice(first.device), { otherTabs, disk: first.device.disk }),
+    );
+  const tabs = [await openTab(), await openTab()];
+  await Promise.all(
+    tabs.map((tab, index) => tab.records.addVehicle(vehicleFields({ plate: `TAB${index}` }))),
+  );
+  await settle(tabs[1]);
+  for (const tab of tabs) {
+    const plates = household(await relaunch(tab)).vehicles.map(({ plate }) => plate);
+    expect(plates).toEqual(["AB123CD", "TAB0", "TAB1"]);
+  }
 });
 
 describe("the size limit", () => {

@@ -1,5 +1,6 @@
-import { fullDiskError, phone, resetPhone, saveDisk } from "@tests/stand-ins/native/phone";
+import { phone, resetPhone, saveDisk } from "@tests/stand-ins/native/phone";
 import { backUp, restore } from "@tests/support/backups";
+import { FAULTS, injectFault, NO_FAULT } from "@tests/support/faults";
 import { launchOnPhone } from "@tests/support/phone-store";
 import { deadlineFields, jpegBytes, pdfBytes, vehicleFields } from "@tests/support/samples";
 import {
@@ -13,13 +14,6 @@ import {
   storedPaths,
   undoRestore,
 } from "@tests/support/store";
-
-/** Whether a step fails, given the number of steps since the fault began. */
-const FAULTS = {
-  "the app is killed": () => true,
-  "the disk fills up": (step: string) => !step.startsWith("delete"),
-  "one write fails": (_step: string, since: number) => since === 0,
-};
 
 let otherArchive: Buffer;
 
@@ -66,22 +60,10 @@ async function reopenedState() {
   return [live, ...earlier].join(" / ");
 }
 
-function injectFault(fault, firstStep: number) {
-  let steps = 0;
-  phone.beforeWrite = (step) => {
-    const since = steps++ - firstStep;
-    if (since >= 0 && fault(step, since)) throw fullDiskError(step);
-  };
-  return () => steps;
-}
-
 async function runWithFault(operation, fault, firstStep: number) {
   const store = await launchOnPhone();
   const stepsTaken = injectFault(fault, firstStep);
-  const succeeded = await operation(store).then(
-    () => true,
-    () => false,
-  );
+  const succeeded = await operation(store).then(() => true, NO_FAULT);
   await settle(store);
   expect(phone.openHandles).toBe(0);
   return { steps: stepsTaken(), succeeded, state: await reopenedState() };

@@ -1,0 +1,193 @@
+import { createMemoryDevice } from "@tests/stand-ins/memory-device";
+import { backUp, restore } from "@tests/support/backups";
+import { pdfBytes, vehicleFields } from "@tests/support/samples";
+import {
+  addVehicleWithFiles,
+  contentsOf,
+  earlierSets,
+  household,
+  importBytes,
+  launchStore,
+  relaunch,
+  settle,
+  storedPaths,
+  undoRestore,
+} from "@tests/support/store";
+
+import { RECORDS_KEY } from "./stored-value";
+
+async function phoneWith(plate: string) {
+  const store = await launchStore();
+  await addVehicleWithFiles(store, plate);
+  return store;
+}
+
+const archiveOf = async (plate: string) => backUp(await phoneWith(plate));
+const listedPlates = (store) => earlierSets(store).map(({ records }) => records?.plates.join());
+
+async function bringBack(store, index: number) {
+  await store.earlierData.bringBack(earlierSets(store)[index].folder);
+  await settle(store);
+}
+
+describe("a restore keeps what it replaces", () => {
+  test("through a trial vehicle, the real backup and a wrong file", async () => {
+    const store = await phoneWith("TRIAL");
+    await restore(store, await archiveOf("REAL"));
+    const real = contentsOf(store);
+    await restore(store, await archiveOf("WRONG"));
+    const next = await relaunch(store);
+    expect(listedPlates(next)).toEqual(["REAL", "TRIAL"]);
+    await undoRestore(next);
+    expect([contentsOf(next), listedPlates(next)]).toEqual([real, ["WRONG", "TRIAL"]]);
+  });
+
+  test("through a wrong file, a changed setting and another restore", async () => {
+    const store = await phoneWith("REAL");
+    const real = contentsOf(store);
+    await restore(store, await archiveOf("WRONG1"));
+    await store.settings.edit({ defaultTime: "07:00" });
+    await restore(store, await archiveOf("WRONG2"));
+    await bringBack(store, 1);
+    expect(contentsOf(await relaunch(store))).toEqual(real);
+  });
+
+  test.each([{ defaultSound: "bell" }, { currency: "CHF" }])(
+    "when only %p was set",
+    async (change) => {
+      const store = await launchStore();
+      await store.settings.edit(change);
+      await restore(store, await archiveOf("OTHER"));
+      await undoRestore(store);
+      expect(household(store).settings).toMatchObject(change);
+    },
+  );
+
+  test("unless it is blank, with the currency that the device gave it", async () => {
+    const device = createMemoryDevice();
+    device.locale.currency = "EUR";
+    const store = await launchStore(device);
+    expect(household(store).settings.currency).toBe("EUR");
+    await restore(store, await archiveOf("OTHER"));
+    expect(earlierSets(store)).toEqual([]);
+  });
+
+  test("unless it holds exactly what is restored", async () => {
+    const store = await phoneWith("SAME");
+    const archive = await backUp(store);
+    await restore(store, archive);
+    expect([earlierSets(store), storedPaths(store, "documents/data").length]).toEqual([[], 2]);
+
+    const { file } = await importBytes(
+      store,
+      "p.jpg",
+      Buffer.from("\xff\xd8\xff\xe0EMAS", "latin1"),
+    );
+    const [vehicle] = household(store).vehicles;
+    await store.repository.edit(
+      (latest) => ({ ...latest, vehicles: [{ ...vehicle, photoPath: file.path }] }),
+      { newFiles: [file] },
+    );
+    await restore(store, archive);
+    expect(listedPlates(store)).toEqual(["SAME"]);
+  });
+});
+
+test("bringing back an equal set that has lost a file keeps the whole one", async () => {
+  const store = await phoneWith("SAME");
+  const [archive, whole] = [await backUp(store), contentsOf(store)];
+  const [lost] = storedPaths(store, "documents/data");
+  await restore(store, await archiveOf("OTHER"));
+  await restore(store, archive);
+  store.device.disk.contents.delete(lost);
+  await bringBack(store, 1);
+  await undoRestore(store);
+  expect(contentsOf(store)).toEqual(whole);
+});
+
+test("discarding one set frees its files and records, and no others", async () => {
+  const store = await phoneWith("FIRST");
+  for (const plate of ["SECOND", "THIRD"]) await restore(store, await archiveOf(plate));
+  await store.earlierData.discard(earlierSets(store)[1].folder);
+  await settle(store);
+  const onDisk = storedPaths(store, "documents/").map((path) =>
+    store.device.disk.contents.get(path),
+  );
+  expect(Buffer.concat(onDisk).includes("FIRST")).toBe(false);
+  await undoRestore(store);
+  expect(JSON.stringify(contentsOf(store))).toMatch(/^(?!.*missing).*SECOND/);
+});
+
+test("a shortage of space names the sets that could make room", async () => {
+  const store = await launchStore();
+  await addVehicleWithFiles(store, "BULKY1", pdfBytes("x".repeat(3 * 2 ** 20)));
+  await restore(store, await archiveOf("OTHER"));
+  store.device.disk.free = 1_000;
+  await expect(importBytes(store, "a.pdf", pdfBytes())).rejects.toThrow(
+    /Not enough storage.*earlier data.*BULKY1 \(3 MB\)/,
+  );
+});
+
+describe("what a recovery leaves behind joins the list", () => {
+  test("after Start empty, with the sets that were listed before", async () => {
+    const store = await phoneWith("OLDER");
+    const older = contentsOf(store);
+    await restore(store, await archiveOf("LATEST"));
+    const latest = contentsOf(store);
+    store.device.values.clear();
+    const recovering = await relaunch(store);
+    await recovering.startup.startEmpty();
+    await recovering.records.addVehicle(vehicleFields());
+    const next = await relaunch(recovering);
+    expect(listedPlates(next)).toEqual(["LATEST", "OLDER"]);
+    await bringBack(next, 1);
+    expect(contentsOf(next)).toEqual(older);
+    await bringBack(next, 1);
+    expect(contentsOf(next)).toEqual(latest);
+  });
+
+  test("when only the previous spare copy can be read, the newer files are kept", async () => {
+    const store = await phoneWith("MINE1");
+    const { contents } = store.device.disk;
+    store.device.values.set(RECORDS_KEY, "{");
+    contents.set(storedPaths(store, "documents/spare/").at(-1), Buffer.from("{"));
+    const recovering = await relaunch(store);
+    await recovering.startup.recoverFromSpare();
+    await settle(recovering);
+    const next = await relaunch(recovering);
+    expect(household(next)).toMatchObject({ vehicles: [{ plate: "MINE1" }], attachments: [] });
+    const [{ folder, ...set }] = earlierSets(next);
+    expect(set).toEqual({ records: null, files: 1, bytes: pdfBytes("MINE1").length });
+    const [path] = storedPaths(next, `documents/${folder}`);
+    expect(next.device.disk.contents.get(path)).toEqual(pdfBytes("MINE1"));
+    await expect(next.earlierData.bringBack(folder)).rejects.toThrow("cannot be read");
+  });
+
+  test("a newer version's records are kept for that version to read", async () => {
+    const store = await phoneWith("FUTURE");
+    const future = contentsOf(store);
+    const setVersion = ({ device }, paths: string[], from: number, to: number) => {
+      for (const path of paths.filter((one) => device.disk.contents.has(one))) {
+        const text = device.disk.contents.get(path).toString();
+        device.disk.contents.set(
+          path,
+          Buffer.from(text.replace(`Version":${from}`, `Version":${to}`)),
+        );
+      }
+    };
+    const spares = storedPaths(store, "documents/spare/");
+    setVersion(store, spares, 2, 99);
+    store.device.values.set(RECORDS_KEY, '{"schemaVersion":99}');
+    const recovering = await relaunch(store);
+    await recovering.startup.startEmpty();
+    for (const plate of ["AA1", "BB2"])
+      await recovering.records.addVehicle(vehicleFields({ plate }));
+    await settle(recovering);
+    expect(earlierSets(recovering)).toMatchObject([{ records: null, files: 2 }]);
+
+    setVersion(recovering, spares, 99, 2);
+    const updated = await relaunch(recovering);
+    await undoRestore(updated);
+    expect(contentsOf(updated)).toEqual(future);
+  });
+});

@@ -1,0 +1,78 @@
+import { RECORDS_KEY } from "@/storage/stored-value";
+import { system } from "@tests/stand-ins/native/notifications";
+import { phone, resetPhone } from "@tests/stand-ins/native/phone";
+import { backUp, restore } from "@tests/support/backups";
+import { FAULTS, injectFault, NO_FAULT } from "@tests/support/faults";
+import { launchOnPhone } from "@tests/support/phone-store";
+import { installOnPhone, readSavedState } from "@tests/support/saved-states";
+import { contentsOf, earlierSets, launchStore, settle, undoRestore } from "@tests/support/store";
+
+const storedText = () => phone.index[RECORDS_KEY] ?? phone.largeValues.get(RECORDS_KEY);
+
+/** The memory of the process is new, and its first writes meet the fault. */
+async function launchWithFault(saved, fault, firstStep: number) {
+  resetPhone();
+  const { device } = await launchOnPhone();
+  resetPhone();
+  installOnPhone(saved);
+  const countSteps = injectFault(fault, firstStep);
+  return { store: await launchStore(device), countSteps };
+}
+
+describe.each(["in-use", "after-start-empty"])("what 1.0.0 left, %s", (name) => {
+  const saved = readSavedState(name);
+
+  async function expectWhole() {
+    const store = await launchOnPhone();
+    expect(contentsOf(store)).toMatchObject(saved.live);
+    expect(JSON.parse(storedText()).schemaVersion).toBe(2);
+    expect(earlierSets(store)).toHaveLength(1);
+    await undoRestore(store);
+    expect(contentsOf(store)).toMatchObject(saved.earlier[0]);
+  }
+
+  test("opens whole, whatever step of the migration is interrupted", async () => {
+    const steps = (await launchWithFault(saved, NO_FAULT, 0)).countSteps();
+    await expectWhole();
+    expect(steps).toBeGreaterThan(3);
+    for (const fault of Object.values(FAULTS)) {
+      for (let step = 0; step < steps; step++) {
+        const { store } = await launchWithFault(saved, fault, step);
+        expect(contentsOf(store)).toMatchObject(saved.live);
+        await expectWhole();
+      }
+    }
+  });
+
+  test("keeps its pending reminders, each once", async () => {
+    installOnPhone(saved);
+    const before = system.upcomingTimes();
+    await launchOnPhone();
+    expect(system.upcomingTimes().slice(0, before.length)).toEqual(before);
+  });
+
+  test("backs up and restores unchanged", async () => {
+    installOnPhone(saved);
+    const store = await launchOnPhone();
+    const other = await launchStore();
+    await restore(other, await backUp(store));
+    expect(contentsOf(other)).toEqual(contentsOf(store));
+  });
+});
+
+test("the old value is on disk before it is overwritten, and stays until the new one has read back", async () => {
+  const saved = readSavedState("in-use");
+  const oldText = saved.values[RECORDS_KEY];
+  const sparePath = `documents/spare/${JSON.parse(oldText).commit}.json`;
+  delete saved.files[sparePath];
+  const { store } = await launchWithFault(saved, (step) => step.includes("/spare/"), 0);
+  await expect(store.settings.edit({ defaultSound: "bell" })).rejects.toThrow("Not enough storage");
+  expect(storedText()).toBe(oldText);
+
+  injectFault((step) => step.includes("/spare/") && !step.endsWith(sparePath), 0);
+  for (const defaultSound of ["bell", "chime"] as const)
+    await store.settings.edit({ defaultSound });
+  await settle(store);
+  expect(storedText()).not.toBe(oldText);
+  expect(phone.files.get(`file:///app/${sparePath}`).toString()).toBe(oldText);
+});
