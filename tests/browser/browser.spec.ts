@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
-import { familyHousehold, householdWith } from "@tests/support/households";
+import { RECORDS_KEY } from "@/storage/stored-value";
+import { familyHousehold, generatedHousehold, householdWith } from "@tests/support/households";
 import { sampleVehicle } from "@tests/support/samples";
 
 import { seed } from "./support/site";
@@ -41,6 +42,42 @@ test("a second tab neither overwrites the first one's changes nor sweeps its ope
   await press(page, "Save");
   await expect(button(second, /Fiat/)).toHaveText([/Fiat TipoAB123CD · 2020/, /ZZ999/]);
   await expect(second.getByAltText("Photo of AB123CD")).toHaveJSProperty("naturalWidth", 960);
+});
+
+test("two tabs that save a large store in the same instant keep both saves", async ({
+  page,
+  context,
+}) => {
+  await seed(
+    page,
+    generatedHousehold({ seed: 1, vehicles: 50, deadlines: 2_000, attachments: 2_000 }),
+  );
+  const tabs = [page, await context.newPage()];
+  const plates = [];
+  for (const round of [1, 2, 3]) {
+    for (const [index, tab] of tabs.entries()) {
+      await tab.goto("/vehicle/edit");
+      plates.push(`TAB${index}R${round}`);
+      await fill(tab, { ...PANDA, Plate: plates.at(-1) });
+      await button(tab, "Save").evaluate((save: HTMLElement) => {
+        new BroadcastChannel("start").onmessage = () => save.click();
+      });
+    }
+    await page.evaluate(() => new BroadcastChannel("start").postMessage("now"));
+    for (const tab of tabs) await tab.waitForURL(/vehicle\?id/);
+  }
+  await page.goto("/");
+  await button(page, /^Filter by vehicle/).waitFor();
+  const readPlates = () =>
+    page.evaluate(
+      (key) =>
+        localStorage
+          .getItem(key)
+          .match(/TAB\dR\d/g)
+          .sort(),
+      RECORDS_KEY,
+    );
+  await expect.poll(readPlates).toEqual(plates.sort());
 });
 
 test("full storage keeps the form as typed", async ({ page }) => {

@@ -11,6 +11,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   require("@tests/stand-ins/native/async-storage"),
 );
 jest.mock("expo-file-system", () => require("@tests/stand-ins/native/file-system"));
+jest.mock("expo-file-system/legacy", () => require("@tests/stand-ins/native/file-system").legacy);
 jest.mock("expo-notifications", () => require("@tests/stand-ins/native/notifications"));
 jest.mock("expo-document-picker", () => require("@tests/stand-ins/native/pickers").documentPicker);
 jest.mock("expo-image-picker", () => require("@tests/stand-ins/native/pickers").imagePicker);
