@@ -1,4 +1,4 @@
-import { getLocales } from "expo-localization";
+import { getCalendars, getLocales } from "expo-localization";
 
 import type { DeviceLocale } from "./locale.types";
 
@@ -7,5 +7,6 @@ export function getLocale(): DeviceLocale {
   return {
     region: regionCode,
     currency: /^[A-Z]{3}$/.test(currencyCode ?? "") ? currencyCode : null,
+    uses24HourClock: getCalendars()[0].uses24hourClock !== false,
   };
 }

@@ -1,7 +1,7 @@
-/** Starting points only: Android takes them from the language, wherever the phone is. */
 export interface DeviceLocale {
-  /** An ISO 3166 code, such as "IT". */
+  /** An ISO 3166 code, such as "IT". Only a starting point: Android takes it from the language. */
   region: string | null;
-  /** An ISO 4217 code. A browser does not say. */
+  /** An ISO 4217 code, and a starting point too. A browser does not say. */
   currency: string | null;
+  uses24HourClock?: boolean;
 }
