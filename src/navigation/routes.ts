@@ -33,5 +33,5 @@ export const goTo = {
   settings: (): void => router.navigate("/settings"),
   reminders: (): void => open("/reminders"),
   historyOf: (vehicle: string): void =>
-    router.dismissTo({ pathname: "/history", params: { vehicle } }),
+    router.dismissTo({ pathname: "/history", params: { vehicle, type: "" } }),
 };

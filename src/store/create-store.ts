@@ -10,6 +10,7 @@ import { INITIAL_BACKUP_PROGRESS } from "./backup-status";
 import { createEarlierDataActions, type EarlierDataActions } from "./earlier-data-actions";
 import { createFileActions, type FileActions } from "./file-actions";
 import { createLaunchActions, readCalendar, type LaunchActions } from "./launch-actions";
+import { readLocale } from "./read-locale";
 import { createRecordActions, type RecordActions } from "./record-actions";
 import { createReminderActions, type ReminderActions } from "./reminder-actions";
 import { INITIAL_REMINDER_STATUS } from "./reminder-status";
@@ -36,7 +37,7 @@ export function createAppStore(device: Device): AppStore {
     launchFailure: null,
     earlierSets: [],
     backup: INITIAL_BACKUP_PROGRESS,
-    locale: device.getLocale(),
+    locale: readLocale(device),
     local: INITIAL_DEVICE_STATE,
     reminders: INITIAL_REMINDER_STATUS,
     ...readCalendar(device.clock),

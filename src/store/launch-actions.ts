@@ -1,9 +1,11 @@
 import { wallTimeAt } from "@/domain/wall-clock";
+import { isEqual } from "@/lib/collections";
 import { getErrorMessage, logError } from "@/lib/errors";
 import type { Clock } from "@/platform/clock.types";
 import type { DeviceState } from "@/storage/device-state";
 import { CACHE_FOLDERS } from "@/storage/file-store";
 
+import { readLocale } from "./read-locale";
 import type { StoreDeps, StoreState } from "./state";
 
 export interface LaunchActions {
@@ -12,7 +14,7 @@ export interface LaunchActions {
   launch(): Promise<void>;
   recoverFromSpare(): Promise<void>;
   startEmpty(): Promise<void>;
-  /** Notices midnight and a change of zone. */
+  /** Notices midnight, and a change of zone or locale. */
   readClock(): void;
   /** Milliseconds since 1970. */
   now(): number;
@@ -67,6 +69,8 @@ export function createLaunchActions({
       const { today, zone } = readCalendar(device.clock);
       const known = state.getState();
       if (today !== known.today || zone !== known.zone) state.setState({ today, zone });
+      const locale = readLocale(device);
+      if (!isEqual(locale, known.locale)) state.setState({ locale });
     },
   };
 }
