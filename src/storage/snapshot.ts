@@ -32,8 +32,9 @@ export function isDataFolder(name: string): boolean {
 }
 
 export function encodeSnapshot({ household, ...header }: Snapshot): string {
-  const checked = assertShape(schemas.header, header);
-  const head = JSON.stringify({ schemaVersion: STORE_VERSION, ...checked }).slice(0, -1);
+  const { folder, ...rest } = assertShape(schemas.header, header);
+  // The live folder comes first, where findFolderName looks for it.
+  const head = JSON.stringify({ schemaVersion: STORE_VERSION, folder, ...rest }).slice(0, -1);
   return `${head},"household":${encodeHousehold(household)}}`.padEnd(PADDED_LENGTH);
 }
 
