@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 
 import { DeadlineForm } from "@/components/deadlines/deadline-form";
 import type { DeadlineFormParams } from "@/components/deadlines/default-values";
-import { getSuccessors } from "@/domain/series";
+import { getLinks } from "@/domain/series";
 import { useHousehold } from "@/hooks/use-store";
 import { indexById } from "@/lib/collections";
 import { NotFoundScreen } from "@/screens/not-found-screen";
@@ -13,7 +13,7 @@ export default function DeadlineFormRoute(): ReactElement {
   // The form works on the records as they were when it opened.
   const [household] = useState(useHousehold());
   const deadlines = indexById(household.deadlines);
-  const successor = after ? getSuccessors(household.deadlines).get(after) : undefined;
+  const successor = after ? getLinks(household.deadlines).next.get(after) : undefined;
 
   if ((id || after) && !deadlines.has(id || after)) return <NotFoundScreen missing="deadline" />;
   if (household.vehicles.length === 0) return <Redirect href="/vehicle/edit" />;

@@ -1,5 +1,8 @@
 import { addMonths } from "date-fns/addMonths";
+import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths";
 import { format } from "date-fns/format";
+import { getDaysInMonth } from "date-fns/getDaysInMonth";
+import { setDate } from "date-fns/setDate";
 
 /** A calendar day as YYYY-MM-DD. It belongs to no time zone. */
 export type Day = string;
@@ -9,7 +12,7 @@ export const MS_PER_DAY = 86_400_000;
 // date-fns reads local fields, so it gets local noon and no instant is kept. Whatever zone the
 // engine assumes, the same day comes back, and no clock change is near.
 function toLocalNoon(day: Day): Date {
-  return new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), 12);
+  return new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, dayOfMonth(day), 12);
 }
 
 /** Days since 1970-01-01. */
@@ -25,9 +28,19 @@ export function shiftDays(day: Day, days: number): Day {
   return new Date((dayNumber(day) + days) * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
-/** A day that the month lacks becomes its last day. */
-export function shiftMonths(day: Day, months: number): Day {
-  return format(addMonths(toLocalNoon(day), months), "yyyy-MM-dd");
+export function dayOfMonth(day: Day): number {
+  return Number(day.slice(8));
+}
+
+/** Counts calendar months, whatever the days within them. */
+export function monthsBetween(from: Day, to: Day): number {
+  return differenceInCalendarMonths(toLocalNoon(to), toLocalNoon(from));
+}
+
+/** Lands on day `aim` of the month, or on its last day if it is shorter. */
+export function shiftMonths(day: Day, months: number, aim = dayOfMonth(day)): Day {
+  const month = addMonths(toLocalNoon(day), months);
+  return format(setDate(month, Math.min(aim, getDaysInMonth(month))), "yyyy-MM-dd");
 }
 
 /** "15 Jun 2027", or another date-fns pattern. */

@@ -2,24 +2,64 @@ import type { Deadline, Vehicle } from "@/format/current";
 import { formatCount } from "@/lib/format";
 import { TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
 
+import { daysBetween, formatDay, shiftDays, type Day } from "./calendar";
+import { getPace } from "./readings";
+
 export type DistanceUnit = Vehicle["distanceUnit"];
 
 const KM_PER_UNIT: Record<DistanceUnit, number> = { km: 1, mi: 1.609344 };
+/** An estimate further off than this says nothing. */
+const MAX_ESTIMATE_DAYS = 3_650;
+const DAYS_WITHOUT_YEAR = 180;
+
+/** A mile is longer than a kilometre, so whole miles come back from `fromKm` unchanged. */
+export function toKm(distance: number, unit: DistanceUnit): number {
+  return Math.round(distance * KM_PER_UNIT[unit]);
+}
+
+export function fromKm(km: number, unit: DistanceUnit): number {
+  return Math.round(km / KM_PER_UNIT[unit]);
+}
+
+/** Adds in the owner's unit, since two roundings to kilometres can add up to a mile. */
+export function addDistances(leftKm: number, rightKm: number, unit: DistanceUnit): number {
+  return toKm(fromKm(leftKm, unit) + fromKm(rightKm, unit), unit);
+}
 
 /** "45,000 km" or "28,000 mi" */
 export function formatDistance(km: number, unit: DistanceUnit): string {
-  return `${formatCount(Math.round(km / KM_PER_UNIT[unit]))} ${unit}`;
+  return `${formatCount(fromKm(km, unit))} ${unit}`;
 }
+
+type WithThreshold = Pick<Deadline, "type" | "mileageThresholdKm">;
 
 /** Null for a deadline without a mileage threshold. Zero or less means that it is reached. */
 export function getKmRemaining(
-  { type, mileageThresholdKm }: Deadline,
-  vehicle: Vehicle,
+  { type, mileageThresholdKm }: WithThreshold,
+  { mileageKm, distanceUnit }: Vehicle,
 ): number | null {
   const hasThreshold = mileageThresholdKm !== null && TYPES_WITH_MILEAGE.includes(type);
-  return hasThreshold ? mileageThresholdKm - vehicle.mileageKm : null;
+  return hasThreshold ? addDistances(mileageThresholdKm, -mileageKm, distanceUnit) : null;
 }
 
 export function formatKmRemaining(km: number, unit: DistanceUnit): string {
   return km > 0 ? `${formatDistance(km, unit)} to go` : "Mileage reached";
+}
+
+/**
+ * The day on which the threshold will be reached, which is past if the last reading is old.
+ * Null if there is no threshold, it is known to be reached, or the pace is not known.
+ */
+export function estimateThresholdDay(deadline: WithThreshold, vehicle: Vehicle): Day | null {
+  const km = getKmRemaining(deadline, vehicle) ?? 0;
+  const pace = km > 0 ? getPace(vehicle) : null;
+  if (!pace) return null;
+  const days = Math.ceil((km * pace.days) / pace.km);
+  return days <= MAX_ESTIMATE_DAYS ? shiftDays(pace.until, days) : null;
+}
+
+/** "about 12 Mar at your pace", with the year if the day is far off. */
+export function formatEstimate(day: Day, today: Day): string {
+  const isNear = Math.abs(daysBetween(today, day)) <= DAYS_WITHOUT_YEAR;
+  return `about ${isNear ? formatDay(day, "d MMM") : formatDay(day)} at your pace`;
 }

@@ -4,7 +4,7 @@ import { UserFacingError } from "@/lib/errors";
 
 import type { Day } from "./calendar";
 import { getFilePaths } from "./file-owners";
-import { getLinkedSuccessors } from "./series";
+import { getLinks } from "./series";
 
 // Pure edits: each takes the household and returns the next one.
 
@@ -80,7 +80,7 @@ export function addDeadline(
   now: string,
 ): Household {
   const previousId = fields.previousDeadlineId;
-  if (previousId && getLinkedSuccessors(household.deadlines).has(previousId)) {
+  if (previousId && getLinks(household.deadlines).next.has(previousId)) {
     throw new UserFacingError("The next deadline has already been prepared.");
   }
   const deadline: Deadline = {

@@ -1,76 +1,112 @@
-import type { Deadline, Settings } from "@/format/current";
+import type { Deadline } from "@/format/current";
 import { compareStrings, groupByKey, indexById, memoizeByRef } from "@/lib/collections";
 
 import { selectCompletedDeadlines } from "./agenda";
-import { shiftMonths, type Day } from "./calendar";
 
-const seriesKey = ({ vehicleId, type, title }: Deadline): string =>
-  type === "custom" ? `${vehicleId} ${title.toLowerCase()}` : `${type} ${vehicleId}`;
+const byDueDate = (left: Deadline, right: Deadline): number =>
+  compareStrings(left.dueDate, right.dueDate);
 
-/** By id. A link counts only while both deadlines are of the same vehicle and type. */
-export const getLinkedSuccessors = memoizeByRef((deadlines: readonly Deadline[]) => {
-  const linked = new Map<string, Deadline>();
+const getTypeKey = ({ vehicleId, type }: Deadline): string => `${vehicleId} ${type}`;
+
+const getJobKey = (deadline: Deadline): string =>
+  `${getTypeKey(deadline)} ${deadline.title.normalize().toLowerCase().replace(/\s+/g, " ")}`;
+
+/** Each map is by deadline id. */
+interface Links {
+  next: Map<string, Deadline>;
+  previous: Map<string, Deadline>;
+  /** The newest deadline of its series, for one that has a next. */
+  last: Map<string, Deadline>;
+}
+
+/** The links made by renewing. One counts only while both ends have the same vehicle and type. */
+export const getLinks = memoizeByRef((deadlines: readonly Deadline[]): Links => {
+  const claimed = new Map<string, Deadline>();
   for (const deadline of deadlines) {
     const previous = indexById(deadlines).get(deadline.previousDeadlineId ?? "");
     if (previous?.vehicleId === deadline.vehicleId && previous.type === deadline.type) {
-      linked.set(previous.id, deadline);
+      claimed.set(previous.id, deadline);
     }
   }
-  return linked;
+  // Walking back from each end leaves out links that form a circle, which a backup can hold.
+  const links: Links = { next: new Map(), previous: new Map(), last: new Map() };
+  for (const last of deadlines) {
+    if (claimed.has(last.id)) continue;
+    for (let later = last; ;) {
+      const earlier = indexById(deadlines).get(later.previousDeadlineId ?? "");
+      if (!earlier || claimed.get(earlier.id) !== later) break;
+      links.next.set(earlier.id, later);
+      links.previous.set(later.id, earlier);
+      links.last.set(earlier.id, last);
+      later = earlier;
+    }
+  }
+  return links;
 });
 
-function getAncestorIds(
-  { previousDeadlineId }: Deadline,
-  deadlines: readonly Deadline[],
-): Set<string> {
-  const ancestors = new Set<string>();
-  for (let id = previousDeadlineId; id && !ancestors.has(id);) {
-    ancestors.add(id);
-    id = indexById(deadlines).get(id)?.previousDeadlineId ?? null;
+/** By id: for a completed deadline with no link, a later one of the same vehicle, type and title. */
+export const getLikelySuccessors = memoizeByRef((deadlines: readonly Deadline[]) => {
+  const { next, last } = getLinks(deadlines);
+  const likely = new Map<string, Deadline>();
+  for (const job of groupByKey(deadlines, getJobKey).values()) {
+    job.sort(byDueDate).forEach(({ id, status, dueDate }, index) => {
+      if (status === "open" || next.has(id)) return;
+      for (let other = job[++index]; other; other = job[++index]) {
+        // A series that ends no later than this one cannot stand in for it, or each would hide the other.
+        const end = last.get(other.id) ?? other;
+        if (other.dueDate > dueDate && (end.status === "open" || end.dueDate > dueDate)) {
+          likely.set(id, other);
+          return;
+        }
+      }
+    });
   }
-  return ancestors;
+  return likely;
+});
+
+/** The linked deadline, or else the likely one. */
+export function getSuccessor(deadlines: readonly Deadline[], id: string): Deadline | undefined {
+  return getLinks(deadlines).next.get(id) ?? getLikelySuccessors(deadlines).get(id);
 }
 
-/** By id: the linked deadline, or else the next later one of the same series. */
-export const getSuccessors = memoizeByRef((deadlines: readonly Deadline[]) => {
-  const successors = new Map(getLinkedSuccessors(deadlines));
-  for (const series of groupByKey(deadlines, seriesKey).values()) {
-    series.sort((left, right) => compareStrings(left.dueDate, right.dueDate));
-    let laterFrom = 0;
-    for (const deadline of series) {
-      if (successors.has(deadline.id)) continue;
-      while (laterFrom < series.length && (series[laterFrom]?.dueDate ?? "") <= deadline.dueDate)
-        laterFrom++;
-      // After an early renewal, the deadline that this one came from can have the later date.
-      const ancestors = getAncestorIds(deadline, deadlines);
-      let index = laterFrom;
-      while (ancestors.has(series[index]?.id ?? "")) index++;
-      const later = series[index];
-      if (later) successors.set(deadline.id, later);
-    }
-  }
-  return successors;
-});
+/** The linked deadline, or else the last completed one that this one likely follows. */
+export function getPredecessor(deadlines: readonly Deadline[], id: string): Deadline | undefined {
+  const likely = getLikelySuccessors(deadlines);
+  return (
+    getLinks(deadlines).previous.get(id) ??
+    selectCompletedDeadlines(deadlines).find((earlier) => likely.get(earlier.id)?.id === id)
+  );
+}
 
-/** Completed deadlines after which nothing follows, unless the owner said that nothing needs to. */
+/** Completed deadlines that repeat and have no next date, unless the owner said that none is needed. */
 export const selectWithoutNext = memoizeByRef((deadlines: readonly Deadline[]) =>
   selectCompletedDeadlines(deadlines).filter(
-    ({ id, nextNotNeeded }) => !nextNotNeeded && !getSuccessors(deadlines).has(id),
+    ({ id, repeat, nextNotNeeded }) =>
+      repeat !== "never" && !nextNotNeeded && !getSuccessor(deadlines, id),
   ),
 );
 
-export interface Renewal {
-  months: number;
-  fromDueDate: Day;
-  /** Null for a deadline that is open. */
-  fromCompletion: Day | null;
+/** The last completed deadline of each of a vehicle's jobs, newest completion first. */
+export function selectLastCompleted(deadlines: readonly Deadline[], vehicleId: string): Deadline[] {
+  return selectCompletedDeadlines(deadlines).filter(
+    (deadline) =>
+      deadline.vehicleId === vehicleId &&
+      getSuccessor(deadlines, deadline.id)?.status !== "completed",
+  );
 }
 
-export function getRenewal({ type, dueDate, completedAt }: Deadline, settings: Settings): Renewal {
-  const months = settings.defaultIntervalsMonths[type];
-  return {
-    months,
-    fromDueDate: shiftMonths(dueDate, months),
-    fromCompletion: completedAt && shiftMonths(completedAt, months),
-  };
+const groupFirstsByType = memoizeByRef((deadlines: readonly Deadline[]) => {
+  const { previous } = getLinks(deadlines);
+  return groupByKey(deadlines.filter(({ id }) => !previous.has(id)).sort(byDueDate), getTypeKey);
+});
+
+/** What the owner can point to as the next one: later, of the same type, and following no other. */
+export function selectLinkCandidates(
+  deadlines: readonly Deadline[],
+  deadline: Deadline,
+): Deadline[] {
+  const { last } = getLinks(deadlines);
+  return (groupFirstsByType(deadlines).get(getTypeKey(deadline)) ?? []).filter(
+    ({ id, dueDate }) => dueDate > deadline.dueDate && last.get(id)?.id !== deadline.id,
+  );
 }

@@ -22,7 +22,7 @@ import { getDeadlineStatus } from "@/domain/agenda";
 import { formatDay } from "@/domain/calendar";
 import { formatKmRemaining, getKmRemaining } from "@/domain/distance";
 import { getVehicleFor, getVehicleName } from "@/domain/household";
-import { getSuccessors } from "@/domain/series";
+import { getSuccessor } from "@/domain/series";
 import type { Deadline, Vehicle } from "@/format/current";
 import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
 import { formatAmount, formatKm } from "@/lib/format";
@@ -41,7 +41,7 @@ function DeadlineDetails({
     deadline,
     useStoreState((state) => state.today),
   );
-  const successor = getSuccessors(useHousehold().deadlines).get(deadline.id);
+  const successor = getSuccessor(useHousehold().deadlines, deadline.id);
   const km = deadline.status === "open" ? getKmRemaining(deadline, vehicle) : null;
   return (
     <Card className="gap-3 rounded-hero">

@@ -4,7 +4,8 @@ import { confirm } from "@/components/ui/dialog";
 import { showToast } from "@/components/ui/toast";
 import { formatDay } from "@/domain/calendar";
 import { createCompletionDateSchema } from "@/domain/forms";
-import { getRenewal, getSuccessors } from "@/domain/series";
+import { getNextDueDate } from "@/domain/repeat";
+import { getSuccessor } from "@/domain/series";
 import type { Deadline } from "@/format/current";
 import { pluralize } from "@/lib/format";
 import { goBack, goTo } from "@/navigation/routes";
@@ -36,12 +37,12 @@ export async function markCompleted(
   if (!isCompleted) return;
 
   const { deadlines, settings } = selectHousehold(state.getState());
-  const successor = getSuccessors(deadlines).get(deadline.id);
+  const successor = getSuccessor(deadlines, deadline.id);
   const goesOn = await confirm({
     title: "Marked completed",
     body: successor
       ? `The next one is already there, due ${formatDay(successor.dueDate)}. Prepare next opens it.`
-      : `The next one would be due ${formatDay(getRenewal(deadline, settings).fromDueDate)}. You can change that before you save it.`,
+      : `The next one would be due ${formatDay(getNextDueDate(deadline, settings))}. You can change that before you save it.`,
     confirmLabel: "Prepare next",
     variant: "primary",
     cancelLabel: "Not now",

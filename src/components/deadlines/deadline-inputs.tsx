@@ -16,7 +16,7 @@ import { formatDay } from "@/domain/calendar";
 import { daySchema } from "@/domain/field-rules";
 import type { DeadlineFormData, DeadlineFormValues } from "@/domain/forms";
 import { getVehicleName } from "@/domain/household";
-import { getRenewal } from "@/domain/series";
+import { applyRule, getRepeatRule } from "@/domain/repeat";
 import type { Deadline } from "@/format/current";
 import { useHousehold, useRecord, useStoreState } from "@/hooks/use-store";
 import { formatKm, pluralize } from "@/lib/format";
@@ -61,7 +61,10 @@ interface RenewalHintProps {
 }
 
 function RenewalHint({ previous, dueDate, onChange }: RenewalHintProps): ReactElement {
-  const { months, fromDueDate, fromCompletion } = getRenewal(previous, useHousehold().settings);
+  const rule = getRepeatRule(previous, useHousehold().settings);
+  const { months } = rule;
+  const fromDueDate = applyRule(previous, { ...rule, from: "due" });
+  const fromCompletion = applyRule(previous, { ...rule, from: "done" });
   const starts = [
     { name: "the last due date", start: previous.dueDate, result: fromDueDate },
     { name: "the completion date", start: previous.completedAt, result: fromCompletion },

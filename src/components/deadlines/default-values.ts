@@ -1,5 +1,5 @@
 import type { DeadlineFormValues } from "@/domain/forms";
-import { getRenewal } from "@/domain/series";
+import { getNextDueDate } from "@/domain/repeat";
 import type { Deadline, Household } from "@/format/current";
 import { indexById } from "@/lib/collections";
 import { DEADLINE_TYPE_LABELS } from "@/registry/deadline-types";
@@ -34,7 +34,7 @@ export function getDefaultValues(
 
   const previous = indexById(deadlines).get(params.after);
   if (previous) {
-    const dueDate = getRenewal(previous, settings).fromDueDate;
+    const dueDate = getNextDueDate(previous, settings);
     return { ...toFormValues(previous), dueDate, notes: "", mileageThresholdKm: "" };
   }
 

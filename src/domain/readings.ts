@@ -1,0 +1,74 @@
+import type { Vehicle } from "@/format/current";
+import { compareStrings, memoizeByRef } from "@/lib/collections";
+import { pluralize } from "@/lib/format";
+
+import { daysBetween, formatDay, type Day } from "./calendar";
+
+export type Reading = Vehicle["readings"][number];
+type Odometer = Pick<Vehicle, "mileageKm" | "readings">;
+
+const READINGS_KEPT = 12;
+/** Closer readings are thinned out, so that frequent ones do not push out those that give the pace. */
+const MIN_GAP_DAYS = 7;
+const PACE_DAYS = { min: 14, max: 365 };
+const DAYS_SHOWN_AS_AGE = 60;
+
+// A backup may list them in any order.
+const sortReadings = memoizeByRef((readings: readonly Reading[]) =>
+  [...readings].sort((left, right) => compareStrings(left.day, right.day) || left.km - right.km),
+);
+
+/** Null if the age of the vehicle's mileage is not known. */
+function getLastReading({ mileageKm, readings }: Odometer): Reading | null {
+  const last = sortReadings(readings).at(-1);
+  return last?.km === mileageKm ? last : null;
+}
+
+/** "Read today", "Read 12 days ago" or "Read on 3 Mar 2026" */
+export function formatReadingAge(vehicle: Odometer, today: Day): string {
+  const day = getLastReading(vehicle)?.day;
+  if (!day) return "Date of reading not known";
+  const days = daysBetween(day, today);
+  if (days < 0 || days > DAYS_SHOWN_AS_AGE) return `Read on ${formatDay(day)}`;
+  return `Read ${days === 0 ? "today" : days === 1 ? "yesterday" : `${pluralize(days, "day")} ago`}`;
+}
+
+/** The least that the odometer can have shown on a day. Null if nothing is known that far back. */
+export function getKnownKm(vehicle: Odometer, day: Day, today: Day): number | null {
+  if (day >= today) return vehicle.mileageKm;
+  return sortReadings(vehicle.readings).findLast((reading) => reading.day <= day)?.km ?? null;
+}
+
+/** Whether a reading is from before the vehicle's own, and so must not replace it. */
+export function isOlderReading(vehicle: Odometer, { day, km }: Reading, today: Day): boolean {
+  const last = getLastReading(vehicle);
+  return day < today && (last ? day < last.day : km < vehicle.mileageKm);
+}
+
+/** Makes a reading the current one. Any that are higher or later were mistakes, and are dropped. */
+export function addReading({ readings }: Pick<Odometer, "readings">, reading: Reading): Odometer {
+  const kept = sortReadings(readings).filter(
+    ({ day, km }) => day < reading.day && km <= reading.km,
+  );
+  const [beforeLast, last] = kept.slice(-2);
+  if (beforeLast && last && daysBetween(beforeLast.day, last.day) < MIN_GAP_DAYS) kept.pop();
+  return { mileageKm: reading.km, readings: [...kept, reading].slice(-READINGS_KEPT) };
+}
+
+interface Pace {
+  km: number;
+  days: number;
+  /** The day of the last reading. */
+  until: Day;
+}
+
+/** The distance driven over the last year's readings, or since the last one before that. */
+export function getPace(vehicle: Odometer): Pace | null {
+  const last = getLastReading(vehicle);
+  if (!last) return null;
+  const spans = sortReadings(vehicle.readings)
+    .map(({ day, km }) => ({ km: last.km - km, days: daysBetween(day, last.day), until: last.day }))
+    .filter(({ days }) => days >= PACE_DAYS.min);
+  const pace = spans.find(({ days }) => days <= PACE_DAYS.max) ?? spans.at(-1);
+  return pace && pace.km > 0 ? pace : null;
+}
