@@ -29,6 +29,8 @@ export const goTo = {
   newDeadline: (vehicle?: string | null, type?: DeadlineType): void =>
     open("/deadline/edit", { ...(vehicle && { vehicle }), ...(type && { type }) }),
   nextDeadline: (after: string): void => open("/deadline/edit", { after }),
+  month: (month: string, vehicle: string | null): void =>
+    open("/month", { month, ...(vehicle && { vehicle }) }),
   attachment: (id: string): void => open("/attachment", { id }),
   settings: (): void => router.navigate("/settings"),
   reminders: (): void => open("/reminders"),
