@@ -1,5 +1,5 @@
-import { Fragment, type ReactElement, type ReactNode } from "react";
-import { Keyboard, Modal, Platform, Pressable, View } from "react-native";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { Keyboard, Modal, Platform, Pressable, TextInput, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
 import { create } from "zustand";
@@ -15,7 +15,7 @@ interface Overlay {
   dismiss(): void;
 }
 
-const useOverlays = create<{ stack: Overlay[] }>(() => ({ stack: [] }));
+const useOverlays = create(() => ({ stack: [] as Overlay[], isHidden: false }));
 let overlaysShown = 0;
 
 export type Close<Result> = (answer?: Result) => void;
@@ -42,15 +42,44 @@ export function showOverlay<Result>(
   });
 }
 
-const FILL = { flex: 1 };
+/** For a task that opens a system picker. On iOS an overlay would stay in front of it. */
+export async function withOverlaysHidden<Result>(task: () => Promise<Result>): Promise<Result> {
+  useOverlays.setState({ isHidden: Platform.OS === "ios" });
+  try {
+    return await task();
+  } finally {
+    useOverlays.setState({ isHidden: false });
+  }
+}
 
-export function OverlayHost(): ReactElement | null {
-  const overlay = useOverlays(({ stack }) => stack.at(-1));
-  useBrowserBack(overlay !== undefined, () => overlay?.dismiss());
+const FILL = { flex: 1 };
+const INVISIBLE = { opacity: 0 };
+const WINDOW_FOCUS_MS = 150;
+
+/** Android attaches a dialog's field before its window can take the focus, so no keyboard comes. */
+function reopenKeyboard(): void {
+  setTimeout(() => {
+    const input: ReturnType<typeof TextInput.State.currentlyFocusedInput> | null =
+      TextInput.State.currentlyFocusedInput();
+    if (Keyboard.isVisible()) return;
+    input?.blur();
+    input?.focus();
+  }, WINDOW_FOCUS_MS);
+}
+
+/** A covered overlay stays mounted, so that it keeps what was typed and picked in it. */
+function Layer({ overlay, isCovered }: { overlay: Overlay; isCovered: boolean }): ReactElement {
   const pointerEvents = useGuardedPointerEvents();
-  if (!overlay) return null;
-  const layer = (
-    <GestureHandlerRootView style={FILL} onAccessibilityEscape={overlay.dismiss}>
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={isCovered}
+      pointerEvents={isCovered ? "none" : "auto"}
+      className="absolute inset-0"
+      style={isCovered ? INVISIBLE : undefined}
+      // Keeps a browser's Tab key out of it.
+      {...(Platform.OS === "web" && { inert: isCovered })}
+    >
       <View aria-hidden className="absolute inset-0 bg-black/70">
         <Pressable
           focusable={false}
@@ -60,21 +89,44 @@ export function OverlayHost(): ReactElement | null {
           onPress={overlay.dismiss}
         />
       </View>
-      <Fragment key={overlay.key}>{overlay.content}</Fragment>
+      {overlay.content}
+    </View>
+  );
+}
+
+export function OverlayHost(): ReactElement | null {
+  const { stack, isHidden } = useOverlays();
+  const top = stack.at(-1);
+  useBrowserBack(top !== undefined, () => top?.dismiss());
+  // Android can rebuild the screens and keep the process. The old screens' dialogs must not return.
+  useEffect(() => () => useOverlays.setState(useOverlays.getInitialState()), []);
+  if (!top) return null;
+  const layers = (
+    <GestureHandlerRootView
+      style={FILL}
+      pointerEvents={isHidden ? "none" : "auto"}
+      onAccessibilityEscape={top.dismiss}
+    >
+      {stack.map((overlay) => (
+        <Layer key={overlay.key} overlay={overlay} isCovered={isHidden || overlay !== top} />
+      ))}
     </GestureHandlerRootView>
   );
   // iOS cannot present a picker or the share sheet while a Modal is closing.
   return Platform.OS === "ios" ? (
-    <FullWindowOverlay>{layer}</FullWindowOverlay>
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!isHidden}>
+      {layers}
+    </FullWindowOverlay>
   ) : (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={overlay.label}
-      onRequestClose={overlay.dismiss}
+      aria-label={top.label}
+      onShow={Platform.OS === "android" ? reopenKeyboard : undefined}
+      onRequestClose={top.dismiss}
     >
-      {layer}
+      {layers}
     </Modal>
   );
 }
