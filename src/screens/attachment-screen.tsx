@@ -6,6 +6,7 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { DeleteDocumentButton } from "@/components/attachments/delete-document-button";
 import { ImageViewer } from "@/components/attachments/image-viewer";
 import { PdfViewer } from "@/components/attachments/pdf-viewer";
 import type { ViewerError } from "@/components/attachments/viewer.types";
@@ -14,12 +15,11 @@ import { runOrAlert } from "@/components/ui/dialog";
 import { EmptyView } from "@/components/ui/empty-view";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenScrollView } from "@/components/ui/screen-content";
-import type { Attachment } from "@/format/current";
+import type { AttachedFile } from "@/domain/documents";
 import { useFileUri } from "@/hooks/use-file-uri";
 import { useAppStore } from "@/hooks/use-store";
 import { formatBytes } from "@/lib/format";
 import { goBack } from "@/navigation/routes";
-import { shareAttachment } from "@/services/share-file";
 
 const MAX_ZOOM = 4;
 
@@ -42,8 +42,8 @@ const ERROR_TEXTS: Record<ViewerError, { title: string; message: string }> = {
   },
 };
 
-export function AttachmentScreen({ attachment }: { attachment: Attachment }): ReactElement {
-  const { device } = useAppStore();
+export function AttachmentScreen({ attachment }: { attachment: AttachedFile }): ReactElement {
+  const { files } = useAppStore();
   const { bottom } = useSafeAreaInsets();
   const uri = useFileUri(attachment.filePath);
   const [zoom, setZoom] = useState(1);
@@ -61,12 +61,13 @@ export function AttachmentScreen({ attachment }: { attachment: Attachment }): Re
             caption={formatBytes(attachment.sizeBytes)}
             onBack={goBack}
           />
+          {"vehicleId" in attachment && <DeleteDocumentButton document={attachment} />}
           {error !== "missing" && (
             <Button
               label="Share"
               icon={Share2}
               shape="round"
-              onPress={() => runOrAlert("Not shared", () => shareAttachment(device, attachment))}
+              onPress={() => runOrAlert("Not shared", () => files.shareFile(attachment))}
             />
           )}
         </>

@@ -1,5 +1,5 @@
+import type { AttachedFile } from "@/domain/documents";
 import { getFileExtension, getMimeType } from "@/domain/file-type";
-import type { Attachment } from "@/format/current";
 import type { Device } from "@/platform/platform.types";
 import { CACHE_FOLDERS, withFileUri } from "@/storage/file-store";
 import { mapDiskFullError } from "@/storage/free-space";
@@ -19,7 +19,10 @@ export async function shareCopy(
   await withFileUri(disk.cache, path, (uri) => sharing.share({ uri, name, mimeType }));
 }
 
-export function shareAttachment(device: Device, { fileName, filePath }: Attachment): Promise<void> {
+export function shareAttachment(
+  device: Device,
+  { fileName, filePath }: AttachedFile,
+): Promise<void> {
   const safeName = fileName.replace(/\.\w{2,4}$/, "").replace(/[^\p{L}\p{M}\p{N} ()_-]+/gu, "_");
   const stem = [...safeName].slice(0, LONGEST_STEM).join("").trim() || "attachment";
   return withFileUri(device.disk.documents, filePath, (uri) =>

@@ -67,7 +67,7 @@ test("a mixed pick keeps the good files and names each refusal", async () => {
 
 test("a PDF is no vehicle photo", async () => {
   const { files, device } = await launchStore();
-  const { errors } = await files.importFiles([device.pickedFile("a.pdf", pdfBytes())], 1, "image");
+  const { errors } = await files.importFiles([device.pickedFile("a.pdf", pdfBytes())], 1, "photo");
   expect(errors).toEqual(["“a.pdf” was not added. It is not a JPEG, PNG or HEIC image."]);
 });
 

@@ -83,14 +83,16 @@ test("a denied camera is explained, and files can still be chosen, up to ten", a
   await openEditor(householdWith([panda], [insurance]));
   await press("Take photo");
   expect(visibleText()).toContain("not allowed to use the camera");
+  await press("OK");
   await press("Choose file");
   await pickFiles(
     "Choose file",
     Object.fromEntries(Array.from({ length: 11 }, (_, index) => [`${index}.pdf`, pdfBytes()])),
   );
   expect(visibleText()).toContain(
-    "“10.pdf” was not added. A deadline holds at most 10 attachments. | 10 of 10.",
+    "1 file left out | “10.pdf” was not added. A deadline holds at most 10 attachments. | OK",
   );
+  await press("OK");
   expect(screen.queryByRole("button", { name: "Choose file" })).toBeNull();
   await press("Save");
   await openApp();
@@ -122,6 +124,7 @@ test("a denied camera is explained, and files can still be chosen, up to ten", a
       expect(screen.getByLabelText("Notes").props.value).toBe("Half typed");
       await press("Take photo");
       expect(visibleText()).toContain("The photo picker is stuck");
+      await press("OK");
       await press("Save");
       await endPick();
       await openApp();

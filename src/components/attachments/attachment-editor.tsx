@@ -2,15 +2,13 @@ import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { PickButtons } from "@/components/forms/pick-buttons";
 import type { FormFiles } from "@/components/forms/use-form-files";
-import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import type { Attachment } from "@/format/current";
-import { formatBytes } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
 
+import { AddFiles } from "./add-files";
 import { AttachmentRow, type AttachmentRowProps } from "./attachment-row";
 
 interface AttachmentEditorProps {
@@ -22,7 +20,7 @@ interface AttachmentEditorProps {
 }
 
 /** A removed file keeps its row until Save, so that no other row moves under the finger. */
-export function AttachmentEditor({
+export function AttachmentList({
   saved,
   files,
   removedIds,
@@ -48,7 +46,7 @@ export function AttachmentEditor({
   const count = rows.filter(({ isRemoved }) => !isRemoved).length;
   const hasRoom = count < LIMITS.filesPerRecord;
   return (
-    <Card title="Attachments" className="gap-3">
+    <View className="gap-3">
       {rows.map(({ setRemoved, ...row }) => (
         <View key={row.filePath} className="flex-row items-center gap-2">
           <AttachmentRow {...row} />
@@ -70,8 +68,15 @@ export function AttachmentEditor({
           )}
         </View>
       ))}
-      <PickButtons files={files} hasRoom={hasRoom} />
-      <AppText variant="caption">{`${count} of ${LIMITS.filesPerRecord}. JPEG, PNG, HEIC or PDF, up to ${formatBytes(LIMITS.fileBytes)} each.`}</AppText>
+      <AddFiles files={files} count={count} />
+    </View>
+  );
+}
+
+export function AttachmentEditor(props: AttachmentEditorProps): ReactElement {
+  return (
+    <Card title="Attachments">
+      <AttachmentList {...props} />
     </Card>
   );
 }

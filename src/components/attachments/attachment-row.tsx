@@ -4,8 +4,10 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { IconTile } from "@/components/ui/icon";
+import { Touchable } from "@/components/ui/touchable";
 import type { Attachment } from "@/format/current";
 import { formatBytes } from "@/lib/format";
+import { goTo } from "@/navigation/routes";
 
 import { StoredImage } from "./stored-image";
 
@@ -13,6 +15,8 @@ export interface AttachmentRowProps extends Pick<
   Attachment,
   "kind" | "fileName" | "filePath" | "sizeBytes"
 > {
+  /** Stands in place of the file's type and size. */
+  caption?: string;
   isRemoved?: boolean;
 }
 
@@ -21,6 +25,7 @@ export function AttachmentRow({
   fileName,
   filePath,
   sizeBytes,
+  caption = `${kind === "pdf" ? "PDF" : "Image"} · ${formatBytes(sizeBytes)}`,
   isRemoved,
 }: AttachmentRowProps): ReactElement {
   return (
@@ -38,12 +43,21 @@ export function AttachmentRow({
         >
           {fileName}
         </AppText>
-        <AppText variant="caption">
-          {isRemoved
-            ? "Removed"
-            : `${kind === "pdf" ? "PDF" : "Image"} · ${formatBytes(sizeBytes)}`}
-        </AppText>
+        <AppText variant="caption">{isRemoved ? "Removed" : caption}</AppText>
       </View>
     </View>
+  );
+}
+
+/** A row that opens a stored file in the viewer. */
+export function AttachmentLink({ id, ...row }: AttachmentRowProps & { id: string }): ReactElement {
+  return (
+    <Touchable
+      aria-label={`Open ${row.fileName}${row.caption ? `, ${row.caption}` : ""}`}
+      className="flex-row"
+      onPress={() => goTo.attachment(id)}
+    >
+      <AttachmentRow {...row} />
+    </Touchable>
   );
 }

@@ -4,15 +4,12 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { runOrAlert, showAlert } from "@/components/ui/dialog";
 import type { Vehicle } from "@/format/current";
-import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
-import { exportSheet } from "@/services/sheet/export-sheet";
+import { useAppStore } from "@/hooks/use-store";
 
 export function ExportSheetButton({ vehicle }: { vehicle: Vehicle }): ReactElement {
-  const { device } = useAppStore();
-  const household = useHousehold();
-  const today = useStoreState((state) => state.today);
+  const { files } = useAppStore();
   async function run(): Promise<void> {
-    const { isPhotoLeftOut } = await exportSheet(device, household, vehicle, today);
+    const { isPhotoLeftOut } = await files.exportSheet(vehicle);
     if (isPhotoLeftOut)
       await showAlert("The sheet has no photo", "The vehicle's photo could not be read.");
   }
@@ -20,7 +17,6 @@ export function ExportSheetButton({ vehicle }: { vehicle: Vehicle }): ReactEleme
     <Button
       label="Export PDF sheet"
       icon={FileDown}
-
       onPress={() => runOrAlert("The sheet was not exported", run)}
     />
   );

@@ -4,10 +4,9 @@ import Images from "lucide-react-native/icons/images";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Callout } from "@/components/ui/callout";
 import { Chip } from "@/components/ui/chips";
 
-import type { FormFiles } from "./use-form-files";
+import type { FilePicker } from "./use-file-picker";
 
 const SOURCES = [
   { source: "camera", label: "Take photo", icon: Camera },
@@ -15,31 +14,24 @@ const SOURCES = [
   { source: "files", label: "Choose file", icon: FolderOpen },
 ] as const;
 
-export function PickButtons({
-  files,
-  hasRoom = true,
-}: {
-  files: FormFiles;
+interface PickButtonsProps {
+  files: FilePicker;
   hasRoom?: boolean;
-}): ReactElement {
+}
+
+export function PickButtons({ files, hasRoom = true }: PickButtonsProps): ReactElement | null {
+  if (!hasRoom) return null;
   return (
-    <>
-      {hasRoom && (
-        <View className="flex-row flex-wrap gap-2">
-          {SOURCES.map(({ source, label, icon }) => (
-            <Chip
-              key={source}
-              role="button"
-              label={label}
-              icon={icon}
-              onPress={() => files.pick(source)}
-            />
-          ))}
-        </View>
-      )}
-      {files.errors.map((message, index) => (
-        <Callout key={index} isAlert tone="danger" title={message} />
+    <View className="flex-row flex-wrap gap-2">
+      {SOURCES.map(({ source, label, icon }) => (
+        <Chip
+          key={source}
+          role="button"
+          label={label}
+          icon={icon}
+          onPress={() => files.pick(source)}
+        />
       ))}
-    </>
+    </View>
   );
 }

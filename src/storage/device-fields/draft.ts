@@ -6,7 +6,7 @@ export const DRAFT_FIELDS = {
   /** A form as it stood when a picker opened, since Android may close the app behind the picker. */
   draft: z
     .object({
-      pathname: z.enum(["/vehicle/edit", "/deadline/edit"]),
+      pathname: z.enum(["/vehicle/edit", "/deadline/edit", "/vehicle", "/deadline"]),
       params: z.record(z.string(), z.string()),
       values: z.record(z.string(), z.unknown()),
       files: z.array(

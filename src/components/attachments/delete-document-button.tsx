@@ -1,0 +1,33 @@
+import Trash2 from "lucide-react-native/icons/trash-2";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import { confirm, runOrAlert } from "@/components/ui/dialog";
+import { showToast } from "@/components/ui/toast";
+import type { VehicleDocument } from "@/format/current";
+import { useAppStore } from "@/hooks/use-store";
+import { goBack } from "@/navigation/routes";
+
+export function DeleteDocumentButton({ document }: { document: VehicleDocument }): ReactElement {
+  const { files } = useAppStore();
+  async function remove(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: "Delete this document?",
+      body: `“${document.fileName}” is removed from this device. This cannot be undone.`,
+      confirmLabel: "Delete document",
+    });
+    if (!isConfirmed) return;
+    await files.removeDocument(document.id);
+    showToast("Document deleted");
+    goBack();
+  }
+  return (
+    <Button
+      label="Delete"
+      icon={Trash2}
+      shape="round"
+      variant="danger"
+      onPress={() => runOrAlert("Not deleted", remove)}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { Attachment, Deadline, Household, VehicleDocument } from "@/format/current";
+import { compareStrings, groupByKey, memoizeByRef } from "@/lib/collections";
+
+import { selectLastCompleted } from "./series";
+
+/** A file that the viewer can show. */
+export type AttachedFile = Attachment | VehicleDocument;
+
+const groupByDeadline = memoizeByRef((attachments: readonly Attachment[]) =>
+  groupByKey(attachments, ({ deadlineId }) => deadlineId),
+);
+
+/**
+ * The files of a vehicle's open deadlines, then those of each job's last completed one.
+ * After an early renewal, that last one is the certificate that is still valid.
+ */
+export function selectCurrentAttachments(
+  { deadlines, attachments }: Household,
+  vehicleId: string,
+): { attachment: Attachment; deadline: Deadline }[] {
+  // A sold vehicle's deadlines are not active, but its papers are still wanted.
+  const open = deadlines
+    .filter((deadline) => deadline.vehicleId === vehicleId && deadline.status === "open")
+    .sort((left, right) => compareStrings(left.dueDate, right.dueDate));
+  return [...open, ...selectLastCompleted(deadlines, vehicleId)].flatMap((deadline) =>
+    (groupByDeadline(attachments).get(deadline.id) ?? []).map((attachment) => ({
+      attachment,
+      deadline,
+    })),
+  );
+}
