@@ -1,7 +1,7 @@
 import { SplashScreen } from "expo-router";
 import { Component, type ReactNode } from "react";
 
-import { getErrorMessage } from "@/lib/errors";
+import { getErrorText } from "@/lib/errors";
 import { ErrorScreen } from "@/screens/error-screen";
 
 interface ErrorBoundaryState {
@@ -13,7 +13,7 @@ export class RootErrorBoundary extends Component<{ children: ReactNode }, ErrorB
   override state: ErrorBoundaryState = { cause: null };
 
   static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
-    return { cause: getErrorMessage(error) };
+    return { cause: getErrorText(error) };
   }
 
   override componentDidCatch(): void {

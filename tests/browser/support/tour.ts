@@ -64,8 +64,10 @@ export async function tour(
     uploads.photo,
     { name: "notes.txt", mimeType: "text/plain", buffer: Buffer.from("x") },
   ]);
-  await text(page, /was not added/).scrollIntoViewIfNeeded();
-  await at("deadline-form-end", /was not added/);
+  await at("refused-file", /was not added/);
+  await press(page, "OK");
+  await text(page, /^2 of 10/).scrollIntoViewIfNeeded();
+  await at("deadline-form-end", /^2 of 10/);
   await press(page, "Save");
   await text(page, "All vehicles").waitFor();
   await page.goto(`/deadline?id=${deadline.id}`);
