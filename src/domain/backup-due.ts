@@ -3,6 +3,7 @@ import type { Household } from "@/format/current";
 import { daysBetween, type Day } from "./calendar";
 
 const BACKUP_EVERY_DAYS = 30;
+const COPY_ELSEWHERE_EVERY_DAYS = 182;
 
 /** Vehicles, deadlines and files together. Fewer are quicker to type again than to back up. */
 const MIN_RECORDS_FOR_BACKUP = 3;
@@ -23,4 +24,9 @@ export function isBackupDue(
   return lastBackup
     ? !lastBackup.isCurrent && !isRecent(lastBackup.day)
     : vehicles.length + deadlines.length + files.length >= MIN_RECORDS_FOR_BACKUP;
+}
+
+/** Automatic backups may lie on the phone itself, so twice a year a copy elsewhere is suggested. */
+export function isCopyElsewhereDue(lastOn: Day | null, today: Day): boolean {
+  return lastOn === null || Math.abs(daysBetween(lastOn, today)) >= COPY_ELSEWHERE_EVERY_DAYS;
 }

@@ -6,11 +6,11 @@ import { useAppStore } from "./use-store";
 /** Neither system tells an app about midnight or a change of zone, so the clock is read this often. */
 const TICK_MS = 15_000;
 
-/** Launches the store, and keeps its day, zone and reminders current. */
+/** Launches the store, and keeps its day, zone, reminders and automatic backup current. */
 export function useLifecycle(): void {
-  const { device, startup, reminders } = useAppStore();
+  const { startup, reminders, backups } = useAppStore();
   useEffect(() => {
-    void startup.launch();
+    void startup.launch().then(backups.automatic.run);
 
     let timer: ReturnType<typeof setTimeout>;
     function scheduleTick(): void {
@@ -18,14 +18,17 @@ export function useLifecycle(): void {
         () => {
           startup.readClock();
           void reminders.syncIfStale();
+          void backups.tick();
           scheduleTick();
         },
-        TICK_MS - (device.clock.now() % TICK_MS),
+        TICK_MS - (startup.now() % TICK_MS),
       );
     }
     scheduleTick();
 
     const subscription = AppState.addEventListener("change", (status) => {
+      // Leaving cannot wait for a tick, since timers stop in the background.
+      void backups.automatic.run();
       if (status !== "active") return;
       startup.readClock();
       void reminders.refresh();
@@ -34,5 +37,5 @@ export function useLifecycle(): void {
       clearTimeout(timer);
       subscription.remove();
     };
-  }, [device, startup, reminders]);
+  }, [startup, reminders, backups]);
 }

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 
+import { backupFolders } from "./backup-folders";
 import { disk } from "./disk";
 import { getLocale } from "./locale";
 import { notifications } from "./notifications";
@@ -28,6 +29,7 @@ export const device: Device = {
   },
   otherTabs,
   disk,
+  backupFolders,
   notifications,
   pickers,
   printer,

@@ -39,7 +39,8 @@ export interface Volume {
   openSink(path: string): Promise<FileSink>;
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
-  copyIn(uri: string, path: string): Promise<void>;
+  /** A copy that comes out empty, or shorter than `expectedSize`, is tried again another way. */
+  copyIn(uri: string, path: string, expectedSize?: number | null): Promise<void>;
   /** Null where the platform has no native MD5. */
   md5: ((path: string) => Promise<string | null>) | null;
   /** Removes a file, or a folder with all that it holds. A missing one is no error. */
@@ -51,6 +52,8 @@ export interface Volume {
 export interface Disk {
   documents: Volume;
   cache: Volume;
+  /** Opens a picked file where it is. Null if its address can only be copied from. */
+  openPicked(uri: string): Promise<FileSource | null>;
   /** Advice only, and null where the system does not say. */
   freeBytes(): Promise<number | null>;
 }

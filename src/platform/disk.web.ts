@@ -1,19 +1,39 @@
-import { createStore, get, promisifyRequest, set } from "idb-keyval";
+import { createStore, getMany, promisifyRequest, setMany } from "idb-keyval";
 
 import { getMimeType } from "@/domain/file-type";
+import { createBatcher } from "@/lib/batcher";
 import { logError } from "@/lib/errors";
 
 import { fetchBlob } from "./browser-blob";
-import type { Disk, Volume } from "./disk.types";
+import type { Disk, FileSource, Volume } from "./disk.types";
 
 /** Each read of a blob is a round trip to another process, however small it is. */
 const READ_AHEAD_BYTES = 2 ** 20;
 
 const keysUnder = (prefix: string): IDBKeyRange => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 
+function openBlob(blob: Blob): FileSource {
+  let ahead = { start: 0, end: 0, buffer: Promise.resolve(new ArrayBuffer(0)) };
+  return {
+    size: blob.size,
+    async read(offset, length) {
+      if (offset < ahead.start || Math.min(offset + length, blob.size) > ahead.end) {
+        const end = offset + Math.max(length, READ_AHEAD_BYTES);
+        const part = offset === 0 && end >= blob.size ? blob : blob.slice(offset, end);
+        ahead = { start: offset, end, buffer: part.arrayBuffer() };
+      }
+      const at = offset - ahead.start;
+      return new Uint8Array(await ahead.buffer).subarray(at, at + length);
+    },
+    close: () => undefined,
+  };
+}
+
 function volumeNamed(name: string): Volume {
   const store = createStore(`vehicle-deadlines-${name}`, "files");
-  const find = (path: string): Promise<Blob | undefined> => get<Blob>(path, store);
+  // A transaction costs far more than a request in it.
+  const find = createBatcher((paths: string[]) => getMany<Blob | undefined>(paths, store));
+  const put = createBatcher<[string, Blob], void>((files) => setMany(files, store).then(() => []));
 
   async function existing(path: string): Promise<Blob> {
     const blob = await find(path);
@@ -30,33 +50,18 @@ function volumeNamed(name: string): Volume {
       return [...new Set(keys.map((key) => String(key).slice(prefix.length).replace(/\/.*/, "")))];
     },
     getSize: async (path) => (await find(path))?.size ?? null,
-    async openSource(path) {
-      const blob = await existing(path);
-      let ahead = { offset: 0, bytes: new Uint8Array(0) };
-      return {
-        size: blob.size,
-        async read(offset, length) {
-          const end = Math.min(offset + length, blob.size);
-          if (offset < ahead.offset || end > ahead.offset + ahead.bytes.length) {
-            const slice = blob.slice(offset, offset + Math.max(length, READ_AHEAD_BYTES));
-            ahead = { offset, bytes: new Uint8Array(await slice.arrayBuffer()) };
-          }
-          return ahead.bytes.subarray(offset - ahead.offset, end - ahead.offset);
-        },
-        close: () => undefined,
-      };
-    },
+    openSource: async (path) => openBlob(await existing(path)),
     async openSink(path) {
       // The browser keeps blobs outside the page's memory, on disk once they are large.
       const parts: Blob[] = [];
       return {
         write: async (bytes) => void parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>])),
-        close: () => set(path, new Blob(parts), store),
+        close: () => put([path, parts.length === 1 && parts[0] ? parts[0] : new Blob(parts)]),
       };
     },
     readText: async (path) => (await existing(path)).text(),
-    writeText: (path, text) => set(path, new Blob([text]), store),
-    copyIn: async (uri, path) => set(path, await fetchBlob(uri), store),
+    writeText: (path, text) => put([path, new Blob([text])]),
+    copyIn: async (uri, path) => put([path, await fetchBlob(uri)]),
     md5: null,
     remove: (path) =>
       store("readwrite", (files) => {
@@ -81,6 +86,7 @@ if (window.isSecureContext) {
 export const disk: Disk = {
   documents: volumeNamed("documents"),
   cache: volumeNamed("cache"),
+  openPicked: async (uri) => openBlob(await fetchBlob(uri)),
   async freeBytes() {
     const { quota, usage = 0 } = await navigator.storage.estimate();
     return quota === undefined ? null : quota - usage;

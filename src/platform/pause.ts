@@ -1,10 +1,6 @@
-import { AppState } from "react-native";
-
 import type { Clock } from "./clock.types";
 
-// Android stops timers in the background, where there is nothing to draw anyway.
+// Android stops timers in the background. Idle callbacks go through React Native's own scheduler,
+// which keeps running, and which lets touches and rendering go first.
 export const pause: Clock["pause"] = () =>
-  new Promise((resolve) => {
-    if (AppState.currentState === "background") resolve();
-    else setTimeout(resolve, 0);
-  });
+  new Promise((resolve) => requestIdleCallback(() => resolve()));

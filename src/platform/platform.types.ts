@@ -1,3 +1,4 @@
+import type { BackupFolders } from "./backup-folders.types";
 import type { Clock } from "./clock.types";
 import type { Disk } from "./disk.types";
 import type { KeyValueStore, OtherTabs } from "./key-value.types";
@@ -16,6 +17,8 @@ export interface Device {
   keyValue: KeyValueStore;
   otherTabs: OtherTabs | null;
   disk: Disk;
+  /** Null where an app cannot keep access to a folder. */
+  backupFolders: BackupFolders | null;
   notifications: NotificationScheduler;
   pickers: Pickers;
   printer: Printer;

@@ -1,28 +1,23 @@
-import { Directory, File } from "expo-file-system";
+import { File, type Directory } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import { getErrorMessage, UserFacingError } from "@/lib/errors";
+import { UserFacingError } from "@/lib/errors";
 
+import { copyToFolder, pickDirectory } from "./outside-folder";
 import type { OutgoingFile, Sharing } from "./sharing.types";
 
-async function copyInto(folder: Directory, { uri, name }: OutgoingFile): Promise<void> {
-  // An Android provider's addresses need not hold names, so the copy is known only by being new.
-  const earlier = new Set(folder.list().map((entry) => entry.uri));
-  const added = (): (File | Directory)[] =>
-    folder.list().filter((entry) => !earlier.has(entry.uri));
-  const source = new File(uri);
+async function saveTo(folder: Directory, { uri, name }: OutgoingFile): Promise<void> {
+  const findNamesake = (): File | Directory | undefined =>
+    folder.list().find((entry) => entry.name === name);
+  const nameTaken = new UserFacingError(`That folder already has a file named ${name}.`);
+  // iOS reports a clash only in the phone's language, so the name is looked up first.
+  if (findNamesake()) throw nameTaken;
   try {
-    await source.copy(folder);
-    if (!added().some(({ size }) => size === source.size))
-      throw new Error("The copy is incomplete.");
+    await copyToFolder(new File(uri), folder);
   } catch (error) {
-    if (/already exists|Code=516/.test(getErrorMessage(error))) {
-      throw new UserFacingError(`That folder already has a file named ${name}.`);
-    }
-    // Another app may have added a file meanwhile, so only one with this name is deleted.
-    added()
-      .find((entry) => entry.name === name)
-      ?.delete();
+    // Android's text is fixed, and is the only sign where a provider hides names.
+    if (String(error).includes("Destination already exists")) throw nameTaken;
+    findNamesake()?.delete();
     throw error;
   }
 }
@@ -30,13 +25,7 @@ async function copyInto(folder: Directory, { uri, name }: OutgoingFile): Promise
 export const sharing: Sharing = {
   share: ({ uri, name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
   async pickFolder() {
-    try {
-      const folder = await Directory.pickDirectoryAsync();
-      return { save: (file) => copyInto(folder, file) };
-    } catch (error) {
-      // Both systems report a cancelled picker as an error, with different codes.
-      if (getErrorMessage(error).includes("cancelled by the user")) return null;
-      throw error;
-    }
+    const folder = await pickDirectory();
+    return folder && { save: (file) => saveTo(folder, file) };
   },
 };

@@ -1,5 +1,5 @@
 export interface OutgoingFile {
-  /** From `Volume.addressOf`. On a phone the receiver sees the name that the file has on disk. */
+  /** From `Volume.getUri`. On a phone the receiver sees the name that the file has on disk. */
   uri: string;
   name: string;
   mimeType: string;

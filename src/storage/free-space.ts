@@ -1,11 +1,13 @@
-import { getErrorMessage, UserFacingError } from "@/lib/errors";
+import { UserFacingError } from "@/lib/errors";
 import { formatBytes } from "@/lib/format";
 import type { Disk } from "@/platform/disk.types";
+import { LIMITS } from "@/registry/limits";
 
 /** Free space is only advice, and the records and their spare copy need room too. */
 const MARGIN_BYTES = 8 * 2 ** 20;
 
-// No library has a code for a full disk. These are the texts of SQLite, POSIX, Cocoa and browsers.
+// No library has a code for a full disk. These are the texts of SQLite, POSIX and browsers, and the
+// Cocoa codes that AsyncStorage passes on.
 const FULL_DISK = /disk is full|SQLITE_FULL|ENOSPC|No space left|Code=(640|28)\b|quota/i;
 
 const spaceAdvice = new WeakMap<Disk, string>();
@@ -41,9 +43,11 @@ export async function mapDiskFullError<Result>(
     return await write();
   } catch (error) {
     if (error instanceof UserFacingError) throw error;
-    const text = `${error instanceof Error ? error.name : ""} ${getErrorMessage(error)}`;
-    // iOS translates its message, so the free space is asked as well.
-    const isFull = FULL_DISK.test(text) || ((await disk.freeBytes()) ?? Infinity) < MARGIN_BYTES;
+    // For files, iOS gives only a text in the phone's language, and may have removed the part that
+    // it wrote. So a failure counts as well when one more file might not fit.
+    const isFull =
+      FULL_DISK.test(String(error)) ||
+      ((await disk.freeBytes()) ?? Infinity) < MARGIN_BYTES + LIMITS.fileBytes;
     throw isFull ? new DiskFullError(disk) : error;
   }
 }

@@ -1,68 +1,110 @@
+import type { Household } from "@/format/current";
 import { logError } from "@/lib/errors";
 import type { PickedFile } from "@/platform/disk.types";
-import { findFileProblems, writeBackup, type BackupFile } from "@/services/backup/create-backup";
-import { inspectBackup, type InspectedBackup } from "@/services/backup/inspect-backup";
-import type { FileProblem, Job } from "@/services/backup/job";
-import { stageBackup, type StagedBackup } from "@/services/backup/stage-backup";
-import type { Snapshot } from "@/storage/snapshot";
+import {
+  removeBackupFile,
+  withOutgoingFile,
+  type BackupFile,
+} from "@/services/backup/create-backup";
+import { mapDiskFullError } from "@/storage/free-space";
 
-import { requireSnapshot, type StoreDeps } from "./state";
+import { createArchive, recordBackup, type ArchivePrompts } from "./backup-archive";
+import { createAutomaticBackup, type AutomaticBackupActions } from "./backup-automatic";
+import { restoreBackup, type RestorePrompts } from "./backup-restore";
+import type { StoreDeps } from "./state";
 
-export interface CreatedBackup extends BackupFile {
-  /** The data that it holds. */
-  of: Pick<Snapshot, "folder" | "revision">;
+/** A receiver may go on reading a shared file after the share sheet has closed. */
+const SHARED_FILE_KEPT_MS = 10 * 60_000;
+
+export type HandOverAnswer = "kept" | "not kept" | "share" | "folder";
+
+export interface BackupPrompts extends ArchivePrompts {
+  /** The share sheet does not say whether the file was kept, so the owner is asked. */
+  askIfKept(backup: BackupFile, canSaveToFolder: boolean): Promise<HandOverAnswer>;
+  showHandOverError(error: unknown): Promise<void>;
 }
 
 export interface BackupActions {
-  checkFiles(job: Job): Promise<FileProblem[]>;
-  create(leftOut: readonly FileProblem[], job: Job): Promise<CreatedBackup>;
-  /** Call it only once the owner is known to have the file. */
-  markSaved(backup: Pick<CreatedBackup, "of" | "createdAt">): Promise<void>;
+  /** Makes a backup and hands it over. Gives whether the owner has it. */
+  create(prompts: BackupPrompts): Promise<boolean>;
+  /** Lets the owner pick a backup, and gives the restored data. Null if none was picked. */
+  pickAndRestore(prompts: RestorePrompts): Promise<Household | null>;
+  restore(picked: PickedFile, prompts: RestorePrompts): Promise<Household>;
+  automatic: AutomaticBackupActions;
+  /** Upkeep, to be called a few times a minute. Never rejects. */
+  tick(): Promise<void>;
   dismissNotice(): Promise<void>;
-  inspect(picked: PickedFile, job: Job): Promise<InspectedBackup>;
-  stage(backup: InspectedBackup, job: Job): Promise<StagedBackup>;
-  /** Replaces the data in one commit. */
-  applyRestore(backup: InspectedBackup, staged: StagedBackup): Promise<void>;
-  /** Deletes the archive's copy, and its staged files unless they were swapped in. Never rejects. */
-  release(backup: InspectedBackup): Promise<void>;
+  dismissCopySuggestion(): Promise<void>;
 }
 
 export function createBackupActions(deps: StoreDeps): BackupActions {
-  const { device, repository, deviceState, state, fileQueue } = deps;
+  const { device, deviceState, state, fileQueue } = deps;
+  const { sharing, disk, clock, pickers } = device;
+  const automatic = createAutomaticBackup(deps);
+  let shared: { path: string; at: number } | null = null;
 
-  const markSaved: BackupActions["markSaved"] = ({ of, createdAt }) => {
-    const { local, snapshot } = state.getState();
-    const earlier = local.lastBackups.filter(({ folder }) =>
-      snapshot?.earlier.some((set) => set.folder === folder),
-    );
-    return deviceState.update({ lastBackups: [{ ...of, at: createdAt }, ...earlier] });
-  };
+  async function removeSharedFile(): Promise<void> {
+    const path = shared?.path;
+    shared = null;
+    if (path) await removeBackupFile(device, path);
+  }
+
+  /** Gives false if the owner picks no folder. */
+  async function saveToFolder(backup: BackupFile, prompts: BackupPrompts): Promise<boolean> {
+    const folder = await sharing.pickFolder?.();
+    if (!folder) return false;
+    const save = (): Promise<void> => withOutgoingFile(device, backup, folder.save);
+    await prompts.withProgress("Saving the backup", () => mapDiskFullError(disk, save), false);
+    return true;
+  }
+
+  async function handOver(backup: BackupFile, prompts: BackupPrompts): Promise<HandOverAnswer> {
+    let answer: HandOverAnswer = "share";
+    while (answer === "share" || answer === "folder") {
+      try {
+        if (answer === "share") await withOutgoingFile(device, backup, sharing.share);
+        else if (await saveToFolder(backup, prompts)) break;
+      } catch (error) {
+        await prompts.showHandOverError(error);
+      }
+      answer = await prompts.askIfKept(backup, sharing.pickFolder !== null);
+    }
+    return answer;
+  }
+
+  async function restore(picked: PickedFile, prompts: RestorePrompts): Promise<Household> {
+    await removeSharedFile();
+    return restoreBackup(deps, picked, prompts);
+  }
 
   return {
-    markSaved,
-    dismissNotice: () => deviceState.update({ backupNoticeDismissedOn: state.getState().today }),
-    checkFiles: (job) => findFileProblems(device, requireSnapshot(state.getState()).household, job),
-    create: (leftOut, job) =>
-      fileQueue(async () => {
-        const { household, folder, revision } = requireSnapshot(state.getState());
-        return {
-          ...(await writeBackup(device, household, leftOut, job)),
-          of: { folder, revision },
-        };
-      }),
-    inspect: (picked, job) =>
-      fileQueue(() => inspectBackup(device, picked, repository.newFolder(), job)),
-    stage: (backup, job) => fileQueue(() => stageBackup(device, backup, job)),
-    async applyRestore({ folder, manifest: { createdAt } }, { household, problems }) {
-      const revision = device.newId();
-      await repository.restore({ folder, household, revision, changedAt: createdAt });
-      // A damaged archive is no safety net, so it does not count as this data's backup.
-      if (problems.length === 0) await markSaved({ of: { folder, revision }, createdAt });
+    automatic,
+    restore,
+    async create(prompts) {
+      // This also waits for the launch to empty the cache.
+      await fileQueue(removeSharedFile);
+      const backup = await createArchive(deps, prompts);
+      const answer = await handOver(backup, prompts);
+      if (answer === "kept") shared = { path: backup.path, at: clock.now() };
+      else await removeBackupFile(device, backup.path);
+      if (answer === "not kept") return false;
+      await recordBackup(deps, backup.record);
+      await deviceState.update({ copyElsewhereOn: state.getState().today });
+      return true;
     },
-    release: ({ folder, copyPath }) =>
-      fileQueue(async () => {
-        await device.disk.cache.remove(copyPath);
-        await repository.abandon([folder]);
-      }).catch((error: unknown) => logError("Clearing up after a restore", error)),
+    async pickAndRestore(prompts) {
+      const picked = await pickers.pickAnyFile();
+      if (!picked) return null;
+      // On iOS the picker leaves its own copy of the archive in the cache.
+      return restore(picked, prompts).finally(() =>
+        pickers.clearCopies().catch((error: unknown) => logError("Deleting a copy", error)),
+      );
+    },
+    async tick() {
+      if (shared && clock.now() - shared.at >= SHARED_FILE_KEPT_MS) await removeSharedFile();
+      await automatic.runIfIdle();
+    },
+    dismissNotice: () => deviceState.update({ backupNoticeDismissedOn: state.getState().today }),
+    dismissCopySuggestion: () => deviceState.update({ copyElsewhereOn: state.getState().today }),
   };
 }

@@ -1,21 +1,68 @@
+import { isBackupDue, isCopyElsewhereDue } from "@/domain/backup-due";
+import { wallTimeAt } from "@/domain/wall-clock";
+import type { FolderBackup } from "@/storage/device-fields/backup";
 import type { DeviceState } from "@/storage/device-state";
 
-import type { StoreState } from "./state";
+import { selectHousehold, type StoreState } from "./state";
 
+export type AutomaticBackupFailure =
+  { cause: "missing" | "denied" } | { cause: "failed"; message: string };
+
+/** What the automatic backup is doing. */
 export interface BackupProgress {
-  /** Whether a backup that the owner started is under way. */
   isRunning: boolean;
+  failure: AutomaticBackupFailure | null;
 }
 
-export const INITIAL_BACKUP_PROGRESS: BackupProgress = { isRunning: false };
+export const INITIAL_BACKUP_PROGRESS: BackupProgress = { isRunning: false, failure: null };
 
-export function selectLastBackup({
-  local,
-  snapshot,
-}: StoreState): DeviceState["lastBackups"][number] | undefined {
+export type LastBackup = DeviceState["lastBackups"][number];
+
+/** The last backup of the present data, made by hand or automatically. */
+export function selectLastBackup({ local, snapshot }: StoreState): LastBackup | undefined {
   return local.lastBackups.find(({ folder }) => folder === snapshot?.folder);
 }
 
 export function selectIsBackupCurrent(state: StoreState): boolean {
   return selectLastBackup(state)?.revision === state.snapshot?.revision;
+}
+
+/** The newest automatic backup that has read back. */
+export function selectLastFolderBackup({ local }: StoreState): FolderBackup | undefined {
+  return local.backupFolder?.files.find(({ address }) => address !== null);
+}
+
+/** Data without a vehicle is never backed up automatically, so it cannot push out good copies. */
+export function selectNeedsFolderBackup(state: StoreState): boolean {
+  return (
+    selectHousehold(state).vehicles.length > 0 &&
+    selectLastFolderBackup(state)?.revision !== state.snapshot?.revision
+  );
+}
+
+export type AutomaticStatus = "running" | "stopped" | "empty" | "due" | "incomplete" | "current";
+
+export function selectAutomaticStatus(state: StoreState): AutomaticStatus {
+  if (state.backup.isRunning) return "running";
+  if (state.backup.failure) return "stopped";
+  if (selectHousehold(state).vehicles.length === 0) return "empty";
+  if (selectNeedsFolderBackup(state)) return "due";
+  return selectLastFolderBackup(state)?.leftOut ? "incomplete" : "current";
+}
+
+/** Whether to ask for a backup by hand. */
+export function selectIsBackupDue(state: StoreState): boolean {
+  if (state.local.backupFolder) return false;
+  const at = selectLastBackup(state)?.at;
+  const lastBackup = at
+    ? { day: wallTimeAt(Date.parse(at), state.zone).day, isCurrent: selectIsBackupCurrent(state) }
+    : null;
+  const dismissedOn = state.local.backupNoticeDismissedOn;
+  return isBackupDue(selectHousehold(state), { lastBackup, dismissedOn }, state.today);
+}
+
+export function selectIsCopyElsewhereDue(state: StoreState): boolean {
+  const { backupFolder, copyElsewhereOn } = state.local;
+  if (!backupFolder || selectHousehold(state).vehicles.length === 0) return false;
+  return isCopyElsewhereDue(copyElsewhereOn, state.today);
 }

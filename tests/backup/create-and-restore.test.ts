@@ -1,6 +1,6 @@
 import { CancelledError } from "@/services/backup/job";
 import { selectIsBackupCurrent, selectLastBackup } from "@/store/backup-status";
-import { backUp, JOB, restore } from "@tests/support/backups";
+import { agreeingPrompts, backUp, restore } from "@tests/support/backups";
 import { createRandom } from "@tests/support/random";
 import { pdfBytes } from "@tests/support/samples";
 import {
@@ -36,7 +36,8 @@ function cancellingJob({ device }) {
 describe("creating", () => {
   test("an independent reader finds the manifest and every file", async () => {
     const store = await phoneWith("AB123CD", LARGE_PDF);
-    const files = await unzip(await backUp(store));
+    await store.backups.create(agreeingPrompts());
+    const files = await unzip(store.device.disk.contents.get(store.device.shared[0].uri));
     const manifest = JSON.parse(files["manifest.json"].toString());
     expect(storedPaths(store, "cache/")).toEqual([
       expect.stringMatching(/\/vehicle-deadlines-2027-01-06-1100\.zip$/),
@@ -70,7 +71,9 @@ describe("creating", () => {
       const [photo, pdf] = storedPaths(store, "documents/data");
       contents.delete(photo);
       contents.get(pdf)[10] ^= 1;
-      expect(await store.backups.checkFiles(JOB)).toMatchObject([
+      const acceptProblems = jest.fn(async (_problems) => true);
+      await store.backups.create({ ...agreeingPrompts(), acceptProblems });
+      expect(acceptProblems.mock.calls[0][0]).toMatchObject([
         { label: "Photo of AB123CD", cause: "missing" },
         { label: "policy.pdf (Insurance · AB123CD)", cause: "damaged" },
       ]);
@@ -85,9 +88,7 @@ describe("creating", () => {
 
   test("cancelling leaves no partial file", async () => {
     const store = await phoneWith("AB123CD", LARGE_PDF);
-    await expect(store.backups.create([], cancellingJob(store))).rejects.toBeInstanceOf(
-      CancelledError,
-    );
+    await expect(backUp(store, cancellingJob(store))).rejects.toBeInstanceOf(CancelledError);
     expect(storedPaths(store, "cache/")).toEqual([]);
   });
 

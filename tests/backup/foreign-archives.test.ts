@@ -74,15 +74,12 @@ const PROBLEMS = {
   },
 };
 
-test.each(casesThat("offers to restore the rest"))(
-  "$file restores but for one file",
-  async ({ file }) => {
-    const store = await launchStore();
-    expect(await restore(store, fixture(file))).toEqual([PROBLEMS[file]]);
-    expect(household(store).attachments).toHaveLength(2);
-    expect(storedPaths(store, "documents/data")).toHaveLength(3);
-  },
-);
+test.each(Object.keys(PROBLEMS))("%s restores but for one file", async (file) => {
+  const store = await launchStore();
+  expect(await restore(store, fixture(file))).toEqual([PROBLEMS[file]]);
+  expect(household(store).attachments).toHaveLength(2);
+  expect(storedPaths(store, "documents/data")).toHaveLength(3);
+});
 
 const CAUSES = {
   "holiday.zip": "has no manifest.json",
@@ -94,6 +91,8 @@ const CAUSES = {
   "orphan-deadline.zip": "belongs to no vehicle",
   "duplicate-plate.zip": "share the plate AB123CD",
   "impossible-date.zip": "dueDate: Not a real date",
+  "zip-in-a-zip.zip": "Unpack it once",
+  "many-empty-rows.zip": "mistake in",
   "path-outside.zip": "outside the archive",
 };
 

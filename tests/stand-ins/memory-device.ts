@@ -5,12 +5,14 @@ import { nextId } from "@tests/support/ids";
 import { NOW } from "@tests/support/now";
 
 import { createMemoryDisk, type BeforeWrite, type MemoryDisk } from "./memory-disk";
+import { createMemoryFolders, type MemoryFolders } from "./memory-folders";
 import { createMemoryMedia } from "./memory-media";
 import { createMemoryScheduler, type MemoryScheduler } from "./memory-scheduler";
 import { createMemorySharing } from "./memory-sharing";
 
 export interface MemoryDevice extends Device {
   disk: MemoryDisk;
+  backupFolders: MemoryFolders;
   notifications: MemoryScheduler;
   values: Map<string, string>;
   time: { now: number; zone: string };
@@ -22,12 +24,16 @@ export interface MemoryDevice extends Device {
 
 /** A phone in memory. Given an earlier one, it starts with a copy of that one's storage. */
 export function createMemoryDevice(earlier?: MemoryDevice): MemoryDevice {
+  const disk = createMemoryDisk(
+    (step) => device.beforeWrite(step),
+    new Map(earlier?.disk.contents),
+  );
   const device: MemoryDevice = {
     appVersion: "1.0.0",
     newId: nextId,
     time: { now: Date.parse(NOW), zone: "Europe/Rome", ...earlier?.time },
     clock: { now: () => device.time.now, zone: () => device.time.zone, pause: async () => {} },
-    locale: { region: null, currency: null, ...earlier?.locale },
+    locale: { region: null, currency: null, uses24HourClock: true, ...earlier?.locale },
     getLocale: () => device.locale,
     beforeWrite() {},
     values: new Map(earlier?.values),
@@ -39,7 +45,8 @@ export function createMemoryDevice(earlier?: MemoryDevice): MemoryDevice {
       },
     },
     otherTabs: null,
-    disk: createMemoryDisk((step) => device.beforeWrite(step), new Map(earlier?.disk.contents)),
+    disk,
+    backupFolders: createMemoryFolders(disk.folder),
     notifications: createMemoryScheduler(earlier?.notifications),
     ...createMemoryMedia(() => device),
     ...createMemorySharing(),

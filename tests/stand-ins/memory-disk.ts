@@ -9,6 +9,8 @@ export interface MemoryDisk extends Disk {
   /** Every file by its address: "documents/…", "cache/…", or "outside/…" for picked ones. */
   contents: Map<string, Buffer>;
   free: number | null;
+  /** The folder of automatic backups, whose addresses are "folder/…". */
+  folder: Volume;
 }
 
 export function createMemoryDisk(beforeWrite: BeforeWrite, contents = new Map()): MemoryDisk {
@@ -79,6 +81,8 @@ export function createMemoryDisk(beforeWrite: BeforeWrite, contents = new Map())
     free: null,
     documents: volume("documents"),
     cache: volume("cache"),
+    folder: volume("folder"),
+    openPicked: async () => null,
     freeBytes: async () => disk.free,
   };
   return disk;

@@ -1,22 +1,43 @@
+import type { FileProblem, Job } from "@/services/backup/job";
+import type { BackupPrompts } from "@/store/backup-actions";
+import type { RestorePrompts } from "@/store/backup-restore";
+
 import { settle, type TestStore } from "./store";
 
-export const JOB = { signal: { aborted: false }, onProgress() {} };
+const JOB: Job = { signal: { aborted: false }, onProgress() {} };
 
-export async function backUp({ backups, device }: TestStore): Promise<Buffer> {
-  const { path } = await backups.create(await backups.checkFiles(JOB), JOB);
-  return device.disk.contents.get(`cache/${path}`);
+/** The answers of an owner who agrees to everything. */
+export const agreeingPrompts = (job = JOB): BackupPrompts & RestorePrompts => ({
+  withProgress: (_title, task) => task(job),
+  acceptProblems: async () => true,
+  confirmRestore: async () => true,
+  askIfKept: async () => "kept",
+  showHandOverError: (error) => Promise.reject(error),
+});
+
+/** Gives the archive, and leaves the backup status as it is. */
+export async function backUp({ backups, device }: TestStore, job = JOB): Promise<Buffer> {
+  let archive: Buffer;
+  await backups.create({
+    ...agreeingPrompts(job),
+    async askIfKept({ path }) {
+      archive = device.disk.contents.get(`cache/${path}`);
+      return "not kept";
+    },
+  });
+  return archive;
 }
 
 /** Restores whatever can be restored, and gives the files that could not. */
 export async function restore(store: TestStore, archive: Uint8Array, job = JOB) {
-  const { backups, device } = store;
-  const backup = await backups.inspect(device.pickedFile("backup.zip", archive), job);
+  let problems: readonly FileProblem[] = [];
   try {
-    const staged = await backups.stage(backup, job);
-    await backups.applyRestore(backup, staged);
-    return staged.problems;
+    await store.backups.restore(store.device.pickedFile("backup.zip", archive), {
+      ...agreeingPrompts(job),
+      acceptProblems: async (found) => Boolean((problems = found)),
+    });
+    return problems;
   } finally {
-    await backups.release(backup);
     await settle(store);
   }
 }

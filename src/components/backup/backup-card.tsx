@@ -9,7 +9,9 @@ import { formatInstant } from "@/domain/wall-clock";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
 import { selectIsBackupCurrent, selectLastBackup } from "@/store/backup-status";
 
+import { AutomaticBackupCard } from "./automatic-backup-card";
 import { startBackup } from "./backup-flow";
+import { LeftOutFiles } from "./left-out-files";
 import { RestoreButton } from "./restore-button";
 
 export function BackupCard(): ReactElement {
@@ -18,28 +20,32 @@ export function BackupCard(): ReactElement {
   const isCurrent = useStoreState(selectIsBackupCurrent);
   const zone = useStoreState((state) => state.zone);
   return (
-    <Card title="Backup" className="gap-3">
-      <DetailRow label="Last backup">{last ? formatInstant(last.at, zone) : "Never"}</DetailRow>
-      {last && (
-        <DetailRow label="Since then">
-          {isCurrent ? (
-            <Tag tone="success">Nothing changed</Tag>
-          ) : (
-            <Tag tone="warning">Your data changed</Tag>
-          )}
-        </DetailRow>
-      )}
-      <AppText>
-        Your data is kept out of the system’s cloud backup, so a backup file is the only way to a
-        new phone. Anyone who holds the file can read it.
-      </AppText>
-      <Button
-        label="Create backup"
-        icon={Archive}
-        variant="primary"
-        onPress={() => startBackup(store)}
-      />
-      <RestoreButton />
-    </Card>
+    <>
+      <Card title="Backup" className="gap-3">
+        <DetailRow label="Last backup">{last ? formatInstant(last.at, zone) : "Never"}</DetailRow>
+        {last?.leftOut && <LeftOutFiles {...last.leftOut} />}
+        {last && !(isCurrent && last.leftOut) && (
+          <DetailRow label="Since then">
+            {isCurrent ? (
+              <Tag tone="success">Nothing changed</Tag>
+            ) : (
+              <Tag tone="warning">Your data changed</Tag>
+            )}
+          </DetailRow>
+        )}
+        <AppText>
+          Your data is kept out of the system’s cloud backup, so a backup file is the only way to a
+          new phone. Anyone who holds the file can read it.
+        </AppText>
+        <Button
+          label="Create backup"
+          icon={Archive}
+          variant="primary"
+          onPress={() => startBackup(store)}
+        />
+        <RestoreButton />
+      </Card>
+      <AutomaticBackupCard />
+    </>
   );
 }

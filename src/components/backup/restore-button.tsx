@@ -1,9 +1,10 @@
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement } from "react";
 
 import { ReminderSummary } from "@/components/reminders/reminder-summary";
-import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { Callout } from "@/components/ui/callout";
 import { confirm, showAlert, showDialog } from "@/components/ui/dialog";
 import { withProgress } from "@/components/ui/progress-dialog";
 import { formatRecordCounts } from "@/domain/household";
@@ -11,52 +12,42 @@ import type { Household } from "@/format/current";
 import { useAppStore } from "@/hooks/use-store";
 import { getErrorMessage } from "@/lib/errors";
 import { pluralize } from "@/lib/format";
-import type { InspectedBackup } from "@/services/backup/inspect-backup";
 import { CancelledError, InvalidBackupError } from "@/services/backup/job";
-import type { AppStore } from "@/store/create-store";
+import type { RestorePrompts } from "@/store/backup-restore";
 
 import { acceptProblems } from "./file-problems";
 import { RestoreSummary } from "./restore-summary";
 
-/** Gives the restored data, or null if the owner backs out. */
-async function confirmAndRestore(
-  { backups, state }: AppStore,
-  backup: InspectedBackup,
-): Promise<Household | null> {
-  const { snapshot, recovery, zone } = state.getState();
-  const present = snapshot ?? recovery?.spare ?? null;
-  const replaces = present !== null && present.household.vehicles.length > 0;
-  const confirmed = await confirm({
-    title: "Restore this backup?",
-    body: <RestoreSummary manifest={backup.manifest} present={present} zone={zone} />,
-    confirmLabel: replaces ? "Replace my data" : "Restore",
-    variant: replaces ? "danger" : "primary",
-  });
-  if (!confirmed) return null;
-  const staged = await withProgress("Unpacking the backup", (job) => backups.stage(backup, job));
-  if (!(await acceptProblems(staged.problems, "Restore without them"))) return null;
-  await withProgress("Restoring", () => backups.applyRestore(backup, staged), false);
-  return staged.household;
-}
+const PROMPTS: RestorePrompts = {
+  withProgress,
+  acceptProblems: (problems) => acceptProblems(problems, "Restore without them"),
+  confirmRestore(preview) {
+    const replaces = (preview.present?.household.vehicles.length ?? 0) > 0;
+    return confirm({
+      title: "Restore this backup?",
+      body: <RestoreSummary preview={preview} />,
+      confirmLabel: replaces ? "Replace my data" : "Restore",
+      variant: replaces ? "danger" : "primary",
+    });
+  },
+};
 
-async function restore(store: AppStore): Promise<void> {
-  const { backups, device, reminders } = store;
-  const picked = await device.pickers.pickAnyFile();
-  if (!picked) return;
-  const backup = await withProgress("Reading the backup", (job) => backups.inspect(picked, job));
-  const restored = await confirmAndRestore(store, backup).finally(
-    () => void backups.release(backup),
-  );
-  if (!restored) return;
-
-  // The result counts the reminders, so it waits for them, but not for an answer to the prompt.
-  await withProgress("Restoring", reminders.settled, false);
-  void reminders.askOnce();
+async function showRestored(household: Household): Promise<void> {
+  const { vehicles, deadlines, attachments, documents } = household;
+  const records = formatRecordCounts(vehicles.length, deadlines.length);
+  const files = [
+    pluralize(attachments.length, "attachment"),
+    ...(documents.length > 0 ? [pluralize(documents.length, "document")] : []),
+  ];
   await showDialog({
     title: "Backup restored",
     body: (
       <>
-        <AppText>{`${formatRecordCounts(restored.vehicles.length, restored.deadlines.length)}, with ${pluralize(restored.attachments.length, "attachment")}.`}</AppText>
+        <Callout
+          tone="success"
+          icon={CircleCheck}
+          title={`${records}, with ${files.join(" and ")}.`}
+        />
         <ReminderSummary />
       </>
     ),
@@ -64,22 +55,27 @@ async function restore(store: AppStore): Promise<void> {
   });
 }
 
-async function explainFailure(error: unknown): Promise<void> {
-  if (error instanceof CancelledError) return;
-  const title = error instanceof InvalidBackupError ? "Not a valid backup" : "Nothing was restored";
-  await showAlert(
-    title,
-    `${getErrorMessage(error).replace(/\.?$/, ".")} Your data has not changed.`,
-  );
+async function showFailure(error: unknown): Promise<null> {
+  if (!(error instanceof CancelledError)) {
+    await showAlert(
+      error instanceof InvalidBackupError ? "Not a valid backup" : "Nothing was restored",
+      `${getErrorMessage(error).replace(/\.?$/, ".")} Your data has not changed.`,
+    );
+  }
+  return null;
 }
 
 export function RestoreButton(): ReactElement {
-  const store = useAppStore();
-  return (
-    <Button
-      label="Restore backup"
-      icon={ArchiveRestore}
-      onPress={() => restore(store).catch(explainFailure)}
-    />
-  );
+  const { backups, reminders } = useAppStore();
+
+  async function restore(): Promise<void> {
+    const restored = await backups.pickAndRestore(PROMPTS).catch(showFailure);
+    if (!restored) return;
+    // The result counts the reminders, so it waits for them, but not for an answer to the prompt.
+    await withProgress("Restoring", reminders.settled, false);
+    void reminders.askOnce();
+    await showRestored(restored);
+  }
+
+  return <Button label="Restore backup" icon={ArchiveRestore} onPress={restore} />;
 }

@@ -6,14 +6,17 @@ import { Callout } from "@/components/ui/callout";
 import { EMPTY_HOUSEHOLD } from "@/domain/household";
 import { formatInstant } from "@/domain/wall-clock";
 import type { Household } from "@/format/current";
+import { useStoreState } from "@/hooks/use-store";
 import { formatCount } from "@/lib/format";
-import type { Manifest } from "@/services/backup/manifest";
-import type { Snapshot } from "@/storage/snapshot";
+import type { RestorePreview } from "@/store/backup-restore";
+
+import { LeftOutFiles } from "./left-out-files";
 
 const COUNTS: [label: string, count: (household: Household) => number][] = [
   ["Vehicles", ({ vehicles }) => vehicles.length],
   ["Deadlines", ({ deadlines }) => deadlines.length],
   ["Attachments", ({ attachments }) => attachments.length],
+  ["Documents", ({ documents }) => documents.length],
   ["Photos", ({ vehicles }) => vehicles.filter(({ photoPath }) => photoPath !== null).length],
 ];
 
@@ -48,14 +51,9 @@ function Comparison({ backup, present }: { backup: Household; present: Household
   );
 }
 
-interface RestoreSummaryProps {
-  manifest: Manifest;
-  /** On the recovery screen, the spare copy if there is one. */
-  present: Snapshot | null;
-  zone: string;
-}
-
-export function RestoreSummary({ manifest, present, zone }: RestoreSummaryProps): ReactElement {
+export function RestoreSummary({ preview }: { preview: RestorePreview }): ReactElement {
+  const { manifest, present, hasNewerChanges, isFromNewerApp } = preview;
+  const zone = useStoreState((state) => state.zone);
   const { vehicles } = present?.household ?? EMPTY_HOUSEHOLD;
   const inBackup = new Set(manifest.household.vehicles.map(({ plate }) => plate));
   const going = vehicles.map(({ plate }) => plate).filter((plate) => !inBackup.has(plate));
@@ -63,9 +61,26 @@ export function RestoreSummary({ manifest, present, zone }: RestoreSummaryProps)
     <>
       <AppText>{`Created ${formatInstant(manifest.createdAt, zone)}.`}</AppText>
       <Comparison backup={manifest.household} present={present?.household ?? EMPTY_HOUSEHOLD} />
+      {manifest.leftOut.length > 0 && (
+        <LeftOutFiles count={manifest.leftOut.length} labels={manifest.leftOut} />
+      )}
+      {isFromNewerApp && (
+        <Callout
+          tone="warning"
+          title="It was made by a newer version of the app"
+          detail="Some details may be left out. To keep them all, update the app first."
+        />
+      )}
       {present && vehicles.length > 0 && (
         <>
-          {Date.parse(present.changedAt) > Date.parse(manifest.createdAt) && (
+          {hasNewerChanges === "unknown" && (
+            <Callout
+              tone="warning"
+              title="This device may have newer changes"
+              detail={`The backup is dated in the future, so a clock was wrong. The last change here was on ${formatInstant(present.changedAt, zone)}.`}
+            />
+          )}
+          {hasNewerChanges === true && (
             <Callout
               tone="warning"
               title="This device has newer changes"

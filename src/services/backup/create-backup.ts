@@ -5,9 +5,18 @@ import type { Household, StoredFile } from "@/format/current";
 import { logError } from "@/lib/errors";
 import type { ReadableBytes, Volume } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
-import { CACHE_FOLDERS, computeCrc32, totalSize, withSink, withSource } from "@/storage/file-store";
+import type { OutgoingFile } from "@/platform/sharing.types";
+import {
+  CACHE_FOLDERS,
+  computeCrc32,
+  totalSize,
+  withFileUri,
+  withSink,
+  withSource,
+} from "@/storage/file-store";
 import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 
+import { mapInBatches, splitIntoBatches } from "./batches";
 import {
   CancelledError,
   trackProgress,
@@ -17,7 +26,7 @@ import {
 } from "./job";
 import { FORMAT_VERSION, MANIFEST_FILE } from "./manifest";
 import { openArchive } from "./open-archive";
-import { createZipWriter } from "./zip-writer";
+import { createZipWriter, type ZipWriter } from "./zip-writer";
 
 async function checkFile(
   documents: Volume,
@@ -48,30 +57,43 @@ export async function findFileProblems(
   const bytes = totalSize(household.files);
   await requireFreeSpace(disk, bytes);
   const advance = trackProgress(clock, job, bytes);
-  const labels = new Map(getFileRefs(household).map(({ path, label }) => [path, label]));
-  const problems: FileProblem[] = [];
-  for (const file of household.files) {
-    const cause = await checkFile(disk.documents, file, advance);
-    if (cause) problems.push({ path: file.path, label: labels.get(file.path) ?? file.path, cause });
-    await advance(file.size);
-  }
-  return problems;
+  const causes = new Map(
+    await mapInBatches(household.files, async (file) => {
+      const cause = await checkFile(disk.documents, file, advance);
+      await advance(file.size);
+      return [file.path, cause] as const;
+    }),
+  );
+  return getFileRefs(household).flatMap(({ path, label }) => {
+    const cause = causes.get(path);
+    return cause ? [{ path, label, cause }] : [];
+  });
 }
 
 export interface BackupFile {
-  /** In the cache. */
+  /** In the cache, alone in a folder. */
   path: string;
   name: string;
   size: number;
   createdAt: string;
 }
 
-function sourceOfText(text: string): ReadableBytes {
-  const bytes = new TextEncoder().encode(text);
-  return {
-    size: bytes.length,
-    read: async (offset, length) => bytes.subarray(offset, offset + length),
-  };
+export function removeBackupFile({ disk }: Device, path: string): Promise<void> {
+  return disk.cache
+    .remove(path.slice(0, path.lastIndexOf("/")))
+    .catch((error: unknown) => logError("Deleting a backup's temporary file", error));
+}
+
+export function withOutgoingFile<Result>(
+  { disk }: Device,
+  { path, name }: BackupFile,
+  task: (file: OutgoingFile) => Promise<Result>,
+): Promise<Result> {
+  return withFileUri(disk.cache, path, (uri) => task({ uri, name, mimeType: "application/zip" }));
+}
+
+function sourceOfBytes(bytes: Uint8Array, size = bytes.length): ReadableBytes {
+  return { size, read: async (offset, length) => bytes.subarray(offset, offset + length) };
 }
 
 async function checkWritten(
@@ -87,42 +109,76 @@ async function checkWritten(
   if (!isWhole) throw new Error("The backup did not read back as it was written.");
 }
 
-/** Streams the archive into the cache, without the files in `leftOut`. A failure leaves no file. */
-export async function writeBackup(
-  { disk, clock, appVersion, newId }: Device,
+/** A stored file under its name in the archive. */
+type ArchiveCopy = StoredFile & { storedPath: string };
+
+/** The records with the archive's paths. A file that several records share goes in once. */
+function planArchive(
   household: Household,
   leftOut: readonly FileProblem[],
-  job: Job,
-): Promise<BackupFile> {
+): { archived: Household; copies: ArchiveCopy[] } {
   const usable = new Map(household.files.map((file) => [file.path, file]));
   for (const { path } of leftOut) usable.delete(path);
-  const copies = getFileRefs(household).flatMap(({ key, path }) => {
+  const renamed = new Map<string, StoredFile>();
+  const places = new Map<string, StoredFile>();
+  for (const { key, path } of getFileRefs(household)) {
     const file = usable.get(path);
-    return file
-      ? [{ key, from: path, to: { ...file, path: `${key}.${getFileExtension(path)}` } }]
-      : [];
-  });
-  const now = new Date(clock.now());
-  const createdAt = now.toISOString();
-  const archived = relocateFiles(household, new Map(copies.map(({ key, to }) => [key, to])));
-  const manifest = { formatVersion: FORMAT_VERSION, createdAt, appVersion, ...archived };
+    if (!file) continue;
+    const place = renamed.get(path) ?? { ...file, path: `${key}.${getFileExtension(path)}` };
+    renamed.set(path, place);
+    places.set(key, place);
+  }
+  return {
+    archived: { ...relocateFiles(household, places), files: [...renamed.values()] },
+    copies: [...renamed].map(([storedPath, file]) => ({ ...file, storedPath })),
+  };
+}
 
-  const { day, time } = wallTimeAt(now.getTime(), clock.zone());
-  const name = `vehicle-deadlines-${day}-${time.replace(":", "")}.zip`;
-  // A receiver may still be reading an earlier archive of the same minute.
+async function addFiles(zip: ZipWriter, documents: Volume, copies: ArchiveCopy[]): Promise<void> {
+  for (const batch of splitIntoBatches(copies)) {
+    // Small files are read side by side, and a large one is streamed.
+    const contents = await mapInBatches(batch.length > 1 ? batch : [], ({ storedPath, size }) =>
+      withSource(documents, storedPath, ({ read }) => read(0, size)),
+    );
+    for (const [index, { storedPath, path, size, crc32 }] of batch.entries()) {
+      const bytes = contents[index];
+      await (bytes
+        ? zip.add(path, crc32, sourceOfBytes(bytes, size))
+        : withSource(documents, storedPath, ({ read }) => zip.add(path, crc32, { size, read })));
+    }
+  }
+}
+
+/** Streams the archive into the cache, without the files in `leftOut`. A failure leaves no file. */
+export async function writeBackup(
+  device: Device,
+  household: Household,
+  { leftOut, nameSuffix = "" }: { leftOut: readonly FileProblem[]; nameSuffix?: string },
+  job: Job,
+): Promise<BackupFile> {
+  const { disk, clock, appVersion, newId } = device;
+  const { archived, copies } = planArchive(household, leftOut);
+  const now = clock.now();
+  const createdAt = new Date(now).toISOString();
+  const manifest = {
+    formatVersion: FORMAT_VERSION,
+    createdAt,
+    appVersion,
+    ...archived,
+    leftOut: leftOut.map(({ label }) => label),
+  };
+
+  const { day, time } = wallTimeAt(now, clock.zone());
+  const name = `vehicle-deadlines-${day}-${time.replace(":", "")}${nameSuffix}.zip`;
   const path = `${CACHE_FOLDERS.outgoing}/${newId()}/${name}`;
-  const advance = trackProgress(clock, job, totalSize(archived.files));
+  const advance = trackProgress(clock, job, totalSize(copies));
   try {
     return await mapDiskFullError(disk, async () => {
       const size = await withSink(disk.cache, path, async (sink) => {
         const zip = createZipWriter(sink, now, advance);
-        const text = sourceOfText(JSON.stringify(manifest));
+        const text = sourceOfBytes(new TextEncoder().encode(JSON.stringify(manifest)));
         await zip.add(MANIFEST_FILE, await computeCrc32(text, advance), text);
-        for (const { from, to } of copies) {
-          await withSource(disk.documents, from, ({ read }) =>
-            zip.add(to.path, to.crc32, { size: to.size, read }),
-          );
-        }
+        await addFiles(zip, disk.documents, copies);
         return zip.finish();
       });
       const backup = { path, name, size, createdAt };
@@ -130,7 +186,7 @@ export async function writeBackup(
       return backup;
     });
   } catch (error) {
-    await disk.cache.remove(path);
+    await removeBackupFile(device, path);
     throw error;
   }
 }

@@ -2,11 +2,11 @@ import { getFileRefs, relocateFiles, type FileRef } from "@/domain/file-owners";
 import type { StoredFile } from "@/format/current";
 import { getRecordBytes } from "@/format/tables";
 import { formatBytes } from "@/lib/format";
-import type { PickedFile } from "@/platform/disk.types";
+import type { FileSource } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import { LIMITS } from "@/registry/limits";
-import { CACHE_FOLDERS, newFilePath, totalSize, withSource } from "@/storage/file-store";
-import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
+import { newFilePath, totalSize } from "@/storage/file-store";
+import { requireFreeSpace } from "@/storage/free-space";
 
 import { InvalidBackupError, trackProgress, type Job } from "./job";
 import type { Manifest } from "./manifest";
@@ -22,8 +22,7 @@ export interface ArchivedFile extends FileRef {
 
 /** A backup whose manifest has passed every check. */
 export interface InspectedBackup {
-  /** The archive's copy in the cache. */
-  copyPath: string;
+  source: FileSource;
   /** The data folder that it would be unpacked into. */
   folder: string;
   manifest: Manifest;
@@ -61,25 +60,14 @@ function checkRecordsFit(manifest: Manifest, files: ArchivedFile[], samplePath: 
 
 export async function inspectBackup(
   { disk, clock, newId }: Device,
-  picked: PickedFile,
+  source: FileSource,
   folder: string,
   job: Job,
 ): Promise<InspectedBackup> {
-  await requireFreeSpace(disk, picked.size ?? 0);
-  // Android cannot read a picked address in place.
-  const copyPath = `${CACHE_FOLDERS.incoming}/${newId()}`;
-  try {
-    await mapDiskFullError(disk, () => disk.cache.copyIn(picked.uri, copyPath));
-    const archive = await withSource(disk.cache, copyPath, (source) =>
-      openArchive(source, trackProgress(clock, job, 0)),
-    );
-    const files = listFiles(archive);
-    checkRecordsFit(archive.manifest, files, newFilePath(folder, newId(), "jpg"));
-    const bytes = totalSize(files.flatMap(({ entry }) => entry ?? []));
-    await requireFreeSpace(disk, bytes);
-    return { copyPath, folder, manifest: archive.manifest, files, bytes };
-  } catch (error) {
-    await disk.cache.remove(copyPath);
-    throw error;
-  }
+  const archive = await openArchive(source, trackProgress(clock, job, 0));
+  const files = listFiles(archive);
+  checkRecordsFit(archive.manifest, files, newFilePath(folder, newId(), "jpg"));
+  const bytes = totalSize([...new Set(files.flatMap(({ entry }) => entry ?? []))]);
+  await requireFreeSpace(disk, bytes);
+  return { source, folder, manifest: archive.manifest, files, bytes };
 }

@@ -12,6 +12,13 @@ export class CancelledError extends Error {}
 /** The message is the cause. The screen puts "Not a valid backup" over it. */
 export class InvalidBackupError extends UserFacingError {}
 
+/** Runs one named step of a backup or restore, as a progress dialog does. */
+export type WithProgress = <Result>(
+  title: string,
+  task: (job: Job) => Promise<Result>,
+  isCancellable?: boolean,
+) => Promise<Result>;
+
 /** A photo or attachment that a backup or restore has to go without. */
 export interface FileProblem {
   path: string;
@@ -19,7 +26,7 @@ export interface FileProblem {
   cause: "missing" | "damaged";
 }
 
-/** Counts bytes as done, lets the interface draw, and throws Cancelled once the owner cancels. */
+/** Counts bytes as done, lets the interface draw, and throws CancelledError once the owner cancels. */
 export type ReportProgress = (bytes?: number) => Promise<void>;
 
 export function trackProgress(clock: Clock, job: Job, totalBytes: number): ReportProgress {

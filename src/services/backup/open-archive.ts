@@ -19,7 +19,13 @@ export interface Archive {
 function findManifest(entries: readonly ZipEntry[]): ZipEntry {
   const found = entries.filter(({ name }) => `/${name}`.endsWith(`/${MANIFEST_FILE}`));
   const manifest = found.find(({ name }) => name === MANIFEST_FILE) ?? found[0];
-  if (!manifest) throw new InvalidBackupError(`The archive has no ${MANIFEST_FILE}.`);
+  if (!manifest) {
+    throw new InvalidBackupError(
+      entries.some(({ name }) => /\.zip$/i.test(name))
+        ? "The archive holds another zip. Unpack it once, and restore the zip that was inside."
+        : `The archive has no ${MANIFEST_FILE}.`,
+    );
+  }
   if (found.length > 1 && manifest.name !== MANIFEST_FILE) {
     throw new InvalidBackupError(
       "The archive holds several backups. Zip the one that you want by itself.",
@@ -56,7 +62,7 @@ async function readManifest(
       ? new InvalidBackupError(`Its ${MANIFEST_FILE} is damaged.`)
       : error;
   }
-  return parseManifest(bytes);
+  return parseManifest(bytes, advance);
 }
 
 export async function openArchive(source: FileSource, advance: ReportProgress): Promise<Archive> {
@@ -64,9 +70,13 @@ export async function openArchive(source: FileSource, advance: ReportProgress): 
   const manifestEntry = findManifest(entries);
   const root = manifestEntry.name.slice(0, -MANIFEST_FILE.length);
   // macOS decomposes accented letters in names.
-  const byName = new Map(entries.map((entry) => [entry.name.normalize(), entry]));
+  const byName = new Map(
+    entries
+      .filter(({ name }) => name.startsWith(root))
+      .map((entry) => [entry.name.slice(root.length).normalize(), entry]),
+  );
   return {
     manifest: await readManifest(source, manifestEntry, advance),
-    entryAt: (path) => byName.get(`${root}${path}`.normalize()),
+    entryAt: (path) => byName.get(path.normalize()),
   };
 }

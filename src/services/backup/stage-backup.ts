@@ -1,18 +1,19 @@
 import { buf as crc32 } from "crc-32";
 
 import { relocateFiles } from "@/domain/file-owners";
-import { detectFileExtension } from "@/domain/file-type";
+import { detectFileExtension, getFileExtension, SIGNATURE_BYTES } from "@/domain/file-type";
 import type { Household, StoredFile } from "@/format/current";
-import type { FileSink, FileSource } from "@/platform/disk.types";
+import type { FileSink } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
-import { FILE_TYPES } from "@/registry/file-types";
-import { newFilePath, withSink, withSource } from "@/storage/file-store";
+import { FILE_TYPES, type FileExtension } from "@/registry/file-types";
+import { newFilePath, withSink } from "@/storage/file-store";
 import { mapDiskFullError } from "@/storage/free-space";
 
+import { mapInBatches } from "./batches";
 import type { ArchivedFile, InspectedBackup } from "./inspect-backup";
 import { trackProgress, type FileProblem, type Job, type ReportProgress } from "./job";
 import type { ZipEntry } from "./zip-directory";
-import { DamagedEntryError, openZipEntry } from "./zip-entry";
+import { DamagedEntryError, openZipEntry, type NextChunk } from "./zip-entry";
 
 export interface StagedBackup {
   /** The backup's records, without the files in `problems`. */
@@ -20,28 +21,41 @@ export interface StagedBackup {
   problems: FileProblem[];
 }
 
-/** Writes one file under a generated name and verifies it. Null if it is damaged. */
+/** Enough of an entry to tell its type, as one chunk. */
+async function readStart(nextChunk: NextChunk): Promise<Uint8Array> {
+  let start: Uint8Array = new Uint8Array(0);
+  while (start.length < SIGNATURE_BYTES) {
+    const chunk = await nextChunk();
+    if (!chunk) break;
+    const earlier = start;
+    start = new Uint8Array(earlier.length + chunk.length);
+    start.set(earlier);
+    start.set(chunk, earlier.length);
+  }
+  return start;
+}
+
+/** Writes one entry under a generated name and verifies it. Null if it is damaged. */
 async function unpack(
   { disk: { documents }, newId }: Device,
-  source: FileSource,
-  folder: string,
-  { entry, recorded, kind, size }: ArchivedFile & { entry: ZipEntry },
+  { source, folder }: InspectedBackup,
+  entry: ZipEntry,
+  recorded: StoredFile | undefined,
   advance: ReportProgress,
 ): Promise<StoredFile | null> {
   let path: string | undefined;
   try {
     const nextChunk = await openZipEntry(source, entry);
-    const first = await nextChunk();
-    const extension = first && detectFileExtension(first);
-    const isAsRecorded = extension && FILE_TYPES[extension].kind === kind;
-    if (!isAsRecorded || entry.size !== (size ?? entry.size)) return null;
+    const start = await readStart(nextChunk);
+    const extension = detectFileExtension(start);
+    if (!extension) return null;
 
     path = newFilePath(folder, newId(), extension);
     // The native MD5 is far quicker than a CRC in JavaScript, where both sides have one.
     const expectedMd5 = documents.md5 ? recorded?.md5 : null;
     let crc = 0;
     const fill = async (sink: Pick<FileSink, "write">): Promise<void> => {
-      for (let chunk: Uint8Array | null = first; chunk; chunk = await nextChunk()) {
+      for (let chunk: Uint8Array | null = start; chunk; chunk = await nextChunk()) {
         if (!expectedMd5) crc = crc32(chunk, crc);
         await sink.write(chunk);
         await advance(chunk.length);
@@ -62,24 +76,43 @@ async function unpack(
   }
 }
 
+function isAsRecorded({ kind, size }: ArchivedFile, stored: StoredFile): boolean {
+  const extension = getFileExtension(stored.path) as FileExtension;
+  return FILE_TYPES[extension].kind === kind && stored.size === (size ?? stored.size);
+}
+
 /** Unpacks every file into the backup's own new folder. The present data is not touched. */
-export function stageBackup(
+export async function stageBackup(
   device: Device,
-  { copyPath, folder, manifest, files, bytes }: InspectedBackup,
+  backup: InspectedBackup,
   job: Job,
 ): Promise<StagedBackup> {
-  const advance = trackProgress(device.clock, job, bytes);
-  const stage = async (source: FileSource): Promise<StagedBackup> => {
-    const places = new Map<string, StoredFile>();
-    const problems: FileProblem[] = [];
-    for (const { entry, ...file } of files) {
-      const stored = entry && (await unpack(device, source, folder, { ...file, entry }, advance));
-      if (stored) places.set(file.key, stored);
-      else
-        problems.push({ path: file.path, label: file.label, cause: entry ? "damaged" : "missing" });
-      await advance();
-    }
-    return { household: relocateFiles(manifest.household, places), problems };
-  };
-  return mapDiskFullError(device.disk, () => withSource(device.disk.cache, copyPath, stage));
+  const { disk, clock } = device;
+  const advance = trackProgress(clock, job, backup.bytes);
+  // Each entry is unpacked once, however many records name it.
+  const records = new Map<ZipEntry, StoredFile | undefined>();
+  for (const { entry, recorded } of backup.files) if (entry) records.set(entry, recorded);
+  const unpacked = new Map(
+    await mapDiskFullError(disk, () =>
+      mapInBatches([...records.keys()], async (entry) => {
+        await advance();
+        return [entry, await unpack(device, backup, entry, records.get(entry), advance)] as const;
+      }),
+    ),
+  );
+
+  const places = new Map<string, StoredFile>();
+  const problems: FileProblem[] = [];
+  for (const file of backup.files) {
+    const { key, path, label, entry } = file;
+    const stored = entry && unpacked.get(entry);
+    if (stored && isAsRecorded(file, stored)) places.set(key, stored);
+    else problems.push({ path, label, cause: entry ? "damaged" : "missing" });
+  }
+  const files = new Set(places.values());
+  for (const stored of unpacked.values()) {
+    if (stored && !files.has(stored)) await disk.documents.remove(stored.path);
+  }
+  const household = { ...relocateFiles(backup.manifest.household, places), files: [...files] };
+  return { household, problems };
 }

@@ -16,6 +16,8 @@ export interface ZipEntry {
   compressedSize: number;
   size: number;
   headerOffset: number;
+  /** Where the next entry starts. Entries that overlap could make a small archive endless. */
+  endOffset: number;
 }
 
 export const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
@@ -87,6 +89,15 @@ function widen(entry: ZipEntry, extra: DataView): void {
   }
 }
 
+function setEndOffsets(entries: readonly ZipEntry[]): void {
+  const starts = [...new Set(entries.map(({ headerOffset }) => headerOffset))];
+  starts.sort((left, right) => left - right);
+  const nextStarts = new Map(starts.map((start, index) => [start, starts[index + 1]]));
+  for (const entry of entries) {
+    entry.endOffset = Math.min(entry.endOffset, nextStarts.get(entry.headerOffset) ?? Infinity);
+  }
+}
+
 export async function readZipDirectory(
   source: FileSource,
   advance: ReportProgress,
@@ -120,11 +131,13 @@ export async function readZipDirectory(
       compressedSize: view.getUint32(at + 20, true),
       size: view.getUint32(at + 24, true),
       headerOffset: view.getUint32(at + 42, true),
+      endOffset: source.size,
     };
     widen(entry, toDataView(bytes.subarray(extraAt, commentAt)));
     entries.push(entry);
     at = commentAt + view.getUint16(at + 32, true);
     await advance();
   }
+  setEndOffsets(entries);
   return entries;
 }

@@ -14,8 +14,14 @@ export const PLAIN_BLOCK = { headerLength: 5, longest: 0xffff };
 const WHOLE_BLOCK_BYTES = PLAIN_BLOCK.headerLength + PLAIN_BLOCK.longest;
 const WINDOW_BYTES = 16 * WHOLE_BLOCK_BYTES;
 
-/** Deflate expands about a thousandfold at most, so a slice this small bounds time and memory. */
-const COMPRESSED_SLICE_BYTES = 8 * 2 ** 10;
+/** How far back compressed data can refer. */
+const HISTORY_BYTES = 32 * 2 ** 10;
+
+/**
+ * Deflate expands about a thousandfold at most. Slices shrink with the size still to come, so an
+ * entry that lies about its size is stopped after work in proportion to what it declared.
+ */
+const COMPRESSED_SLICE = { least: 64, most: 8 * 2 ** 10, share: 1 / 32 };
 
 export class DamagedEntryError extends Error {}
 
@@ -40,32 +46,36 @@ async function findData(source: FileSource, entry: ZipEntry): Promise<number> {
   const start = entry.headerOffset + length + header.getUint16(28, true);
   const isThisEntry =
     header.getUint32(0, true) === LOCAL_HEADER.signature &&
+    header.getUint16(26, true) === entry.rawName.length &&
     entry.rawName.every((byte, index) => byte === bytes[LOCAL_HEADER.length + index]);
-  if (!isThisEntry || start + entry.compressedSize > source.size) throw new DamagedEntryError();
+  if (!isThisEntry || start + entry.compressedSize > entry.endOffset) throw new DamagedEntryError();
   return start;
 }
 
-/** Takes the bytes ahead, and gives how many of them it used and what they unpack to. */
-type Unpacker = (ahead: Uint8Array) => { used: number; output: Uint8Array };
+/** Takes the bytes ahead and the size still to come. Gives how many it used and what they unpack to. */
+type Unpacker = (ahead: Uint8Array, remaining: number) => { used: number; output: Uint8Array };
 
-const passThrough: Unpacker = (ahead) => {
-  const output = ahead.subarray(0, WHOLE_BLOCK_BYTES);
-  return { used: output.length, output };
-};
+const passThrough: Unpacker = (ahead) => ({ used: ahead.length, output: ahead });
 
+/** The bytes of the uncompressed block that lies ahead. Null for any other kind, or a short one. */
+function readPlainBlock(ahead: Uint8Array, remaining: number): Uint8Array | null {
+  if (ahead.length < PLAIN_BLOCK.headerLength || ((ahead[0] ?? 0) & 0b110) !== 0) return null;
+  const length = toDataView(ahead).getUint16(1, true);
+  if (length < Math.min(HISTORY_BYTES, Math.max(1, remaining))) return null;
+  return ahead.subarray(PLAIN_BLOCK.headerLength, PLAIN_BLOCK.headerLength + length);
+}
+
+/** The app's own archives hold only uncompressed blocks, which fflate would copy three times. */
 function createInflater(): Unpacker {
   let output: Uint8Array = new Uint8Array(0);
-  const inflate = new Inflate((chunk) => (output = chunk));
-  // Uncompressed blocks cannot expand, so each goes in whole until another kind of block comes.
-  let isAtPlainBlock = true;
-  return (ahead) => {
-    isAtPlainBlock &&= ahead.length >= PLAIN_BLOCK.headerLength && ((ahead[0] ?? 0) & 0b110) === 0;
-    const slice = ahead.subarray(
-      0,
-      isAtPlainBlock
-        ? PLAIN_BLOCK.headerLength + toDataView(ahead).getUint16(1, true)
-        : COMPRESSED_SLICE_BYTES,
-    );
+  let inflate: Inflate | undefined;
+  return (ahead, remaining) => {
+    const block = inflate ? null : readPlainBlock(ahead, remaining);
+    if (block) return { used: PLAIN_BLOCK.headerLength + block.length, output: (output = block) };
+
+    inflate ??= new Inflate({ dictionary: output }, (chunk) => (output = chunk));
+    const { least, most, share } = COMPRESSED_SLICE;
+    const slice = ahead.subarray(0, Math.min(most, Math.max(least, remaining * share)));
     try {
       inflate.push(slice);
     } catch (cause) {
@@ -76,7 +86,7 @@ function createInflater(): Unpacker {
 }
 
 /** Gives the next bytes of an entry, or null at its end. */
-type NextChunk = () => Promise<Uint8Array | null>;
+export type NextChunk = () => Promise<Uint8Array | null>;
 
 /** Reads an entry in order, and never past the size that it declares. It checks no checksum. */
 export async function openZipEntry(source: FileSource, entry: ZipEntry): Promise<NextChunk> {
@@ -90,14 +100,15 @@ export async function openZipEntry(source: FileSource, entry: ZipEntry): Promise
     // fflate keeps copying input that gives no output, which would take quadratic time.
     const giveUpAt = position + 2 * WHOLE_BLOCK_BYTES;
     while (position < end) {
+      if (position > giveUpAt) throw new DamagedEntryError();
       if (ahead.length < Math.min(WHOLE_BLOCK_BYTES, end - position)) {
         ahead = await source.read(position, Math.min(WINDOW_BYTES, end - position));
       }
-      const { used, output } = unpack(ahead);
+      const { used, output } = unpack(ahead, entry.size - produced);
       ahead = ahead.subarray(used);
       position += used;
       produced += output.length;
-      if (produced > entry.size || used === 0 || position > giveUpAt) throw new DamagedEntryError();
+      if (produced > entry.size || used === 0) throw new DamagedEntryError();
       if (output.length > 0) return output;
     }
     if (produced !== entry.size) throw new DamagedEntryError();

@@ -10,7 +10,10 @@ const READ_BYTES = 16 * PLAIN_BLOCK.longest;
 /** fflate 0.8.4 drops "sizes follow the data" from the central directory, and 7-Zip then complains. */
 const FLAG_SIZES_FOLLOW = 4;
 
-interface ZipWriter {
+/** A zip cannot hold a date outside 1980 to 2099, in any zone. The manifest has the real one. */
+const ZIP_DATES = { first: Date.UTC(1980, 0, 2), last: Date.UTC(2099, 11, 30) };
+
+export interface ZipWriter {
   /** The CRC is given, because computing it in JavaScript would be the whole cost of the archive. */
   add(name: string, crc32: number, source: ReadableBytes): Promise<void>;
   /** Gives the archive's size. */
@@ -27,7 +30,7 @@ function plainBlockHeader(length: number, isLast: boolean): Uint8Array<ArrayBuff
  */
 export function createZipWriter(
   sink: Pick<FileSink, "write">,
-  modified: Date,
+  now: number,
   advance: ReportProgress,
 ): ZipWriter {
   const unwritten: Uint8Array[] = [];
@@ -54,7 +57,7 @@ export function createZipWriter(
         crc,
         compression: DEFLATED,
         flag: FLAG_SIZES_FOLLOW,
-        mtime: modified,
+        mtime: Math.min(Math.max(now, ZIP_DATES.first), ZIP_DATES.last),
       };
       zip.add(entry);
       for (let offset = 0; offset < size; offset += READ_BYTES) {

@@ -5,6 +5,18 @@ import { CACHE, DOCUMENTS, isAndroid, phone } from "./phone";
 export const FileMode = { ReadOnly: "r", WriteOnly: "w" };
 
 const parentOf = (uri: string) => uri.slice(0, uri.lastIndexOf("/"));
+const lastSegment = (uri: string) => uri.slice(uri.lastIndexOf("/") + 1);
+const isProvided = (uri: string) => uri.startsWith("content:");
+const isRevoked = (uri: string) => phone.revoked.some((tree) => `${uri}/`.startsWith(`${tree}/`));
+const md5Of = (bytes: Buffer) => createHash("md5").update(bytes).digest("hex");
+
+/** Android's texts are fixed. iOS passes on only the system's, in the phone's language. */
+const nativeError = (android: string, ios = android) =>
+  new Error(
+    isAndroid
+      ? `Call to function 'FileSystem' has been rejected.\n→ Caused by: ${android}`
+      : `Calling the function has failed\n→ Caused by: ${ios}`,
+  );
 
 function makeFolders(uri: string) {
   if (phone.folders.has(uri)) return;
@@ -13,12 +25,26 @@ function makeFolders(uri: string) {
   phone.folders.add(uri);
 }
 
+function createEmpty(uri: string) {
+  phone.beforeWrite(`create ${uri}`);
+  phone.files.set(uri, Buffer.alloc(0));
+}
+
 /** Writes are not atomic: one that fails leaves half of its bytes. */
 function append(uri: string, bytes: Uint8Array) {
   const before = phone.files.get(uri);
+  if (!before) throw nativeError("No such file or directory", "Il file non esiste.");
   phone.files.set(uri, Buffer.concat([before, bytes.subarray(0, bytes.length >> 1)]));
   phone.beforeWrite(`write ${uri}`);
   phone.files.set(uri, Buffer.concat([before, bytes]));
+}
+
+/** A provider that hides names gives each new document an address that means nothing. */
+function newChildUri(folder: string, name: string) {
+  if (!isProvided(folder) || !phone.provider.hidesNames) return `${folder}/${name}`;
+  const uri = `${folder}/id${phone.documentNames.size}`;
+  phone.documentNames.set(uri, name);
+  return uri;
 }
 
 class Entry {
@@ -32,7 +58,7 @@ class Entry {
   }
 
   get name() {
-    return this.uri.slice(this.uri.lastIndexOf("/") + 1);
+    return lastSegment(this.uri);
   }
 
   get parentDirectory() {
@@ -40,9 +66,9 @@ class Entry {
   }
 
   delete() {
-    const isInside = (uri: string) => `${uri}/`.startsWith(`${this.uri}/`);
+    const isInside = (uri: string) => `${uri}/`.startsWith(`${this.uri}/`) && !isRevoked(uri);
     const going = [...phone.files.keys(), ...phone.folders].filter(isInside);
-    if (going.length === 0) throw new Error(`Unable to delete: uri '${this.uri}' does not exist`);
+    if (going.length === 0) throw nativeError(`Unable to delete: uri '${this.uri}' does not exist`);
     for (const uri of going) {
       phone.beforeWrite(`delete ${uri}`);
       if (!phone.files.delete(uri)) phone.folders.delete(uri);
@@ -52,27 +78,38 @@ class Entry {
 
 export class Directory extends Entry {
   static async pickDirectoryAsync() {
-    if (phone.pickedFolder) return new Directory(phone.pickedFolder);
-    throw new Error(
-      isAndroid
-        ? "The file picker was cancelled by the user"
-        : "File picking was cancelled by the user",
-    );
+    if (!phone.pickedFolder) {
+      throw nativeError(
+        "The file picker was cancelled by the user",
+        "File picking was cancelled by the user",
+      );
+    }
+    phone.revoked = phone.revoked.filter((tree) => tree !== phone.pickedFolder);
+    return new Directory(phone.pickedFolder);
   }
 
   get exists() {
-    return phone.folders.has(this.uri);
+    return phone.folders.has(this.uri) && !isRevoked(this.uri);
   }
 
   create({ intermediates = false, idempotent = false } = {}) {
-    if (this.exists && !idempotent) throw new Error("Unable to create: it already exists");
+    if (isProvided(this.uri)) throw nativeError("Directory.create does not work with SAF");
+    if (this.exists && !idempotent) throw nativeError("Unable to create: it already exists");
     if (!intermediates && !this.parentDirectory.exists)
-      throw new Error("Unable to create: no parent");
+      throw nativeError("Unable to create: no parent");
     makeFolders(this.uri);
   }
 
+  createDirectory(name: string) {
+    const uri = newChildUri(this.uri, name);
+    makeFolders(uri);
+    return new Directory(uri);
+  }
+
   list() {
-    if (!this.exists) throw new Error(`No such folder: ${this.uri}`);
+    // Android lists a lost folder as empty.
+    if (!this.exists && isProvided(this.uri)) return [];
+    if (!this.exists) throw nativeError(`No such folder: ${this.uri}`);
     const isChild = (uri: string) => parentOf(uri) === this.uri;
     return [
       ...[...phone.folders].filter(isChild).map((uri) => new Directory(uri)),
@@ -81,33 +118,45 @@ export class Directory extends Entry {
   }
 }
 
+/** Clears the way for a copy, and gives the address that it will be written to. */
+function prepareTarget(source: File, destination: File | Directory, overwrite: boolean) {
+  const isFolder = destination instanceof Directory;
+  if (!(isFolder ? destination : destination.parentDirectory).exists)
+    throw nativeError("The destination path does not exist", "La cartella non esiste.");
+  const existing = (isFolder ? destination.list() : [destination]).find(
+    ({ uri, exists }) =>
+      exists && (!isFolder || (phone.documentNames.get(uri) ?? lastSegment(uri)) === source.name),
+  );
+  if (existing && !overwrite)
+    throw nativeError("Destination already exists", "Esiste già un elemento con lo stesso nome.");
+  existing?.delete();
+  if (existing && !isFolder && isProvided(existing.uri)) throw nativeError("FileNotFoundException");
+  return isFolder ? newChildUri(destination.uri, source.name) : destination.uri;
+}
+
 export class File extends Entry {
-  private get content() {
-    if (!this.exists) throw new Error(`No such file: ${this.uri}`);
+  get content() {
+    if (!this.exists) throw nativeError(`No such file: ${this.uri}`, "Il file non esiste.");
     return phone.files.get(this.uri);
   }
 
   get exists() {
-    return phone.files.has(this.uri);
+    return phone.files.has(this.uri) && !isRevoked(this.uri);
   }
 
   get size() {
     return this.exists ? this.content.length : null;
   }
 
-  get md5() {
-    return this.exists ? createHash("md5").update(this.content).digest("hex") : null;
-  }
-
   text = async () => this.content.toString();
   base64 = async () => this.content.toString("base64");
 
   create({ intermediates = false, overwrite = false } = {}) {
-    if (this.exists && !overwrite) throw new Error("Unable to create: it already exists");
+    if (isProvided(this.uri)) throw nativeError("File.create does not work with SAF");
+    if (this.exists && !overwrite) throw nativeError("Unable to create: it already exists");
     if (intermediates) makeFolders(parentOf(this.uri));
-    if (!this.parentDirectory.exists) throw new Error("Destination does not exist");
-    phone.beforeWrite(`create ${this.uri}`);
-    phone.files.set(this.uri, Buffer.alloc(0));
+    if (!this.parentDirectory.exists) throw nativeError("The destination path does not exist");
+    createEmpty(this.uri);
   }
 
   write(text: string) {
@@ -117,10 +166,12 @@ export class File extends Entry {
 
   async copy(destination: File | Directory, { overwrite = false } = {}) {
     const { content } = this;
-    const target =
-      destination instanceof Directory ? new File(destination, this.name) : destination;
-    target.create({ overwrite });
-    append(target.uri, content);
+    const target = prepareTarget(this, destination, overwrite);
+    createEmpty(target);
+    // The copy runs on another thread, so the app goes on meanwhile.
+    await phone.duringCopy(target);
+    if (isProvided(this.uri) && phone.provider.streams) return;
+    append(target, isProvided(target) ? phone.provider.store(content) : content);
   }
 
   /** A move changes the object's own address. */
@@ -132,7 +183,7 @@ export class File extends Entry {
   }
 
   open(mode: string) {
-    if (this.uri.startsWith("content:")) throw new Error("Bad file descriptor");
+    if (isProvided(this.uri)) throw nativeError("Bad file descriptor");
     if (isAndroid && mode !== FileMode.ReadOnly && !this.exists) this.create();
     const { content, uri } = this;
     phone.openHandles++;
@@ -151,6 +202,22 @@ export const Paths = {
   document: new Directory(DOCUMENTS),
   cache: new Directory(CACHE),
   get availableDiskSpace() {
-    return phone.freeBytes;
+    const isFull = phone.failedForSpace === phone.beforeWrite;
+    phone.failedForSpace = null;
+    return isFull ? 0 : phone.freeBytes;
+  },
+};
+
+/** expo-file-system/legacy, which reads a provider as a stream. */
+export const legacy = {
+  async copyAsync({ from, to }) {
+    const { content } = new File(from);
+    createEmpty(to);
+    append(to, phone.provider.serve(content));
+  },
+  async getInfoAsync(uri: string, options) {
+    const file = new File(uri);
+    if (!file.exists) return { exists: false };
+    return { exists: true, md5: options?.md5 ? md5Of(file.content) : undefined };
   },
 };

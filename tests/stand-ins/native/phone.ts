@@ -12,6 +12,8 @@ export const CACHE = "file:///app/cache";
 const freshDisk = () => ({
   files: new Map<string, Buffer>(),
   folders: new Set([DOCUMENTS, CACHE]),
+  /** The names of documents whose addresses hide them. */
+  documentNames: new Map<string, string>(),
   /** AsyncStorage: Android's table, or the index and the files of large values on iOS. */
   index: {} as Record<string, string | null>,
   largeValues: new Map<string, string>(),
@@ -23,6 +25,22 @@ const freshPhone = () => ({
   freeBytes: (2 ** 36) as number | null,
   /** Called before each step that changes storage. It throws to make the step fail. */
   beforeWrite(_step: string) {},
+  /** Called while a copy is under way, with its target. */
+  duringCopy(_uri: string): unknown {
+    return null;
+  },
+  /** The hook that last ran out of space. While it is in place, the next look finds none free. */
+  failedForSpace: null as unknown,
+  /** How Android's document providers behave. */
+  provider: {
+    hidesNames: false,
+    /** Serves a pipe, which `File.copy` takes for an empty file. */
+    streams: false,
+    serve: (bytes: Buffer) => bytes,
+    store: (bytes: Buffer) => bytes,
+  },
+  /** Picked folders whose grant was withdrawn. */
+  revoked: [] as string[],
   /** What AsyncStorage holds in memory on iOS. */
   loadedIndex: null as Record<string, string | null> | null,
   cachedValues: new Map<string, string>(),
@@ -40,6 +58,9 @@ const freshPhone = () => ({
 /** The state of the stand-in phone, which all the native stand-ins share. */
 export const phone = freshPhone();
 
+// React Native has this on a phone, and its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback, 0);
+
 export const resetPhone = () => Object.assign(phone, freshPhone());
 
 export function endProcess() {
@@ -52,10 +73,11 @@ export function endProcess() {
 }
 
 export function saveDisk() {
-  const { files, folders, index, largeValues } = phone;
+  const { files, folders, documentNames, index, largeValues } = phone;
   const saved = {
     files: [...files],
     folders: [...folders],
+    documentNames: [...documentNames],
     index: { ...index },
     largeValues: [...largeValues],
   };
@@ -64,6 +86,7 @@ export function saveDisk() {
     Object.assign(phone, {
       files: new Map(saved.files),
       folders: new Set(saved.folders),
+      documentNames: new Map(saved.documentNames),
       index: { ...saved.index },
       largeValues: new Map(saved.largeValues),
     });
@@ -71,13 +94,17 @@ export function saveDisk() {
 }
 
 export function fullDiskError(step: string) {
-  if (!isAndroid)
-    return new Error("Failed to write value. Error Domain=NSCocoaErrorDomain Code=640");
-  return new Error(
-    step.startsWith("set")
-      ? "database or disk is full (code 13)"
-      : "write failed: ENOSPC (No space left on device)",
-  );
+  if (step.startsWith("set")) {
+    return new Error(
+      isAndroid
+        ? "database or disk is full (code 13)"
+        : "Failed to write value.Error Domain=NSCocoaErrorDomain Code=640",
+    );
+  }
+  if (isAndroid) return new Error("write failed: ENOSPC (No space left on device)");
+  // For files, iOS gives no code, and a text in the phone's language.
+  phone.failedForSpace = phone.beforeWrite;
+  return new Error("Impossibile salvare il file perché lo spazio non è sufficiente.");
 }
 
 let filesOffered = 0;

@@ -1,0 +1,103 @@
+import FolderOpen from "lucide-react-native/icons/folder-open";
+import type { ReactElement } from "react";
+import { Platform, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { Callout } from "@/components/ui/callout";
+import { Card, DetailRow } from "@/components/ui/card";
+import { confirm, runOrAlert } from "@/components/ui/dialog";
+import { Tag } from "@/components/ui/tag";
+import type { Tone } from "@/components/ui/tone";
+import { formatInstant } from "@/domain/wall-clock";
+import { useAppStore, useStoreState } from "@/hooks/use-store";
+import {
+  selectAutomaticStatus,
+  selectLastFolderBackup,
+  type AutomaticStatus,
+} from "@/store/backup-status";
+
+import { CHOOSE_FAILED, useBackupFailure } from "./use-backup-failure";
+
+const STATUS_TAGS: Record<AutomaticStatus, [Tone, string]> = {
+  running: ["neutral", "Backing up"],
+  stopped: ["danger", "Stopped"],
+  empty: ["neutral", "Waiting for a vehicle"],
+  due: ["neutral", "Backs up within a minute"],
+  incomplete: ["warning", "Some files left out"],
+  current: ["success", "Up to date"],
+};
+
+function FolderStatus({ name }: { name: string }): ReactElement {
+  const { automatic } = useAppStore().backups;
+  const [tone, status] = STATUS_TAGS[useStoreState(selectAutomaticStatus)];
+  const last = useStoreState(selectLastFolderBackup);
+  const zone = useStoreState((state) => state.zone);
+  const failure = useBackupFailure();
+
+  async function turnOff(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: "Turn off automatic backup?",
+      body: `The backups in “${name}” stay there, and no new ones are made.`,
+      confirmLabel: "Turn it off",
+    });
+    if (isConfirmed) await automatic.turnOff();
+  }
+
+  return (
+    <>
+      <DetailRow label="Status">
+        <Tag tone={tone}>{status}</Tag>
+      </DetailRow>
+      <DetailRow label="Folder">{name}</DetailRow>
+      {last && <DetailRow label="Last written">{formatInstant(last.at, zone)}</DetailRow>}
+      {failure && <Callout {...failure} />}
+      <AppText>A folder on this device is lost with it, so keep a copy elsewhere too.</AppText>
+      <View className="flex-row flex-wrap gap-2.5">
+        <Button
+          label="Change folder"
+          shape="pill"
+          onPress={() => runOrAlert(CHOOSE_FAILED, automatic.chooseFolder)}
+        />
+        <Button
+          label="Turn off"
+          accessibilityLabel="Turn off automatic backup"
+          shape="pill"
+          onPress={turnOff}
+        />
+      </View>
+    </>
+  );
+}
+
+function ChooseFolder(): ReactElement {
+  const { automatic } = useAppStore().backups;
+  if (!automatic.isSupported) {
+    const cause =
+      Platform.OS === "ios"
+        ? "iOS does not let this app keep access to a folder"
+        : "This browser cannot write to a folder";
+    return (
+      <AppText>{`${cause}, so backups cannot be automatic here. The dashboard tells you when one is due.`}</AppText>
+    );
+  }
+  return (
+    <>
+      <AppText>Choose a folder once, and a backup is written there after every change.</AppText>
+      <Button
+        label="Choose folder"
+        icon={FolderOpen}
+        onPress={() => runOrAlert(CHOOSE_FAILED, automatic.chooseFolder)}
+      />
+    </>
+  );
+}
+
+export function AutomaticBackupCard(): ReactElement {
+  const name = useStoreState((state) => state.local.backupFolder?.name);
+  return (
+    <Card title="Automatic backup" className="gap-3">
+      {name === undefined ? <ChooseFolder /> : <FolderStatus name={name} />}
+    </Card>
+  );
+}

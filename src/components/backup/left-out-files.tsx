@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+
+import { Callout } from "@/components/ui/callout";
+import { formatCount, pluralize } from "@/lib/format";
+
+const MAX_NAMED = 10;
+
+interface LeftOutFilesProps {
+  count: number;
+  /** Of the first few at least. */
+  labels: readonly string[];
+}
+
+export function LeftOutFiles({ count, labels }: LeftOutFilesProps): ReactElement {
+  const named = labels.slice(0, MAX_NAMED);
+  const rest = count > named.length ? [`${formatCount(count - named.length)} more`] : [];
+  return (
+    <Callout
+      tone="warning"
+      title={`This backup lacks ${pluralize(count, "file")}`}
+      detail={`Missing or damaged when it was made: ${[...named, ...rest].join(", ")}.`}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import type { Household } from "@/format/current";
+import { logError } from "@/lib/errors";
+import type { PickedFile } from "@/platform/disk.types";
+import { inspectBackup, type InspectedBackup } from "@/services/backup/inspect-backup";
+import { CancelledError } from "@/services/backup/job";
+import type { Manifest } from "@/services/backup/manifest";
+import { stageBackup, type StagedBackup } from "@/services/backup/stage-backup";
+import { openPickedFile } from "@/storage/picked-file";
+
+import { recordBackup, type ArchivePrompts } from "./backup-archive";
+import { selectLastBackup } from "./backup-status";
+import type { StoreDeps } from "./state";
+
+/** What the owner needs to know before a restore. */
+export interface RestorePreview {
+  manifest: Manifest;
+  /** What it would replace. On the recovery screen, that is the spare copy if there is one. */
+  present: { household: Household; changedAt: string } | null;
+  /** "unknown" if the backup is dated in the future, so that dates say nothing. */
+  hasNewerChanges: boolean | "unknown";
+  isFromNewerApp: boolean;
+}
+
+export interface RestorePrompts extends ArchivePrompts {
+  confirmRestore(preview: RestorePreview): Promise<boolean>;
+}
+
+function isNewerVersion(version: string, than: string): boolean {
+  const toNumbers = (text: string): number[] =>
+    text.split(".", 3).map((part) => Number.parseInt(part, 10) || 0);
+  const known = toNumbers(than);
+  const differences = toNumbers(version).map((part, index) => part - (known[index] ?? 0));
+  return (differences.find((difference) => difference !== 0) ?? 0) > 0;
+}
+
+function previewRestore({ device, state }: StoreDeps, manifest: Manifest): RestorePreview {
+  const { snapshot, recovery } = state.getState();
+  const present = snapshot ?? recovery?.spare ?? null;
+  const last = selectLastBackup(state.getState());
+  const createdAt = Date.parse(manifest.createdAt);
+  function hasNewerChanges(): RestorePreview["hasNewerChanges"] {
+    if (!present) return false;
+    // For the last backup of this very data, revisions tell whatever the clock did.
+    if (last?.at === manifest.createdAt && last.revision !== present.revision) return true;
+    if (Date.parse(present.changedAt) > createdAt) return true;
+    return createdAt > device.clock.now() && last?.at !== manifest.createdAt ? "unknown" : false;
+  }
+  return {
+    manifest,
+    present,
+    hasNewerChanges: hasNewerChanges(),
+    isFromNewerApp: isNewerVersion(manifest.appVersion, device.appVersion),
+  };
+}
+
+async function commitRestore(
+  deps: StoreDeps,
+  { folder, manifest: { createdAt } }: InspectedBackup,
+  { household, problems }: StagedBackup,
+): Promise<void> {
+  const { device, repository } = deps;
+  const revision = device.newId();
+  const changedAt = new Date(Math.min(Date.parse(createdAt), device.clock.now())).toISOString();
+  await repository.restore({ folder, household, revision, changedAt });
+  // A damaged archive is no safety net, so it does not count as this data's backup.
+  if (problems.length > 0) return;
+  await recordBackup(deps, { folder, revision, at: createdAt, leftOut: null });
+}
+
+/** Replaces the data in one commit, and gives it. Backing out rejects with CancelledError. */
+export async function restoreBackup(
+  deps: StoreDeps,
+  picked: PickedFile,
+  { withProgress, confirmRestore, acceptProblems }: RestorePrompts,
+): Promise<Household> {
+  const { device, repository, fileQueue } = deps;
+  const folder = repository.newFolder();
+  let closeFile = async (): Promise<void> => undefined;
+  try {
+    const backup = await withProgress("Reading the backup", (job) =>
+      fileQueue(async () => {
+        const { source, close } = await openPickedFile(device, picked);
+        closeFile = close;
+        return inspectBackup(device, source, folder, job);
+      }),
+    );
+    if (!(await confirmRestore(previewRestore(deps, backup.manifest)))) throw new CancelledError();
+    const staged = await withProgress("Unpacking the backup", (job) =>
+      fileQueue(() => stageBackup(device, backup, job)),
+    );
+    if (staged.problems.length > 0 && !(await acceptProblems(staged.problems))) {
+      throw new CancelledError();
+    }
+    await withProgress("Restoring", () => commitRestore(deps, backup, staged), false);
+    return staged.household;
+  } finally {
+    await closeFile();
+    await repository
+      .abandon([folder])
+      .catch((error: unknown) => logError("Clearing up after a restore", error));
+  }
+}

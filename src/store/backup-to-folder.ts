@@ -1,0 +1,92 @@
+import { selectBackupsToKeep } from "@/domain/backup-retention";
+import { wallTimeAt } from "@/domain/wall-clock";
+import { logError } from "@/lib/errors";
+import type { BackupFolder } from "@/platform/backup-folders.types";
+import { removeBackupFile, withOutgoingFile } from "@/services/backup/create-backup";
+import type { Job } from "@/services/backup/job";
+import type { FolderBackup } from "@/storage/device-fields/backup";
+import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
+
+import { createArchive, recordBackup, type CreatedBackup } from "./backup-archive";
+import type { StoreDeps } from "./state";
+
+interface FolderWriter {
+  /** Forgets the backups that were deleted or changed outside the app. */
+  forgetLostFiles(): Promise<void>;
+  /** Writes a backup, and prunes older ones only once it has read back. */
+  write(signal: Job["signal"]): Promise<void>;
+}
+
+/** The app touches only the files in its own list, to which each name is added before it is written. */
+export function createFolderWriter(deps: StoreDeps, folder: BackupFolder): FolderWriter {
+  const { device, deviceState, state } = deps;
+  const listFiles = (): FolderBackup[] => state.getState().local.backupFolder?.files ?? [];
+
+  /** Replaces the entry of this name with the newest one, or only drops it. */
+  async function replaceEntry(name: string, newest?: FolderBackup): Promise<void> {
+    const { backupFolder } = state.getState().local;
+    if (!backupFolder) return;
+    const others = backupFolder.files.filter((file) => file.name !== name);
+    const files = newest ? [newest, ...others] : others;
+    await deviceState.update({ backupFolder: { ...backupFolder, files } });
+  }
+
+  /** A file that cannot be deleted stays listed, and is tried again after the next backup. */
+  const remove = (file: FolderBackup): Promise<void> =>
+    folder.remove(file).then(
+      () => replaceEntry(file.name),
+      (error: unknown) => logError(`Deleting ${file.name}`, error),
+    );
+
+  async function copyToFolder(backup: CreatedBackup): Promise<void> {
+    const { name, size, record } = backup;
+    const { at, revision, leftOut } = record;
+    const entry = { name, size, at, revision, leftOut, address: null };
+    // Filling the phone would make the owner's next save fail.
+    if (folder.isOnAppDisk) await requireFreeSpace(device.disk, size);
+    await replaceEntry(name, entry);
+    try {
+      const address = await mapDiskFullError(device.disk, () =>
+        withOutgoingFile(device, backup, folder.add),
+      );
+      await replaceEntry(name, { ...entry, address });
+    } catch (error) {
+      await remove(entry);
+      throw error;
+    }
+  }
+
+  async function prune(): Promise<void> {
+    const toDay = (instant: number): string => wallTimeAt(instant, device.clock.zone()).day;
+    const files = listFiles().map((file) => ({
+      ...file,
+      day: toDay(Date.parse(file.at)),
+      isComplete: file.leftOut === null,
+    }));
+    const finished = files.filter(({ address }) => address !== null);
+    const kept = selectBackupsToKeep(finished, toDay(device.clock.now()));
+    for (const file of files) if (!kept.has(file)) await remove(file);
+  }
+
+  return {
+    async forgetLostFiles() {
+      for (const { name, address, size } of listFiles()) {
+        if (address !== null && (await folder.getSize(address)) !== size) await replaceEntry(name);
+      }
+    },
+    async write(signal) {
+      const backup = await createArchive(
+        deps,
+        {
+          withProgress: (_title, task) => task({ signal, onProgress: () => undefined }),
+          acceptProblems: async () => true,
+        },
+        // The id keeps apart two backups of one minute, and two phones that share a folder.
+        `-auto-${device.newId().slice(0, 8)}`,
+      );
+      await copyToFolder(backup).finally(() => removeBackupFile(device, backup.path));
+      await recordBackup(deps, backup.record);
+      await prune();
+    },
+  };
+}
