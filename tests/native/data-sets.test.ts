@@ -1,5 +1,5 @@
 import { isBlank } from "@/domain/household";
-import { phone, resetPhone, saveDisk } from "@tests/stand-ins/native/phone";
+import { isAndroid, phone, resetPhone, saveDisk } from "@tests/stand-ins/native/phone";
 import { backUp, restore } from "@tests/support/backups";
 import { FAULTS, injectFault, NO_FAULT } from "@tests/support/faults";
 import { launchOnPhone } from "@tests/support/phone-store";
@@ -9,16 +9,31 @@ import {
   contentsOf,
   earlierSets,
   household,
+  launchStore,
   settle,
 } from "@tests/support/store";
 
-// A model of the promise that the app never deletes a set of data by itself.
+// A model of the promise that the app never deletes a set of data by itself. On Android, an
+// automatic backup follows each operation and meets the same fault.
 
 /** The live records with their files' bytes, without the ids that differ between runs. */
 const fingerprint = (store) =>
   isBlank(household(store), null)
     ? "blank"
     : JSON.stringify(contentsOf(store), (key, value) => (/^id$|Id$/.test(key) ? undefined : value));
+
+const BACKUP_FOLDER = "content://provider/tree/backups";
+
+/** Whether the backup folder has an archive that restores whole, with a vehicle, on another device. */
+async function hasGoodBackup() {
+  for (const [uri, bytes] of [...phone.files].reverse()) {
+    if (!uri.startsWith(BACKUP_FOLDER)) continue;
+    const other = await launchStore();
+    const problems = await restore(other, bytes).catch(() => null);
+    if (problems?.length === 0 && household(other).vehicles.length > 0) return true;
+  }
+  return false;
+}
 
 interface Operation {
   name: string;
@@ -79,6 +94,7 @@ async function runWithFault(operation: Operation, fault, firstStep: number) {
     () => true,
     () => false,
   );
+  await store.backups.automatic.run();
   await settle(store);
   const steps = countSteps();
   await launchOnPhone();
@@ -96,7 +112,10 @@ test.each([1, 2])(
       archives.push(await backUp(other));
     }
     resetPhone();
-    await addVehicleWithFiles(await launchOnPhone(), "MINE1");
+    const owner = await launchOnPhone();
+    await addVehicleWithFiles(owner, "MINE1");
+    phone.folders.add((phone.pickedFolder = BACKUP_FOLDER));
+    await owner.backups.automatic.chooseFolder();
     const tried = new Set<string>();
 
     for (let turn = 0; turn < 11; turn++) {
@@ -122,6 +141,10 @@ test.each([1, 2])(
           lost: [],
         });
         expect(found.join()).not.toContain('"missing"');
+        expect({ scene, hasBackup: await hasGoodBackup() }).toEqual({
+          scene,
+          hasBackup: isAndroid,
+        });
         return { succeeded, steps };
       }
 
