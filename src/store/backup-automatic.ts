@@ -47,9 +47,11 @@ export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
     await writer.forgetLostFiles();
     // The launch empties the cache, where the archive is built.
     await fileQueue(async () => undefined);
-    if (!selectNeedsFolderBackup(state.getState())) return null;
-    setProgress({ isRunning: true });
-    await writer.write(signal);
+    if (selectNeedsFolderBackup(state.getState())) {
+      setProgress({ isRunning: true });
+      await writer.write(signal);
+    }
+    await writer.prune();
     return null;
   }
 

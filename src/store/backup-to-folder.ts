@@ -13,8 +13,9 @@ import type { StoreDeps } from "./state";
 interface FolderWriter {
   /** Forgets the backups that were deleted or changed outside the app. */
   forgetLostFiles(): Promise<void>;
-  /** Writes a backup, and prunes older ones only once it has read back. */
   write(signal: Job["signal"]): Promise<void>;
+  /** Deletes what the last write made needless. It does nothing unless that write read back. */
+  prune(): Promise<void>;
 }
 
 /** The app touches only the files in its own list, to which each name is added before it is written. */
@@ -56,18 +57,6 @@ export function createFolderWriter(deps: StoreDeps, folder: BackupFolder): Folde
     }
   }
 
-  async function prune(): Promise<void> {
-    const toDay = (instant: number): string => wallTimeAt(instant, device.clock.zone()).day;
-    const files = listFiles().map((file) => ({
-      ...file,
-      day: toDay(Date.parse(file.at)),
-      isComplete: file.leftOut === null,
-    }));
-    const finished = files.filter(({ address }) => address !== null);
-    const kept = selectBackupsToKeep(finished, toDay(device.clock.now()));
-    for (const file of files) if (!kept.has(file)) await remove(file);
-  }
-
   return {
     async forgetLostFiles() {
       for (const { name, address, size } of listFiles()) {
@@ -86,7 +75,18 @@ export function createFolderWriter(deps: StoreDeps, folder: BackupFolder): Folde
       );
       await copyToFolder(backup).finally(() => removeBackupFile(device, backup.path));
       await recordBackup(deps, backup.record);
-      await prune();
+    },
+    async prune() {
+      const files = listFiles().map((file) => ({
+        ...file,
+        day: wallTimeAt(Date.parse(file.at), device.clock.zone()).day,
+        isComplete: file.leftOut === null,
+      }));
+      const [newest] = files;
+      if (!newest?.address) return;
+      const finished = files.filter(({ address }) => address !== null);
+      const kept = selectBackupsToKeep(finished, newest.day);
+      for (const file of files) if (!kept.has(file)) await remove(file);
     },
   };
 }

@@ -59,7 +59,7 @@ async function showFailure(error: unknown): Promise<null> {
   if (!(error instanceof CancelledError)) {
     await showAlert(
       error instanceof InvalidBackupError ? "Not a valid backup" : "Nothing was restored",
-      `${getErrorMessage(error).replace(/\.?$/, ".")} Your data has not changed.`,
+      `${getErrorMessage(error)} Your data has not changed.`,
     );
   }
   return null;

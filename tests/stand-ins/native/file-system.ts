@@ -34,6 +34,7 @@ function createEmpty(uri: string) {
 function append(uri: string, bytes: Uint8Array) {
   const before = phone.files.get(uri);
   if (!before) throw nativeError("No such file or directory", "Il file non esiste.");
+  if (bytes.length === 0) return;
   phone.files.set(uri, Buffer.concat([before, bytes.subarray(0, bytes.length >> 1)]));
   phone.beforeWrite(`write ${uri}`);
   phone.files.set(uri, Buffer.concat([before, bytes]));

@@ -1,0 +1,208 @@
+import { MS_PER_DAY } from "@/domain/calendar";
+import { selectAutomaticStatus, selectLastBackup } from "@/store/backup-status";
+import { fullDiskError, isAndroid, phone, saveDisk } from "@tests/stand-ins/native/phone";
+import { FAULTS, injectFault, NO_FAULT } from "@tests/support/faults";
+import { launchOnPhone } from "@tests/support/phone-store";
+import { createRandom } from "@tests/support/random";
+import { addVehicleWithFiles, household, settle, storedPaths } from "@tests/support/store";
+import { unzip } from "@tests/support/unzip";
+
+const TREE = "content://provider/tree/backups";
+const BACKUPS = `${TREE}/Vehicle deadline backups`;
+
+const inFolder = (tree = TREE) => [...phone.files.keys()].filter((uri) => uri.startsWith(tree));
+const statusOf = (store) => selectAutomaticStatus(store.state.getState());
+const failureOf = (store) => store.state.getState().backup.failure;
+const passDays = (days: number) => jest.setSystemTime(Date.now() + days * MS_PER_DAY);
+
+/** Each version of the data is told by a setting. Null if another reader finds the zip damaged. */
+const versionIn = (uri: string): Promise<number | null> =>
+  unzip(phone.files.get(uri)).then(
+    (files) => JSON.parse(files["manifest.json"].toString()).settings.upcomingWindowDays,
+    () => null,
+  );
+
+async function versionsInFolder() {
+  // The independent reader needs real timers.
+  const now = Date.now();
+  jest.useRealTimers();
+  const versions = await Promise.all(inFolder().map(versionIn));
+  jest.useFakeTimers({ now });
+  return versions.filter((version) => version !== null).sort((left, right) => left - right);
+}
+
+async function saveVersion(store, version: number) {
+  await store.settings.edit({ upcomingWindowDays: version });
+  await settle(store);
+}
+
+async function backUpVersion(store, version: number) {
+  await saveVersion(store, version);
+  await store.backups.automatic.run();
+  await settle(store);
+}
+
+async function startWithFolder() {
+  const store = await launchOnPhone();
+  await addVehicleWithFiles(store);
+  await saveVersion(store, 0);
+  phone.folders.add((phone.pickedFolder = TREE));
+  await store.backups.automatic.chooseFolder();
+  await settle(store);
+  return store;
+}
+
+test("it is offered on Android and not on iOS", async () => {
+  expect((await launchOnPhone()).backups.automatic.isSupported).toBe(isAndroid);
+});
+
+const PROVIDERS = isAndroid ? ["shows", "hides"] : [];
+
+for (const names of PROVIDERS) {
+  describe(`with a provider that ${names} names`, () => {
+    beforeEach(() => void (phone.provider.hidesNames = names === "hides"));
+
+    test("the day's newest backup replaces its earlier one, and no other file", async () => {
+      const store = await startWithFolder();
+      expect([await versionsInFolder(), statusOf(store)]).toEqual([[0], "current"]);
+      const foreign = inFolder()[0].replace(/[^/]+$/, "vehicle-deadlines-2020-01-01-auto-1.zip");
+      phone.files.set(foreign, Buffer.from("another phone's"));
+
+      await store.backups.automatic.chooseFolder();
+      await backUpVersion(store, 1);
+      expect(await versionsInFolder()).toEqual([1]);
+      expect(inFolder()).toEqual([foreign, expect.any(String)]);
+      expect(storedPaths(store, "cache/")).toEqual([]);
+    });
+
+    test.each([
+      ["cut", (bytes: Buffer) => bytes.subarray(1)],
+      ["altered", (bytes: Buffer) => Buffer.from(bytes).reverse()],
+    ])("a copy that is silently %s does not count, and prunes nothing", async (_how, damage) => {
+      const store = await startWithFolder();
+      const [before, last] = [inFolder(), selectLastBackup(store.state.getState())];
+      phone.provider.store = damage;
+      await backUpVersion(store, 1);
+      expect([inFolder(), selectLastBackup(store.state.getState())]).toEqual([before, last]);
+      expect(failureOf(store)).toMatchObject({ cause: "failed" });
+    });
+
+    test("a fault at any step never costs the last good backup", async () => {
+      const random = createRandom(names === "hides" ? 1 : 2);
+      await startWithFolder();
+      let cases = 0;
+      for (let version = 1; version <= 6; version++) {
+        passDays(random.pick([0, 1, 1, 12, 31]));
+        await saveVersion(await launchOnPhone(), version);
+        const newestBefore = Math.max(...(await versionsInFolder()));
+        const rewind = saveDisk();
+
+        async function runWithFault(fault, firstStep: number) {
+          rewind();
+          phone.provider.hidesNames = names === "hides";
+          const store = await launchOnPhone();
+          const stepsTaken = injectFault(fault, firstStep);
+          await store.backups.automatic.run();
+          await settle(store);
+          return { steps: stepsTaken(), isReported: statusOf(store) === "current" };
+        }
+
+        const { steps } = await runWithFault(NO_FAULT, 0);
+        for (const [name, fault] of Object.entries(FAULTS)) {
+          for (let step = 0; step < steps; step++, cases++) {
+            const scene = `version ${version}, when ${name} at step ${step}`;
+            const { isReported } = await runWithFault(fault, step);
+            const newest = Math.max(...(await versionsInFolder()));
+            const allowed = isReported ? [version] : [newestBefore, version];
+            expect([scene, allowed.includes(newest)]).toEqual([scene, true]);
+
+            const reopened = await launchOnPhone();
+            await reopened.backups.automatic.run();
+            expect([scene, (await versionsInFolder()).at(-1)]).toEqual([scene, version]);
+            expect([scene, statusOf(reopened)]).toEqual([scene, "current"]);
+            // A part left by a kill is gone once a backup has succeeded.
+            expect([scene, inFolder().length]).toEqual([scene, (await versionsInFolder()).length]);
+          }
+        }
+        // The next round starts from the remains of a fault.
+        await runWithFault(random.pick(Object.values(FAULTS)), random.between(0, steps));
+      }
+      expect(cases).toBeGreaterThan(150);
+    });
+  });
+}
+
+if (isAndroid) {
+  test.each([
+    ["deleted", () => [TREE, BACKUPS].forEach((uri) => phone.folders.delete(uri))],
+    ["no longer granted", () => phone.revoked.push(TREE)],
+  ])("a folder that is %s is noticed without a change, and choosing mends it", async (_, lose) => {
+    await startWithFolder();
+    lose();
+    const store = await launchOnPhone();
+    await store.backups.automatic.run();
+    expect(failureOf(store)).toEqual({ cause: "missing" });
+    await saveVersion(store, 1);
+    phone.folders.add(TREE);
+    await store.backups.automatic.chooseFolder();
+    expect([await versionsInFolder(), failureOf(store)]).toEqual([[1], null]);
+  });
+
+  test("a backup deleted from the folder is written again", async () => {
+    const store = await startWithFolder();
+    phone.files.delete(inFolder()[0]);
+    await store.backups.automatic.run();
+    expect(await versionsInFolder()).toEqual([0]);
+  });
+
+  test("a full folder is named as the cause, and keeps no part", async () => {
+    const store = await startWithFolder();
+    phone.beforeWrite = (step) => {
+      if (step.startsWith(`write ${TREE}`)) throw fullDiskError(step);
+    };
+    await backUpVersion(store, 1);
+    expect(failureOf(store).message).toMatch(/^Not enough storage/);
+    expect([inFolder().length, await versionsInFolder()]).toEqual([1, [0]]);
+  });
+
+  test("the backups in an earlier folder are left alone", async () => {
+    const store = await startWithFolder();
+    phone.folders.add((phone.pickedFolder = "content://provider/tree/other"));
+    await store.backups.automatic.chooseFolder();
+    await backUpVersion(store, 1);
+    expect([await versionsInFolder(), inFolder(phone.pickedFolder).length]).toEqual([[0], 1]);
+  });
+
+  test("data without a vehicle pushes out nothing", async () => {
+    const store = await startWithFolder();
+    await store.records.removeVehicle(household(store).vehicles[0].id);
+    await backUpVersion(store, 1);
+    expect([await versionsInFolder(), statusOf(store)]).toEqual([[0], "empty"]);
+  });
+
+  test("a backup that lacks a file says so, and spares the last one that has it", async () => {
+    const store = await startWithFolder();
+    phone.files.delete([...phone.files.keys()].find((uri) => uri.endsWith(".pdf")));
+    await backUpVersion(store, 1);
+    await backUpVersion(store, 2);
+    expect([await versionsInFolder(), statusOf(store)]).toEqual([[0, 2], "incomplete"]);
+    expect(selectLastBackup(store.state.getState()).leftOut).toEqual({
+      count: 1,
+      labels: ["policy.pdf (Insurance · AB123CD)"],
+    });
+  });
+
+  test("an import, an edit and a deletion go through while it runs", async () => {
+    const store = await startWithFolder();
+    await saveVersion(store, 1);
+    phone.duringCopy = async (target) => {
+      if (!target.startsWith(TREE)) return;
+      phone.duringCopy = () => null;
+      await addVehicleWithFiles(store, "ZZ999");
+      await store.records.removeVehicle(household(store).vehicles[0].id);
+    };
+    await store.backups.automatic.run();
+    expect([await versionsInFolder(), statusOf(store)]).toEqual([[1], "due"]);
+    expect(household(store).vehicles).toMatchObject([{ plate: "ZZ999" }]);
+  });
+}
