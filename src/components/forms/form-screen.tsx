@@ -22,8 +22,8 @@ interface FormScreenProps<Values extends FieldValues, Parsed> {
   form: UseFormReturn<Values, unknown, Parsed>;
   /** Whether there is something to lose besides edits to the fields. */
   hasUnsavedWork: boolean;
-  save(values: Parsed): Promise<NavigateAway>;
-  /** Gives null if the owner thinks better of it. */
+  /** Like `remove`, it gives null if the owner decides against it. */
+  save(values: Parsed): Promise<NavigateAway | null>;
   remove?: () => Promise<NavigateAway | null>;
   children: ReactNode;
 }

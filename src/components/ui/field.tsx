@@ -52,6 +52,8 @@ export function Field({
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
+  /** Drawn beside the input, as a unit is. */
+  trailing?: ReactNode;
 }
 
 export function TextField({
@@ -59,18 +61,24 @@ export function TextField({
   hint,
   error,
   className,
+  trailing,
   ...input
 }: TextFieldProps): ReactElement {
   return (
     <Field label={label} hint={hint} error={error}>
-      <TextInput
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        placeholderTextColor={useThemeColors()["ink-faint"]}
-        textAlignVertical={input.multiline ? "top" : "center"}
-        className={inputClasses(error, className)}
-        {...input}
-      />
+      <View className="flex-row items-center gap-2">
+        <View className="min-w-0 flex-1">
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            placeholderTextColor={useThemeColors()["ink-faint"]}
+            textAlignVertical={input.multiline ? "top" : "center"}
+            className={inputClasses(error, className)}
+            {...input}
+          />
+        </View>
+        {trailing}
+      </View>
     </Field>
   );
 }

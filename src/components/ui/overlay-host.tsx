@@ -24,7 +24,7 @@ export type Close<Result> = (answer?: Result) => void;
 export function showOverlay<Result>(
   label: string,
   render: (close: Close<Result>) => ReactNode,
-  isDismissible = true,
+  isDismissible: boolean | (() => boolean) = true,
 ): Promise<Result | undefined> {
   Keyboard.dismiss();
   blockTaps();
@@ -37,7 +37,10 @@ export function showOverlay<Result>(
       }));
       resolve(answer);
     };
-    const overlay = { key, label, content: render(close), dismiss: () => isDismissible && close() };
+    function dismiss(): void {
+      if (typeof isDismissible === "function" ? isDismissible() : isDismissible) close();
+    }
+    const overlay = { key, label, content: render(close), dismiss };
     useOverlays.setState(({ stack }) => ({ stack: [...stack, overlay] }));
   });
 }
