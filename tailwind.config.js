@@ -1,6 +1,6 @@
 const { spacing } = require("tailwindcss/defaultTheme");
 
-const { COLORS, COLUMN_WIDTH, FONTS, RADII, TYPE_SCALE } = require("./src/theme/tokens.ts");
+const { COLORS, COLUMN_WIDTH, FONTS, RADII, TINT_OPACITY, TYPE_SCALE } = require("./src/theme/tokens.ts");
 
 const mapValues = (table, convert) =>
   Object.fromEntries(Object.entries(table).map(([name, value]) => [name, convert(value, name)]));
@@ -23,7 +23,7 @@ module.exports = {
   darkMode: (process.env.NATIVEWIND_OS ?? "web") === "web" ? "class" : "media",
   theme: {
     // Type is in rem and spacing in px, so a larger text setting grows only the text, as on a phone.
-    // The hero figure is large already, and would break mid-word if it grew.
+    // The hero figure is large already, and must fit inside its ring.
     fontSize: mapValues(TYPE_SCALE, (sizes, name) =>
       sizes.map((size) => (name === "hero" ? `${size}px` : `${size / 16}rem`)),
     ),
@@ -35,7 +35,7 @@ module.exports = {
       colors: mapValues(COLORS.light, (_, name) => `rgb(var(--${name}) / <alpha-value>)`),
       borderRadius: mapValues(RADII, (radius) => `${radius}px`),
       maxWidth: { column: `${COLUMN_WIDTH}px` },
-      opacity: { tint: "0.12" },
+      opacity: { tint: String(TINT_OPACITY) },
     },
   },
   plugins: [

@@ -2,6 +2,7 @@ import type { Deadline, Household } from "@/format/current";
 import { compareStrings, groupByKey, memoizeByRef } from "@/lib/collections";
 import { pluralize } from "@/lib/format";
 
+import { selectActiveDeadlines } from "./active";
 import { daysBetween, formatDay, shiftDays, type Day } from "./calendar";
 
 const SOON_DAYS = 7;
@@ -47,26 +48,35 @@ export function countDueBefore(inDateOrder: readonly Deadline[], day: Day): numb
 }
 
 export interface Agenda {
+  /** All three sections, in date order. */
+  open: Deadline[];
   overdue: Deadline[];
   upcoming: Deadline[];
   later: Deadline[];
-  /** Overdue on the vehicles that the filter hides. */
-  overdueElsewhere: number;
+  /** How many are pressing on the vehicles that the filter hides. */
+  elsewhere: { overdue: number; dueToday: number };
 }
 
-export function getAgenda(
-  { deadlines, settings }: Household,
-  today: Day,
-  vehicleId: string | null,
-): Agenda {
-  const open = selectOpenDeadlines(deadlines, vehicleId);
+/** Sold vehicles are left out. A null vehicle means all the others. */
+export function getAgenda(household: Household, today: Day, vehicleId: string | null): Agenda {
+  const active = selectActiveDeadlines(household);
+  const open = selectOpenDeadlines(active, vehicleId);
   const upcomingFrom = countDueBefore(open, today);
-  const laterFrom = countDueBefore(open, shiftDays(today, settings.upcomingWindowDays + 1));
+  const laterFrom = countDueBefore(
+    open,
+    shiftDays(today, household.settings.upcomingWindowDays + 1),
+  );
+  const countHiddenBefore = (day: Day): number =>
+    countDueBefore(sortOpenDeadlines(active), day) - countDueBefore(open, day);
   return {
+    open,
     overdue: open.slice(0, upcomingFrom),
     upcoming: open.slice(upcomingFrom, laterFrom),
     later: open.slice(laterFrom),
-    overdueElsewhere: countDueBefore(sortOpenDeadlines(deadlines), today) - upcomingFrom,
+    elsewhere: {
+      overdue: countHiddenBefore(today),
+      dueToday: countHiddenBefore(shiftDays(today, 1)) - countHiddenBefore(today),
+    },
   };
 }
 

@@ -30,6 +30,12 @@ export function formatCount(count: number): string {
   return stripDirectionMarks(getNumberFormat(0).format(count));
 }
 
+/** "1.5" or "2" */
+function formatTenths(value: number): string {
+  const tenths = Math.round(value * 10);
+  return getNumberFormat(tenths % 10 === 0 ? 0 : 1).format(tenths / 10);
+}
+
 /** "1 day", "2 days". */
 export function pluralize(count: number, noun: string): string {
   return `${formatCount(count)} ${noun}${count === 1 ? "" : "s"}`;
@@ -48,6 +54,13 @@ export function formatAmount(amount: number, currency: string | null = null): st
   return stripDirectionMarks(getNumberFormat(isWholeUnits ? 0 : 2, currency).format(amount));
 }
 
+/** "412", "1.2k" or "35k", for a chart. Hermes on iOS has no compact notation. */
+export function formatCompact(value: number): string {
+  if (value < 999.5) return String(Math.round(value));
+  const [scaled, suffix] = value < 999_500 ? [value / 1e3, "k"] : [value / 1e6, "M"];
+  return `${scaled < 10 ? formatTenths(scaled) : formatCount(scaled)}${suffix}`;
+}
+
 /** "412,50": what a form starts with. It has the decimal mark of the screens, and no grouping. */
 export function formatAmountInput(amount: number): string {
   return amount.toFixed(2).replace(".", getNumberFormat(1).format(0.5).charAt(1));
@@ -62,9 +75,8 @@ export function getCurrencySymbol(currency: string): string {
 
 export function formatBytes(bytes: number): string {
   if (bytes < 2 ** 20) return `${formatCount(Math.ceil(bytes / 2 ** 10))} KB`;
-  const [size, unit] = bytes < 2 ** 30 ? [bytes / 2 ** 20, "MB"] : [bytes / 2 ** 30, "GB"];
-  const tenths = Math.round(size * 10);
-  return `${getNumberFormat(tenths % 10 === 0 ? 0 : 1).format(tenths / 10)} ${unit}`;
+  if (bytes < 2 ** 30) return `${formatTenths(bytes / 2 ** 20)} MB`;
+  return `${formatTenths(bytes / 2 ** 30)} GB`;
 }
 
 let uses24HourClock = true;

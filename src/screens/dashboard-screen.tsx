@@ -1,36 +1,35 @@
 import Bell from "lucide-react-native/icons/bell";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
+import { View } from "react-native";
 
-import { useDashboardItems } from "@/components/dashboard/use-dashboard-items";
+import { DashboardList } from "@/components/dashboard/dashboard-list";
 import { Button } from "@/components/ui/button";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
-import { ScreenList } from "@/components/ui/screen-content";
 import { VehicleFilter } from "@/components/vehicles/vehicle-filter";
-import { getAgenda, selectOpenDeadlines } from "@/domain/agenda";
-import { useHousehold, useRecord, useStoreState } from "@/hooks/use-store";
+import { selectActiveVehicles } from "@/domain/active";
+import { getAgenda } from "@/domain/agenda";
+import { useHousehold, useStoreState } from "@/hooks/use-store";
+import { indexById } from "@/lib/collections";
 import { goTo } from "@/navigation/routes";
 
 export function DashboardScreen(): ReactElement {
   const household = useHousehold();
   const today = useStoreState((state) => state.today);
   const [filterId, setFilterId] = useState<string | null>(null);
-  // A filter on a vehicle that is gone is no filter.
-  const vehicle = useRecord("vehicles", filterId);
+  const vehicles = selectActiveVehicles(household.vehicles);
+  // A filter on a vehicle that is sold or deleted is no filter.
+  const vehicle = indexById(vehicles).get(filterId ?? "");
   const vehicleId = vehicle?.id ?? null;
   const agenda = getAgenda(household, today, vehicleId);
-  const items = useDashboardItems({
-    household,
-    agenda,
-    vehicleId,
-    showAllVehicles: () => setFilterId(null),
-  });
 
   const controls = (
     <>
       <Button label="Reminders" icon={Bell} shape="round" onPress={goTo.reminders} />
-      <VehicleFilter vehicle={vehicle} onChange={setFilterId} />
-      {selectOpenDeadlines(household.deadlines, vehicleId).length > 0 && (
+      <View className="flex-1">
+        <VehicleFilter vehicle={vehicle} onChange={setFilterId} />
+      </View>
+      {agenda.open.length > 0 && (
         <Button
           label="Add deadline"
           icon={Plus}
@@ -43,11 +42,13 @@ export function DashboardScreen(): ReactElement {
   );
   return (
     <Screen
-      header={
-        household.vehicles.length > 0 ? controls : <ScreenTitle title="Vehicle Deadline Tracker" />
-      }
+      header={vehicles.length > 0 ? controls : <ScreenTitle title="Vehicle Deadline Tracker" />}
     >
-      <ScreenList items={items} resetKey={vehicleId} />
+      <DashboardList
+        agenda={agenda}
+        vehicleId={vehicleId}
+        onClearFilter={() => setFilterId(null)}
+      />
     </Screen>
   );
 }

@@ -1,23 +1,27 @@
 import { router, useLocalSearchParams } from "expo-router";
 import History from "lucide-react-native/icons/history";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
-import { useState, type ReactElement } from "react";
-import { View } from "react-native";
+import type { ReactElement } from "react";
 
-import { DEADLINE_ICONS } from "@/components/deadlines/deadline-icons";
-import { deadlineItems } from "@/components/deadlines/deadline-row";
+import { DEADLINE_HUES, DEADLINE_ICONS } from "@/components/deadlines/deadline-icons";
+import { renderDeadlineRow } from "@/components/deadlines/deadline-row";
+import { Columns } from "@/components/ui/columns";
 import { EmptyView } from "@/components/ui/empty-view";
 import { FilterPill } from "@/components/ui/filter-pill";
 import { showOptionSheet, type SheetOption } from "@/components/ui/option-sheet";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
-import { listItem, ScreenList } from "@/components/ui/screen-content";
+import { ScreenSectionList, type ListSection } from "@/components/ui/screen-section-list";
 import { VehicleFilter } from "@/components/vehicles/vehicle-filter";
 import { selectCompletedDeadlines } from "@/domain/agenda";
+import { formatTotal, getTotal } from "@/domain/totals";
+import type { Deadline } from "@/format/current";
 import { useHousehold, useRecord } from "@/hooks/use-store";
+import { groupByKey } from "@/lib/collections";
 import { pluralize } from "@/lib/format";
 import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES, type DeadlineType } from "@/registry/deadline-types";
 
 const ALL_TYPES = "All types";
+const FILTER_WIDTH = 155;
 
 const TYPE_OPTIONS: SheetOption<DeadlineType | null>[] = [
   { value: null, label: ALL_TYPES, icon: LayoutGrid },
@@ -25,53 +29,77 @@ const TYPE_OPTIONS: SheetOption<DeadlineType | null>[] = [
     value: type,
     label: DEADLINE_TYPE_LABELS[type],
     icon: DEADLINE_ICONS[type],
+    hue: DEADLINE_HUES[type],
   })),
 ];
 
+/** By the year of completion, which is when the money was spent. */
+function groupByYear(completed: Deadline[], currency: string | null): ListSection<Deadline>[] {
+  const years = groupByKey(completed, ({ completedAt }) => completedAt?.slice(0, 4) ?? "");
+  return [...years].map(([year, data]) => ({
+    key: year,
+    title: year,
+    summary: formatTotal(getTotal(data), currency),
+    data,
+  }));
+}
+
+function HistoryEmpty({ isFiltered }: { isFiltered: boolean }): ReactElement {
+  return (
+    <EmptyView
+      icon={History}
+      title={isFiltered ? "Nothing matches" : "No history yet"}
+      message={
+        isFiltered
+          ? "Choose another vehicle or type above."
+          : "Deadlines that you mark completed are kept here, with their attachments."
+      }
+    />
+  );
+}
+
 export function HistoryScreen(): ReactElement {
-  const vehicle = useRecord("vehicles", useLocalSearchParams<{ vehicle?: string }>().vehicle);
-  const [type, setType] = useState<DeadlineType | null>(null);
-  const completed = selectCompletedDeadlines(useHousehold().deadlines);
+  // Both filters are in the address, so that a link from a vehicle sets one and clears the other.
+  const params = useLocalSearchParams<{ vehicle?: string; type?: string }>();
+  const vehicle = useRecord("vehicles", params.vehicle);
+  const type = DEADLINE_TYPES.find((known) => known === params.type) ?? null;
+  const { deadlines, settings } = useHousehold();
+  const completed = selectCompletedDeadlines(deadlines);
   const shown = completed.filter(
     (deadline) =>
       (!vehicle || deadline.vehicleId === vehicle.id) && (!type || deadline.type === type),
   );
 
-  const nothing = listItem("nothing", () => (
-    <EmptyView
-      icon={History}
-      title={completed.length > 0 ? "Nothing matches" : "No history yet"}
-      message={
-        completed.length > 0
-          ? "Choose another vehicle or type above."
-          : "Deadlines that you mark completed are kept here, with their attachments."
-      }
-    />
-  ));
+  const filters = (
+    <Columns minWidth={FILTER_WIDTH}>
+      <VehicleFilter
+        includesSold
+        vehicle={vehicle}
+        onChange={(id) => router.setParams({ vehicle: id ?? undefined })}
+      />
+      <FilterPill
+        purpose="Filter by type"
+        value={type ? DEADLINE_TYPE_LABELS[type] : ALL_TYPES}
+        isActive={type !== null}
+        onPress={() =>
+          showOptionSheet("Filter by type", TYPE_OPTIONS, type, (chosen) =>
+            router.setParams({ type: chosen ?? undefined }),
+          )
+        }
+      />
+    </Columns>
+  );
   return (
     <Screen
       header={
         <ScreenTitle title="History" caption={pluralize(shown.length, "completed deadline")} />
       }
-      pinned={
-        completed.length > 0 && (
-          <View className="flex-row gap-2.5">
-            <VehicleFilter
-              vehicle={vehicle}
-              onChange={(id) => router.setParams({ vehicle: id ?? undefined })}
-            />
-            <FilterPill
-              purpose="Filter by type"
-              value={type ? DEADLINE_TYPE_LABELS[type] : ALL_TYPES}
-              isActive={type !== null}
-              onPress={() => showOptionSheet("Filter by type", TYPE_OPTIONS, type, setType)}
-            />
-          </View>
-        )
-      }
+      pinned={completed.length > 0 && filters}
     >
-      <ScreenList
-        items={shown.length > 0 ? deadlineItems(shown) : [nothing]}
+      <ScreenSectionList
+        sections={groupByYear(shown, settings.currency)}
+        renderItem={renderDeadlineRow}
+        footer={shown.length === 0 && <HistoryEmpty isFiltered={completed.length > 0} />}
         resetKey={`${vehicle?.id} ${type}`}
       />
     </Screen>

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { BackupCard } from "@/components/backup/backup-card";
 import { IntervalsCard } from "@/components/deadlines/intervals-card";
 import { NotificationsCard, ReminderDefaultsCard } from "@/components/reminders/reminder-settings";
+import { CurrencyCard } from "@/components/settings/currency-card";
 import { EarlierDataCard } from "@/components/settings/earlier-data-card";
 import { StorageWarning } from "@/components/settings/storage-warning";
 import { AppText } from "@/components/ui/app-text";
@@ -11,6 +12,7 @@ import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenScrollView } from "@/components/ui/screen-content";
 import { useAppStore } from "@/hooks/use-store";
 import { DISCLAIMER } from "@/registry/disclaimer";
+
 export function AppSettingsScreen(): ReactElement {
   const { appVersion } = useAppStore().startup;
   return (
@@ -22,6 +24,7 @@ export function AppSettingsScreen(): ReactElement {
         <StorageWarning />
         <ReminderDefaultsCard />
         <IntervalsCard />
+        <CurrencyCard />
         <Card title="About" className="gap-3">
           <DetailRow label="Vehicle Deadline Tracker">{`Version ${appVersion}`}</DetailRow>
           <AppText>

@@ -6,25 +6,41 @@ import { AppText, PlateText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
-import { listItem, ScreenList } from "@/components/ui/screen-content";
+import { ScreenSectionList } from "@/components/ui/screen-section-list";
 import { Tag } from "@/components/ui/tag";
 import { NoVehicles } from "@/components/vehicles/no-vehicles";
 import { VehicleThumbnail } from "@/components/vehicles/vehicle-thumbnail";
-import { countDueBefore, selectOpenDeadlines } from "@/domain/agenda";
-import { getVehicleName } from "@/domain/household";
-import type { Deadline, Vehicle } from "@/format/current";
+import { selectActiveVehicles } from "@/domain/active";
+import { countDueBefore, getDeadlineStatus, selectOpenDeadlines } from "@/domain/agenda";
+import { formatDay } from "@/domain/calendar";
+import { getVehicleName, selectSoldVehicles } from "@/domain/household";
+import type { Vehicle } from "@/format/current";
 import { useHousehold, useStoreState } from "@/hooks/use-store";
 import { formatCount, pluralize } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
 
-function VehicleCard({
-  vehicle,
-  open,
-}: {
-  vehicle: Vehicle;
-  open: readonly Deadline[];
-}): ReactElement {
-  const overdue = useStoreState((state) => countDueBefore(open, state.today));
+function VehicleStatus({ vehicleId }: { vehicleId: string }): ReactElement {
+  const today = useStoreState((state) => state.today);
+  const open = selectOpenDeadlines(useHousehold().deadlines, vehicleId);
+  const overdue = countDueBefore(open, today);
+  const next = open[overdue];
+  const isSoon = next && getDeadlineStatus(next, today).tone === "warning";
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-1.5 py-0.5">
+        <Tag>{pluralize(open.length, "open deadline")}</Tag>
+        {overdue > 0 && <Tag tone="danger">{`${formatCount(overdue)} overdue`}</Tag>}
+      </View>
+      {next && (
+        <AppText variant="caption" color={isSoon ? "warning" : "ink-soft"} numberOfLines={2}>
+          {`Next: ${formatDay(next.dueDate)} · ${next.title}`}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   return (
     <ListRow
       leading={<VehicleThumbnail vehicle={vehicle} />}
@@ -34,27 +50,26 @@ function VehicleCard({
       <AppText>
         <PlateText>{vehicle.plate}</PlateText> · {vehicle.year}
       </AppText>
-      <View className="flex-row flex-wrap gap-1.5 pt-0.5">
-        <Tag>{pluralize(open.length, "open deadline")}</Tag>
-        {overdue > 0 && <Tag tone="danger">{`${formatCount(overdue)} overdue`}</Tag>}
-      </View>
+      {vehicle.soldOn ? (
+        <View className="items-start pt-0.5">
+          <Tag>{`Sold ${formatDay(vehicle.soldOn)}`}</Tag>
+        </View>
+      ) : (
+        <VehicleStatus vehicleId={vehicle.id} />
+      )}
     </ListRow>
   );
 }
 
 export function VehicleListScreen(): ReactElement {
-  const { vehicles, deadlines } = useHousehold();
-  const cards = vehicles.map((vehicle) =>
-    listItem(vehicle.id, () => (
-      <VehicleCard vehicle={vehicle} open={selectOpenDeadlines(deadlines, vehicle.id)} />
-    )),
-  );
+  const { vehicles } = useHousehold();
+  const sold = selectSoldVehicles(vehicles);
   return (
     <Screen
       header={
         <>
           <ScreenTitle title="Vehicles" caption="Your cars and motorcycles" />
-          {cards.length > 0 && (
+          {vehicles.length > 0 && (
             <Button
               label="Add"
               accessibilityLabel="Add vehicle"
@@ -67,7 +82,14 @@ export function VehicleListScreen(): ReactElement {
         </>
       }
     >
-      <ScreenList items={cards.length > 0 ? cards : [listItem("none", () => <NoVehicles />)]} />
+      <ScreenSectionList
+        sections={[
+          { key: "in use", data: selectActiveVehicles(vehicles) },
+          ...(sold.length > 0 ? [{ key: "sold", title: "Sold", data: sold }] : []),
+        ]}
+        renderItem={(vehicle) => <VehicleCard vehicle={vehicle} />}
+        footer={vehicles.length === 0 && <NoVehicles />}
+      />
     </Screen>
   );
 }

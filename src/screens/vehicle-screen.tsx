@@ -2,40 +2,56 @@ import Gauge from "lucide-react-native/icons/gauge";
 import History from "lucide-react-native/icons/history";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
+import { DocumentList } from "@/components/attachments/document-list";
 import { ExportSheetButton } from "@/components/attachments/export-sheet-button";
 import { StoredImage } from "@/components/attachments/stored-image";
-import { deadlineItems } from "@/components/deadlines/deadline-row";
+import { renderDeadlineRow } from "@/components/deadlines/deadline-row";
+import { StatusTiles } from "@/components/deadlines/status-tiles";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { Card, DetailRow } from "@/components/ui/card";
+import { Card } from "@/components/ui/card";
+import { Columns } from "@/components/ui/columns";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
-import { listItem, listSection, ScreenList } from "@/components/ui/screen-content";
+import { ScreenSectionList } from "@/components/ui/screen-section-list";
 import { promptForMileage } from "@/components/vehicles/prompt-for-mileage";
 import { selectOpenDeadlines } from "@/domain/agenda";
-import { getVehicleDetails, getVehicleName } from "@/domain/household";
+import { getVehicleName } from "@/domain/household";
 import type { Vehicle } from "@/format/current";
 import { useAppStore, useHousehold } from "@/hooks/use-store";
 import { groupByKey } from "@/lib/collections";
 import { goBack, goTo } from "@/navigation/routes";
 import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES } from "@/registry/deadline-types";
+import { FUEL_LABELS, VEHICLE_KIND_LABELS } from "@/registry/vehicle-options";
 
-function VehicleSummary({ vehicle }: { vehicle: Vehicle }): ReactElement {
+const DETAIL_WIDTH = 80;
+
+/** The fields that the screen's title does not give. */
+function VehicleDetails({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { records } = useAppStore();
+  const details = [
+    ["Kind", VEHICLE_KIND_LABELS[vehicle.kind]],
+    ["Year", String(vehicle.year)],
+    ["Fuel", FUEL_LABELS[vehicle.fuel]],
+  ];
   return (
     <Card className="gap-3">
       {vehicle.photoPath && (
         <StoredImage
           path={vehicle.photoPath}
           label={`Photo of ${vehicle.plate}`}
-          className="h-40 w-full rounded-control"
+          className="h-36 w-full rounded-control"
         />
       )}
-      {getVehicleDetails(vehicle).map(([label, value]) => (
-        <DetailRow key={label} label={label}>
-          {value}
-        </DetailRow>
-      ))}
+      <Columns minWidth={DETAIL_WIDTH}>
+        {details.map(([label, value]) => (
+          <View key={label} accessible>
+            <AppText variant="caption">{label}</AppText>
+            <AppText variant="control">{value}</AppText>
+          </View>
+        ))}
+      </Columns>
       <Button
         label="Update mileage"
         icon={Gauge}
@@ -46,35 +62,12 @@ function VehicleSummary({ vehicle }: { vehicle: Vehicle }): ReactElement {
 }
 
 export function VehicleScreen({ vehicle }: { vehicle: Vehicle }): ReactElement {
-  const byType = groupByKey(
-    selectOpenDeadlines(useHousehold().deadlines, vehicle.id),
-    ({ type }) => type,
-  );
-  const items = [
-    listItem("summary", () => <VehicleSummary vehicle={vehicle} />),
-    listItem("add", () => (
-      <Button
-        label="Add deadline"
-        icon={Plus}
-        variant="primary"
-        onPress={() => goTo.newDeadline(vehicle.id)}
-      />
-    )),
-    listItem("export", () => <ExportSheetButton vehicle={vehicle} />),
-    listItem("history", () => (
-      <Button
-        label="History of this vehicle"
-        icon={History}
-        onPress={() => goTo.historyOf(vehicle.id)}
-      />
-    )),
-    ...DEADLINE_TYPES.flatMap((type) =>
-      listSection(DEADLINE_TYPE_LABELS[type], deadlineItems(byType.get(type) ?? [])),
-    ),
-    ...(byType.size === 0
-      ? [listItem("none", () => <AppText className="py-4 text-center">No open deadlines.</AppText>)]
-      : []),
-  ];
+  const open = selectOpenDeadlines(useHousehold().deadlines, vehicle.id);
+  const byType = groupByKey(open, ({ type }) => type);
+  const sections = DEADLINE_TYPES.flatMap((type) => {
+    const data = byType.get(type);
+    return data ? { key: type, title: DEADLINE_TYPE_LABELS[type], data } : [];
+  });
   return (
     <Screen
       header={
@@ -84,7 +77,40 @@ export function VehicleScreen({ vehicle }: { vehicle: Vehicle }): ReactElement {
         </>
       }
     >
-      <ScreenList items={items} />
+      <ScreenSectionList
+        header={
+          <>
+            {!vehicle.soldOn && (
+              <>
+                <StatusTiles vehicleId={vehicle.id} open={open} />
+                <Button
+                  label="Add deadline"
+                  icon={Plus}
+                  variant="primary"
+                  onPress={() => goTo.newDeadline(vehicle.id)}
+                />
+              </>
+            )}
+            <VehicleDetails vehicle={vehicle} />
+          </>
+        }
+        sections={sections}
+        renderItem={renderDeadlineRow}
+        footer={
+          <>
+            {open.length === 0 && (
+              <AppText className="py-2 text-center">No open deadlines.</AppText>
+            )}
+            <DocumentList vehicleId={vehicle.id} />
+            <Button
+              label="History of this vehicle"
+              icon={History}
+              onPress={() => goTo.historyOf(vehicle.id)}
+            />
+            <ExportSheetButton vehicle={vehicle} />
+          </>
+        }
+      />
     </Screen>
   );
 }

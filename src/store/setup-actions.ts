@@ -1,9 +1,13 @@
 import type { StoreDeps } from "./state";
 
 export interface SetupActions {
-  declineOverdueOffer(): Promise<void>;
+  closeChecklist(): Promise<void>;
+  markPageOpened(page: "hasOpenedAlarmsPage" | "hasOpenedUnusedAppPage"): Promise<void>;
 }
 
 export function createSetupActions({ deviceState }: StoreDeps): SetupActions {
-  return { declineOverdueOffer: () => deviceState.update({ overdueOfferAnswered: true }) };
+  return {
+    closeChecklist: () => deviceState.update({ isSetupClosed: true }),
+    markPageOpened: (page) => deviceState.update({ [page]: true }),
+  };
 }

@@ -18,6 +18,13 @@ const light = {
   success: "#166534",
   warning: "#92400E",
   danger: "#B91C1C",
+  /** Tints for categories. They keep clear of the hues that mean urgency. */
+  blue: "#1D4ED8",
+  violet: "#6D28D9",
+  teal: "#0B6B64",
+  pink: "#A21CAF",
+  olive: "#52660A",
+  slate: "#475569",
 };
 
 export type Color = keyof typeof light;
@@ -38,13 +45,19 @@ const dark: Record<Color, string> = {
   success: "#1FC16B",
   warning: "#F5A623",
   danger: "#FF5247",
+  blue: "#60A5FA",
+  violet: "#A78BFA",
+  teal: "#2DD4BF",
+  pink: "#F08BE6",
+  olive: "#BEDB39",
+  slate: "#A3B2C7",
 };
 
 export const COLORS = { light, dark };
 
 /** Size and line height, in points. */
 export const TYPE_SCALE = {
-  hero: [44, 48],
+  hero: [30, 34],
   banner: [28, 34],
   headline: [22, 28],
   title: [18, 24],
@@ -55,6 +68,7 @@ export const TYPE_SCALE = {
   input: [16, 24],
   body: [14, 20],
   caption: [12, 16],
+  chart: [10, 14],
 } as const;
 
 /** A phone picks a bundled weight by family name. */
@@ -67,6 +81,11 @@ export const FONTS = {
 } as const;
 
 export const RADII = { chip: 8, control: 12, card: 16, hero: 20, sheet: 28 } as const;
+
+export const TINT_OPACITY = 0.12;
+
+/** A screen lower than this, in points of text, has no room for extras above its list. */
+export const SHORT_SCREEN_HEIGHT = 760;
 
 export const GUTTER = 16;
 export const COLUMN_WIDTH = 640;

@@ -81,6 +81,22 @@ export function familyHousehold(): Household {
   );
 }
 
+/** One car in a quiet month: everything is more than 60 days off. */
+export function quietHousehold(): Household {
+  const panda = sampleVehicle();
+  return householdWith(
+    [panda],
+    [
+      dueIn(panda, "tyres", 99, { title: "Summer tyres", amount: 45 }),
+      dueIn(panda, "insurance", 128, { amount: 412.5 }),
+      dueIn(panda, "maintenance", 170, { title: "Oil change", mileageThresholdKm: 52_000 }),
+      dueIn(panda, "road_tax", 237, { amount: 131.58 }),
+      dueIn(panda, "tyres", 310, { title: "Winter tyres", amount: 45 }),
+      dueIn(panda, "inspection", 420, { amount: 79.02 }),
+    ],
+  );
+}
+
 interface Sizes {
   seed: number;
   vehicles: number;

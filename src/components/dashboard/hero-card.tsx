@@ -5,83 +5,103 @@ import { View } from "react-native";
 
 import { AppText, PlateText } from "@/components/ui/app-text";
 import { CARD_CLASSES } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
+import { IconNote } from "@/components/ui/icon-note";
+import { ProgressRing } from "@/components/ui/progress-ring";
+import type { TextColor } from "@/components/ui/tone";
 import { Touchable } from "@/components/ui/touchable";
-import type { Agenda } from "@/domain/agenda";
+import { getDeadlineStatus } from "@/domain/agenda";
 import { daysBetween, formatDay } from "@/domain/calendar";
-import { getVehicleName } from "@/domain/household";
 import { formatWallTime } from "@/domain/wall-clock";
 import type { Deadline } from "@/format/current";
-import { useReminderLister } from "@/hooks/use-reminder-lister";
+import { use24HourClock } from "@/hooks/use-24-hour-clock";
+import { useNextReminder } from "@/hooks/use-next-reminder";
 import { useRecord, useStoreState } from "@/hooks/use-store";
-import { formatCount, pluralize } from "@/lib/format";
+import { formatCount } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
-import { selectRemindersOffReason } from "@/store/reminder-status";
 import { mergeClasses } from "@/theme/merge-classes";
+import { useTextScale } from "@/theme/use-text-scale";
+
+/** The ring closes over the year before a due date, by a square root so that the last days show. */
+const RING_DAYS = 365;
+const MIN_PROGRESS = 0.02;
+const TEXT_WIDTH = 130;
+
+const UNREMINDED = {
+  waiting: "Its reminder is not scheduled yet",
+  off: "You will not be reminded",
+  none: "You will not be reminded",
+};
 
 function NextReminder({ deadline }: { deadline: Deadline }): ReactElement {
-  const next = useReminderLister()(deadline).find(({ hasPassed }) => !hasPassed);
-  const areOff = useStoreState((state) => selectRemindersOffReason(state) !== null);
-  const willCome = next !== undefined && !areOff;
-  const color = willCome ? "ink-soft" : "warning";
+  const next = useNextReminder(deadline);
+  use24HourClock();
+  return next.status === "coming" ? (
+    <IconNote icon={Bell}>{`Reminder ${formatWallTime(next)}`}</IconNote>
+  ) : (
+    <IconNote icon={BellOff} color="warning">
+      {UNREMINDED[next.status]}
+    </IconNote>
+  );
+}
+
+/** Its text keeps its size, to stay inside the ring. The deadline's row says the same and grows. */
+function Countdown({ days, color }: { days: number; color: TextColor }): ReactElement {
+  const count = Math.abs(days);
+  const unit = `${count === 1 ? "day" : "days"} ${days < 0 ? "late" : "to go"}`;
   return (
-    <View className="flex-row items-center gap-1.5 pt-1">
-      <Icon icon={willCome ? Bell : BellOff} color={color} size={14} />
-      <AppText variant="caption" color={color} className="shrink">
-        {willCome ? `Next reminder ${formatWallTime(next)}` : "You will not be reminded"}
+    <ProgressRing
+      progress={Math.max(MIN_PROGRESS, 1 - Math.sqrt(Math.max(0, days) / RING_DAYS))}
+      color={color === "accent" ? "brand" : color}
+    >
+      <AppText
+        variant="hero"
+        allowFontScaling={false}
+        className={mergeClasses((days === 0 || count > 999) && "text-[20px] leading-[26px]")}
+      >
+        {days === 0 ? "Today" : formatCount(count)}
       </AppText>
-    </View>
+      {days !== 0 && (
+        <AppText variant="chart" allowFontScaling={false} className="text-[10px] leading-[12px]">
+          {unit}
+        </AppText>
+      )}
+    </ProgressRing>
   );
 }
 
 /** `first` is the oldest overdue deadline, or else the next one. */
 export function HeroCard({ first, overdue }: { first: Deadline; overdue: number }): ReactElement {
   const vehicle = useRecord("vehicles", first.vehicleId);
-  const days = useStoreState((state) => daysBetween(state.today, first.dueDate));
-  const countdown = days === 0 ? "Today" : pluralize(days, "day");
+  const today = useStoreState((state) => state.today);
+  const { tone } = getDeadlineStatus(first, today);
+  const color = tone === "neutral" ? "accent" : tone;
+  const isLate = overdue > 0;
   return (
     <Touchable
-      className={mergeClasses(CARD_CLASSES, "gap-1 rounded-hero p-4")}
+      className={mergeClasses(
+        CARD_CLASSES,
+        "flex-row flex-wrap items-center gap-3 rounded-hero px-4 py-3",
+      )}
       onPress={() => goTo.deadline(first.id)}
     >
-      <AppText variant="eyebrow">{overdue > 0 ? "Needs attention" : "Next deadline"}</AppText>
-      <AppText variant="hero" color={overdue > 0 ? "danger" : "ink"} allowFontScaling={false}>
-        {overdue > 0 ? `${formatCount(overdue)} overdue` : countdown}
-      </AppText>
-      <AppText color="ink" numberOfLines={1}>
-        {`${overdue > 1 ? "Oldest: " : ""}${first.title}`}
-      </AppText>
-      {vehicle && (
-        <AppText numberOfLines={1}>
-          {formatDay(first.dueDate)} · <PlateText>{vehicle.plate}</PlateText> ·{" "}
-          {getVehicleName(vehicle)}
+      <View className="shrink grow gap-0.5" style={{ flexBasis: TEXT_WIDTH * useTextScale() }}>
+        <AppText variant="eyebrow" color={color}>
+          {isLate ? "Needs attention" : "Next deadline"}
         </AppText>
-      )}
-      {overdue === 0 && <NextReminder deadline={first} />}
-    </Touchable>
-  );
-}
-
-export function CountTiles({ agenda }: { agenda: Agenda }): ReactElement {
-  const tiles = [
-    { label: "Overdue", count: agenda.overdue.length, isTrouble: agenda.overdue.length > 0 },
-    { label: "Upcoming", count: agenda.upcoming.length },
-    { label: "Later", count: agenda.later.length },
-  ];
-  return (
-    <View className="flex-row flex-wrap gap-2.5">
-      {tiles.map(({ label, count, isTrouble }) => (
-        <View
-          key={label}
-          accessible
-          className={mergeClasses(CARD_CLASSES, "min-w-[28%] grow items-center p-3")}
-        >
-          <AppText variant="headline" color={isTrouble ? "danger" : "ink"}>
-            {formatCount(count)}
+        <AppText variant={isLate ? "banner" : "headline"} numberOfLines={2}>
+          {isLate ? `${formatCount(overdue)} overdue` : first.title}
+        </AppText>
+        {isLate && (
+          <AppText color="ink" numberOfLines={1}>
+            {`${overdue > 1 ? "Oldest: " : ""}${first.title}`}
           </AppText>
-          <AppText variant="eyebrow">{label}</AppText>
-        </View>
-      ))}
-    </View>
+        )}
+        <AppText>
+          {formatDay(first.dueDate)} · <PlateText>{vehicle?.plate ?? ""}</PlateText>
+        </AppText>
+        {!isLate && <NextReminder deadline={first} />}
+      </View>
+      <Countdown days={daysBetween(today, first.dueDate)} color={color} />
+    </Touchable>
   );
 }

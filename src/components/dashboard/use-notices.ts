@@ -1,13 +1,10 @@
-import BellRing from "lucide-react-native/icons/bell-ring";
-
 import { useBackupNotices } from "@/components/backup/use-backup-notices";
 import { useDeadlineNotices } from "@/components/deadlines/use-deadline-notices";
 import { useReminderNotices } from "@/components/reminders/use-reminder-notices";
-import { runOrAlert } from "@/components/ui/dialog";
 import type { Notice } from "@/components/ui/notice";
-import { sortOpenDeadlines } from "@/domain/agenda";
+import type { Tone } from "@/components/ui/tone";
 import { getStoreUsage } from "@/domain/store-usage";
-import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
+import { useHousehold } from "@/hooks/use-store";
 import { goTo } from "@/navigation/routes";
 
 const NEARLY_FULL: Notice = {
@@ -17,33 +14,17 @@ const NEARLY_FULL: Notice = {
   actions: [{ label: "See Settings", onPress: goTo.settings }],
 };
 
-/** Most urgent first, with those of one kind together. */
-export function useNotices(): Notice[] {
-  const { settings, setup } = useAppStore();
-  const household = useHousehold();
-  const isAnswered = useStoreState((state) => state.local.overdueOfferAnswered);
-  const offersOverdue =
-    sortOpenDeadlines(household.deadlines).length > 0 &&
-    !household.settings.remindWhenOverdue &&
-    !isAnswered;
-  const overdueOffer: Notice = {
-    kind: "overdue offer",
-    tone: "neutral",
-    icon: BellRing,
-    title: "Keep reminding you when overdue?",
-    actions: [
-      {
-        label: "Yes, keep reminding",
-        onPress: () => runOrAlert("Not saved", () => settings.edit({ remindWhenOverdue: true })),
-      },
-      { label: "No thanks", onPress: setup.declineOverdueOffer },
-    ],
-  };
+const URGENCY: Record<Tone, number> = { danger: 2, warning: 1, accent: 0, success: 0, neutral: 0 };
+
+/** Most urgent first. While the set-up checklist asks for a first backup, no notice does. */
+export function useNotices(hasChecklist: boolean): Notice[] {
+  const { isNearlyFull } = getStoreUsage(useHousehold());
   return [
     ...useReminderNotices(),
     ...useDeadlineNotices(),
-    ...(getStoreUsage(household).isNearlyFull ? [NEARLY_FULL] : []),
+    ...(isNearlyFull ? [NEARLY_FULL] : []),
     ...useBackupNotices(),
-    ...(offersOverdue ? [overdueOffer] : []),
-  ];
+  ]
+    .filter(({ kind }) => !(hasChecklist && kind === "first backup"))
+    .sort((left, right) => URGENCY[right.tone] - URGENCY[left.tone]);
 }

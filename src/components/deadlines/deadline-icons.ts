@@ -6,6 +6,7 @@ import Landmark from "lucide-react-native/icons/landmark";
 import Shield from "lucide-react-native/icons/shield";
 import Wrench from "lucide-react-native/icons/wrench";
 
+import type { Hue } from "@/components/ui/tone";
 import type { DeadlineType } from "@/registry/deadline-types";
 
 export const DEADLINE_ICONS: Record<DeadlineType, LucideIcon> = {
@@ -15,4 +16,13 @@ export const DEADLINE_ICONS: Record<DeadlineType, LucideIcon> = {
   maintenance: Wrench,
   tyres: Disc3,
   custom: CalendarClock,
+};
+
+export const DEADLINE_HUES: Record<DeadlineType, Hue> = {
+  insurance: "blue",
+  road_tax: "violet",
+  inspection: "teal",
+  maintenance: "pink",
+  tyres: "olive",
+  custom: "slate",
 };

@@ -1,22 +1,79 @@
 import BellOff from "lucide-react-native/icons/bell-off";
+import Gauge from "lucide-react-native/icons/gauge";
+import Paperclip from "lucide-react-native/icons/paperclip";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText, PlateText } from "@/components/ui/app-text";
 import { Icon, IconTile } from "@/components/ui/icon";
+import { IconNote } from "@/components/ui/icon-note";
 import { ListRow } from "@/components/ui/list-row";
-import { listItem, type ListItem } from "@/components/ui/screen-content";
 import { TONES } from "@/components/ui/tone";
 import { getDeadlineStatus } from "@/domain/agenda";
 import { formatDay } from "@/domain/calendar";
-import { formatKmRemaining, getKmRemaining } from "@/domain/distance";
+import {
+  estimateThresholdDay,
+  formatEstimate,
+  formatKmRemaining,
+  getKmRemaining,
+} from "@/domain/distance";
 import { getVehicleName } from "@/domain/household";
-import type { Deadline } from "@/format/current";
-import { useReminderLister } from "@/hooks/use-reminder-lister";
+import type { Attachment, Deadline, Vehicle } from "@/format/current";
+import { useCurrency } from "@/hooks/use-currency";
+import { useNextReminder } from "@/hooks/use-next-reminder";
 import { useRecord, useStoreState } from "@/hooks/use-store";
+import { memoizeByRef } from "@/lib/collections";
+import { formatAmount } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
+import { selectHousehold } from "@/store/state";
 
-import { DEADLINE_ICONS } from "./deadline-icons";
+import { DEADLINE_HUES, DEADLINE_ICONS } from "./deadline-icons";
+
+/** Nothing is due on a vehicle that is sold. */
+const LEFT_OPEN = { tone: "neutral", label: "Not completed" } as const;
+
+const getIdsWithFiles = memoizeByRef(
+  (attachments: readonly Attachment[]) => new Set(attachments.map(({ deadlineId }) => deadlineId)),
+);
+
+function AttachmentMark({ deadlineId }: { deadlineId: string }): ReactElement | null {
+  const hasFiles = useStoreState((state) =>
+    getIdsWithFiles(selectHousehold(state).attachments).has(deadlineId),
+  );
+  return hasFiles ? (
+    <View role="img" aria-label="Has attachments">
+      <Icon icon={Paperclip} size={13} />
+    </View>
+  ) : null;
+}
+
+function DistanceNote({
+  deadline,
+  vehicle,
+}: {
+  deadline: Deadline;
+  vehicle: Vehicle;
+}): ReactElement | null {
+  const today = useStoreState((state) => state.today);
+  const km = getKmRemaining(deadline, vehicle);
+  if (km === null) return null;
+  const estimate = estimateThresholdDay(deadline, vehicle);
+  const remaining = formatKmRemaining(km, vehicle.distanceUnit);
+  return (
+    <IconNote icon={Gauge} color={km > 0 ? "ink-soft" : "warning"}>
+      {estimate ? `${remaining}, ${formatEstimate(estimate, today)}` : remaining}
+    </IconNote>
+  );
+}
+
+/** Reminders that are off altogether have the dashboard's banner, so rows do not repeat it. */
+function ReminderNote({ deadline }: { deadline: Deadline }): ReactElement | null {
+  return useNextReminder(deadline).status === "none" ? (
+    <IconNote icon={BellOff} color="warning">
+      No reminder to come
+    </IconNote>
+  ) : null;
+}
 
 const DeadlineRow = memo(function DeadlineRow({
   deadline,
@@ -24,54 +81,53 @@ const DeadlineRow = memo(function DeadlineRow({
   deadline: Deadline;
 }): ReactElement | null {
   const vehicle = useRecord("vehicles", deadline.vehicleId);
-  const { tone, label } = getDeadlineStatus(
-    deadline,
-    useStoreState((state) => state.today),
-  );
-  const listReminders = useReminderLister();
+  const today = useStoreState((state) => state.today);
+  const currency = useCurrency();
   // The row can re-render after its vehicle is deleted, before the list drops it.
   if (!vehicle) return null;
+  const { id, type, title, amount, dueDate } = deadline;
   const isOpen = deadline.status === "open";
-  const km = isOpen ? getKmRemaining(deadline, vehicle) : null;
+  const isSold = vehicle.soldOn !== null;
+  const { tone, label } = isOpen && isSold ? LEFT_OPEN : getDeadlineStatus(deadline, today);
 
   return (
     <ListRow
-      leading={<IconTile icon={DEADLINE_ICONS[deadline.type]} tone={tone} />}
-      title={deadline.title}
+      leading={<IconTile icon={DEADLINE_ICONS[type]} hue={DEADLINE_HUES[type]} />}
+      title={title}
       status={
-        <AppText variant="tag" color={TONES[tone].color}>
+        <AppText variant="tag" color={TONES[tone].color} className="max-w-full">
           {label}
         </AppText>
       }
-      onPress={() => goTo.deadline(deadline.id)}
+      onPress={() => goTo.deadline(id)}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <AppText variant="caption" numberOfLines={1} className="min-w-32 flex-1">
-          <PlateText>{vehicle.plate}</PlateText> · {getVehicleName(vehicle)}
+        <AppText variant="caption" color="ink-soft" numberOfLines={1} className="min-w-32 flex-1">
+          <PlateText>{vehicle.plate}</PlateText> · {isSold && "Sold · "}
+          {getVehicleName(vehicle)}
         </AppText>
-        <AppText variant="caption">
-          {isOpen ? formatDay(deadline.dueDate) : `Due ${formatDay(deadline.dueDate)}`}
-        </AppText>
-      </View>
-      {km !== null && (
-        <AppText variant="caption" color={km > 0 ? "ink-soft" : "warning"}>
-          {formatKmRemaining(km, vehicle.distanceUnit)}
-        </AppText>
-      )}
-      {isOpen && listReminders(deadline).every(({ hasPassed }) => hasPassed) && (
-        <View className="flex-row items-center gap-1">
-          <Icon icon={BellOff} color="warning" size={12} />
-          <AppText variant="caption" color="warning" className="shrink">
-            No reminder to come
+        {amount !== null && (
+          <AppText variant="tag" color="ink" className="max-w-full">
+            {formatAmount(amount, currency)}
           </AppText>
-        </View>
-      )}
+        )}
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+        <AppText variant="caption">
+          {isOpen ? formatDay(dueDate) : `Due ${formatDay(dueDate)}`}
+        </AppText>
+        <AttachmentMark deadlineId={id} />
+        {isOpen && !isSold && (
+          <>
+            <DistanceNote deadline={deadline} vehicle={vehicle} />
+            <ReminderNote deadline={deadline} />
+          </>
+        )}
+      </View>
     </ListRow>
   );
 });
 
-export function deadlineItems(deadlines: readonly Deadline[]): ListItem[] {
-  return deadlines.map((deadline) =>
-    listItem(deadline.id, () => <DeadlineRow deadline={deadline} />),
-  );
-}
+export const renderDeadlineRow = (deadline: Deadline): ReactElement => (
+  <DeadlineRow deadline={deadline} />
+);

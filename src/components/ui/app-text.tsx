@@ -19,6 +19,7 @@ const textClasses = cva("min-w-0", {
       eyebrow: "font-stronger text-eyebrow uppercase tracking-[1px] text-ink-faint",
       body: "font-regular text-body text-ink-soft",
       caption: "font-regular text-caption text-ink-faint",
+      chart: "font-strong text-chart text-ink-faint",
     },
   },
   defaultVariants: { variant: "body" },

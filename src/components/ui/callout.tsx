@@ -1,12 +1,13 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { mergeClasses } from "@/theme/merge-classes";
 
 import { AppText } from "./app-text";
+import { OUTLINE_CLASSES } from "./card";
 import { Icon } from "./icon";
 import { TONES, type Tone } from "./tone";
 import { Touchable } from "./touchable";
@@ -20,6 +21,9 @@ export interface CalloutProps {
   actions?: readonly { label: string; onPress(): unknown }[];
   /** Whether a screen reader announces it as it appears. */
   isAlert?: boolean;
+  variant?: "tinted" | "outline";
+  /** A control in the top right corner. */
+  accessory?: ReactNode;
 }
 
 export function Callout({
@@ -29,6 +33,8 @@ export function Callout({
   detail,
   actions = [],
   isAlert,
+  variant = "tinted",
+  accessory,
 }: CalloutProps): ReactElement {
   const { color, tint } = TONES[tone];
   useAnnouncement(isAlert ? title : undefined);
@@ -37,14 +43,17 @@ export function Callout({
       className={mergeClasses(
         "flex-row gap-3 rounded-card px-4 pt-3",
         actions.length === 0 && "pb-3",
-        tint,
+        variant === "tinted" ? tint : OUTLINE_CLASSES,
       )}
     >
       <Icon icon={icon} color={color} />
       <View className="flex-1">
-        <AppText variant="control" role={isAlert ? "alert" : undefined}>
-          {title}
-        </AppText>
+        <View className="flex-row items-start">
+          <AppText variant="control" role={isAlert ? "alert" : undefined} className="flex-1">
+            {title}
+          </AppText>
+          {accessory && <View className="-my-3 -mr-3">{accessory}</View>}
+        </View>
         {detail && <AppText>{detail}</AppText>}
         <View className="flex-row flex-wrap gap-x-6">
           {actions.map(({ label, onPress }) => (
@@ -61,11 +70,13 @@ export function Callout({
 }
 
 interface BannerProps extends Pick<CalloutProps, "icon" | "title" | "detail"> {
+  tone?: "danger" | "warning";
   onPress(): unknown;
 }
 
 /** A short warning that leads to its remedy. */
 export function Banner({
+  tone = "danger",
   icon = TriangleAlert,
   title,
   detail,
@@ -73,12 +84,15 @@ export function Banner({
 }: BannerProps): ReactElement {
   return (
     <Touchable
-      className="flex-row items-center gap-3 rounded-card bg-danger/tint px-4 py-1.5"
+      className={mergeClasses(
+        "flex-row items-center gap-3 rounded-card px-4 py-1.5",
+        TONES[tone].tint,
+      )}
       onPress={onPress}
     >
-      <Icon icon={icon} color="danger" />
+      <Icon icon={icon} color={tone} />
       <View className="flex-1">
-        <AppText variant="control" color="danger">
+        <AppText variant="control" color={tone}>
           {title}
         </AppText>
         {detail && (
@@ -87,7 +101,7 @@ export function Banner({
           </AppText>
         )}
       </View>
-      <Icon icon={ChevronRight} color="danger" size={18} />
+      <Icon icon={ChevronRight} color={tone} size={18} />
     </Touchable>
   );
 }

@@ -6,12 +6,27 @@ import { mergeClasses } from "@/theme/merge-classes";
 import { AppText } from "./app-text";
 
 export const CARD_CLASSES = "rounded-card border border-edge bg-panel";
+/** For a prompt, which must weigh less than the cards around it. */
+export const OUTLINE_CLASSES = "rounded-card border border-edge";
 
-export function SectionTitle({ children }: { children: string }): ReactElement {
+interface SectionTitleProps {
+  /** At the right, such as a subtotal. */
+  summary?: string;
+  children: string;
+}
+
+export function SectionTitle({ summary, children }: SectionTitleProps): ReactElement {
   return (
-    <AppText variant="eyebrow" role="heading" aria-level={2} className="px-1 pt-2">
-      {children}
-    </AppText>
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1 pt-2">
+      <AppText variant="eyebrow" role="heading" aria-level={2} className="max-w-full">
+        {children}
+      </AppText>
+      {summary && (
+        <AppText variant="caption" color="ink-soft" className="max-w-full">
+          {summary}
+        </AppText>
+      )}
+    </View>
   );
 }
 

@@ -22,12 +22,12 @@ export function FilterPill({ purpose, value, isActive, onPress }: FilterPillProp
       aria-label={`${purpose}: ${value}`}
       onPress={onPress}
       className={mergeClasses(
-        "flex-1 flex-row items-center gap-2 rounded-full border bg-raised px-4",
+        "grow flex-row items-center gap-2 rounded-sheet border bg-raised px-3.5 py-1",
         isActive ? "border-accent" : "border-edge-firm",
       )}
     >
       <View className={mergeClasses("h-2 w-2 rounded-full", isActive ? "bg-accent" : "bg-ink")} />
-      <AppText variant="control" numberOfLines={1} className="flex-1">
+      <AppText variant="control" className="flex-1">
         {value}
       </AppText>
       <Icon icon={ChevronDown} size={18} />

@@ -6,7 +6,7 @@ import { mergeClasses } from "@/theme/merge-classes";
 import type { Color } from "@/theme/tokens";
 import { useThemeColors } from "@/theme/use-theme-colors";
 
-import { TONES, type Tone } from "./tone";
+import { HUE_TINTS, TONES, type Hue, type Tone } from "./tone";
 
 interface IconProps {
   icon: LucideIcon;
@@ -25,14 +25,17 @@ export function Icon({ icon: Svg, color = "ink-soft", size = 20 }: IconProps): R
 interface IconTileProps {
   icon: LucideIcon;
   tone?: Tone;
+  /** Takes the place of the tone. */
+  hue?: Hue;
   isLarge?: boolean;
 }
 
-export function IconTile({ icon, tone = "neutral", isLarge }: IconTileProps): ReactElement {
+export function IconTile({ icon, tone = "neutral", hue, isLarge }: IconTileProps): ReactElement {
   const shape = isLarge ? "h-16 w-16 rounded-hero" : "h-11 w-11 rounded-control";
+  const { color, tint } = hue ? { color: hue, tint: HUE_TINTS[hue] } : TONES[tone];
   return (
-    <View className={mergeClasses("items-center justify-center", shape, TONES[tone].tint)}>
-      <Icon icon={icon} color={TONES[tone].color} size={isLarge ? 28 : 20} />
+    <View className={mergeClasses("items-center justify-center", shape, tint)}>
+      <Icon icon={icon} color={color} size={isLarge ? 28 : 20} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import type { LucideIcon } from "lucide-react-native";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
@@ -13,14 +13,16 @@ import { Button } from "./button";
 import { IconTile } from "./icon";
 import { showOverlay, type Close } from "./overlay-host";
 import { Tag } from "./tag";
+import type { Hue, Tone } from "./tone";
 import { Touchable } from "./touchable";
 
 export interface SheetOption<Value> {
   value: Value;
   label: string;
-  icon: LucideIcon;
+  icon?: LucideIcon;
+  hue?: Hue;
   detail?: string;
-  warning?: string;
+  tag?: { label: string; tone: Tone };
 }
 
 interface OptionSheetProps<Value> {
@@ -31,6 +33,7 @@ interface OptionSheetProps<Value> {
 }
 
 const MAX_HEIGHT_RATIO = 0.8;
+const WINDOW_SIZE = 3;
 const SLIDE = { duration: 200 };
 
 // The library's own background and handle announce themselves as sliders.
@@ -43,6 +46,43 @@ const Background = (): ReactElement => (
 const Handle = (): ReactElement => (
   <View className="my-2.5 h-1 w-9 self-center rounded-full bg-edge-firm" />
 );
+
+interface OptionRowProps {
+  option: SheetOption<unknown>;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function OptionRow({ option, isSelected, onPress }: OptionRowProps): ReactElement {
+  const { label, icon, hue, detail, tag } = option;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      className={mergeClasses(
+        "mt-2 flex-row items-center gap-3 rounded-card border bg-raised p-2 pr-3",
+        isSelected ? "border-accent" : "border-edge",
+        !icon && "pl-4",
+      )}
+    >
+      {icon && <IconTile icon={icon} hue={hue} tone={isSelected ? "accent" : "neutral"} />}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText variant="control" className="max-w-full">
+            {label}
+          </AppText>
+          {tag && <Tag tone={tag.tone}>{tag.label}</Tag>}
+        </View>
+        {detail && (
+          <AppText variant="caption" numberOfLines={1}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
 
 function OptionSheet<Value>({
   title,
@@ -65,45 +105,29 @@ function OptionSheet<Value>({
       style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
       onClose={() => close()}
     >
-      <BottomSheetScrollView>
-        <View className="gap-2 px-4" style={{ paddingBottom: bottom + GUTTER }}>
+      <BottomSheetFlatList
+        role="radiogroup"
+        aria-label={title}
+        data={options}
+        keyExtractor={({ value }: SheetOption<Value>) => String(value)}
+        windowSize={WINDOW_SIZE}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom + GUTTER }}
+        ListHeaderComponent={
           <View className="flex-row items-center gap-3 pl-1">
             <AppText variant="title" role="heading" aria-level={2} className="flex-1">
               {title}
             </AppText>
             <Button label="Close" icon={X} shape="round" onPress={close} />
           </View>
-          <View role="radiogroup" aria-label={title} className="gap-2">
-            {options.map(({ value, label, icon, detail, warning }) => (
-              <Touchable
-                key={label}
-                role="radio"
-                aria-checked={value === selected}
-                onPress={() => close(value)}
-                className={mergeClasses(
-                  "flex-row items-center gap-3 rounded-card border bg-raised p-2 pr-3",
-                  value === selected ? "border-accent" : "border-edge",
-                )}
-              >
-                <IconTile icon={icon} tone={value === selected ? "accent" : "neutral"} />
-                <View className="flex-1">
-                  <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-                    <AppText variant="control" className="max-w-full">
-                      {label}
-                    </AppText>
-                    {warning && <Tag tone="danger">{warning}</Tag>}
-                  </View>
-                  {detail && (
-                    <AppText variant="caption" numberOfLines={1}>
-                      {detail}
-                    </AppText>
-                  )}
-                </View>
-              </Touchable>
-            ))}
-          </View>
-        </View>
-      </BottomSheetScrollView>
+        }
+        renderItem={({ item }: { item: SheetOption<Value> }) => (
+          <OptionRow
+            option={item}
+            isSelected={item.value === selected}
+            onPress={() => close(item.value)}
+          />
+        )}
+      />
     </BottomSheet>
   );
 }

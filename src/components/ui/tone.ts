@@ -3,6 +3,18 @@ import type { Color } from "@/theme/tokens";
 /** A status shows as a tint under full-strength text, and always in words too. */
 export type Tone = "neutral" | "accent" | "success" | "warning" | "danger";
 
+/** Tells categories apart, and says nothing about status. */
+export type Hue = "blue" | "violet" | "teal" | "pink" | "olive" | "slate";
+
+export const HUE_TINTS: Record<Hue, string> = {
+  blue: "bg-blue/tint",
+  violet: "bg-violet/tint",
+  teal: "bg-teal/tint",
+  pink: "bg-pink/tint",
+  olive: "bg-olive/tint",
+  slate: "bg-slate/tint",
+};
+
 export const TONES: Record<Tone, { color: TextColor; tint: string }> = {
   neutral: { color: "ink-soft", tint: "bg-ink-soft/tint" },
   accent: { color: "accent", tint: "bg-accent/tint" },

@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 
 import { FilterPill } from "@/components/ui/filter-pill";
 import { showOptionSheet, type SheetOption } from "@/components/ui/option-sheet";
+import { selectActiveDeadlines, selectActiveVehicles } from "@/domain/active";
 import { countDueBefore, selectOpenDeadlines } from "@/domain/agenda";
-import { getVehicleName } from "@/domain/household";
+import { getVehicleName, selectSoldVehicles } from "@/domain/household";
 import type { Vehicle } from "@/format/current";
-import { useAppStore } from "@/hooks/use-store";
+import { useHousehold, useStoreState } from "@/hooks/use-store";
 import { formatCount } from "@/lib/format";
-import { selectHousehold } from "@/store/state";
 
 import { VEHICLE_ICONS } from "./vehicle-thumbnail";
 
@@ -20,35 +20,47 @@ export function toVehicleOption(vehicle: Vehicle): SheetOption<string> {
     label: vehicle.plate,
     detail: getVehicleName(vehicle),
     icon: VEHICLE_ICONS[vehicle.kind],
+    tag: vehicle.soldOn ? { label: "Sold", tone: "neutral" } : undefined,
   };
 }
 
 interface VehicleFilterProps {
   vehicle: Vehicle | undefined;
+  /** Lists the sold vehicles too, after the others. */
+  includesSold?: boolean;
   onChange(id: string | null): void;
 }
 
-export function VehicleFilter({ vehicle, onChange }: VehicleFilterProps): ReactElement {
-  const { state } = useAppStore();
+export function VehicleFilter({
+  vehicle,
+  includesSold,
+  onChange,
+}: VehicleFilterProps): ReactElement {
+  const household = useHousehold();
+  const today = useStoreState((state) => state.today);
 
-  function openSwitcher(): void {
-    const { vehicles, deadlines } = selectHousehold(state.getState());
-    const options = [ALL_VEHICLES, ...vehicles.map(toVehicleOption)].map((choice) => {
-      const overdue = countDueBefore(
-        selectOpenDeadlines(deadlines, choice.value),
-        state.getState().today,
-      );
-      return { ...choice, warning: overdue > 0 ? `${formatCount(overdue)} overdue` : undefined };
-    });
+  function withOverdueTag(option: SheetOption<string | null>): SheetOption<string | null> {
+    const open = selectOpenDeadlines(selectActiveDeadlines(household), option.value);
+    const overdue = countDueBefore(open, today);
+    if (overdue === 0) return option;
+    return { ...option, tag: { label: `${formatCount(overdue)} overdue`, tone: "danger" } };
+  }
+
+  function openSheet(): void {
+    const vehicles = [
+      ...selectActiveVehicles(household.vehicles),
+      ...(includesSold ? selectSoldVehicles(household.vehicles) : []),
+    ];
+    const options = [ALL_VEHICLES, ...vehicles.map(toVehicleOption)].map(withOverdueTag);
     showOptionSheet("Filter by vehicle", options, vehicle?.id ?? null, onChange);
   }
 
   return (
     <FilterPill
       purpose="Filter by vehicle"
-      value={vehicle?.plate ?? ALL_VEHICLES.label}
+      value={vehicle ? `${vehicle.plate}${vehicle.soldOn ? " (sold)" : ""}` : ALL_VEHICLES.label}
       isActive={vehicle !== undefined}
-      onPress={openSwitcher}
+      onPress={openSheet}
     />
   );
 }

@@ -1,0 +1,128 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import { useState, type ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { renderDeadlineRow } from "@/components/deadlines/deadline-row";
+import { ReminderBanner, useReminderWarning } from "@/components/reminders/reminder-banner";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { ScreenSectionList } from "@/components/ui/screen-section-list";
+import type { Agenda } from "@/domain/agenda";
+import { getTotalToPay, getYearAhead } from "@/domain/totals";
+import { useHousehold, useStoreState } from "@/hooks/use-store";
+import { formatCount } from "@/lib/format";
+import { goTo } from "@/navigation/routes";
+import { DISCLAIMER } from "@/registry/disclaimer";
+import { SHORT_SCREEN_HEIGHT } from "@/theme/tokens";
+import { useTextScale } from "@/theme/use-text-scale";
+
+import { getDueSections, getLaterSections, LATER_ALWAYS_SHOWN } from "./agenda-sections";
+import { DashboardEmpty } from "./dashboard-empty";
+import { ElsewhereBanner } from "./elsewhere-banner";
+import { HeroCard } from "./hero-card";
+import { NoticeList } from "./notice-list";
+import { SetupChecklist } from "./setup-checklist";
+import { ToPayTile } from "./to-pay-tile";
+import { useNotices } from "./use-notices";
+import { useSetupSteps } from "./use-setup-steps";
+import { YearAhead } from "./year-ahead";
+
+interface DashboardListProps {
+  agenda: Agenda;
+  vehicleId: string | null;
+  onClearFilter(): void;
+}
+
+function Overview({ agenda, vehicleId }: Omit<DashboardListProps, "onClearFilter">): ReactElement {
+  const today = useStoreState((state) => state.today);
+  return (
+    <>
+      <ToPayTile total={getTotalToPay(agenda.open, today)} />
+      <YearAhead
+        months={getYearAhead(agenda.open, today)}
+        onSelect={(month) => goTo.month(month, vehicleId)}
+      />
+    </>
+  );
+}
+
+/** Everything that asks for the owner's attention, in its one place. Null if there is nothing. */
+function useMessages(
+  { agenda, vehicleId, onClearFilter }: DashboardListProps,
+  isShort: boolean,
+): ReactElement | null {
+  const warning = useReminderWarning();
+  const steps = useSetupSteps();
+  const needsSetup = steps.length > 0 && agenda.open.length > 0;
+  const notices = useNotices(needsSetup);
+  const hasElsewhere = agenda.elsewhere.overdue + agenda.elsewhere.dueToday > 0;
+  const hasNotices = warning !== null || hasElsewhere || notices.length > 0;
+  const hasChecklist = needsSetup && vehicleId === null;
+  if (!hasNotices && !hasChecklist) return null;
+  return (
+    <>
+      {warning && <ReminderBanner warning={warning} />}
+      {hasElsewhere && <ElsewhereBanner counts={agenda.elsewhere} onPress={onClearFilter} />}
+      <NoticeList notices={notices} />
+      {hasChecklist && <SetupChecklist steps={steps} hasRoom={!isShort && !hasNotices} />}
+    </>
+  );
+}
+
+/** Answers in order: is anything wrong, what will it cost, and what is next. */
+export function DashboardList(props: DashboardListProps): ReactElement {
+  const { agenda, vehicleId } = props;
+  const { settings } = useHousehold();
+  const [isUnfolded, setUnfolded] = useState(false);
+  const isShort = useWindowDimensions().height / useTextScale() < SHORT_SCREEN_HEIGHT;
+  const messages = useMessages(props, isShort);
+  const [first] = agenda.open;
+
+  const canUnfold = agenda.later.length > LATER_ALWAYS_SHOWN;
+  const due = first ? getDueSections(agenda, settings) : [];
+  const later = getLaterSections(agenda, settings, canUnfold && isUnfolded);
+  const overview = first && <Overview agenda={agenda} vehicleId={vehicleId} />;
+  // The first row must show without scrolling, so on a short screen the overview gives way to
+  // messages. It then follows what is due, or the whole list if nothing is.
+  const overviewPlace =
+    !isShort || !messages ? "header" : agenda.later.length < agenda.open.length ? "due" : "footer";
+
+  return (
+    <ScreenSectionList
+      resetKey={vehicleId}
+      sections={[
+        ...due,
+        { key: "overview", data: [], footer: overviewPlace === "due" && overview },
+        ...later,
+      ]}
+      renderItem={renderDeadlineRow}
+      header={
+        <>
+          {first && <HeroCard first={first} overdue={agenda.overdue.length} />}
+          {messages}
+          {overviewPlace === "header" && overview}
+          {!first && <DashboardEmpty vehicleId={vehicleId} />}
+        </>
+      }
+      footer={
+        <>
+          {canUnfold && (
+            <Button
+              label={
+                isUnfolded ? "Show fewer" : `Show all ${formatCount(agenda.later.length)} by month`
+              }
+              icon={isUnfolded ? ChevronUp : ChevronDown}
+              isExpanded={isUnfolded}
+              onPress={() => setUnfolded(!isUnfolded)}
+            />
+          )}
+          {overviewPlace === "footer" && overview}
+          <AppText variant="caption" className="px-4 pt-3 text-center">
+            {DISCLAIMER}
+          </AppText>
+        </>
+      }
+    />
+  );
+}

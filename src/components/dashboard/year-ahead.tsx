@@ -1,0 +1,104 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { CARD_CLASSES, SectionTitle } from "@/components/ui/card";
+import { Columns } from "@/components/ui/columns";
+import { Touchable } from "@/components/ui/touchable";
+import { formatMonth, formatTotal, getTotal, type Month, type MonthSummary } from "@/domain/totals";
+import { useCurrency } from "@/hooks/use-currency";
+import { formatCompact } from "@/lib/format";
+import { mergeClasses } from "@/theme/merge-classes";
+import { useTextScale } from "@/theme/use-text-scale";
+
+/** In points, at the usual text size. The shortest bar is a circle that holds its count. */
+const BAR_WIDTH = 19;
+const TRACK_HEIGHT = 48;
+const HALF_YEAR_WIDTH = 144;
+
+interface MonthBarProps {
+  summary: MonthSummary;
+  /** From 0 to 1. */
+  share: number;
+  /** Undefined while no month is selected. */
+  isSelected: boolean | undefined;
+  onPress(): void;
+}
+
+function MonthBar({ summary, share, isSelected, onPress }: MonthBarProps): ReactElement {
+  const { month, count, amount, missing } = summary;
+  const currency = useCurrency();
+  const width = BAR_WIDTH * useTextScale();
+  const rise = TRACK_HEIGHT - BAR_WIDTH;
+  const isMuted = isSelected === false;
+  return (
+    <Touchable
+      testID="month-bar"
+      aria-label={`${formatMonth(month)}: ${count > 0 ? formatTotal(summary, currency) : "nothing due"}`}
+      isRepeatable={isSelected !== undefined}
+      className="min-w-0 flex-1 items-center gap-1"
+      onPress={onPress}
+    >
+      <AppText variant="chart" color="ink" numberOfLines={1}>
+        {missing < count ? formatCompact(amount) : "\u00a0"}
+      </AppText>
+      <View className="justify-end rounded-full bg-pressed" style={{ width, height: width + rise }}>
+        {count > 0 && (
+          <View
+            className={mergeClasses(
+              "justify-end rounded-full",
+              isMuted ? "bg-brand/30" : "bg-brand",
+            )}
+            style={{ height: width + rise * share }}
+          >
+            <View className="items-center justify-center" style={{ height: width }}>
+              <AppText variant="chart" color={isMuted ? "ink" : "on-brand"}>
+                {formatCompact(count)}
+              </AppText>
+            </View>
+          </View>
+        )}
+      </View>
+      <AppText variant="chart" color={isSelected ? "accent" : "ink-faint"} numberOfLines={1}>
+        {formatMonth(month, "MMM")}
+      </AppText>
+    </Touchable>
+  );
+}
+
+interface YearAheadProps {
+  months: readonly MonthSummary[];
+  selected?: Month;
+  onSelect(month: Month): void;
+}
+
+/** A bar's height is its month's amount, or its count where the year has no amounts. */
+export function YearAhead({ months, selected, onSelect }: YearAheadProps): ReactElement {
+  const currency = useCurrency();
+  const total = getTotal(months.flatMap(({ deadlines }) => deadlines));
+  const measure = total.amount > 0 ? "amount" : "count";
+  const highest = Math.max(...months.map((summary) => summary[measure]));
+  const halves = [months.slice(0, months.length / 2), months.slice(months.length / 2)];
+  return (
+    <View className={mergeClasses(CARD_CLASSES, "gap-1.5 px-2 pb-2.5 pt-1")}>
+      <View className="px-1">
+        <SectionTitle summary={formatTotal(total, currency)}>Year ahead</SectionTitle>
+      </View>
+      <Columns minWidth={HALF_YEAR_WIDTH} className="gap-x-0">
+        {halves.map((half, index) => (
+          <View key={index} className="flex-row">
+            {half.map((summary) => (
+              <MonthBar
+                key={summary.month}
+                summary={summary}
+                share={summary[measure] / highest}
+                isSelected={selected ? selected === summary.month : undefined}
+                onPress={() => onSelect(summary.month)}
+              />
+            ))}
+          </View>
+        ))}
+      </Columns>
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+/** What Settings lists. Hermes has no names for currencies, and any other code can be typed. */
+export const CURRENCY_NAMES: Readonly<Record<string, string>> = {
+  EUR: "Euro",
+  GBP: "Pound sterling",
+  USD: "US dollar",
+  AUD: "Australian dollar",
+  BRL: "Brazilian real",
+  CAD: "Canadian dollar",
+  CZK: "Czech koruna",
+  DKK: "Danish krone",
+  HUF: "Hungarian forint",
+  INR: "Indian rupee",
+  JPY: "Japanese yen",
+  MXN: "Mexican peso",
+  NZD: "New Zealand dollar",
+  NOK: "Norwegian krone",
+  PLN: "Polish złoty",
+  RON: "Romanian leu",
+  ZAR: "South African rand",
+  SEK: "Swedish krona",
+  CHF: "Swiss franc",
+  TRY: "Turkish lira",
+};
