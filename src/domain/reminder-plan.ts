@@ -1,145 +1,145 @@
-import type { Deadline, Settings } from "@/format/current";
 import { compareStrings } from "@/lib/collections";
-import { pluralize } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
 
-import { dayNumber, shiftDays } from "./calendar";
 import {
+  findNextFollowUp,
+  FOLLOW_UP_DAYS,
+  getDueMinute,
+  type ReminderSchedule,
+} from "./reminder-schedule";
+import {
+  createFutureCheck,
   createInstantResolver,
-  minuteOfDay,
   MINUTES_PER_DAY,
-  wallMinute,
-  wallTimeAt,
-  type WallTime,
+  type ClockReading,
 } from "./wall-clock";
-
-/** "Keep reminding me when overdue": 1, 7 and 30 days after the due date. */
-const OVERDUE_OFFSETS = [-1, -7, -30];
 
 /** Around a clock change, wall times this close together can be in the other order as instants. */
 const CLOCK_CHANGE_MINUTES = 180;
 
-/** Days and times of day as minutes. Each plan meets the same few again. */
-const minutesByText: Record<string, number> = {};
-
-export type ReminderRule = Pick<Deadline, "dueDate" | "reminderOffsetsDays" | "reminderTime">;
-type PlanSettings = Pick<Settings, "remindWhenOverdue">;
-
-export function getOffsets(rule: ReminderRule, settings: PlanSettings): readonly number[] {
-  const offsets = rule.reminderOffsetsDays;
-  return settings.remindWhenOverdue ? offsets.concat(OVERDUE_OFFSETS) : offsets;
-}
-
-export function formatOffset(offsetDays: number): string {
-  if (offsetDays === 0) return "On the day";
-  return `${pluralize(Math.abs(offsetDays), "day")} ${offsetDays > 0 ? "before" : "after"}`;
-}
-
-function reminderWallTime(rule: ReminderRule, offsetDays: number): WallTime {
-  return { day: shiftDays(rule.dueDate, -offsetDays), time: rule.reminderTime };
-}
-
-export interface ClockReading {
-  now: number;
-  zone: string;
-}
-
-/** Tells whether a wall minute is still to come, and makes an instant only for a close call. */
-function createFutureCheck({ now, zone }: ClockReading): (minute: number) => boolean {
-  const toInstant = createInstantResolver(zone);
-  const nowMinute = wallMinute(wallTimeAt(now, zone));
-  const surelyFrom = nowMinute + CLOCK_CHANGE_MINUTES;
-  const perhapsFrom = nowMinute - CLOCK_CHANGE_MINUTES;
-  return (minute) => minute >= surelyFrom || (minute >= perhapsFrom && toInstant(minute) > now);
-}
-
-interface ListedReminder extends WallTime {
-  offsetDays: number;
-  hasPassed: boolean;
-}
-
-export type ReminderLister = (rule: ReminderRule) => ListedReminder[];
-
-/** Lists all of one deadline's reminders, earliest first. */
-export function createReminderLister(settings: PlanSettings, moment: ClockReading): ReminderLister {
-  const isFuture = createFutureCheck(moment);
-  return (rule) =>
-    [...getOffsets(rule, settings)]
-      .sort((left, right) => right - left)
-      .map((offsetDays) => {
-        const wall = reminderWallTime(rule, offsetDays);
-        return { ...wall, offsetDays, hasPassed: !isFuture(wallMinute(wall)) };
-      });
-}
-
-export interface PlannedReminder {
-  deadline: Deadline;
+interface Candidate {
+  schedule: ReminderSchedule;
   /** Days before the due date; negative after it. */
   offsetDays: number;
+  minute: number;
+  /** True for a follow-up after a deadline's next one. Those never end, so they are not counted. */
+  isLaterFollowUp: boolean;
+}
+
+export interface PlannedReminder extends Omit<Candidate, "minute"> {
   fireAt: number;
 }
 
-interface ReminderPlan {
-  /** Earliest first. */
-  earliest: PlannedReminder[];
-  /** How many reminders are still to come, these included. */
-  total: number;
+export interface ReminderPlan {
+  /** The earliest reminders, in order. */
+  planned: PlannedReminder[];
+  /** The first of those beyond the limit, with all that share its instant. */
+  nextWaiting: PlannedReminder[];
+  /** How many lie beyond the limit. */
+  waiting: number;
 }
 
-/** The earliest reminders of the open deadlines. Only those near the top are turned into instants. */
+/** The earliest candidates, one more than the limit, and those that could tie with the last. */
+function createShortlist(limit: number): {
+  horizon: number;
+  add(candidate: Candidate): void;
+  prune(): Candidate[];
+} {
+  let candidates: Candidate[] = [];
+  let pruneAt = 2 * limit;
+  const shortlist = {
+    horizon: Infinity,
+    add(candidate: Candidate): void {
+      if (candidates.push(candidate) >= pruneAt) shortlist.prune();
+    },
+    prune(): Candidate[] {
+      const minutes = new Float64Array(candidates.map(({ minute }) => minute)).sort();
+      const horizon = (minutes[limit] ?? Infinity) + CLOCK_CHANGE_MINUTES;
+      shortlist.horizon = horizon;
+      candidates = candidates.filter(({ minute }) => minute <= horizon);
+      pruneAt = 2 * candidates.length;
+      return candidates;
+    },
+  };
+  return shortlist;
+}
+
+function gather(
+  schedules: readonly ReminderSchedule[],
+  moment: ClockReading,
+  limit: number,
+): { candidates: Candidate[]; total: number } {
+  const isFuture = createFutureCheck(moment);
+  const shortlist = createShortlist(limit);
+  let total = 0;
+  for (const schedule of schedules) {
+    const dueMinute = getDueMinute(schedule);
+    for (const offsetDays of schedule.offsets) {
+      const minute = dueMinute - offsetDays * MINUTES_PER_DAY;
+      if (minute <= shortlist.horizon) {
+        if (!isFuture(minute)) continue;
+        shortlist.add({ schedule, offsetDays, minute, isLaterFollowUp: false });
+      }
+      total++;
+    }
+    if (!schedule.hasFollowUps) continue;
+    total++;
+    const first = findNextFollowUp(dueMinute, moment.now, isFuture);
+    for (let offsetDays = first; ; offsetDays -= FOLLOW_UP_DAYS) {
+      const minute = dueMinute - offsetDays * MINUTES_PER_DAY;
+      if (minute > shortlist.horizon) break;
+      shortlist.add({ schedule, offsetDays, minute, isLaterFollowUp: offsetDays !== first });
+    }
+  }
+  return { candidates: shortlist.prune(), total };
+}
+
+/** Within one instant, the deadlines nearest to their due date come first. */
+function byTimeAndUrgency(left: PlannedReminder, right: PlannedReminder): number {
+  return (
+    left.fireAt - right.fireAt ||
+    Math.abs(left.offsetDays) - Math.abs(right.offsetDays) ||
+    left.offsetDays - right.offsetDays
+  );
+}
+
+/** How many of its deadline's reminders come before this one. */
+function countEarlier({ schedule, offsetDays }: PlannedReminder): number {
+  const followUps = Math.max(0, Math.ceil(-offsetDays / FOLLOW_UP_DAYS) - 1);
+  return followUps + schedule.offsets.filter((offset) => offset > offsetDays).length;
+}
+
+/** When the limit cuts through equal reminders, each round starts where the one before had to stop. */
+function rotateTies(sorted: PlannedReminder[], limit: number): PlannedReminder[] {
+  const cut = sorted[limit];
+  if (!cut) return sorted;
+  const tied = sorted.filter((reminder) => byTimeAndUrgency(reminder, cut) === 0);
+  const from = sorted.indexOf(tied[0] ?? cut);
+  const start = (countEarlier(tied[0] ?? cut) * limit) % tied.length;
+  return sorted
+    .slice(0, from)
+    .concat(tied.slice(start), tied.slice(0, start), sorted.slice(from + tied.length));
+}
+
+/** The earliest reminders that are still to come. Only those near the top become instants. */
 export function planReminders(
-  deadlines: readonly Deadline[],
-  settings: PlanSettings,
+  schedules: readonly ReminderSchedule[],
   moment: ClockReading,
   limit: number = LIMITS.scheduledReminders,
 ): ReminderPlan {
   const toInstant = createInstantResolver(moment.zone);
-  const isFuture = createFutureCheck(moment);
-  let shortlist: { deadline: Deadline; offsetDays: number; minute: number }[] = [];
-  let horizon = Infinity;
-  let pruneAt = 2 * limit;
-  let total = 0;
-
-  function prune(): void {
-    const minutes = new Float64Array(shortlist.map(({ minute }) => minute)).sort();
-    horizon = (minutes[limit - 1] ?? Infinity) + CLOCK_CHANGE_MINUTES;
-    shortlist = shortlist.filter(({ minute }) => minute <= horizon);
-    pruneAt = 2 * shortlist.length;
-  }
-
-  for (const deadline of deadlines) {
-    if (deadline.status !== "open") continue;
-    const { dueDate, reminderTime } = deadline;
-    const dueMinute =
-      (minutesByText[dueDate] ??= dayNumber(dueDate) * MINUTES_PER_DAY) +
-      (minutesByText[reminderTime] ??= minuteOfDay(reminderTime));
-    const offsets = getOffsets(deadline, settings);
-    total += offsets.length;
-    // Nearly every reminder lies beyond the horizon. Without a JIT, an iterator or any arithmetic
-    // on those would be most of the cost.
-    const withinHorizonFrom = (dueMinute - horizon) / MINUTES_PER_DAY;
-    for (let index = offsets.length - 1; index >= 0; index--) {
-      const offsetDays = offsets[index] as number;
-      if (offsetDays < withinHorizonFrom) continue;
-      const minute = dueMinute - offsetDays * MINUTES_PER_DAY;
-      if (!isFuture(minute)) total--;
-      else if (shortlist.push({ deadline, offsetDays, minute }) >= pruneAt) prune();
-    }
-  }
-  prune();
-
-  const earliest = shortlist
-    .map(({ deadline, offsetDays, minute }) => ({
-      deadline,
-      offsetDays,
-      fireAt: toInstant(minute),
-    }))
+  const { candidates, total } = gather(schedules, moment, limit);
+  const sorted = candidates
+    .map(({ minute, ...reminder }) => ({ ...reminder, fireAt: toInstant(minute) }))
     .sort(
       (left, right) =>
-        left.fireAt - right.fireAt ||
-        // When the cap falls inside one instant, the most urgent deadlines keep their reminders.
-        left.offsetDays - right.offsetDays ||
-        compareStrings(left.deadline.id, right.deadline.id),
+        byTimeAndUrgency(left, right) || compareStrings(left.schedule.id, right.schedule.id),
     );
-  return { earliest: earliest.slice(0, limit), total };
+  const ordered = rotateTies(sorted, limit);
+  const planned = ordered.slice(0, limit);
+  return {
+    planned,
+    nextWaiting: ordered.slice(limit).filter(({ fireAt }) => fireAt === ordered[limit]?.fireAt),
+    waiting: total - planned.filter(({ isLaterFollowUp }) => !isLaterFollowUp).length,
+  };
 }

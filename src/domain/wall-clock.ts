@@ -1,3 +1,5 @@
+import { formatTime } from "@/lib/format";
+
 import { dayNumber, formatDay, MS_PER_DAY, type Day } from "./calendar";
 
 export interface WallTime {
@@ -6,40 +8,64 @@ export interface WallTime {
   time: string;
 }
 
-const formatters = new Map<string, Intl.DateTimeFormat>();
+export interface ClockReading {
+  now: number;
+  zone: string;
+}
 
-function formatterFor(zone: string): Intl.DateTimeFormat {
-  const formatter =
-    formatters.get(zone) ??
-    new Intl.DateTimeFormat("en-US", {
-      timeZone: zone,
-      hour12: false,
-      year: "numeric",
-      month: "2-digit",
-      day: "2-digit",
-      hour: "2-digit",
-      minute: "2-digit",
-    });
-  formatters.set(zone, formatter);
-  return formatter;
+export const MINUTES_PER_DAY = 1_440;
+export const MS_PER_MINUTE = 60_000;
+
+/** No zone is further than this from UTC. */
+const MAX_OFFSET_MINUTES = 15 * 60;
+
+/** Android reports a zone that was set by hand or by a network like this, and Intl can reject it. */
+const FIXED_OFFSET = /^(?:GMT|UTC)?([+-])(\d{1,2}):?(\d{2})?$/;
+
+const FIELDS: Intl.DateTimeFormatOptions = {
+  hour12: false,
+  year: "numeric",
+  month: "2-digit",
+  day: "2-digit",
+  hour: "2-digit",
+  minute: "2-digit",
+};
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+const offsetsByZone = new Map<string, Map<number, number>>();
+
+function createFormatter(zone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat("en-US", { ...FIELDS, timeZone: zone });
+  } catch {
+    // The id came from the device, so a formatter with no zone uses the one that it stands for.
+    return new Intl.DateTimeFormat("en-US", FIELDS);
+  }
 }
 
 /** What the clocks of a zone show at an instant. Local Date fields are stale on Hermes after travel. */
 export function wallTimeAt(instant: number, zone: string): WallTime {
-  const parts: Partial<Record<string, string>> = {};
-  for (const part of formatterFor(zone).formatToParts(new Date(instant))) {
-    parts[part.type] = part.value;
+  const [, sign, hours, minutes = "0"] = FIXED_OFFSET.exec(zone) ?? [];
+  if (sign) {
+    const offset = Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes));
+    const iso = new Date(instant + offset * MS_PER_MINUTE).toISOString();
+    return { day: iso.slice(0, 10), time: iso.slice(11, 16) };
   }
-  // With hour12 off, some engines call midnight 24.
-  const hour = String(Number(parts.hour) % 24).padStart(2, "0");
-  return { day: `${parts.year}-${parts.month}-${parts.day}`, time: `${hour}:${parts.minute}` };
+  const formatter = formatters.get(zone) ?? createFormatter(zone);
+  formatters.set(zone, formatter);
+  const parts: Partial<Record<string, string>> = {};
+  for (const part of formatter.formatToParts(new Date(instant))) parts[part.type] = part.value;
+  // A phone set to 12 hours can ignore `hour12`, and some engines call midnight 24.
+  const hour = parts.dayPeriod
+    ? (Number(parts.hour) % 12) + (/^p/i.test(parts.dayPeriod) ? 12 : 0)
+    : Number(parts.hour) % 24;
+  return {
+    day: `${parts.year}-${parts.month}-${parts.day}`,
+    time: `${String(hour).padStart(2, "0")}:${parts.minute}`,
+  };
 }
 
-export const MINUTES_PER_DAY = 1_440;
-const MS_PER_MINUTE = 60_000;
-const offsetsByZone = new Map<string, Map<number, number>>();
-
-export function minuteOfDay(time: string): number {
+function minuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
@@ -72,8 +98,16 @@ export function createInstantResolver(zone: string): (minute: number) => number 
   };
 }
 
+/** Tells whether a wall minute is still to come, and makes an instant only for a close call. */
+export function createFutureCheck({ now, zone }: ClockReading): (minute: number) => boolean {
+  const toInstant = createInstantResolver(zone);
+  const surelyFrom = now / MS_PER_MINUTE + MAX_OFFSET_MINUTES;
+  const perhapsFrom = now / MS_PER_MINUTE - MAX_OFFSET_MINUTES;
+  return (minute) => minute >= surelyFrom || (minute >= perhapsFrom && toInstant(minute) > now);
+}
+
 export function formatWallTime({ day, time }: WallTime): string {
-  return `${formatDay(day)}, ${time}`;
+  return `${formatDay(day)}, ${formatTime(time)}`;
 }
 
 /** "15 Jun 2027, 09:00" */

@@ -1,8 +1,10 @@
+import { getSchedule, listReminders } from "@/domain/reminder-schedule";
 import type { WallTime } from "@/domain/wall-clock";
 import type { Deadline } from "@/format/current";
-import { selectRemindersOffReason } from "@/store/reminder-status";
+import { selectDelivery } from "@/store/reminder-status";
+import { selectHousehold } from "@/store/state";
 
-import { useReminderLister } from "./use-reminder-lister";
+import { useClockReading } from "./use-clock-reading";
 import { useStoreState } from "./use-store";
 
 export type NextReminder =
@@ -11,14 +13,12 @@ export type NextReminder =
   /** "off" has times still ahead, but the system will not show them. */
   | { status: "off" | "none" };
 
-/** What the next reminder of an open deadline really is. */
+/** What the next reminder of a deadline really is. */
 export function useNextReminder(deadline: Deadline): NextReminder {
-  const next = useReminderLister()(deadline).find(({ hasPassed }) => !hasPassed);
-  const areOff = useStoreState((state) => selectRemindersOffReason(state) !== null);
-  const isHeld = useStoreState((state) =>
-    state.local.scheduled.some(({ deadlineId }) => deadlineId === deadline.id),
-  );
-  if (!next) return { status: "none" };
-  if (areOff) return { status: "off" };
-  return { status: isHeld ? "coming" : "waiting", day: next.day, time: next.time };
+  const moment = useClockReading();
+  const schedule = useStoreState((state) => getSchedule(selectHousehold(state), deadline.id));
+  const next = schedule && listReminders(schedule, moment).find(({ hasPassed }) => !hasPassed);
+  const status = useStoreState((state) => next && selectDelivery(state, deadline, next.offsetDays));
+  if (!next || !status) return { status: "none" };
+  return status === "off" ? { status } : { status, day: next.day, time: next.time };
 }

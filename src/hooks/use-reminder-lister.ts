@@ -1,13 +1,14 @@
-import { createReminderLister, type ReminderLister } from "@/domain/reminder-plan";
-import { selectHousehold } from "@/store/state";
+import { getSchedule, listReminders, type ListedReminder } from "@/domain/reminder-schedule";
+import type { Deadline } from "@/format/current";
 
-import { useAppStore, useStoreState } from "./use-store";
+import { useClockReading } from "./use-clock-reading";
+import { useHousehold } from "./use-store";
 
-/** Lists a deadline's reminders as of now. The component draws again when a scheduled one passes. */
-export function useReminderLister(): ReminderLister {
-  const { clock } = useAppStore().device;
-  const settings = useStoreState((state) => selectHousehold(state).settings);
-  const zone = useStoreState((state) => state.zone);
-  useStoreState((state) => state.reminders.staleAt);
-  return (rule) => createReminderLister(settings, { now: clock.now(), zone })(rule);
+export function useReminderLister(): (deadline: Deadline) => ListedReminder[] {
+  const household = useHousehold();
+  const moment = useClockReading();
+  return ({ id }) => {
+    const schedule = getSchedule(household, id);
+    return schedule ? listReminders(schedule, moment) : [];
+  };
 }

@@ -1,9 +1,11 @@
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
 
+import { logError } from "@/lib/errors";
 import { SOUND_LABELS, SOUNDS, type Sound } from "@/registry/sounds";
 
 import type {
+  DatedNotification,
   NotificationAccess,
   NotificationScheduler,
   PendingNotification,
@@ -25,13 +27,20 @@ const CHANNEL_SOUNDS: Record<Sound, { sound?: string | null }> = {
 /** A channel cannot be changed once it exists, so a new behaviour needs a new number here. */
 const getChannelId = (sound: Sound): string => `reminders-${sound}-1`;
 
+const CATEGORY_ID = "deadline";
+
+const BUTTONS = [
+  { identifier: "complete", buttonTitle: "Done" },
+  { identifier: "snooze", buttonTitle: "Remind me tomorrow" },
+] as const;
+
 // Without a handler, a reminder that arrives while the app is open is discarded.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
     shouldPlaySound: true,
-    shouldSetBadge: false,
+    shouldSetBadge: !isAndroid,
   }),
 });
 
@@ -48,6 +57,31 @@ async function prepareChannels(): Promise<Sound[]> {
     if (channel?.importance === Notifications.AndroidImportance.NONE) blocked.push(sound);
   }
   return blocked;
+}
+
+/** Reminders still come without buttons or channels, and Expo Go on Android refuses channels. */
+async function prepare(): Promise<Sound[]> {
+  // A button that does not open the app is lost when the app is not running.
+  const buttons = BUTTONS.map((button) => ({ ...button, options: { opensAppToForeground: true } }));
+  await Notifications.setNotificationCategoryAsync(CATEGORY_ID, buttons).catch((error: unknown) =>
+    logError("Registering the buttons", error),
+  );
+  return prepareChannels().catch((error: unknown) => {
+    logError("Creating the channels", error);
+    return [];
+  });
+}
+
+function toTrigger({
+  fireAt,
+  repeatMs,
+  sound,
+}: DatedNotification): Notifications.SchedulableNotificationTriggerInput {
+  const { DATE, TIME_INTERVAL } = Notifications.SchedulableTriggerInputTypes;
+  const channelId = getChannelId(sound);
+  return repeatMs
+    ? { type: TIME_INTERVAL, seconds: repeatMs / 1_000, repeats: true, channelId }
+    : { type: DATE, date: fireAt, channelId };
 }
 
 function toPermission({
@@ -74,18 +108,21 @@ const toPending = ({
 });
 
 export const notifications: NotificationScheduler = {
-  capacity: isAndroid ? Infinity : 64,
-  // Android's inexact alarms can be hours late. iOS needs only a moment for those due together.
-  lateDeliveryMs: isAndroid ? 24 * 3_600_000 : 10_000,
+  // Android throws at 500 alarms, and still lists the one that it refused.
+  capacity: isAndroid ? 400 : 64,
+  // Android can defer an inexact alarm by a day or more. iOS needs a moment for those due together.
+  lateDeliveryMs: isAndroid ? 72 * 3_600_000 : 10_000,
   needsOpenApp: false,
   async readAccess() {
-    const blockedSounds = await prepareChannels();
+    const blockedSounds = await prepare();
     return { permission: toPermission(await Notifications.getPermissionsAsync()), blockedSounds };
   },
   async requestPermission() {
     // Android 13 shows no prompt until a channel exists.
-    await prepareChannels();
-    await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+    await prepare();
+    await Notifications.requestPermissionsAsync({
+      ios: { allowAlert: true, allowSound: true, allowBadge: true },
+    });
   },
   // Both of Android's switches came with version 12.
   get systemPages() {
@@ -96,15 +133,20 @@ export const notifications: NotificationScheduler = {
     return { app, alarms: hasSwitches ? alarms : null, unusedApp: hasSwitches ? app : null };
   },
   listPending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(toPending),
-  async schedule({ id, fireAt, title, body, sound, data }) {
+  async schedule(notification) {
+    const { id, title, body, sound, data, badge, hasButtons, staysAfterTap } = notification;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data, sound: CONTENT_SOUNDS[sound] },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: fireAt,
-        channelId: getChannelId(sound),
+      content: {
+        title,
+        body,
+        data,
+        sound: CONTENT_SOUNDS[sound],
+        autoDismiss: !staysAfterTap,
+        ...(badge !== undefined && { badge }),
+        ...(hasButtons && { categoryIdentifier: CATEGORY_ID }),
       },
+      trigger: toTrigger(notification),
     });
   },
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
@@ -118,11 +160,16 @@ export const notifications: NotificationScheduler = {
   listShown: async () =>
     (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => toPending(request)),
   dismiss: (id) => Notifications.dismissNotificationAsync(id),
-  onTap(listener) {
+  // On Android a count of 0 clears the tray, and other counts show on some launchers only.
+  setBadge: isAndroid
+    ? null
+    : async (count) => void (await Notifications.setBadgeCountAsync(count)),
+  onResponse(listener) {
     function handle(response: Notifications.NotificationResponse | null): void {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
-      listener(response.notification.request.content.data);
+      const button = BUTTONS.find(({ identifier }) => identifier === response.actionIdentifier);
+      listener(button?.identifier ?? "open", response.notification.request.content.data);
     }
     const subscription = Notifications.addNotificationResponseReceivedListener(handle);
     handle(Notifications.getLastNotificationResponse());

@@ -23,7 +23,18 @@ export interface DatedNotification extends NotificationText {
   id: string;
   fireAt: number;
   data: Record<string, string>;
+  /** Makes it come again and again, first this long from now. */
+  repeatMs?: number;
+  /** "Done" and "Remind me tomorrow". A browser has none. */
+  hasButtons?: boolean;
+  /** Android only. */
+  staysAfterTap?: boolean;
+  /** What the icon's badge becomes when it is delivered. */
+  badge?: number;
 }
+
+/** A plain tap, or one of the two buttons. */
+export type ResponseAction = "open" | "complete" | "snooze";
 
 /** Opens pages of the system's settings. Each is null where there is no such page. */
 export interface SystemPages {
@@ -51,6 +62,8 @@ export interface NotificationScheduler {
   showNow(text: NotificationText): Promise<void>;
   listShown(): Promise<PendingNotification[]>;
   dismiss(id: string): Promise<void>;
-  /** Also reports the tap that started the app. Returns a function that stops listening. */
-  onTap(listener: (data: unknown) => void): () => void;
+  /** Null where the icon has no dependable badge. */
+  setBadge: ((count: number) => Promise<void>) | null;
+  /** Also reports the response that started the app. Returns a function that stops listening. */
+  onResponse(listener: (action: ResponseAction, data: unknown) => void): () => void;
 }

@@ -7,6 +7,7 @@ import type {
 } from "./notifications.types";
 
 // A page cannot schedule a notification, so it keeps the list itself while it is open.
+// An open page syncs every day, so nothing needs to repeat here.
 
 /** A long timer overflows, and stands still while the computer sleeps. */
 const LONGEST_WAIT_MS = 30_000;
@@ -16,7 +17,7 @@ const PERMISSIONS = { granted: "granted", default: "askable", denied: "blocked" 
 const isSupported = "Notification" in window;
 const pending = new Map<string, DatedNotification>();
 const shown = new Map<string, Notification>();
-const tapListeners = new Set<(data: unknown) => void>();
+const tapListeners = new Set<(action: "open", data: unknown) => void>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 function show(id: string, { title, body, sound }: NotificationText, data?: unknown): void {
@@ -25,7 +26,7 @@ function show(id: string, { title, body, sound }: NotificationText, data?: unkno
   notification.onclick = () => {
     window.focus();
     notification.close();
-    for (const listener of tapListeners) listener(data);
+    for (const listener of tapListeners) listener("open", data);
   };
   notification.onclose = () => shown.delete(id);
   shown.set(id, notification);
@@ -73,7 +74,8 @@ export const notifications: NotificationScheduler = {
   showNow: async (text) => show(`test-${Date.now()}`, text),
   listShown: async () => [...shown].map(([id, { data }]) => ({ id, data: data as unknown })),
   dismiss: async (id) => shown.get(id)?.close(),
-  onTap(listener) {
+  setBadge: null,
+  onResponse(listener) {
     tapListeners.add(listener);
     return () => tapListeners.delete(listener);
   },

@@ -1,143 +1,100 @@
-import { getChangedFields } from "@/domain/edits";
-import { indexById } from "@/lib/collections";
+import { shiftDays, type Day } from "@/domain/calendar";
+import { patchDeadline } from "@/domain/edits";
+import { getSchedule } from "@/domain/reminder-schedule";
+import { wallTimeAt } from "@/domain/wall-clock";
 import { logError } from "@/lib/errors";
-import { createSerialQueue } from "@/lib/serial-queue";
-import type { SystemPages } from "@/platform/notifications.types";
-import { parseReminderData } from "@/services/reminders/notification";
-import { dismissShown, syncReminders, type SyncOutcome } from "@/services/reminders/sync";
-import type { Snapshot } from "@/storage/snapshot";
+import type { ResponseAction, SystemPages } from "@/platform/notifications.types";
+import { parseReminderData } from "@/services/reminders/reminder-data";
+import { tidyTray } from "@/services/reminders/tray";
 
-import type { ReminderStatus } from "./reminder-status";
+import { createReminderSync, type ReminderSync } from "./reminder-sync";
 import { selectHousehold, type StoreDeps } from "./state";
 
-/** Syncs also follow every load, edit and change of zone by themselves. They never reject. */
-export interface ReminderActions {
-  /** Reads the permission and schedules everything again. */
-  refresh(): Promise<void>;
-  /** Tops the list up once a reminder's time has come, or the clock was set back. */
-  syncIfStale(): Promise<void>;
-  requestPermission(): Promise<void>;
+/** At a cold start, one response can arrive both as the last response and as an event. */
+const SAME_RESPONSE_MS = 3_000;
+
+/** "open" also stands for a button whose deadline is no longer open, or that was handled before. */
+export type ReminderResponse =
+  | { action: "open" | "complete"; deadlineId: string }
+  | { action: "snooze"; deadlineId: string; save(): Promise<void> };
+
+export interface ReminderActions extends ReminderSync {
   systemPages: SystemPages;
   /** True in a browser. */
   needsOpenApp: boolean;
+  requestPermission(): Promise<void>;
   /** Prompts only if this device has never been asked. */
   askOnce(): Promise<void>;
+  /** Sets the day of one extra reminder, or takes it back. It rejects if the write fails. */
+  snooze(deadlineId: string, until: Day | null): Promise<void>;
   /** Forgets that a change of zone skipped a reminder of this deadline. */
   dismissSkipped(deadlineId: string): Promise<void>;
   sendTest(): Promise<void>;
-  onTap(listener: (deadlineId: string) => void): () => void;
-  /** Resolves once the queued syncs are done. */
-  settled(): Promise<void>;
+  /** Reports each tap or button once. Returns a function that stops listening. */
+  onResponse(listener: (response: ReminderResponse) => void): () => void;
 }
 
-export function createReminderActions({ device, deviceState, state }: StoreDeps): ReminderActions {
+export function createReminderActions(deps: StoreDeps): ReminderActions {
+  const { device, deviceState, repository, state } = deps;
   const { notifications, clock } = device;
-  const queue = createSerialQueue();
-  let queued: Promise<void> | null = null;
-  let wantsEverything = false;
-  let lastSeenTime = 0;
-  let lastSynced: Snapshot | null = null;
-
-  const report = (changes: Partial<ReminderStatus>): void =>
-    state.setState(({ reminders }) => ({ reminders: { ...reminders, ...changes } }));
-
-  async function record({ held, skippedByZone, ...status }: SyncOutcome): Promise<void> {
-    report(status);
-    const { local } = state.getState();
-    const changes = getChangedFields(local, {
-      ...local,
-      scheduled: held.map(({ id, deadlineId, offsetDays, fireAt }) => ({
-        deadlineId,
-        offsetDays,
-        fireAt: new Date(fireAt).toISOString(),
-        systemId: id,
-      })),
-      skippedByZone: [...new Set([...local.skippedByZone, ...skippedByZone])],
-    });
-    if (Object.keys(changes).length > 0) await deviceState.update(changes);
-  }
-
-  async function clearShown(snapshot: Snapshot, everything: boolean): Promise<void> {
-    const earlier = lastSynced ?? snapshot;
-    const isOpen = (id: string): boolean =>
-      earlier.folder === snapshot.folder &&
-      indexById(snapshot.household.deadlines).get(id)?.status === "open";
-    const someClosed = earlier.household.deadlines.some(
-      ({ id, status }) => status === "open" && !isOpen(id),
-    );
-    if (everything || someClosed) await dismissShown(notifications, isOpen);
-    lastSynced = snapshot;
-  }
-
-  async function syncNow(): Promise<void> {
-    // The screen shows the change first.
-    await clock.pause();
-    const everything = wantsEverything;
-    wantsEverything = false;
-    queued = null;
-    lastSeenTime = clock.now();
-    // During a recovery there are no records, and no reminder may be cancelled.
-    const { snapshot } = state.getState();
-    if (!snapshot) return;
-    const markFailed = (error: unknown): void => {
-      logError("Syncing reminders", error);
-      report({ hasFailed: true, staleAt: Infinity });
-      wantsEverything = true;
-    };
-    const [access] = everything ? await Promise.allSettled([notifications.readAccess()]) : [];
-    if (access?.status === "fulfilled") report({ access: access.value });
-    await syncReminders(notifications, clock, snapshot.household, everything).then(
-      record,
-      markFailed,
-    );
-    if (access?.status === "rejected") markFailed(access.reason);
-    wantsEverything ||= state.getState().reminders.hasFailed;
-    await clearShown(snapshot, everything).catch((error: unknown) =>
-      logError("Clearing shown reminders", error),
-    );
-  }
-
-  /** Requests that arrive while one is waiting share it. */
-  function sync(everything: boolean): Promise<void> {
-    wantsEverything ||= everything;
-    return (queued ??= queue(syncNow));
-  }
-
-  state.subscribe((next, previous) => {
-    const isNewStart = next.snapshot?.folder !== previous.snapshot?.folder;
-    if (isNewStart || next.zone !== previous.zone) void sync(true);
-    else if (selectHousehold(next) !== selectHousehold(previous) || next.today !== previous.today) {
-      void sync(false);
-    }
-  });
+  const sync = createReminderSync(deps);
+  let lastResponse = { key: "", at: 0 };
 
   async function requestPermission(): Promise<void> {
     await notifications
       .requestPermission()
       .catch((error: unknown) => logError("Asking for permission", error));
     await deviceState.update({ permissionAsked: true });
-    await sync(true);
+    await sync.refresh();
   }
 
-  const settled = (): Promise<void> => queue(async () => undefined);
+  async function snooze(id: string, snoozedUntil: Day | null): Promise<void> {
+    const now = new Date(clock.now()).toISOString();
+    await repository.edit(
+      (household) =>
+        getSchedule(household, id)?.deadline.status === "open"
+          ? patchDeadline(household, id, { snoozedUntil }, now)
+          : household,
+      { mayUseReserve: true },
+    );
+    if (snoozedUntil === null) return;
+    await tidyTray(notifications, ({ deadlineId }) => deadlineId !== id).catch((error: unknown) =>
+      logError("Clearing a snoozed reminder", error),
+    );
+  }
+
+  function toResponse(action: ResponseAction, data: unknown): ReminderResponse | null {
+    const reminder = parseReminderData(data);
+    if (!reminder) return null;
+    const { deadlineId, fireAt } = reminder;
+    const key = `${action} ${deadlineId} ${fireAt}`;
+    const at = clock.now();
+    if (key === lastResponse.key && Math.abs(at - lastResponse.at) < SAME_RESPONSE_MS) return null;
+    lastResponse = { key, at };
+
+    const current = state.getState();
+    const isOpen = getSchedule(selectHousehold(current), deadlineId)?.deadline.status === "open";
+    if (!isOpen || key === current.local.lastSnoozed) return { action: "open", deadlineId };
+    if (action !== "snooze") return { action, deadlineId };
+    // A notification can wake the app before it has noticed the new day.
+    const tomorrow = shiftDays(wallTimeAt(at, clock.zone()).day, 1);
+    const save = (): Promise<void> =>
+      snooze(deadlineId, tomorrow).then(() => deviceState.update({ lastSnoozed: key }));
+    return { action, deadlineId, save };
+  }
 
   return {
-    settled,
-    requestPermission,
+    ...sync,
     systemPages: notifications.systemPages,
     needsOpenApp: notifications.needsOpenApp,
-    refresh: () => sync(true),
-    async syncIfStale() {
-      const wasSetBack = clock.now() < lastSeenTime;
-      lastSeenTime = clock.now();
-      if (wasSetBack || lastSeenTime >= state.getState().reminders.staleAt) await sync(wasSetBack);
-    },
+    requestPermission,
     async askOnce() {
-      await settled();
+      await sync.settled();
       const { local, reminders } = state.getState();
       const isAskable = (reminders.access?.permission ?? "askable") === "askable";
       if (isAskable && !local.permissionAsked) await requestPermission();
     },
+    snooze,
     dismissSkipped: (deadlineId) =>
       deviceState.update({
         skippedByZone: state.getState().local.skippedByZone.filter((id) => id !== deadlineId),
@@ -148,10 +105,10 @@ export function createReminderActions({ device, deviceState, state }: StoreDeps)
         body: "Your reminders look and sound like this.",
         sound: selectHousehold(state.getState()).settings.defaultSound,
       }),
-    onTap: (listener) =>
-      notifications.onTap((data) => {
-        const reminder = parseReminderData(data);
-        if (reminder) listener(reminder.deadlineId);
+    onResponse: (listener) =>
+      notifications.onResponse((action, data) => {
+        const response = toResponse(action, data);
+        if (response) listener(response);
       }),
   };
 }

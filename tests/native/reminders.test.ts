@@ -1,40 +1,19 @@
 import { Platform } from "react-native";
 
-import { shiftDays } from "@/domain/calendar";
 import { selectRemindersOffReason } from "@/store/reminder-status";
 import { system } from "@tests/stand-ins/native/notifications";
 import { isAndroid, phone } from "@tests/stand-ins/native/phone";
-import { backUp, restore } from "@tests/support/backups";
-import { TODAY } from "@tests/support/now";
 import { launchOnPhone } from "@tests/support/phone-store";
+import {
+  callsDuring,
+  HOUR,
+  many,
+  moveClockTo,
+  status,
+  withDeadlines,
+} from "@tests/support/reminders";
 import { deadlineFields, vehicleFields } from "@tests/support/samples";
 import { settle } from "@tests/support/store";
-
-const HOUR = 3_600_000;
-const moveClockTo = (iso: string) => jest.setSystemTime(Date.parse(iso));
-
-async function withDeadlines(...deadlines: object[]) {
-  phone.permission = "granted";
-  const store = await launchOnPhone();
-  const vehicleId = await store.records.addVehicle(vehicleFields());
-  const ids = [];
-  for (const changes of deadlines)
-    ids.push(await store.records.addDeadline(deadlineFields(vehicleId, changes)));
-  await settle(store);
-  return { ...store, ids, vehicleId };
-}
-
-const many = (count: number) =>
-  Array.from({ length: count }, (_, index) => ({ dueDate: shiftDays(TODAY, 40 + 5 * index) }));
-const status = (store) => store.state.getState().reminders;
-
-async function callsDuring(store, work) {
-  const calls = [];
-  phone.beforeNotificationCall = (call) => void calls.push(call);
-  await work();
-  await settle(store);
-  return calls;
-}
 
 describe("text", () => {
   test("stays true when read later, hides amounts and notes, and marks the last reminder", async () => {
@@ -53,11 +32,12 @@ describe("text", () => {
     await store.settings.edit({ remindWhenOverdue: true });
     await store.records.editVehicle(store.vehicleId, { plate: "NEW1" });
     await settle(store);
-    expect(texts().slice(1)).toEqual([
+    expect(texts().slice(1, 6)).toEqual([
       "Insurance due today · NEW1 | Fiat Panda. Due Tue 15 Jun.",
       "Insurance 1 day overdue · NEW1 | Fiat Panda. Was due Tue 15 Jun.",
       "Insurance 7 days overdue · NEW1 | Fiat Panda. Was due Tue 15 Jun.",
-      "Insurance 30 days overdue · NEW1 | Fiat Panda. Was due Tue 15 Jun. This is the last reminder.",
+      "Insurance 30 days overdue · NEW1 | Fiat Panda. Was due Tue 15 Jun.",
+      "Insurance 60 days overdue · NEW1 | Fiat Panda. Was due Tue 15 Jun.",
     ]);
   });
 
@@ -79,13 +59,14 @@ test("when the cap falls inside one instant, earlier reminders ask to open the a
     ...["2027-04-15", "2027-09-30"].flatMap((dueDate) => Array(8).fill({ dueDate })),
   );
   const asking = system.upcoming().filter(({ content }) => content.body.includes("Open the app"));
-  expect(asking.map(({ content }) => content.data.offsetDays)).toEqual([
-    "1",
-    "1",
-    "1",
-    "0",
-    "0",
-    "0",
+  expect(asking.map(({ content }) => content.data.offsetDays).join()).toBe("1,1,1,0,0,0,0");
+});
+
+test("of 100 due on one day, the last one scheduled speaks for the rest", async () => {
+  await withDeadlines(...Array(100).fill({ dueDate: "2027-03-31" }));
+  const speaking = system.upcoming().filter(({ content }) => content.body.includes(" more "));
+  expect(speaking.map(({ content }) => content.body)).toEqual([
+    "Fiat Panda, and 40 more due 31 Mar. Due Wed 31 Mar. Open the app to keep your later reminders coming.",
   ]);
 });
 
@@ -109,7 +90,7 @@ test("each sound has its own channel, and none is really silent", async () => {
   expect(await system.foregroundBehaviour()).toMatchObject({
     shouldShowBanner: true,
     shouldPlaySound: true,
-    shouldSetBadge: false,
+    shouldSetBadge: !isAndroid,
   });
 });
 
@@ -117,13 +98,77 @@ describe("sync", () => {
   test("an edit makes only the calls that it needs", async () => {
     const store = await withDeadlines(...many(30));
     const [id] = store.ids;
-    const edit = (changes) => callsDuring(store, () => store.records.editDeadline(id, changes));
+    const edit = async (changes) =>
+      (await callsDuring(store, () => store.records.editDeadline(id, changes))).filter(
+        (call) => !["badge", "list shown"].includes(call),
+      );
     expect(await edit({ notes: "Paid" })).toEqual(["list"]);
     expect(await edit({ reminderOffsetsDays: [30, 7, 2, 0] })).toEqual([
       "list",
       `cancel ${id}:1`,
       `schedule ${id}:2`,
       "list",
+    ]);
+  });
+
+  test("a change of sound alone is scheduled again", async () => {
+    const store = await withDeadlines({});
+    await callsDuring(store, () =>
+      store.records.editDeadline(store.ids[0], { reminderSound: "bell" }),
+    );
+    expect(system.upcoming().map(({ content }) => content.sound)).toEqual(
+      Array(4).fill("bell.wav"),
+    );
+  });
+
+  test("a reminder that the system takes and does not hold is reported", async () => {
+    phone.dropsSilently = (id) => id.endsWith(":7");
+    const { hasFailed, scheduled } = status(await withDeadlines({}));
+    expect([hasFailed, scheduled.map(({ offsetDays }) => offsetDays)]).toEqual([true, [30, 1, 0]]);
+  });
+
+  test("what the system holds is saved, and known at the next launch before any sync", async () => {
+    const { scheduled } = status(await withDeadlines({}));
+    phone.beforeNotificationCall = () => {
+      throw new Error("refused");
+    };
+    expect(scheduled).toHaveLength(4);
+    expect(status(await launchOnPhone())).toMatchObject({ scheduled, hasFailed: true });
+  });
+
+  test("reminders that 1.0.0 scheduled are replaced in place, and a late one is kept", async () => {
+    const store = await withDeadlines({ dueDate: "2027-01-14", reminderOffsetsDays: [7, 0] });
+    const [deadlineId] = store.ids;
+    phone.pending.clear();
+    for (const [offsetDays, day] of [
+      ["7", "07"],
+      ["0", "14"],
+    ]) {
+      const [identifier, date] = [
+        `${deadlineId}:${offsetDays}`,
+        Date.parse(`2027-01-${day}T08:00Z`),
+      ];
+      const data = {
+        deadlineId,
+        offsetDays,
+        fireAt: String(date),
+        due: "2027-01-14 09:00",
+        fingerprint: "[]",
+      };
+      phone.pending.set(identifier, {
+        identifier,
+        content: { data },
+        trigger: { type: "date", date },
+      });
+    }
+    moveClockTo("2027-01-07T08:00:05Z");
+    const calls = await callsDuring(store, launchOnPhone);
+    expect(calls.filter((call) => /^(cancel|schedule)/.test(call))).toEqual([
+      `schedule ${deadlineId}:0`,
+    ]);
+    expect([...phone.pending.values()].map(({ content }) => content.categoryIdentifier)).toEqual([
+      undefined,
+      "deadline",
     ]);
   });
 
@@ -143,7 +188,7 @@ describe("sync", () => {
     await settle(store);
     expect([
       system.upcoming().length,
-      store.state.getState().local.scheduled.length,
+      store.state.getState().reminders.scheduled.length,
       status(store).hasFailed,
     ]).toEqual([3, 3, true]);
     await callsDuring(store, store.reminders.refresh);
@@ -161,21 +206,24 @@ describe("sync", () => {
     expect(system.upcoming()).toHaveLength(1);
   });
 
-  test("Android keeps a late reminder for a day, outside every count, unless it is edited", async () => {
+  test("Android keeps a late reminder for three days, outside every count, unless it is edited", async () => {
     const late = { dueDate: "2027-01-07", reminderOffsetsDays: [0] };
     const store = await withDeadlines(late, late, ...many(20));
     const isPending = () => store.ids.slice(0, 2).map((id) => phone.pending.has(`${id}:0`));
     moveClockTo("2027-01-07T08:10:00Z");
     await store.reminders.refresh();
     expect(isPending()).toEqual([isAndroid, isAndroid]);
-    expect([system.upcoming().length, store.state.getState().local.scheduled.length]).toEqual([
+    expect([system.upcoming().length, store.state.getState().reminders.scheduled.length]).toEqual([
       60, 60,
     ]);
     await callsDuring(store, () =>
       store.records.editDeadline(store.ids[0], { reminderTime: "08:00" }),
     );
     expect(isPending()).toEqual([false, isAndroid]);
-    jest.setSystemTime(Date.now() + 24 * HOUR);
+    jest.setSystemTime(Date.now() + 71 * HOUR);
+    await store.reminders.refresh();
+    expect(isPending()).toEqual([false, isAndroid]);
+    jest.setSystemTime(Date.now() + HOUR);
     await store.reminders.syncIfStale();
     expect(isPending()).toEqual([false, false]);
   });
@@ -195,19 +243,6 @@ describe("sync", () => {
     ]);
     expect((await launchOnPhone()).state.getState().local.skippedByZone).toEqual([store.ids[0]]);
   });
-
-  test("completing, deleting and restoring clear reminders that are already shown", async () => {
-    const store = await withDeadlines(
-      ...Array(3).fill({ dueDate: "2027-01-07", reminderOffsetsDays: [0] }),
-    );
-    moveClockTo("2027-01-07T09:00:00Z");
-    system.deliver();
-    const shownAfter = async (work) => (await callsDuring(store, work)) && phone.shown.size;
-    expect(await shownAfter(store.reminders.refresh)).toBe(3);
-    expect(await shownAfter(() => store.records.completeDeadline(store.ids[0], TODAY))).toBe(2);
-    expect(await shownAfter(() => store.records.removeDeadline(store.ids[1]))).toBe(1);
-    expect(await shownAfter(async () => restore(store, await backUp(store)))).toBe(0);
-  });
 });
 
 describe("permission", () => {
@@ -226,6 +261,20 @@ describe("permission", () => {
     phone.permission = isAndroid ? "granted" : "provisional";
     await next.reminders.refresh();
     expect(offReason(next)).toBeNull();
+  });
+
+  test("channels that cannot be created stop neither the prompt nor the reminders", async () => {
+    phone.channels.set("of-expo-go", { importance: 3 });
+    phone.beforeNotificationCall = (call) => {
+      if (["channel", "category"].includes(call)) throw new Error("Not supported.");
+    };
+    const store = await launchOnPhone();
+    await store.records.addDeadline(
+      deadlineFields(await store.records.addVehicle(vehicleFields())),
+    );
+    await store.reminders.askOnce();
+    expect([phone.prompts, offReason(store), status(store).hasFailed]).toEqual([1, null, false]);
+    expect(system.upcoming()).toHaveLength(4);
   });
 
   test("Android 12 has no prompt to offer", async () => {

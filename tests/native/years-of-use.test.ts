@@ -1,9 +1,10 @@
 import { shiftDays } from "@/domain/calendar";
 import { system } from "@tests/stand-ins/native/notifications";
 import { isAndroid, phone } from "@tests/stand-ins/native/phone";
-import { launchOnPhone } from "@tests/support/phone-store";
 import { createRandom, type Random } from "@tests/support/random";
-import { oracleReminders, ZONES } from "@tests/support/reminder-oracle";
+import { expectEarliest, oracleReminders, ZONES } from "@tests/support/reminder-oracle";
+import { many } from "@tests/support/reminders";
+import { startApp, type RunningApp } from "@tests/support/running-app";
 import { deadlineFields, vehicleFields } from "@tests/support/samples";
 import { household, settle } from "@tests/support/store";
 
@@ -18,7 +19,7 @@ const ruleFrom = (random: Random, today: string) => ({
 });
 
 /** What happens to the app. Edits are not awaited, so that their syncs overlap. */
-function eventsFor(world: { store }, random: Random, vehicleId: string) {
+function eventsFor(world: RunningApp, random: Random, vehicleId: string) {
   const today = () => world.store.state.getState().today;
   const onSome = (status: string, act) => () => {
     const deadline = random.pick(
@@ -29,14 +30,8 @@ function eventsFor(world: { store }, random: Random, vehicleId: string) {
         expect(error.message).toMatch("no longer exists"),
       );
   };
-  const foreground = () => {
-    world.store.startup.readClock();
-    void world.store.reminders.refresh();
-  };
-  const tick = () => {
-    world.store.startup.readClock();
-    void world.store.reminders.syncIfStale();
-  };
+  const foreground = () => world.comeToForeground();
+  const tick = () => world.stayOpen();
   async function moveClock(milliseconds: number, then: () => void) {
     await settle(world.store);
     jest.setSystemTime(Date.now() + milliseconds);
@@ -44,13 +39,19 @@ function eventsFor(world: { store }, random: Random, vehicleId: string) {
     then();
   }
   const add = () =>
-    void world.store.records.addDeadline(deadlineFields(vehicleId, ruleFrom(random, today())));
+    void world.store.records.addDeadline({
+      ...deadlineFields(vehicleId, ruleFrom(random, today())),
+      repeat: "never",
+    });
   return [
     add,
     add,
     add,
     onSome("open", (records, id) => records.editDeadline(id, ruleFrom(random, today()))),
     onSome("open", (records, id) => records.completeDeadline(id, today())),
+    onSome("open", (_, id) =>
+      world.store.reminders.snooze(id, shiftDays(today(), random.between(1, 9))),
+    ),
     onSome("completed", (records, id) => records.reopenDeadline(id)),
     onSome("open", (records, id) => records.removeDeadline(id)),
     () => void world.store.settings.edit({ remindWhenOverdue: random.chance(0.3) }),
@@ -62,13 +63,13 @@ function eventsFor(world: { store }, random: Random, vehicleId: string) {
       random.pick([foreground, tick])();
     },
     () => {
-      phone.permission = random.pick(["granted", "denied"] as const);
+      phone.permission = random.chance(0.8) ? "granted" : "denied";
       foreground();
     },
     async () => {
-      await settle(world.store);
+      await world.stop();
       system.forceStop();
-      world.store = await launchOnPhone();
+      Object.assign(world, await startApp());
     },
   ];
 }
@@ -77,7 +78,8 @@ test.each([1, 2, 3])(
   `seed %i: through ${YEARS} years, the system holds what the oracle expects`,
   async (seed) => {
     const random = createRandom(seed);
-    const world = { store: await launchOnPhone() };
+    Object.assign(phone, { permission: "granted" });
+    const world = await startApp();
     const events = eventsFor(world, random, await world.store.records.addVehicle(vehicleFields()));
     const seen = { cut: 0, failures: 0 };
 
@@ -89,6 +91,9 @@ test.each([1, 2, 3])(
       for (let burst = random.between(1, 4); burst > 0; burst--) await random.pick(events)();
       await settle(world.store);
       phone.beforeNotificationCall = () => {};
+      expect(phone.droppedByLimit).toBe(0);
+      // iOS schedules nothing then, and the app says that reminders are off.
+      if (!isAndroid && phone.permission !== "granted") continue;
       // The list may be wrong only while the app says so. The owner then taps Try again.
       if (world.store.state.getState().reminders.hasFailed) {
         seen.failures++;
@@ -104,23 +109,35 @@ test.each([1, 2, 3])(
       );
       const held = system
         .upcoming()
-        .map(
-          ({ content: { data }, trigger }) =>
-            `${trigger.date} ${data.deadlineId} ${data.offsetDays}`,
+        .flatMap(({ content: { data }, trigger }) =>
+          trigger.repeats
+            ? []
+            : { id: data.deadlineId, offset: Number(data.offsetDays), fireAt: trigger.date },
         );
-      expect(held.sort()).toEqual(
-        expected
-          .slice(0, 60)
-          .map(({ fireAt, id, offset }) => `${fireAt} ${id} ${offset}`)
-          .sort(),
+      expectEarliest(held, expected);
+      expect(phone.pending.has("open-the-app")).toBe(
+        settings.remindWhenOverdue && expected.length > 0,
       );
-      expect(world.store.state.getState().reminders).toMatchObject({
-        hasFailed: false,
-        waiting: Math.max(0, expected.length - 60),
-      });
-      expect(phone.droppedByLimit).toBe(0);
+      expect(world.store.state.getState().reminders.hasFailed).toBe(false);
       if (expected.length > 60) seen.cut++;
     }
     expect(Math.min(seen.cut, seen.failures)).toBeGreaterThan(10);
   },
 );
+
+test("while the app stays open, each delivered reminder makes room for a waiting one", async () => {
+  phone.permission = "granted";
+  const app = await startApp();
+  const vehicleId = await app.store.records.addVehicle(vehicleFields());
+  for (const changes of many(20))
+    await app.store.records.addDeadline(deadlineFields(vehicleId, changes));
+  await settle(app.store);
+  const [first] = system.upcoming();
+  for (const time of [first.trigger.date - MINUTE, first.trigger.date]) {
+    jest.setSystemTime(time);
+    system.deliver();
+    app.stayOpen();
+    await settle(app.store);
+  }
+  expect([phone.shown.size, system.upcoming().length]).toEqual([1, 60]);
+});

@@ -31,7 +31,8 @@ export function createMemoryScheduler(earlier?: MemoryScheduler): MemorySchedule
     async showNow() {},
     listShown: async () => [],
     async dismiss() {},
-    onTap: () => () => {},
+    setBadge: null,
+    onResponse: () => () => {},
   };
   return scheduler;
 }

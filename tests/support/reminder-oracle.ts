@@ -3,6 +3,7 @@ import type { Deadline } from "@/format/current";
 // A slow and simple statement of which reminders are due, sharing no code with the app.
 
 const HOUR = 3_600_000;
+const DAY = 24 * HOUR;
 const QUARTER = HOUR / 4;
 const formatters = new Map<string, Intl.DateTimeFormat>();
 const instants = new Map<string, number>();
@@ -32,26 +33,58 @@ function toInstant(wall: number, zone: string) {
   return instants.get(key);
 }
 
+/** A deadline's offsets, with more follow-ups than any plan can hold. */
+function offsetsOf(deadline: Deadline, remindWhenOverdue: boolean, now: number) {
+  const { dueDate, snoozedUntil, reminderOffsetsDays } = deadline;
+  const rounds = Math.max(0, (now - Date.parse(dueDate)) / (30 * DAY)) + 64;
+  const followUps = [-1, -7, ...Array.from({ length: rounds }, (_, index) => -30 * (index + 1))];
+  return new Set([
+    ...reminderOffsetsDays,
+    ...(snoozedUntil ? [(Date.parse(dueDate) - Date.parse(snoozedUntil)) / DAY] : []),
+    ...(remindWhenOverdue ? followUps : []),
+  ]);
+}
+
+/** The coming reminders of open deadlines, earliest first: at least 61 if there are so many. */
 export function oracleReminders(
   deadlines: readonly Deadline[],
   remindWhenOverdue: boolean,
   now: number,
   zone: string,
 ) {
-  return deadlines
+  const all = deadlines
     .filter(({ status }) => status === "open")
-    .flatMap(({ id, dueDate, reminderTime, reminderOffsetsDays }) =>
-      [...reminderOffsetsDays, ...(remindWhenOverdue ? [-1, -7, -30] : [])].map((offset) => ({
-        id,
+    .flatMap((deadline) =>
+      [...offsetsOf(deadline, remindWhenOverdue, now)].map((offset) => ({
+        id: deadline.id,
         offset,
-        fireAt: toInstant(Date.parse(`${dueDate}T${reminderTime}Z`) - offset * 24 * HOUR, zone),
+        wall: Date.parse(`${deadline.dueDate}T${deadline.reminderTime}Z`) - offset * DAY,
       })),
     )
+    .sort((left, right) => left.wall - right.wall);
+  const lastWall = all.filter(({ wall }) => wall > now + DAY)[60]?.wall ?? Infinity;
+  return all
+    .filter(({ wall }) => wall > now - DAY && wall < lastWall + DAY)
+    .map(({ id, offset, wall }) => ({ id, offset, fireAt: toInstant(wall, zone) }))
     .filter(({ fireAt }) => fireAt > now)
     .sort(
       (left, right) =>
-        left.fireAt - right.fireAt || left.offset - right.offset || (left.id < right.id ? -1 : 1),
+        left.fireAt - right.fireAt ||
+        Math.abs(left.offset) - Math.abs(right.offset) ||
+        left.offset - right.offset ||
+        (left.id < right.id ? -1 : 1),
     );
+}
+
+type Reminder = ReturnType<typeof oracleReminders>[number];
+
+/** The oracle does not say which deadlines are left out where the cap falls among equal reminders. */
+export function expectEarliest(actual: Reminder[], expected: Reminder[], limit = 60) {
+  const when = ({ fireAt, offset }: Reminder) => `${fireAt} ${offset}`;
+  const which = (reminder: Reminder) => `${when(reminder)} ${reminder.id}`;
+  expect(actual.map(when).sort()).toEqual(expected.slice(0, limit).map(when).sort());
+  const unclaimed = new Set(expected.map(which));
+  expect(actual.filter((reminder) => !unclaimed.delete(which(reminder)))).toEqual([]);
 }
 
 export const ZONES = [

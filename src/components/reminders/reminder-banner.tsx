@@ -2,7 +2,7 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/callout";
-import { sortOpenDeadlines } from "@/domain/agenda";
+import { selectSchedules } from "@/domain/reminder-schedule";
 import { useStoreState } from "@/hooks/use-store";
 import { goTo } from "@/navigation/routes";
 import { selectRemindersOffReason } from "@/store/reminder-status";
@@ -21,9 +21,10 @@ type ReminderWarning = keyof typeof WARNINGS;
 export function useReminderWarning(): ReminderWarning | null {
   return useStoreState((state) => {
     if (selectRemindersOffReason(state)) return "off";
-    const open = sortOpenDeadlines(selectHousehold(state).deadlines);
     const isInUse = state.reminders.access?.blockedSounds.some((sound) =>
-      open.some(({ reminderSound }) => reminderSound === sound),
+      selectSchedules(selectHousehold(state)).some(
+        ({ deadline }) => deadline.reminderSound === sound,
+      ),
     );
     return isInUse ? "channel blocked" : null;
   });

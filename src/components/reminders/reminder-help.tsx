@@ -1,10 +1,15 @@
+import ExternalLink from "lucide-react-native/icons/external-link";
 import { useState, type ReactElement } from "react";
 import { Platform, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { runOrAlert } from "@/components/ui/dialog";
+import { useAppStore } from "@/hooks/use-store";
 
-const TIPS = Platform.select<[title: string, advice: string][]>({
+type Tip = [title: string, advice: string];
+
+const TIPS = Platform.select<Tip[]>({
   android: [
     [
       "Unused apps are paused",
@@ -12,7 +17,7 @@ const TIPS = Platform.select<[title: string, advice: string][]>({
     ],
     [
       "Exact alarms",
-      "Allow “Alarms & reminders” there too. Without it, a reminder may be an hour or more late.",
+      "Allow “Alarms & reminders” there too. Without it, a reminder can come a day or more late.",
     ],
     [
       "Battery savers",
@@ -46,7 +51,13 @@ const TIPS = Platform.select<[title: string, advice: string][]>({
   ],
 });
 
+const WRONG_CLOCK: Tip = [
+  "A wrong clock",
+  "Reminders follow this device's date and time. Let it set them automatically, then open the app once.",
+];
+
 export function ReminderHelp(): ReactElement {
+  const { alarms } = useAppStore().reminders.systemPages;
   const [isShown, setShown] = useState(false);
   return (
     <>
@@ -57,12 +68,19 @@ export function ReminderHelp(): ReactElement {
         onPress={() => setShown(!isShown)}
       />
       {isShown &&
-        TIPS.map(([title, advice]) => (
+        [...TIPS, WRONG_CLOCK].map(([title, advice]) => (
           <View key={title}>
             <AppText variant="control">{title}</AppText>
             <AppText>{advice}</AppText>
           </View>
         ))}
+      {isShown && alarms && (
+        <Button
+          label="Open “Alarms & reminders”"
+          icon={ExternalLink}
+          onPress={() => runOrAlert("The settings did not open", alarms)}
+        />
+      )}
     </>
   );
 }

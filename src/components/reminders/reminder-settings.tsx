@@ -1,7 +1,9 @@
+import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { Callout } from "@/components/ui/callout";
 import { Card } from "@/components/ui/card";
 import { runOrAlert } from "@/components/ui/dialog";
 import { Toggle } from "@/components/ui/toggle";
@@ -39,9 +41,18 @@ export function ReminderDefaultsCard(): ReactElement {
         onTime={(defaultTime) => save({ defaultTime })}
         onSound={(defaultSound) => save({ defaultSound })}
       />
+      {settings.defaultOffsetsDays.length === 0 && (
+        <Callout
+          isAlert
+          tone="warning"
+          icon={BellOff}
+          title="New deadlines will get no advance notice"
+          detail="Choose at least one, or you will not be reminded in time."
+        />
+      )}
       <Toggle
-        label="Keep reminding me when overdue"
-        detail="For every deadline: 1, 7 and 30 days after its due date."
+        label="Keep reminding me"
+        detail="1, 7 and 30 days after a due date, then every 30 days. Also when a repeating job has no next date."
         isOn={settings.remindWhenOverdue}
         onChange={(remindWhenOverdue) => save({ remindWhenOverdue })}
       />

@@ -13,30 +13,42 @@ import { useAppStore, useStoreState } from "@/hooks/use-store";
 import { pluralize } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
 import { SOUND_LABELS } from "@/registry/sounds";
-import { selectRemindersOffReason } from "@/store/reminder-status";
+import {
+  selectComingCount,
+  selectHasSchedulingFailed,
+  selectRemindersOffReason,
+} from "@/store/reminder-status";
 
-function Permission(): ReactElement {
+function Count(): ReactElement {
+  const areOff = useStoreState((state) => selectRemindersOffReason(state) !== null);
+  const coming = useStoreState(selectComingCount);
+  return (
+    <AppText variant="subtitle">
+      {areOff ? "No reminders will come" : `${pluralize(coming, "reminder")} scheduled`}
+    </AppText>
+  );
+}
+
+/** Whatever keeps reminders from showing, with its remedy. */
+function Obstacles(): ReactElement {
   const { reminders } = useAppStore();
-  const openSystemSettings = reminders.systemPages.app;
   const access = useStoreState((state) => state.reminders.access);
   const offReason = useStoreState(selectRemindersOffReason);
+  const hasFailed = useStoreState(selectHasSchedulingFailed);
   const advice = {
-    askable: "The app is not allowed to show notifications yet, so none will come.",
-    blocked: `Notifications are blocked, so none will come. Allow them in ${openSystemSettings ? "the system's settings" : "this site's settings in your browser"}.`,
+    askable: "The app is not allowed to show notifications yet.",
+    blocked: `Notifications are blocked. Allow them in ${reminders.systemPages.app ? "the system's settings" : "this site's settings in your browser"}.`,
     unsupported: "This browser cannot show notifications. Check the dashboard instead.",
   };
-  const isAllowed = access?.permission === "granted";
   return (
     <>
-      <DetailRow label="Notification permission">
-        {isAllowed ? (
-          <Tag tone="success">Allowed</Tag>
-        ) : offReason ? (
-          <Tag tone="danger">Not allowed</Tag>
-        ) : (
-          <Tag>{access ? "Not asked yet" : "Not known"}</Tag>
-        )}
-      </DetailRow>
+      {hasFailed && (
+        <Callout
+          tone="danger"
+          title="Some reminders could not be scheduled"
+          actions={[{ label: "Try again", onPress: reminders.refresh }]}
+        />
+      )}
       {offReason && <Callout tone="danger" title="Reminders are off" detail={advice[offReason]} />}
       {access?.blockedSounds.map((sound) => (
         <Callout
@@ -47,38 +59,48 @@ function Permission(): ReactElement {
         />
       ))}
       {access?.permission === "askable" && (
-        <Button
-          label="Turn on reminders"
-          variant="primary"
-          onPress={() => void reminders.requestPermission()}
-        />
-      )}
-      {openSystemSettings && (
-        <Button
-          label="Open system settings"
-          icon={ExternalLink}
-          onPress={() => runOrAlert("The settings did not open", openSystemSettings)}
-        />
+        <Button label="Turn on reminders" variant="primary" onPress={reminders.requestPermission} />
       )}
     </>
   );
 }
 
+function SystemSettingsButton(): ReactElement | null {
+  const open = useAppStore().reminders.systemPages.app;
+  return (
+    open && (
+      <Button
+        label="Open system settings"
+        icon={ExternalLink}
+        onPress={() => runOrAlert("The settings did not open", open)}
+      />
+    )
+  );
+}
+
+function PermissionRow(): ReactElement {
+  const permission = useStoreState((state) => state.reminders.access?.permission);
+  const areOff = useStoreState((state) => selectRemindersOffReason(state) !== null);
+  return (
+    <DetailRow label="Notification permission">
+      {permission === "granted" ? (
+        <Tag tone="success">Allowed</Tag>
+      ) : areOff ? (
+        <Tag tone="danger">Not allowed</Tag>
+      ) : (
+        <Tag>{permission ? "Not asked yet" : "Not known"}</Tag>
+      )}
+    </DetailRow>
+  );
+}
+
 /** What the system holds, and whatever stands between that and a reminder on the screen. */
 export function ReminderSummary(): ReactElement {
-  const { reminders } = useAppStore();
-  const scheduled = useStoreState((state) => state.local.scheduled.length);
-  const { openBy, hasFailed } = useStoreState((state) => state.reminders);
+  const { needsOpenApp } = useAppStore().reminders;
+  const openBy = useStoreState((state) => state.reminders.openBy);
   return (
     <>
-      <AppText variant="subtitle">{`${pluralize(scheduled, "reminder")} scheduled`}</AppText>
-      {hasFailed && (
-        <Callout
-          tone="danger"
-          title="Some reminders could not be scheduled"
-          actions={[{ label: "Try again", onPress: () => void reminders.refresh() }]}
-        />
-      )}
+      <Count />
       {openBy && (
         <Callout
           tone="warning"
@@ -87,10 +109,24 @@ export function ReminderSummary(): ReactElement {
           detail={`Only the earliest ${LIMITS.scheduledReminders} can be. Open the app by ${formatDay(openBy)} to schedule more.`}
         />
       )}
-      {reminders.needsOpenApp && (
+      {needsOpenApp && (
         <AppText>In a browser, reminders show only while this page is open.</AppText>
       )}
-      <Permission />
+      <PermissionRow />
+      <Obstacles />
+      <SystemSettingsButton />
+    </>
+  );
+}
+
+/** The count and real obstacles only, for the end of a restore. */
+export function RestoredReminders(): ReactElement {
+  const isBlocked = useStoreState((state) => selectRemindersOffReason(state) === "blocked");
+  return (
+    <>
+      <Count />
+      <Obstacles />
+      {isBlocked && <SystemSettingsButton />}
     </>
   );
 }

@@ -1,43 +1,104 @@
+import Bell from "lucide-react-native/icons/bell";
+import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/ui/app-text";
 import { Card, DetailRow } from "@/components/ui/card";
+import { Disclosure } from "@/components/ui/disclosure";
 import { Tag } from "@/components/ui/tag";
-import { formatOffset } from "@/domain/reminder-plan";
-import { formatWallTime } from "@/domain/wall-clock";
+import { formatDay } from "@/domain/calendar";
+import {
+  describeReminder,
+  FOLLOW_UP_DAYS,
+  getSchedule,
+  listReminders,
+  type ListedReminder,
+  type ReminderSchedule,
+} from "@/domain/reminder-schedule";
+import { formatWallTime, wallMinute, wallTimeAt } from "@/domain/wall-clock";
 import type { Deadline } from "@/format/current";
-import { useReminderLister } from "@/hooks/use-reminder-lister";
-import { useStoreState } from "@/hooks/use-store";
+import { useClockReading } from "@/hooks/use-clock-reading";
+import { useNextReminder } from "@/hooks/use-next-reminder";
+import { useHousehold, useStoreState } from "@/hooks/use-store";
 import { SOUND_LABELS } from "@/registry/sounds";
+import { selectDelivery, selectIsSilenced } from "@/store/reminder-status";
 
 import { ReminderBanner, useReminderWarning } from "./reminder-banner";
+import { SnoozeButton } from "./snooze-button";
 
-const STATES = {
-  scheduled: <Tag tone="success">Scheduled</Tag>,
+const TAGS = {
+  coming: <Tag tone="success">Scheduled</Tag>,
   waiting: <Tag tone="warning">Waiting</Tag>,
+  off: <Tag tone="danger">Off</Tag>,
   passed: <Tag>Passed</Tag>,
 };
 
-export function ReminderTimes({ deadline }: { deadline: Deadline }): ReactElement {
-  const reminders = useReminderLister()(deadline);
-  const scheduled = useStoreState((state) => state.local.scheduled);
+const NOT_COMING = {
+  waiting: "The next reminder is not yet scheduled",
+  off: "No reminder will show",
+  none: "No reminder will come",
+};
+
+interface ReminderRowProps {
+  schedule: ReminderSchedule;
+  reminder: ListedReminder;
+}
+
+function ReminderRow({ schedule, reminder }: ReminderRowProps): ReactElement {
+  const { offsetDays, hasPassed } = reminder;
+  const delivery = useStoreState((state) => selectDelivery(state, schedule.deadline, offsetDays));
+  return (
+    <DetailRow label={formatWallTime(reminder)} detail={describeReminder(schedule, offsetDays)}>
+      {TAGS[hasPassed ? "passed" : delivery]}
+    </DetailRow>
+  );
+}
+
+function ScheduleDetails({ schedule }: { schedule: ReminderSchedule }): ReactElement {
+  const { deadline, hasFollowUps, snoozeOffset } = schedule;
+  const moment = useClockReading();
+  const next = useNextReminder(deadline);
   const warning = useReminderWarning();
-  const isScheduled = (offset: number): boolean =>
-    scheduled.some(
-      ({ deadlineId, offsetDays }) => deadlineId === deadline.id && offsetDays === offset,
-    );
+  const isSilenced = useStoreState((state) => selectIsSilenced(state, deadline));
+  const createdAt = wallMinute(wallTimeAt(Date.parse(deadline.createdAt), moment.zone));
+  const reminders = listReminders(schedule, moment).filter(
+    (reminder) => !reminder.hasPassed || wallMinute(reminder) > createdAt,
+  );
+  const snooze = reminders.find((one) => one.offsetDays === snoozeOffset && !one.hasPassed);
+  const isComing = next.status === "coming";
+  return (
+    <>
+      {isSilenced && warning && <ReminderBanner warning={warning} />}
+      <Disclosure
+        icon={isComing ? Bell : BellOff}
+        isWarning={!isComing}
+        title={
+          next.status === "coming"
+            ? `Next reminder ${formatWallTime(next)}`
+            : NOT_COMING[next.status]
+        }
+        detail={snooze ? `Snoozed until ${formatDay(snooze.day)}` : "All reminder times"}
+      >
+        {reminders.map((reminder) => (
+          <ReminderRow key={reminder.offsetDays} schedule={schedule} reminder={reminder} />
+        ))}
+        {hasFollowUps && <AppText>{`Then every ${FOLLOW_UP_DAYS} days until it is done.`}</AppText>}
+        <DetailRow label="Sound">{SOUND_LABELS[deadline.reminderSound]}</DetailRow>
+      </Disclosure>
+      <SnoozeButton deadline={deadline} snoozedUntil={snooze?.day} />
+    </>
+  );
+}
+
+/** The reminders of an open deadline. */
+export function ReminderTimes({ deadline }: { deadline: Deadline }): ReactElement {
+  const schedule = getSchedule(useHousehold(), deadline.id);
   return (
     <Card title="Reminders" className="gap-3">
-      {warning && <ReminderBanner warning={warning} />}
-      {reminders.map(({ offsetDays, hasPassed, ...wall }) => (
-        <DetailRow key={offsetDays} label={formatWallTime(wall)} detail={formatOffset(offsetDays)}>
-          {hasPassed ? STATES.passed : STATES[isScheduled(offsetDays) ? "scheduled" : "waiting"]}
-        </DetailRow>
-      ))}
-      {reminders.length > 0 ? (
-        <DetailRow label="Sound">{SOUND_LABELS[deadline.reminderSound]}</DetailRow>
+      {schedule ? (
+        <ScheduleDetails schedule={schedule} />
       ) : (
-        <AppText>This deadline has no reminders.</AppText>
+        <AppText>A sold vehicle has no reminders.</AppText>
       )}
     </Card>
   );

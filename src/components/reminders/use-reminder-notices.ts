@@ -4,10 +4,10 @@ import Globe from "lucide-react-native/icons/globe";
 import type { Notice } from "@/components/ui/notice";
 import { daysBetween, formatDay } from "@/domain/calendar";
 import { getDeadlineName } from "@/domain/household";
+import { getSchedule } from "@/domain/reminder-schedule";
 import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
-import { indexById } from "@/lib/collections";
 import { goTo } from "@/navigation/routes";
-import { selectRemindersOffReason } from "@/store/reminder-status";
+import { selectHasSchedulingFailed, selectRemindersOffReason } from "@/store/reminder-status";
 
 const RUNS_OUT_SOON_DAYS = 30;
 
@@ -16,14 +16,14 @@ export function useReminderNotices(): Notice[] {
   const { reminders } = useAppStore();
   const household = useHousehold();
   const today = useStoreState((state) => state.today);
-  const { openBy, hasFailed } = useStoreState((state) => state.reminders);
+  const openBy = useStoreState((state) => state.reminders.openBy);
+  const hasFailed = useStoreState(selectHasSchedulingFailed);
   const areOff = useStoreState((state) => selectRemindersOffReason(state) !== null);
   const skippedByZone = useStoreState((state) => state.local.skippedByZone);
   const seeReminders = { label: "See reminders", onPress: goTo.reminders };
   const notices: Notice[] = [];
 
-  // Without permission iOS refuses to schedule, and the banner already says what is wrong.
-  if (hasFailed && !areOff) {
+  if (hasFailed) {
     notices.push({
       kind: "scheduling failed",
       tone: "danger",
@@ -31,7 +31,7 @@ export function useReminderNotices(): Notice[] {
       actions: [{ label: "Try again", onPress: reminders.refresh }, seeReminders],
     });
   }
-  if (openBy && daysBetween(today, openBy) <= RUNS_OUT_SOON_DAYS) {
+  if (openBy && !areOff && daysBetween(today, openBy) <= RUNS_OUT_SOON_DAYS) {
     notices.push({
       kind: "reminders run out",
       tone: "warning",
@@ -41,8 +41,8 @@ export function useReminderNotices(): Notice[] {
     });
   }
   for (const id of skippedByZone) {
-    const deadline = indexById(household.deadlines).get(id);
-    if (deadline?.status !== "open") continue;
+    const deadline = getSchedule(household, id)?.deadline;
+    if (!deadline) continue;
     notices.push({
       kind: "skipped by zone",
       id,

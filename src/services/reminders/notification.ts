@@ -1,88 +1,101 @@
-import { z } from "zod";
-
-import { formatWeekday } from "@/domain/calendar";
-import { getVehicleFor, getVehicleName } from "@/domain/household";
-import { getOffsets, type PlannedReminder } from "@/domain/reminder-plan";
-import type { Deadline, Household } from "@/format/current";
-import { pluralize } from "@/lib/format";
+import { MS_PER_DAY, shiftDays, type Day } from "@/domain/calendar";
+import { getVehicleFor } from "@/domain/household";
+import type { PlannedReminder, ReminderPlan } from "@/domain/reminder-plan";
+import { selectSchedules } from "@/domain/reminder-schedule";
+import type { Household } from "@/format/current";
 import type { DatedNotification } from "@/platform/notifications.types";
+
+import { getDueKey, getReminderId } from "./reminder-data";
+import { writeReminder } from "./text";
 
 /** No app code runs when a reminder is delivered, so only the owner can get the later ones scheduled. */
 const REMINDERS_THAT_ASK_TO_OPEN = 3;
 
-/** From this far ahead, a date without its year could be misread. */
-const YEAR_SHOWN_FROM_DAYS = 180;
+const STANDBY_ID = "open-the-app";
+const STANDBY_MAX_DAYS = 90;
 
-const dataSchema = z.object({
-  deadlineId: z.string(),
-  offsetDays: z.string().transform(Number),
-  fireAt: z.string().transform(Number),
-  due: z.string(),
-  fingerprint: z.string(),
-});
-
-export type ReminderData = z.infer<typeof dataSchema>;
-
-export function parseReminderData(data: unknown): ReminderData | null {
-  return dataSchema.safeParse(data).data ?? null;
+/** How many open deadlines are due or overdue on a day. */
+export function countDue(household: Household, day: Day): number {
+  return selectSchedules(household).filter(
+    ({ deadline, dueDate }) => dueDate <= day && deadline.status === "open",
+  ).length;
 }
 
-export function getDueKey(deadline: Deadline): string {
-  return `${deadline.dueDate} ${deadline.reminderTime}`;
-}
-
-export function getReminderId(deadlineId: string, offsetDays: number): string {
-  return `${deadlineId}:${offsetDays}`;
-}
-
-function timing(offsetDays: number): string {
-  if (offsetDays < 0) return `${pluralize(-offsetDays, "day")} overdue`;
-  return offsetDays === 0 ? "due today" : `due in ${pluralize(offsetDays, "day")}`;
-}
-
-// The text shows on the lock screen, so it has no amount and no notes.
-function toNotification(
-  { deadline, offsetDays, fireAt }: PlannedReminder,
-  household: Household,
-  asksToOpen: boolean,
-): DatedNotification {
-  const vehicle = getVehicleFor(household.vehicles, deadline);
-  const year = offsetDays >= YEAR_SHOWN_FROM_DAYS ? ` ${deadline.dueDate.slice(0, 4)}` : "";
-  const isLast = offsetDays === Math.min(...getOffsets(deadline, household.settings));
-  const title = `${deadline.title} ${timing(offsetDays)} · ${vehicle.plate}`;
-  const body = [
-    `${getVehicleName(vehicle)}.`,
-    `${offsetDays < 0 ? "Was due" : "Due"} ${formatWeekday(deadline.dueDate)}${year}.`,
-    ...(isLast ? ["This is the last reminder."] : []),
-    ...(asksToOpen ? ["Open the app to keep your later reminders coming."] : []),
-  ].join(" ");
-  const sound = deadline.reminderSound;
+/** The systems give little back as it was set, so a change is noticed by this copy of everything. */
+function withFingerprint(notification: DatedNotification): DatedNotification {
   return {
-    id: getReminderId(deadline.id, offsetDays),
-    fireAt,
-    title,
-    body,
-    sound,
-    data: {
-      deadlineId: deadline.id,
-      offsetDays: String(offsetDays),
-      fireAt: String(fireAt),
-      due: getDueKey(deadline),
-      fingerprint: JSON.stringify([fireAt, getDueKey(deadline), sound, title, body]),
-    },
+    ...notification,
+    data: { ...notification.data, fingerprint: JSON.stringify(notification) },
   };
 }
 
-/** `firstWaiting` is the earliest reminder that the cap leaves out, if there is one. */
+/** When the cap falls inside one instant, all of that instant ask, and so do the last before it. */
+function findAsking({ planned, nextWaiting: [firstWaiting] }: ReminderPlan): PlannedReminder[] {
+  if (!firstWaiting) return [];
+  const inTime = planned.filter(({ fireAt }) => fireAt < firstWaiting.fireAt);
+  return planned.slice(Math.max(0, inTime.length - REMINDERS_THAT_ASK_TO_OPEN));
+}
+
 export function buildNotifications(
-  planned: readonly PlannedReminder[],
-  firstWaiting: PlannedReminder | undefined,
+  plan: ReminderPlan,
   household: Household,
+  hasBadge: boolean,
 ): DatedNotification[] {
-  // When the cap falls inside one instant, the very last reminders ask too late to save the rest.
-  const inTime = planned.filter(({ fireAt }) => fireAt !== firstWaiting?.fireAt);
-  const asking = firstWaiting
-    ? [planned, inTime].flatMap((list) => list.slice(-REMINDERS_THAT_ASK_TO_OPEN))
-    : [];
-  return planned.map((reminder) => toNotification(reminder, household, asking.includes(reminder)));
+  const asking = findAsking(plan);
+  const last = plan.planned.at(-1);
+  const leftOut = plan.nextWaiting.filter(({ fireAt }) => fireAt === last?.fireAt);
+  const badges: Record<Day, number> = {};
+  return plan.planned.map((reminder) => {
+    const { schedule, offsetDays, fireAt } = reminder;
+    const { deadline } = schedule;
+    const day = shiftDays(schedule.dueDate, -offsetDays);
+    const isOpen = deadline.status === "open";
+    const isLast = !schedule.hasFollowUps && offsetDays === Math.min(...schedule.offsets);
+    return withFingerprint({
+      id: getReminderId(deadline.id, offsetDays),
+      fireAt,
+      ...writeReminder(reminder, {
+        vehicle: getVehicleFor(household.vehicles, deadline),
+        isLast,
+        asksToOpen: asking.includes(reminder),
+        speaksFor: reminder === last ? leftOut : [],
+      }),
+      sound: deadline.reminderSound,
+      hasButtons: isOpen,
+      staysAfterTap: isOpen && (isLast || offsetDays <= 0),
+      badge: hasBadge ? (badges[day] ??= countDue(household, day)) : undefined,
+      data: {
+        deadlineId: deadline.id,
+        offsetDays: String(offsetDays),
+        fireAt: String(fireAt),
+        due: getDueKey(schedule),
+      },
+    });
+  });
+}
+
+/**
+ * With "Keep reminding me", a repeating notification that first comes just before the scheduled
+ * ones run out. Each sync pushes it back. Whole days keep it at an hour when the app was in use.
+ */
+export function buildStandby(
+  { nextWaiting: [firstWaiting], waiting }: ReminderPlan,
+  { settings }: Household,
+  now: number,
+): DatedNotification[] {
+  if (!firstWaiting || !settings.remindWhenOverdue) return [];
+  const daysLeft = Math.max(1, Math.floor((firstWaiting.fireAt - now) / MS_PER_DAY));
+  // It repeats at the same interval, which must stay short if more than follow-ups depend on it.
+  const days = waiting > 0 ? Math.min(daysLeft, STANDBY_MAX_DAYS) : daysLeft;
+  return [
+    withFingerprint({
+      id: STANDBY_ID,
+      fireAt: now + days * MS_PER_DAY,
+      repeatMs: days * MS_PER_DAY,
+      title: "Open the app to keep your reminders coming",
+      body: "More reminders are waiting than this device can schedule at once.",
+      sound: settings.defaultSound,
+      data: {},
+    }),
+  ];
 }

@@ -1,29 +1,34 @@
 import { shiftDays, type Day } from "@/domain/calendar";
-import { createReminderLister, planReminders, type ClockReading } from "@/domain/reminder-plan";
-import { wallTimeAt } from "@/domain/wall-clock";
+import { planReminders, type ReminderPlan } from "@/domain/reminder-plan";
+import {
+  getDueMinute,
+  getSchedule,
+  hasReminderAt,
+  selectSchedules,
+} from "@/domain/reminder-schedule";
+import {
+  createFutureCheck,
+  MINUTES_PER_DAY,
+  wallTimeAt,
+  type ClockReading,
+} from "@/domain/wall-clock";
 import type { Household } from "@/format/current";
 import { indexById } from "@/lib/collections";
 import { logError } from "@/lib/errors";
 import type { Clock } from "@/platform/clock.types";
 import type { DatedNotification, NotificationScheduler } from "@/platform/notifications.types";
-import { LIMITS } from "@/registry/limits";
+import type { ScheduledNotification } from "@/storage/device-fields/reminders";
 
-import {
-  buildNotifications,
-  getDueKey,
-  parseReminderData,
-  type ReminderData,
-} from "./notification";
+import { buildNotifications, buildStandby } from "./notification";
+import { getDueKey, parseFingerprint, parseReminderData, type ReminderData } from "./reminder-data";
 
 /** iOS refuses a time that passes while it is being scheduled. */
 const TOO_CLOSE_MS = 5_000;
 
 export interface SyncOutcome {
   /** The future reminders that the system holds, earliest first. */
-  held: (ReminderData & { id: string })[];
-  /** How many future reminders lie beyond the cap. */
-  waiting: number;
-  /** When some are waiting, the day by which the app must be opened to schedule them. */
+  scheduled: ScheduledNotification[];
+  /** When reminders wait beyond the cap, the day by which the app must be opened to schedule them. */
   openBy: Day | null;
   /** Whether the system's list could not be made to match the plan. */
   hasFailed: boolean;
@@ -36,31 +41,37 @@ export interface SyncOutcome {
 interface Pending {
   id: string;
   data: ReminderData | null;
+  fingerprint: string | undefined;
 }
 
 async function readPending(scheduler: NotificationScheduler): Promise<Pending[]> {
-  const pending = await scheduler.listPending();
-  return pending.map(({ id, data }) => ({ id, data: parseReminderData(data) }));
+  return (await scheduler.listPending()).map(({ id, data }) => ({
+    id,
+    data: parseReminderData(data),
+    fingerprint: parseFingerprint(data),
+  }));
 }
 
-/** Decides about the pending reminders that the plan does not have. */
+/** Whether the records still call for this reminder, at a time of day that is now past. */
+function isWantedButPast(data: ReminderData, household: Household, moment: ClockReading): boolean {
+  const schedule = getSchedule(household, data.deadlineId);
+  if (!schedule || getDueKey(schedule) !== data.due) return false;
+  const minute = getDueMinute(schedule) - data.offsetDays * MINUTES_PER_DAY;
+  return hasReminderAt(schedule, data.offsetDays) && !createFutureCheck(moment)(minute);
+}
+
+/** Decides about the pending reminders that the plan does not have. One that is only late stays. */
 function classifyUnplanned(
   unplanned: readonly Pending[],
   household: Household,
   moment: ClockReading,
   lateDeliveryMs: number,
 ): { stale: string[]; lateUntil: number[]; skippedByZone: string[] } {
-  const listReminders = createReminderLister(household.settings, moment);
   const stale: string[] = [];
   const lateUntil: number[] = [];
   const skippedByZone: string[] = [];
   for (const { id, data } of unplanned) {
-    const deadline = data && indexById(household.deadlines).get(data.deadlineId);
-    const unchanged =
-      data && deadline?.status === "open" && getDueKey(deadline) === data.due
-        ? listReminders(deadline).find(({ offsetDays }) => offsetDays === data.offsetDays)
-        : undefined;
-    if (data && unchanged?.hasPassed) {
+    if (data && isWantedButPast(data, household, moment)) {
       if (data.fireAt > moment.now) skippedByZone.push(data.deadlineId);
       else if (data.fireAt + lateDeliveryMs > moment.now) {
         lateUntil.push(data.fireAt + lateDeliveryMs);
@@ -72,11 +83,60 @@ function classifyUnplanned(
   return { stale, lateUntil, skippedByZone };
 }
 
-function dayToOpenBy(planned: DatedNotification[], firstWaiting: number, zone: string): Day {
-  const dayOf = (instant = firstWaiting): Day => wallTimeAt(instant, zone).day;
-  const lastDay = dayOf(planned.at(-1)?.fireAt);
-  const isCutWithinADay = lastDay === dayOf(firstWaiting) && lastDay > dayOf(planned[0]?.fireAt);
-  return isCutWithinADay ? shiftDays(lastDay, -1) : lastDay;
+function getOpenBy({ planned, nextWaiting, waiting }: ReminderPlan, zone: string): Day | null {
+  const [first, last, firstWaiting] = [planned[0], planned.at(-1), nextWaiting[0]].map(
+    (reminder) => reminder && wallTimeAt(reminder.fireAt, zone).day,
+  );
+  if (waiting === 0 || !first || !last) return null;
+  return last === firstWaiting && last > first ? shiftDays(last, -1) : last;
+}
+
+interface Changes {
+  stale: readonly string[];
+  outdated: readonly DatedNotification[];
+}
+
+/** Gives whether every call worked, and what the system should now hold because of them. */
+async function applyChanges(
+  scheduler: NotificationScheduler,
+  clock: Clock,
+  pending: readonly Pending[],
+  { stale, outdated }: Changes,
+): Promise<{ hasFailed: boolean; expected: DatedNotification[] }> {
+  let hasFailed = false;
+  let room = scheduler.capacity - pending.length;
+  const fail = (what: string) => (error: unknown) => {
+    logError(what, error);
+    hasFailed = true;
+  };
+  const cancel = (id: string): Promise<unknown> =>
+    scheduler.cancel(id).then(() => room++, fail("Cancelling a reminder"));
+
+  // Cancelling comes first, so that the system's own limit is never passed.
+  for (const id of stale) await cancel(id);
+  const expected: DatedNotification[] = [];
+  for (const notification of outdated) {
+    const existing = indexById(pending).get(notification.id);
+    if (notification.fireAt - clock.now() < TOO_CLOSE_MS) {
+      if (existing && existing.data?.fireAt !== notification.fireAt) await cancel(existing.id);
+    } else if (existing || room-- > 0) {
+      expected.push(notification);
+      await scheduler.schedule(notification).catch(fail("Scheduling a reminder"));
+    }
+  }
+  return { hasFailed, expected };
+}
+
+function listScheduled(pending: readonly Pending[], now: number): ScheduledNotification[] {
+  return pending
+    .flatMap(({ id, data }) => (data && data.fireAt > now ? [{ id, ...data }] : []))
+    .sort((left, right) => left.fireAt - right.fireAt || left.offsetDays - right.offsetDays)
+    .map(({ id, deadlineId, offsetDays, fireAt }) => ({
+      deadlineId,
+      offsetDays,
+      fireAt: new Date(fireAt).toISOString(),
+      systemId: id,
+    }));
 }
 
 /**
@@ -91,83 +151,35 @@ export async function syncReminders(
 ): Promise<SyncOutcome> {
   let pending = await readPending(scheduler);
   const moment = { now: clock.now(), zone: clock.zone() };
-  const cap = LIMITS.scheduledReminders;
-  const { earliest, total } = planReminders(
-    household.deadlines,
-    household.settings,
-    moment,
-    cap + 1,
-  );
-  const firstWaiting = earliest[cap];
-  const planned = buildNotifications(earliest.slice(0, cap), firstWaiting, household);
-  const unplanned = pending.filter(({ id }) => !indexById(planned).has(id));
+  const plan = planReminders(selectSchedules(household), moment);
+  const wanted = [
+    ...buildNotifications(plan, household, scheduler.setBadge !== null),
+    ...buildStandby(plan, household, moment.now),
+  ];
+  const isHeld = ({ id, data }: DatedNotification): boolean =>
+    indexById(pending).get(id)?.fingerprint === data.fingerprint;
+
+  const unplanned = pending.filter(({ id }) => !indexById(wanted).has(id));
   const { stale, lateUntil, skippedByZone } = classifyUnplanned(
     unplanned,
     household,
     moment,
     scheduler.lateDeliveryMs,
   );
-
-  let calls = 0;
-  let hasFailed = false;
-  async function attempt(what: string, call: () => Promise<void>): Promise<boolean> {
-    calls++;
-    try {
-      await call();
-      return true;
-    } catch (error) {
-      logError(what, error);
-      hasFailed = true;
-      return false;
-    }
-  }
-
-  // Cancelling comes first, so that the system's own limit is never passed.
-  let room = scheduler.capacity - pending.length;
-  for (const id of stale) {
-    if (await attempt("Cancelling a reminder", () => scheduler.cancel(id))) room++;
-  }
-
-  const expected: DatedNotification[] = [];
-  for (const notification of planned) {
-    const existing = indexById(pending).get(notification.id);
-    const isCurrent = existing?.data?.fingerprint === notification.data.fingerprint;
-    if (isCurrent && !everything) continue;
-    if (notification.fireAt - clock.now() < TOO_CLOSE_MS) {
-      const isForAnotherTime = existing && existing.data?.fireAt !== notification.fireAt;
-      if (isForAnotherTime)
-        await attempt("Cancelling a reminder", () => scheduler.cancel(existing.id));
-    } else if (existing || room-- > 0) {
-      expected.push(notification);
-      await attempt("Scheduling a reminder", () => scheduler.schedule(notification));
-    }
-  }
+  const outdated = wanted.filter((notification) => everything || !isHeld(notification));
+  const { hasFailed, expected } = await applyChanges(scheduler, clock, pending, {
+    stale,
+    outdated,
+  });
 
   // The systems can drop a reminder without an error, so the outcome is read back.
-  if (calls > 0) pending = await readPending(scheduler);
+  if (stale.length + outdated.length > 0) pending = await readPending(scheduler);
   const checkedAt = clock.now();
-  const isMissing = ({ id, fireAt, data }: DatedNotification): boolean =>
-    fireAt > checkedAt && indexById(pending).get(id)?.data?.fingerprint !== data.fingerprint;
-
   return {
-    held: pending
-      .flatMap(({ id, data }) => (data && data.fireAt > checkedAt ? [{ id, ...data }] : []))
-      .sort((left, right) => left.fireAt - right.fireAt || left.offsetDays - right.offsetDays),
-    waiting: total - planned.length,
-    openBy: firstWaiting ? dayToOpenBy(planned, firstWaiting.fireAt, moment.zone) : null,
-    hasFailed: hasFailed || expected.some(isMissing),
-    staleAt: Math.min(planned[0]?.fireAt ?? Infinity, ...lateUntil),
+    scheduled: listScheduled(pending, checkedAt),
+    openBy: getOpenBy(plan, moment.zone),
+    hasFailed: hasFailed || expected.some((one) => one.fireAt > checkedAt && !isHeld(one)),
+    staleAt: Math.min(plan.planned[0]?.fireAt ?? Infinity, ...lateUntil),
     skippedByZone,
   };
-}
-
-/** Cancelling does not remove a reminder that is already showing. */
-export async function dismissShown(
-  scheduler: NotificationScheduler,
-  isStillWanted: (deadlineId: string) => boolean,
-): Promise<void> {
-  for (const { id, data } of await scheduler.listShown()) {
-    const reminder = parseReminderData(data);
-    if (reminder && !isStillWanted(reminder.deadlineId)) await scheduler.dismiss(id);
-  }
 }

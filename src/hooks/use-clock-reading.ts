@@ -1,0 +1,13 @@
+import type { ClockReading } from "@/domain/wall-clock";
+
+import { use24HourClock } from "./use-24-hour-clock";
+import { useAppStore, useStoreState } from "./use-store";
+
+/** For a component that shows reminder times. It draws again whenever the next one passes. */
+export function useClockReading(): ClockReading {
+  const { startup } = useAppStore();
+  const zone = useStoreState((state) => state.zone);
+  useStoreState((state) => state.reminders.staleAt);
+  use24HourClock();
+  return { now: startup.now(), zone };
+}

@@ -1,0 +1,70 @@
+import { formatDay, formatWeekday } from "@/domain/calendar";
+import { formatDistance } from "@/domain/distance";
+import { getVehicleName } from "@/domain/household";
+import type { PlannedReminder } from "@/domain/reminder-plan";
+import type { Vehicle } from "@/format/current";
+import { formatCount, pluralize } from "@/lib/format";
+
+// The text shows on the lock screen, so it has no amount and no notes.
+
+/** From this far off, a date without its year could be misread. */
+const YEAR_SHOWN_FROM_DAYS = 180;
+
+interface TextContext {
+  vehicle: Vehicle;
+  isLast: boolean;
+  asksToOpen: boolean;
+  /** Reminders of the same minute that the cap leaves out. */
+  speaksFor: readonly PlannedReminder[];
+}
+
+function describeTiming(offsetDays: number): string {
+  if (offsetDays < 0) return `${pluralize(-offsetDays, "day")} overdue`;
+  return offsetDays === 0 ? "due today" : `due in ${pluralize(offsetDays, "day")}`;
+}
+
+function describeOthers(others: readonly PlannedReminder[]): string {
+  const [dueDate, ...otherDates] = new Set(others.map(({ schedule }) => schedule.dueDate));
+  if (!dueDate) return "";
+  const when = otherDates.length === 0 ? `due ${formatDay(dueDate, "d MMM")}` : "on other dates";
+  return `, and ${formatCount(others.length)} more ${when}`;
+}
+
+function describeSubject(
+  { schedule, offsetDays }: PlannedReminder,
+  vehicle: Vehicle,
+): [headline: string, detail: string] {
+  const { title, status, mileageThresholdKm } = schedule.deadline;
+  const year =
+    Math.abs(offsetDays) >= YEAR_SHOWN_FROM_DAYS ? ` ${schedule.dueDate.slice(0, 4)}` : "";
+  const date = formatWeekday(schedule.dueDate) + year;
+  if (status !== "open") {
+    const tense = offsetDays < 0 ? "would have been" : "would be";
+    return [`${title} has no next date`, `The next one ${tense} due ${date}. Tap to add it.`];
+  }
+  if (offsetDays === schedule.odometerOffset && mileageThresholdKm !== null) {
+    const threshold = formatDistance(mileageThresholdKm, vehicle.distanceUnit);
+    return [
+      "Check the odometer",
+      `${title} is due by ${date} or at ${threshold}, which is about now at your pace.`,
+    ];
+  }
+  return [
+    `${title} ${describeTiming(offsetDays)}`,
+    `${offsetDays < 0 ? "Was due" : "Due"} ${date}.`,
+  ];
+}
+
+export function writeReminder(
+  reminder: PlannedReminder,
+  { vehicle, isLast, asksToOpen, speaksFor }: TextContext,
+): { title: string; body: string } {
+  const [headline, detail] = describeSubject(reminder, vehicle);
+  const sentences = [
+    `${getVehicleName(vehicle)}${describeOthers(speaksFor)}.`,
+    detail,
+    ...(isLast ? ["This is the last reminder."] : []),
+    ...(asksToOpen ? ["Open the app to keep your later reminders coming."] : []),
+  ];
+  return { title: `${headline} · ${vehicle.plate}`, body: sentences.join(" ") };
+}
