@@ -1,8 +1,8 @@
 import { device } from "@/platform/device";
-import { createAppStore } from "@/store/create-store";
+import { createAppStore, type AppStore } from "@/store/create-store";
 
 /**
  * One for the life of the process, outside React. Android can rebuild the screens while work goes
  * on behind a picker, and a second store would overwrite what the first one commits.
  */
-export const appStore = createAppStore(device);
+export const appStore: AppStore = createAppStore(device);

@@ -18,8 +18,9 @@ import { createSettingsActions, type SettingsActions } from "./settings-actions"
 import { createSetupActions, type SetupActions } from "./setup-actions";
 import type { StoreDeps, StoreState } from "./state";
 
-/** The whole app without its screens. */
-export interface AppStore extends StoreDeps {
+/** All that the screens can reach: state to read, and actions. */
+export interface AppStore {
+  state: Omit<StoreDeps["state"], "setState">;
   startup: LaunchActions;
   records: RecordActions;
   files: FileActions;
@@ -30,7 +31,8 @@ export interface AppStore extends StoreDeps {
   setup: SetupActions;
 }
 
-export function createAppStore(device: Device): AppStore {
+/** The whole app without its screens. The result includes what the actions use, for tests. */
+export function createAppStore(device: Device): AppStore & StoreDeps {
   const state = createStore<StoreState>(() => ({
     snapshot: null,
     recovery: null,

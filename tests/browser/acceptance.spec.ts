@@ -125,6 +125,7 @@ test("check 6: completing an inspection prepares the next, two years on", async 
   for (const step of [/^Inspection/, "Mark completed", "Confirm"]) await press(page, step);
   await dialog(page).getByRole("button", { name: "Prepare next" }).click();
   await expect(field(page, "Due date")).toHaveValue("2027-05-10");
+  await press(page, /^Reminders at 18:30/);
   await expect(field(page, "Time of day")).toHaveValue("18:30");
   await expect(page.getByRole("checkbox", { checked: true })).toHaveText(["45 days", "3 days"]);
   await expect(page.getByRole("radio", { name: "Bell" })).toBeChecked();

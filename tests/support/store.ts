@@ -1,12 +1,12 @@
-import { createAppStore, type AppStore } from "@/store/create-store";
+import { createAppStore } from "@/store/create-store";
 import { selectHousehold } from "@/store/state";
 import { createMemoryDevice, type MemoryDevice } from "@tests/stand-ins/memory-device";
 
 import { deadlineFields, jpegBytes, pdfBytes, vehicleFields } from "./samples";
 
-export type TestStore = AppStore & { device: MemoryDevice };
+export type TestStore = ReturnType<typeof createAppStore> & { device: MemoryDevice };
 
-export async function settle(store: AppStore) {
+export async function settle(store: TestStore) {
   await store.fileQueue(async () => {});
   await store.repository.settled();
   await store.earlierData.settled();
@@ -23,7 +23,7 @@ export async function launchStore(device = createMemoryDevice()): Promise<TestSt
 /** Starts the app again on a copy of its storage. */
 export const relaunch = ({ device }: TestStore) => launchStore(createMemoryDevice(device));
 
-export const household = (store: AppStore) => selectHousehold(store.state.getState());
+export const household = (store: TestStore) => selectHousehold(store.state.getState());
 
 export async function importBytes({ device, files }: TestStore, name: string, bytes: Uint8Array) {
   const { imported, errors } = await files.importFiles([device.pickedFile(name, bytes)], 1);
@@ -70,10 +70,10 @@ export function contentsOf(store: TestStore) {
 export const storedPaths = ({ device }: TestStore, prefix: string) =>
   [...device.disk.contents.keys()].filter((address) => address.startsWith(prefix));
 
-export const earlierSets = (store: AppStore) => store.state.getState().earlierSets;
+export const earlierSets = (store: TestStore) => store.state.getState().earlierSets;
 
 /** Brings back the newest earlier set, as Undo restore does. */
-export async function undoRestore(store: AppStore) {
+export async function undoRestore(store: TestStore) {
   await store.earlierData.bringBack(earlierSets(store)[0].folder);
   await settle(store);
 }

@@ -61,7 +61,7 @@ export const storedFiles = (page: Page) =>
         .getAll(IDBKeyRange.bound("data-", "data.")),
     );
     const files = await Promise.all(
-      blobs.map(async (blob) => new Uint8Array(await blob.arrayBuffer())),
+      blobs.map(async (blob) => new Uint8Array(await new Blob([blob]).arrayBuffer())),
     );
     return files
       .map((bytes) => btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join("")))

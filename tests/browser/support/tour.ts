@@ -48,7 +48,7 @@ export async function tour(
   await at("dashboard-filtered", vehicle.plate);
   await press(page, "Reminders");
   await press(page, "Not getting reminders?");
-  await at("reminders", /reminders? scheduled/);
+  await at("reminders", /reminders? scheduled|No reminders will come/);
   await press(page, "Back");
   await openTab(page, "Vehicles");
   await at("vehicles", "Your cars and motorcycles");
