@@ -33,6 +33,11 @@ jest.mock("expo-localization", () => {
     getCalendars: () => [{ uses24hourClock: phone.uses24hourClock }],
   };
 });
+jest.mock("expo-image", () => {
+  const actual = jest.requireActual("expo-image");
+  Object.assign(actual.Image, require("@tests/stand-ins/native/outputs").imageLoader);
+  return actual;
+});
 jest.mock("expo-crypto", () => ({ randomUUID: require("./ids").nextId }));
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
