@@ -74,7 +74,9 @@ function gather(
   let total = 0;
   for (const schedule of schedules) {
     const dueMinute = getDueMinute(schedule);
-    for (const offsetDays of schedule.offsets) {
+    // Without a JIT, an iterator would be much of the cost.
+    for (let index = 0; index < schedule.offsets.length; index++) {
+      const offsetDays = schedule.offsets[index] as number;
       const minute = dueMinute - offsetDays * MINUTES_PER_DAY;
       if (minute <= shortlist.horizon) {
         if (!isFuture(minute)) continue;

@@ -68,16 +68,18 @@ function getOdometerOffset({ vehicles }: Household, deadline: Deadline): number 
   return day && day < deadline.dueDate ? daysBetween(day, deadline.dueDate) : null;
 }
 
+function addOffset(timing: ReminderTiming, offset: number): void {
+  if (!hasReminderAt(timing, offset)) timing.offsets = [...timing.offsets, offset];
+}
+
 function scheduleOpen(household: Household, deadline: Deadline): ReminderSchedule {
   const { id, dueDate, reminderTime, reminderOffsetsDays, snoozedUntil } = deadline;
-  const snoozeOffset = snoozedUntil === null ? null : daysBetween(snoozedUntil, dueDate);
-  const odometerOffset = getOdometerOffset(household, deadline);
   const { remindWhenOverdue } = household.settings;
   const timing = createTiming(dueDate, reminderTime, reminderOffsetsDays, remindWhenOverdue);
-  for (const extra of [snoozeOffset, odometerOffset]) {
-    if (extra !== null && !hasReminderAt(timing, extra))
-      timing.offsets = [...timing.offsets, extra];
-  }
+  const snoozeOffset = snoozedUntil === null ? null : daysBetween(snoozedUntil, dueDate);
+  const odometerOffset = getOdometerOffset(household, deadline);
+  if (snoozeOffset !== null) addOffset(timing, snoozeOffset);
+  if (odometerOffset !== null) addOffset(timing, odometerOffset);
   return { id, deadline, snoozeOffset, odometerOffset, ...timing };
 }
 

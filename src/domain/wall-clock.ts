@@ -1,6 +1,6 @@
 import { formatTime } from "@/lib/format";
 
-import { dayNumber, formatDay, MS_PER_DAY, type Day } from "./calendar";
+import { formatDay, MS_PER_DAY, type Day } from "./calendar";
 
 export interface WallTime {
   day: Day;
@@ -65,13 +65,9 @@ export function wallTimeAt(instant: number, zone: string): WallTime {
   };
 }
 
-function minuteOfDay(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
-
 /** A wall time as whole minutes since 1970-01-01 00:00, in no zone. */
 export function wallMinute({ day, time }: WallTime): number {
-  return dayNumber(day) * MINUTES_PER_DAY + minuteOfDay(time);
+  return Date.parse(`${day}T${time}Z`) / MS_PER_MINUTE;
 }
 
 /**
