@@ -26,16 +26,31 @@ test("ties have the same order however the records are stored", () => {
   expect(upcomingOf(ties.toReversed())).toEqual(upcomingOf(ties));
 });
 
-test("a filter counts what is overdue on the other vehicles", () => {
+test("a filter counts what is overdue or due today on the other vehicles", () => {
   const deadlines = [
     dueIn(vespa, "tyres", -2),
     dueIn(vespa, "custom", -1),
     dueIn(panda, "tyres", -5),
+    dueIn(panda, "custom", 0),
+    dueIn(vespa, "insurance", 0),
+    dueIn(vespa, "road_tax", 1),
   ];
   expect(getAgenda(householdWith([panda, vespa], deadlines), TODAY, panda.id)).toMatchObject({
     overdue: [deadlines[2]],
-    overdueElsewhere: 2,
+    elsewhere: { overdue: 2, dueToday: 1 },
   });
+});
+
+test("a sold vehicle is in no section, and is not counted as hidden by a filter", () => {
+  const sold = { ...vespa, soldOn: TODAY };
+  const kept = dueIn(panda, "tyres", 3);
+  const deadlines = [kept, ...[-2, 0, 9, 99].map((days) => dueIn(sold, "tyres", days))];
+  for (const filter of [null, panda.id]) {
+    expect(getAgenda(householdWith([panda, sold], deadlines), TODAY, filter)).toMatchObject({
+      open: [kept],
+      elsewhere: { overdue: 0, dueToday: 0 },
+    });
+  }
 });
 
 test("history is ordered by completion, not by due date", () => {

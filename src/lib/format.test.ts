@@ -62,3 +62,10 @@ test.each([
   set24HourClock(false);
   expect(formatTime(time)).toBe(expected);
 });
+
+test("a chart's figures are at most four characters long", () => {
+  const values = [0.4, 412.5, 999.4, 999.5, 1_250, 9_960, 35_400, 999_499, 999_500, 123_456_789];
+  expect(values.map(loadIn("en-GB").formatCompact).join(" ")).toBe(
+    "0 413 999 1k 1.3k 10k 35k 999k 1M 123M",
+  );
+});

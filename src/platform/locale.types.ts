@@ -3,5 +3,5 @@ export interface DeviceLocale {
   region: string | null;
   /** An ISO 4217 code, and a starting point too. A browser does not say. */
   currency: string | null;
-  uses24HourClock?: boolean;
+  uses24HourClock: boolean;
 }

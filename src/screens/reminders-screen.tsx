@@ -1,7 +1,7 @@
 import BellRing from "lucide-react-native/icons/bell-ring";
 import type { ReactElement } from "react";
 
-import { DEADLINE_ICONS } from "@/components/deadlines/deadline-icons";
+import { DEADLINE_HUES, DEADLINE_ICONS } from "@/components/deadlines/deadline-icons";
 import { ReminderHelp } from "@/components/reminders/reminder-help";
 import { ReminderSummary } from "@/components/reminders/reminder-summary";
 import { AppText } from "@/components/ui/app-text";
@@ -11,7 +11,7 @@ import { runOrAlert } from "@/components/ui/dialog";
 import { IconTile } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
-import { listItem, listSection, ScreenList } from "@/components/ui/screen-content";
+import { ScreenSectionList } from "@/components/ui/screen-section-list";
 import { showToast } from "@/components/ui/toast";
 import { describeReminder } from "@/domain/reminder-schedule";
 import { formatWallTime, wallTimeAt } from "@/domain/wall-clock";
@@ -47,10 +47,10 @@ function ReminderRow({ entry }: { entry: ReminderEntry }): ReactElement {
   const { schedule, offsetDays, fireAt, delivery, name } = entry;
   const { deadline } = schedule;
   const time = formatWallTime(wallTimeAt(fireAt, useClockReading().zone));
-  const tone = delivery === "coming" ? "success" : "neutral";
+  const hue = delivery === "coming" ? DEADLINE_HUES[deadline.type] : undefined;
   return (
     <ListRow
-      leading={<IconTile icon={DEADLINE_ICONS[deadline.type]} tone={tone} />}
+      leading={<IconTile icon={DEADLINE_ICONS[deadline.type]} hue={hue} />}
       title={name}
       onPress={() => goTo.deadline(deadline.id)}
     >
@@ -61,24 +61,11 @@ function ReminderRow({ entry }: { entry: ReminderEntry }): ReactElement {
 
 export function RemindersScreen(): ReactElement {
   const { entries, unlisted } = useReminderList();
-  const items = [
-    listItem("status", () => <StatusCard />),
-    ...SECTIONS.flatMap(({ delivery, title }) =>
-      listSection(
-        title,
-        entries
-          .filter((entry) => entry.delivery === delivery)
-          .map((entry) => listItem(entry.id, () => <ReminderRow entry={entry} />)),
-      ),
-    ),
-    listItem(
-      "rest",
-      () =>
-        unlisted > 0 && (
-          <AppText className="text-center">{`${formatCount(unlisted)} more are waiting.`}</AppText>
-        ),
-    ),
-  ];
+  const sections = SECTIONS.map(({ delivery, title }) => ({
+    key: delivery,
+    title,
+    data: entries.filter((entry) => entry.delivery === delivery),
+  })).filter(({ data }) => data.length > 0);
   return (
     <Screen
       header={
@@ -89,7 +76,16 @@ export function RemindersScreen(): ReactElement {
         />
       }
     >
-      <ScreenList items={items} />
+      <ScreenSectionList
+        header={<StatusCard />}
+        sections={sections}
+        renderItem={(entry) => <ReminderRow entry={entry} />}
+        footer={
+          unlisted > 0 && (
+            <AppText className="text-center">{`${formatCount(unlisted)} more are waiting.`}</AppText>
+          )
+        }
+      />
     </Screen>
   );
 }

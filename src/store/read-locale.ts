@@ -5,6 +5,6 @@ import type { Device } from "@/platform/platform.types";
 /** Reads the device's conventions, and has `formatTime` follow them. */
 export function readLocale(device: Device): DeviceLocale {
   const locale = device.getLocale();
-  set24HourClock(locale.uses24HourClock !== false);
+  set24HourClock(locale.uses24HourClock);
   return locale;
 }

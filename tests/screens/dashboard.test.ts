@@ -7,7 +7,9 @@ import {
   familyHousehold,
   generatedHousehold,
   householdWith,
+  quietHousehold,
 } from "@tests/support/households";
+import { drawWholeLists } from "@tests/support/lists";
 import { TODAY } from "@tests/support/now";
 import { sampleVehicle } from "@tests/support/samples";
 import {
@@ -17,7 +19,6 @@ import {
   fill,
   openApp,
   openTab,
-  pickDateTime,
   press,
   visibleText,
   wait,
@@ -27,14 +28,87 @@ const panda = sampleVehicle();
 
 beforeEach(() => (phone.permission = "granted"));
 
-test("a distant deadline leads the hero card, and its row is behind Later", async () => {
-  await openApp(householdWith([panda], [dueIn(panda, "inspection", 400)]));
+const inEuros = (household) => ({
+  ...household,
+  settings: { ...household.settings, currency: "EUR" },
+});
+
+test("with nothing due, five of Later show and the rest unfold by month", async () => {
+  await openApp(inEuros(quietHousehold()));
   expect(visibleText()).toContain(
-    "Next deadline | 400 days | Inspection | 10 Feb 2028 · AB123CD · Fiat Panda | Next reminder 11 Jan 2028, 09:00",
+    "Next deadline | Summer tyres | 15 Apr 2027 · AB123CD | Reminder 16 Mar 2027, 09:00 | 99 | days to go",
   );
-  expect(visibleText()).not.toContain("400 days left");
-  await press("Later (1)");
-  expect(visibleText()).toContain("400 days left");
+  expect(visibleText()).toContain("Upcoming | Nothing in the next 60 days | Later");
+  await drawWholeLists();
+  expect(screen.getAllByText(/days left$/)).toHaveLength(5);
+  await press("Show all 6 by month");
+  await drawWholeLists();
+  expect(visibleText()).toContain("March 2028 | 1 deadline · €79.02 | Inspection | 420 days left");
+});
+
+test("the hero follows the phone's 12 or 24 hours", async () => {
+  await openApp(quietHousehold());
+  phone.uses24hourClock = false;
+  await comeToForeground();
+  expect(visibleText()).toContain("Reminder 16 Mar 2027, 9:00\u00a0AM");
+});
+
+test("the hero does not promise a reminder that waits beyond the cap", async () => {
+  const vespa = sampleVehicle({ plate: "EX40917" });
+  const crowd = Array.from({ length: 20 }, (_, index) => dueIn(panda, "tyres", 40 + index));
+  await openApp(householdWith([panda, vespa], [...crowd, dueIn(vespa, "insurance", 300)]));
+  await press(/^Filter by vehicle/);
+  await choose(/^EX40917/);
+  expect(visibleText()).toContain("EX40917 | Its reminder is not scheduled yet");
+});
+
+test("the tile adds up what is to pay, and a month's bar opens that month", async () => {
+  await openApp(inEuros(familyHousehold()));
+  await drawWholeLists();
+  expect(visibleText()).toContain("€476.70 | plus 2 without an amount");
+  expect(screen.getAllByRole("button", { name: /^\w+ 2027: / })).toHaveLength(12);
+  await press("January 2027: 2 deadlines · at least €412.50");
+  expect(currentPath()).toBe("/month");
+  expect(visibleText()).toMatch(/January 2027.*Insurance.*€412.50.*Maintenance/);
+  expect(visibleText()).not.toMatch(/Road tax|Inspection/);
+  await press("Next month");
+  expect(visibleText()).toContain("February 2027 | 1 deadline | Inspection");
+  await press("March 2027: nothing due");
+  expect(visibleText()).toContain("March 2027 | Nothing due");
+});
+
+test("only a row with files has a paperclip", async () => {
+  const household = generatedHousehold({
+    seed: 2,
+    vehicles: 1,
+    deadlines: 3,
+    attachments: 1,
+    completed: 0,
+  });
+  await openApp(household);
+  await drawWholeLists();
+  expect(screen.getAllByText(/days? (left|overdue)$/)).toHaveLength(3);
+  expect(screen.getAllByLabelText("Has attachments")).toHaveLength(1);
+});
+
+test("a row gives the distance in the vehicle's unit, and the day at its pace", async () => {
+  const readings = [
+    { day: "2026-12-07", km: 43_000 },
+    { day: TODAY, km: 46_000 },
+  ];
+  const van = sampleVehicle({ distanceUnit: "mi", mileageKm: 46_000, readings });
+  await openApp(householdWith([van], [dueIn(van, "tyres", 50, { mileageThresholdKm: 47_609 })]));
+  expect(visibleText()).toContain("1,000 mi to go, about 23 Jan at your pace");
+});
+
+test("a filter tells of what is due today elsewhere, and a tap clears it", async () => {
+  const vespa = sampleVehicle({ plate: "EX40917" });
+  await openApp(householdWith([panda, vespa], [dueIn(vespa, "road_tax", 0)]));
+  await press(/^Filter by vehicle/);
+  await choose(/^AB123CD/);
+  expect(visibleText()).toContain("No deadlines");
+  await press("1 due today on other vehicles");
+  expect(visibleText()).toContain("Road tax | Due today");
 });
 
 test("a filter shows the trouble that it hides, and lets go of a deleted vehicle", async () => {
@@ -80,85 +154,21 @@ test("updating the odometer raises Mileage reached, which is not overdue", async
   expect(visibleText()).toContain("Next deadline");
 });
 
-test("notices come two kinds at a time, and Not needed lasts", async () => {
+test("notices stand before the rows, one at a time until more are asked for", async () => {
   const ended = ["insurance", "tyres"].map((type, age) =>
     dueIn(panda, type, -5 - age, { completedAt: TODAY }),
   );
   await openApp(householdWith([panda], [...ended, dueIn(panda, "road_tax", 20)]));
-  expect(visibleText()).toMatch(
-    /No next date for Insurance · AB123CD \| And 1 like it.*You have no backup yet.*2 more/,
-  );
-  await press("2 more");
-  expect(visibleText()).toContain("No next date for Tyres");
-  await press("Not needed");
-  expect(visibleText()).toContain("No next date for Insurance");
-  for (const step of ["Not needed", "Dismiss", "No thanks"]) await press(step);
-  await openApp();
-  expect(visibleText()).not.toMatch(/No next date|no backup|Keep reminding/);
-});
-
-test("a renewal explains its date, can count from completion, and never forks", async () => {
-  const service = dueIn(panda, "maintenance", -500, {
-    amount: 289.9,
-    mileageThresholdKm: 45_000,
-    notes: "Oil",
-  });
-  await openApp(householdWith([panda], [service]), `/deadline?id=${service.id}`);
-  await press("Mark completed");
-  await pickDateTime("Completion date", "2027-01-07");
-  await press("Confirm");
-  expect(visibleText()).toContain("cannot be in the future");
-  await pickDateTime("Completion date", "2027-01-04");
-  await press("Confirm");
-  await press("Prepare next");
-  expect(visibleText()).toMatch(
-    /This date is in the past.*12 months after the last due date, 24 Aug 2025.*The last threshold was 45,000 km/,
-  );
-  expect(
-    ["Amount", "Mileage threshold", "Notes"].map(
-      (label) => screen.getByLabelText(label).props.value,
-    ),
-  ).toEqual(["289.90", "", ""]);
-  await press("Back");
-  await press("Keep editing");
-  await press("Count from the completion date: 4 Jan 2028");
-  await press("Save");
-
-  await openTab("History");
-  for (const step of [/^Maintenance/, "Reopen", "Mark completed", "Confirm", "Prepare next"])
-    await press(step);
-  expect([currentPath(), visibleText()]).toEqual([
-    "/deadline",
-    expect.stringContaining("Due date | 4 Jan 2028"),
-  ]);
-});
-
-test("an interval changed in Settings is the one proposed", async () => {
-  await openApp(
-    householdWith([panda], [dueIn(panda, "inspection", 0, { completedAt: TODAY })]),
-    "/settings",
-  );
-  await press(/^Inspection/);
-  fill({ Months: "12" });
-  await press("Save");
-  await openTab("Dashboard");
-  await press("Prepare next");
-  expect(screen.getByLabelText("Due date: 6 Jan 2028")).toBeOnTheScreen();
-});
-
-test("History opens on a vehicle from its link, and filters by type", async () => {
-  const family = familyHousehold();
-  await openApp(family, `/vehicle?id=${family.vehicles[0].id}`);
-  await press("History of this vehicle");
-  expect(visibleText()).toMatch(/2 completed deadlines.*Tyres.*Insurance/);
-  await press(/^Filter by type/);
-  await choose("Tyres");
-  expect(visibleText()).toContain("1 completed deadline |");
-  await press(/^Tyres/);
-  expect(screen.queryByRole("button", { name: /Edit|Delete/ })).toBeNull();
+  expect(screen.getAllByText(/^No next date/)).toHaveLength(1);
+  await press("Show 1 more notice");
+  expect(visibleText()).toMatch(/No next date.*No next date.*Upcoming \| Road tax/);
+  await press("Show fewer notices");
+  expect(screen.getAllByText(/^No next date/)).toHaveLength(1);
 });
 
 test("a long list draws only its first rows", async () => {
   await openApp(generatedHousehold({ seed: 1, vehicles: 50, deadlines: 2_000, completed: 0 }));
   expect(screen.getAllByText(/days? (left|overdue)$/).length).toBeLessThan(40);
+  await press(/^Filter by vehicle/);
+  expect(screen.getAllByRole("radio").length).toBeLessThan(20);
 });

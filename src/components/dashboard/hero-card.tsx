@@ -13,7 +13,6 @@ import { getDeadlineStatus } from "@/domain/agenda";
 import { daysBetween, formatDay } from "@/domain/calendar";
 import { formatWallTime } from "@/domain/wall-clock";
 import type { Deadline } from "@/format/current";
-import { use24HourClock } from "@/hooks/use-24-hour-clock";
 import { useNextReminder } from "@/hooks/use-next-reminder";
 import { useRecord, useStoreState } from "@/hooks/use-store";
 import { formatCount } from "@/lib/format";
@@ -34,7 +33,6 @@ const UNREMINDED = {
 
 function NextReminder({ deadline }: { deadline: Deadline }): ReactElement {
   const next = useNextReminder(deadline);
-  use24HourClock();
   return next.status === "coming" ? (
     <IconNote icon={Bell}>{`Reminder ${formatWallTime(next)}`}</IconNote>
   ) : (

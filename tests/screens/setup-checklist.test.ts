@@ -1,0 +1,55 @@
+import { Linking } from "react-native";
+
+import { isAndroid, phone } from "@tests/stand-ins/native/phone";
+import { familyHousehold } from "@tests/support/households";
+import { openApp, openTab, press, toggle, visibleText } from "@tests/support/screens";
+
+const STEPS = isAndroid ? 5 : 3;
+
+test("each step does its job, and a finished checklist never comes back", async () => {
+  const sendIntent = jest.spyOn(Linking, "sendIntent").mockResolvedValue();
+  const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+  await openApp(familyHousehold());
+  await press(/^Finish setting up/);
+  expect(visibleText()).toContain(`0 of ${STEPS} done`);
+  expect(visibleText()).not.toContain("You have no backup yet");
+
+  await press(/^Allow notifications/);
+  expect(phone.permission).toBe("granted");
+  await press(/^Keep reminding me/);
+  expect(visibleText()).toContain(`2 of ${STEPS} done`);
+  if (isAndroid) {
+    await press(/^Allow “Alarms & reminders”/);
+    await press(/^Turn off “Pause app activity if unused”/);
+    expect(sendIntent.mock.calls.length + openSettings.mock.calls.length).toBe(2);
+  }
+  await openApp();
+  expect(visibleText()).toContain(`${STEPS - 1} of ${STEPS} done`);
+  await press(/^Finish setting up/);
+  await press(/^Create a first backup/);
+  await press("Yes, it is saved");
+  expect(visibleText()).not.toContain("Finish setting up");
+
+  await openTab("Settings");
+  await toggle(/^Keep reminding me/);
+  await openApp();
+  expect(visibleText()).not.toContain("Finish setting up");
+});
+
+test("a dismissed checklist stays away, and leaves the missing backup to its notice", async () => {
+  await openApp(familyHousehold());
+  await press("Dismiss the checklist");
+  await openApp();
+  expect(visibleText()).not.toContain("Finish setting up");
+  expect(visibleText()).toContain("You have no backup yet");
+});
+
+(isAndroid ? test : test.skip)("a page that fails to open is not ticked off", async () => {
+  jest.spyOn(Linking, "sendIntent").mockRejectedValue(new Error("No activity found"));
+  await openApp(familyHousehold());
+  await press(/^Finish setting up/);
+  await press(/^Allow “Alarms & reminders”/);
+  expect(visibleText()).toContain("The settings did not open");
+  await openApp();
+  expect(visibleText()).toContain("0 of 5 done");
+});
