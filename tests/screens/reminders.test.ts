@@ -43,7 +43,12 @@ test("defaults from Settings fill a new deadline, and a sixth reminder is refuse
   expect(system.upcoming()[0].content.sound).toBe("chime.wav");
 
   await press("Add deadline");
-  await press(/^Reminders at 18:30, once there is a due date/);
+  expect(visibleText()).toContain(
+    "Reminders at 18:30 | Days before the due date: 45, 1, 0. Sound: Chime.",
+  );
+  await pickDateTime("Due date", "2028-01-20");
+  expect(visibleText()).toContain("Reminders at 18:30 | 6 Dec 2027, 19 Jan, 20 Jan 2028.");
+  await press(/^Reminders at/);
   for (const label of ["3 days", "7 days", "14 days"]) await tick(label);
   expect(visibleText()).toContain("Choose at most 5.");
   await pickDateTime("Due date", "2027-01-05");

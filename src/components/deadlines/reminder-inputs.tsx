@@ -6,7 +6,7 @@ import { useWatch } from "react-hook-form";
 import { ReminderFields } from "@/components/reminders/reminder-fields";
 import { Card } from "@/components/ui/card";
 import { Disclosure } from "@/components/ui/disclosure";
-import { formatDay } from "@/domain/calendar";
+import { formatDay, type Day } from "@/domain/calendar";
 import { daySchema } from "@/domain/field-rules";
 import { createTiming, listReminders, type ReminderTiming } from "@/domain/reminder-schedule";
 import type { ClockReading } from "@/domain/wall-clock";
@@ -18,21 +18,29 @@ import { selectIsSilenced } from "@/store/reminder-status";
 
 import type { DeadlineFormState } from "./deadline-inputs";
 
-/** Either when the reminders will come, or why none will. */
-function summarize(
-  timing: ReminderTiming,
-  moment: ClockReading,
-): { when: string } | { why: string } {
-  const { dueDate, time, offsets, hasFollowUps } = timing;
-  const at = `Reminders at ${formatTime(time)}`;
-  if (offsets.length === 0) return { why: "No advance notice is chosen." };
-  if (!daySchema.safeParse(dueDate).success) return { when: `${at}, once there is a due date.` };
-  const coming = listReminders(timing, moment).filter(({ hasPassed }) => !hasPassed);
-  if (coming.length === 0) return { why: "Their times have all passed." };
-  const days = coming
+/** "13 Feb, 8 Mar 2027", with each year said once. */
+function formatDays(days: readonly Day[]): string {
+  const isSameYearNext = (day: Day, index: number): boolean =>
+    days[index + 1]?.slice(0, 4) === day.slice(0, 4);
+  return days
+    .map((day, index) => (isSameYearNext(day, index) ? formatDay(day, "d MMM") : formatDay(day)))
+    .join(", ");
+}
+
+/** On which days the reminders will come, or null if none will. */
+function describeDays(timing: ReminderTiming, moment: ClockReading): string | null {
+  const { dueDate, offsets, hasFollowUps } = timing;
+  const after = hasFollowUps ? ", then until it is done" : "";
+  if (!daySchema.safeParse(dueDate).success) {
+    const notices = offsets.filter((offset) => offset >= 0);
+    if (notices.length > 0) return `Days before the due date: ${notices.join(", ")}${after}`;
+    return hasFollowUps ? "Only after the due date" : null;
+  }
+  const days = listReminders(timing, moment)
+    .filter(({ hasPassed }) => !hasPassed)
     .filter(({ offsetDays }, index) => offsetDays >= 0 || index === 0)
-    .map(({ day }) => formatDay(day));
-  return { when: `${at} on ${days.join(", ")}${hasFollowUps ? ", then until it is done" : ""}.` };
+    .map(({ day }) => day);
+  return days.length > 0 ? formatDays(days) + after : null;
 }
 
 export function ReminderInputs({ form }: { form: DeadlineFormState }): ReactElement {
@@ -48,22 +56,22 @@ export function ReminderInputs({ form }: { form: DeadlineFormState }): ReactElem
       (state.local.permissionAsked || state.reminders.access?.permission !== "askable") &&
       selectIsSilenced(state, { reminderSound: sound }),
   );
-  const summary = summarize(createTiming(dueDate, time, offsets, remindWhenOverdue), moment);
-  const line =
-    "why" in summary
-      ? { icon: BellOff, isWarning: true, title: "No reminder will come", detail: summary.why }
-      : {
-          icon: isSilenced ? BellOff : Bell,
-          isWarning: isSilenced,
-          title: summary.when,
-          detail: isSilenced
-            ? "They will not show until you allow notifications."
-            : `Sound: ${SOUND_LABELS[sound]}`,
-        };
+  const days = describeDays(createTiming(dueDate, time, offsets, remindWhenOverdue), moment);
+  const reason =
+    offsets.length > 0 ? "Their times have all passed." : "No advance notice is chosen.";
+  const note = isSilenced
+    ? "They will not show until you allow them."
+    : `Sound: ${SOUND_LABELS[sound]}.`;
+  const willCome = days !== null && !isSilenced;
   const asEdit = { shouldDirty: true };
   return (
     <Card className="py-3">
-      <Disclosure {...line}>
+      <Disclosure
+        icon={willCome ? Bell : BellOff}
+        isWarning={!willCome}
+        title={days ? `Reminders at ${formatTime(time)}` : "No reminder will come"}
+        detail={days ? `${days}. ${note}` : reason}
+      >
         <ReminderFields
           offsets={offsets}
           time={time}

@@ -1,6 +1,7 @@
 import BellRing from "lucide-react-native/icons/bell-ring";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
@@ -18,14 +19,23 @@ import {
   selectHasSchedulingFailed,
   selectRemindersOffReason,
 } from "@/store/reminder-status";
+import { selectHousehold } from "@/store/state";
 
 function Count(): ReactElement {
   const areOff = useStoreState((state) => selectRemindersOffReason(state) !== null);
   const coming = useStoreState(selectComingCount);
+  const hasFollowUps = useStoreState((state) => selectHousehold(state).settings.remindWhenOverdue);
   return (
-    <AppText variant="subtitle">
-      {areOff ? "No reminders will come" : `${pluralize(coming, "reminder")} scheduled`}
-    </AppText>
+    <View>
+      <AppText variant="subtitle">
+        {areOff ? "No reminders will come" : `${pluralize(coming, "reminder")} scheduled`}
+      </AppText>
+      {hasFollowUps && coming > 0 && (
+        <AppText variant="caption">
+          That counts the follow-ups, which stop when a job is done.
+        </AppText>
+      )}
+    </View>
   );
 }
 

@@ -71,7 +71,7 @@ function ScheduleDetails({ schedule }: { schedule: ReminderSchedule }): ReactEle
       {isSilenced && warning && <ReminderBanner warning={warning} />}
       <Disclosure
         icon={isComing ? Bell : BellOff}
-        isWarning={!isComing}
+        isWarning={!isComing && !isSilenced}
         title={
           next.status === "coming"
             ? `Next reminder ${formatWallTime(next)}`

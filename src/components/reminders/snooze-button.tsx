@@ -16,7 +16,7 @@ type Choice = number | "choose" | "remove";
 
 const CHOICES = [
   { value: 1, label: "Tomorrow" },
-  { value: 7, label: "In a week" },
+  { value: 7, label: "In a week", variant: "secondary" },
   { value: "choose", label: "Choose a day", variant: "secondary" },
 ] as const;
 
