@@ -105,7 +105,7 @@ test("check 6: completing an inspection prepares the next, two years on", async 
   await press("Confirm");
   await press("Prepare next");
   expect(screen.getByLabelText("Due date: 10 May 2027")).toBeOnTheScreen();
-  expect(visibleText()).toContain("Reminders at 18:30 on 26 Mar 2027, 7 May 2027.");
+  expect(visibleText()).toContain("Reminders at 18:30 | 26 Mar, 7 May 2027. Sound: Bell.");
   await press(/^Reminders at 18:30/);
   expect(screen.getByRole("radio", { name: "Bell" })).toBeChecked();
   await press("Save");
