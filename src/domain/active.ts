@@ -17,3 +17,14 @@ export const selectActiveDeadlines = memoizeByRef(
       : deadlines.filter(({ vehicleId }) => active.has(vehicleId));
   },
 );
+
+/** Another vehicle in use that has this plate. A sold one's plate is free. */
+export function findPlateHolder(
+  vehicles: readonly Vehicle[],
+  plate: string,
+  exceptId?: string,
+): Vehicle | undefined {
+  return selectActiveVehicles(vehicles).find(
+    (other) => other.id !== exceptId && other.plate.normalize() === plate.normalize(),
+  );
+}

@@ -2,16 +2,17 @@ import type { Attachment, Deadline, Household, StoredFile, Vehicle } from "@/for
 import { indexById } from "@/lib/collections";
 import { UserFacingError } from "@/lib/errors";
 
+import { findPlateHolder } from "./active";
 import type { Day } from "./calendar";
 import { getFilePaths } from "./file-owners";
+import { getVehicleName } from "./household";
+import { addReading } from "./readings";
+import { getNextRepeat } from "./repeat";
 import { getLinks } from "./series";
 
 // Pure edits: each takes the household and returns the next one.
 
-export type VehicleFields = Omit<
-  Vehicle,
-  "id" | "createdAt" | "updatedAt" | "distanceUnit" | "readings" | "soldOn"
->;
+export type VehicleFields = Omit<Vehicle, "id" | "createdAt" | "updatedAt" | "readings" | "soldOn">;
 
 export type DeadlineFields = Omit<
   Deadline,
@@ -21,11 +22,23 @@ export type DeadlineFields = Omit<
   | "status"
   | "completedAt"
   | "nextNotNeeded"
-  | "repeat"
   | "completedKm"
   | "snoozedUntil"
   | "lastCompletedAt"
 >;
+
+/** When an edit is made: the instant in ISO 8601, and the owner's calendar day. */
+export interface EditTime {
+  now: string;
+  today: Day;
+}
+
+/** Another tab may have deleted the record. */
+export function requireById<Item extends { id: string }>(items: readonly Item[], id: string): Item {
+  const item = indexById(items).get(id);
+  if (!item) throw new UserFacingError("This record no longer exists.");
+  return item;
+}
 
 function patchById<Item extends Vehicle | Deadline>(
   items: readonly Item[],
@@ -33,35 +46,53 @@ function patchById<Item extends Vehicle | Deadline>(
   changes: Partial<Item>,
   updatedAt: string,
 ): Item[] {
-  if (!indexById(items).has(id)) throw new UserFacingError("This record no longer exists.");
-  return items.map((item) => (item.id === id ? { ...item, ...changes, updatedAt } : item));
+  const target = requireById(items, id);
+  return items.map((item) => (item === target ? { ...item, ...changes, updatedAt } : item));
 }
 
 export function addVehicle(
   household: Household,
   id: string,
   fields: VehicleFields,
-  now: string,
+  { now, today }: EditTime,
 ): Household {
   const vehicle: Vehicle = {
     id,
-    distanceUnit: "km",
-    readings: [],
-    soldOn: null,
     ...fields,
+    readings: [{ day: today, km: fields.mileageKm }],
+    soldOn: null,
     createdAt: now,
     updatedAt: now,
   };
   return { ...household, vehicles: [...household.vehicles, vehicle] };
 }
 
+/** A mileage among the changes is recorded as the reading of `today`. */
 export function patchVehicle(
   household: Household,
   id: string,
-  changes: Partial<VehicleFields>,
-  now: string,
+  changes: Partial<VehicleFields & Pick<Vehicle, "soldOn">>,
+  { now, today }: EditTime,
 ): Household {
-  return { ...household, vehicles: patchById<Vehicle>(household.vehicles, id, changes, now) };
+  const { vehicles } = household;
+  const km = changes.mileageKm;
+  const odometer =
+    km === undefined ? {} : addReading(requireById(vehicles, id), { day: today, km });
+  return {
+    ...household,
+    vehicles: patchById<Vehicle>(vehicles, id, { ...changes, ...odometer }, now),
+  };
+}
+
+export function undoSale(household: Household, id: string, time: EditTime): Household {
+  const { plate } = requireById(household.vehicles, id);
+  const holder = findPlateHolder(household.vehicles, plate, id);
+  if (holder) {
+    throw new UserFacingError(
+      `${getVehicleName(holder)} now has the plate ${plate}. Change the plate of one of the two, or mark that one as sold, and try again.`,
+    );
+  }
+  return patchVehicle(household, id, { soldOn: null }, time);
 }
 
 export function removeVehicle(household: Household, id: string): Household {
@@ -79,16 +110,12 @@ export function addDeadline(
   fields: DeadlineFields,
   now: string,
 ): Household {
-  const previousId = fields.previousDeadlineId;
-  if (previousId && getLinks(household.deadlines).next.has(previousId)) {
-    throw new UserFacingError("The next deadline has already been prepared.");
-  }
+  const previous = indexById(household.deadlines).get(fields.previousDeadlineId ?? "");
   const deadline: Deadline = {
     id,
-    repeat: null,
     ...fields,
-    previousDeadlineId:
-      previousId && indexById(household.deadlines).has(previousId) ? previousId : null,
+    repeat: previous ? getNextRepeat(previous, fields, household.settings) : fields.repeat,
+    previousDeadlineId: null,
     status: "open",
     completedAt: null,
     nextNotNeeded: false,
@@ -98,7 +125,25 @@ export function addDeadline(
     createdAt: now,
     updatedAt: now,
   };
-  return { ...household, deadlines: [...household.deadlines, deadline] };
+  const added = { ...household, deadlines: [...household.deadlines, deadline] };
+  return previous ? linkDeadlines(added, previous.id, id, now) : added;
+}
+
+/** Makes one deadline the successor of another. A series never forks. */
+export function linkDeadlines(
+  household: Household,
+  previousId: string,
+  nextId: string,
+  now: string,
+): Household {
+  if (getLinks(household.deadlines).next.has(previousId)) {
+    throw new UserFacingError("The next deadline has already been prepared.");
+  }
+  const linked = patchDeadline(household, nextId, { previousDeadlineId: previousId }, now);
+  // The job goes on after all, so deleting the next one must bring the notice back.
+  return requireById(household.deadlines, previousId).nextNotNeeded
+    ? patchDeadline(linked, previousId, { nextNotNeeded: false }, now)
+    : linked;
 }
 
 export function patchDeadline(
@@ -108,16 +153,6 @@ export function patchDeadline(
   now: string,
 ): Household {
   return { ...household, deadlines: patchById(household.deadlines, id, changes, now) };
-}
-
-/** Completes a deadline on a day, or reopens it when the day is null. */
-export function getCompletionPatch(completedAt: Day | null): Partial<Deadline> {
-  return {
-    status: completedAt ? "completed" : "open",
-    completedAt,
-    nextNotNeeded: false,
-    snoozedUntil: null,
-  };
 }
 
 export function removeDeadlines(

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { formatCount, formatKm } from "@/lib/format";
+import { formatCount } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
 
 import { normalizePlate } from "./parse-input";
@@ -23,42 +23,24 @@ export const textUpTo = (length: number): z.ZodString =>
     .trim()
     .max(length, `Use at most ${formatCount(length)} characters.`);
 
-export const integerBetween = (min: number, max: number, message: string): z.ZodInt =>
-  z.int(message).min(min, message).max(max, message);
-
-export const kilometresSchema = integerBetween(
-  0,
-  LIMITS.mileageKm,
-  `Enter whole kilometres from 0 to ${formatKm(LIMITS.mileageKm)}.`,
-);
-
 const plateLengthRule = `A plate has ${LIMITS.plateLength.min} to ${LIMITS.plateLength.max} letters and digits.`;
 
 export const plateSchema = z
   .string()
-  .overwrite(normalizePlate)
-  .regex(/^[\p{L}\p{M}\p{N}]*$/u, "A plate has letters and digits only.")
-  .min(LIMITS.plateLength.min, plateLengthRule)
-  .max(LIMITS.plateLength.max, plateLengthRule);
+  .trim()
+  .max(LIMITS.typedLength, { error: plateLengthRule, abort: true })
+  .pipe(
+    z
+      .string()
+      .overwrite(normalizePlate)
+      .regex(/^[\p{L}\p{M}\p{N}]*$/u, "A plate has letters and digits only.")
+      .min(LIMITS.plateLength.min, plateLengthRule)
+      .max(LIMITS.plateLength.max, plateLengthRule),
+  );
 
-export const amountSchema = z
-  .number()
-  .min(0, "An amount cannot be negative.")
-  .max(LIMITS.amount, "That amount is too large.");
-
-export const offsetSchema = integerBetween(
-  0,
-  LIMITS.offsetDays,
-  `Enter whole days from 0 to ${LIMITS.offsetDays}.`,
-);
+export const OFFSET_RULE = `Enter whole days from 0 to ${LIMITS.offsetDays}.`;
 
 export const offsetsSchema = z
-  .array(offsetSchema)
+  .array(z.int(OFFSET_RULE).min(0, OFFSET_RULE).max(LIMITS.offsetDays, OFFSET_RULE))
   .max(LIMITS.offsetsPerDeadline, `Choose at most ${LIMITS.offsetsPerDeadline} reminders.`)
   .refine((days) => new Set(days).size === days.length, "Each reminder needs a day of its own.");
-
-export const intervalSchema = integerBetween(
-  1,
-  LIMITS.intervalMonths,
-  `Enter whole months from 1 to ${LIMITS.intervalMonths}.`,
-);

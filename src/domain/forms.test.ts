@@ -1,15 +1,19 @@
 import * as fc from "fast-check";
 
 import typedValues from "@tests/fixtures/cases/typed-values.json";
+import { householdWith } from "@tests/support/households";
 import { TODAY } from "@tests/support/now";
 import { deadlineFields, sampleVehicle, vehicleFields } from "@tests/support/samples";
 
-import { createCompletionDateSchema, createDeadlineSchema, createVehicleSchema } from "./forms";
+import { createCompletionSchema, createDeadlineSchema, createVehicleSchema } from "./forms";
+import { changeUnit } from "./number-inputs";
+import { toRepeatValues } from "./repeat-form";
 
 const panda = sampleVehicle();
+const mini = sampleVehicle({ plate: "MINI1", distanceUnit: "mi" });
 
-const readVehicle = (typed: object, others = []) =>
-  createVehicleSchema(others, TODAY).safeParse({
+const readVehicle = (typed: object, vehicles = [], original = undefined) =>
+  createVehicleSchema(vehicles, TODAY, original).safeParse({
     ...vehicleFields(),
     year: "2019",
     mileageKm: "0",
@@ -17,8 +21,9 @@ const readVehicle = (typed: object, others = []) =>
   });
 
 const readDeadline = (typed: object, locale = "en-US") =>
-  createDeadlineSchema(locale).safeParse({
+  createDeadlineSchema(householdWith([panda, mini]), locale).safeParse({
     ...deadlineFields(panda.id),
+    ...toRepeatValues(null, null, "km"),
     ...{ title: "", amount: "", notes: "", mileageThresholdKm: "", removedAttachmentIds: [] },
     ...typed,
   });
@@ -41,7 +46,15 @@ const MORE_CASES = [
   { field: "amount", typed: "€", locale: "en-US", value: null },
   { field: "mileage", typed: " 45000KM ", value: 45000 },
   { field: "mileage", typed: "045000", value: 45000 },
-  { field: "mileage", typed: "45000 mi", value: null },
+  { field: "mileage", typed: "45000 mi", value: 72420 },
+  { field: "mileage", typed: "45,000 Miles", value: 72420 },
+  { field: "mileage", typed: "1,242,743 mi", value: null },
+  { field: "mileage", typed: "45k", value: null },
+  { field: "mileage", typed: "mi", value: null },
+  { field: "amount", typed: "Rs. 1,500", locale: "en-IN", value: 1500 },
+  { field: "amount", typed: "2 lakh", locale: "en-IN", value: null },
+  { field: "amount", typed: "1 500 руб.", locale: "ru-RU", value: 1500 },
+  { field: "amount", typed: "១៥០០", locale: "km-KH", value: 1500 },
   { field: "mileage", typed: "1.234,567", value: null },
   { field: "mileage", typed: "", value: null },
 ];
@@ -115,9 +128,102 @@ test("the title defaults to the type's label, and only some types keep a mileage
   ).toBe(60_000);
 });
 
-test("a completion date is never in the future", () => {
-  expect(createCompletionDateSchema(TODAY).safeParse(TODAY).data).toBe(TODAY);
-  expect(refusalOf(createCompletionDateSchema(TODAY).safeParse("2027-01-07"))).toMatch(
-    "cannot be in the future",
+test("a completion date is today unless it is chosen, and never in the future", () => {
+  const read = (completedAt) =>
+    createCompletionSchema({ unit: "mi" }, TODAY, "en-US").safeParse({
+      completedAt,
+      amount: "",
+      completedKm: "100",
+    });
+  expect(read(null).data).toEqual({ completedAt: TODAY, amount: null, completedKm: 161 });
+  expect(refusalOf(read("2027-01-07"))).toMatch("cannot be in the future");
+  expect(refusalOf(read(""))).toBe("completedAt: Choose the completion date.");
+});
+
+test.each([
+  ["12.500", "ar-KW", "Type 12.50, or 12500 if you mean thousands."],
+  ["12,500", "fr-TN", "Type 12,50, or 12500 if you mean thousands."],
+  ["0.125", "en-US", "Type 0.13."],
+])("%s in %s is refused with each reading", (amount, locale, advice) => {
+  expect(refusalOf(readDeadline({ amount }, locale))).toBe(
+    `amount: Use at most two decimals. ${advice}`,
   );
+});
+
+test.each(["9".repeat(20), "9".repeat(100_000), "1 ".repeat(50_000), "e\u0301".repeat(50_000)])(
+  "oversized text %# is refused in the app's own words, in every field",
+  (text) => {
+    const fill = (names: string) =>
+      Object.fromEntries(names.split(" ").map((name) => [name, text]));
+    const issues = [
+      readVehicle(fill("plate year mileageKm")),
+      readDeadline({
+        type: "tyres",
+        ...fill("dueDate amount mileageThresholdKm repeatMonths repeatDistance"),
+      }),
+    ].flatMap(({ error }) => error.issues);
+    expect(new Set(issues.map(({ path }) => path[0])).size).toBe(8);
+    for (const { message } of issues) expect(message).toMatch(/^(?!Invalid|Too )[A-Z].+\.$/);
+  },
+);
+
+test("a sold vehicle's plate is free, and it can be edited while another has that plate", () => {
+  const sold = sampleVehicle({ soldOn: TODAY });
+  expect(readVehicle({}, [sold]).success).toBe(true);
+  expect(readVehicle({}, [sold, panda], sold).success).toBe(true);
+});
+
+test("typing a unit chooses it, and an untouched mileage keeps its kilometres in any unit", () => {
+  expect(readVehicle({ mileageKm: "100 mi" }).data.distanceUnit).toBe("mi");
+  const stored = { text: "45001", unit: "km", storedKm: 45_001 } as const;
+  const inMiles = changeUnit(stored, "mi");
+  expect([inMiles.text, changeUnit(inMiles, "km")]).toEqual(["27962", stored]);
+  expect(changeUnit({ ...stored, text: "30000 km" }, "mi").text).toBe("30000");
+  const original = sampleVehicle({ mileageKm: 45_001 });
+  expect(readVehicle({ mileageKm: "27962", distanceUnit: "mi" }, [], original).data).toMatchObject({
+    mileageKm: 45_001,
+  });
+});
+
+const MONTH_END = { months: 6, from: "due", day: 31 } as const;
+
+test.each([
+  ["nothing set", {}, null],
+  ["never", { isRepeating: false, repeatMonths: "nonsense" }, "never"],
+  ["months", { repeatMonths: " 6 " }, { months: 6, from: "due" }],
+  ["only the start", { type: "inspection", repeatFrom: "done" }, { months: 24, from: "done" }],
+  ["a distance on insurance", { repeatDistance: "100" }, null],
+  [
+    "miles",
+    { vehicleId: mini.id, type: "tyres", repeatDistance: "10,000" },
+    { months: 6, from: "due", km: 16_093 },
+  ],
+  [
+    "another month's end",
+    { ...toRepeatValues(MONTH_END, "2027-12-31", "km"), dueDate: "2027-11-30" },
+    MONTH_END,
+  ],
+  [
+    "a day changed by the owner",
+    { ...toRepeatValues(MONTH_END, "2027-12-31", "km"), dueDate: "2027-12-15" },
+    { months: 6, from: "due" },
+  ],
+  [
+    "the month's end chosen in this form",
+    { ...toRepeatValues(MONTH_END, null, "km"), dueDate: "2027-12-15" },
+    MONTH_END,
+  ],
+])("the repeat rule with %s", (_name, typed, repeat) => {
+  expect(readDeadline(typed).data.repeat).toEqual(repeat);
+});
+
+test.each([
+  [{ repeatMonths: "0" }, "repeatMonths: Enter whole months from 1 to 120."],
+  [{ repeatMonths: "121" }, "repeatMonths: Enter whole months from 1 to 120."],
+  [
+    { type: "tyres", repeatDistance: "0" },
+    "repeatDistance: Enter whole kilometres from 1 to 2,000,000.",
+  ],
+])("repeat rule %j is refused", (typed, message) => {
+  expect(refusalOf(readDeadline(typed))).toBe(message);
 });

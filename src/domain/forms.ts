@@ -1,135 +1,159 @@
 import { z } from "zod";
 
-import { schemas, type Vehicle } from "@/format/current";
+import { schemas, type Deadline, type Household, type Vehicle } from "@/format/current";
+import { indexById } from "@/lib/collections";
 import { DEADLINE_TYPE_LABELS, TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
 import { LIMITS } from "@/registry/limits";
 
+import { findPlateHolder } from "./active";
 import type { Day } from "./calendar";
-import type { VehicleFields } from "./edits";
+import type { CompletionDetails } from "./completion";
+import type { DeadlineFields, VehicleFields } from "./edits";
 import {
-  amountSchema,
   daySchema,
-  intervalSchema,
-  kilometresSchema,
-  offsetSchema,
+  OFFSET_RULE,
   offsetsSchema,
   plateSchema,
   textUpTo,
   timeSchema,
 } from "./field-rules";
 import { getVehicleName } from "./household";
-import { parseAmount, parseInteger, parseKilometres, type ParseResult } from "./parse-input";
+import {
+  distanceInput,
+  getTypedUnit,
+  integerInput,
+  optionalAmountInput,
+  optionalDistanceInput,
+  type TypedDistance,
+} from "./number-inputs";
+import { parseRepeat, type RepeatValues, type TypedRepeat } from "./repeat-form";
 
 // The schemas of the forms. They turn typed text into the values that an action takes.
+// A saved draft holds the form values by name, so those names must stay.
 
-type TextSchema<Value> = z.ZodType<Value, string>;
+export const offsetInput = integerInput(0, LIMITS.offsetDays, OFFSET_RULE);
 
-/** Blank text gives null, or is refused with `whenBlank` if there is one. */
-const numberInput = (
-  read: (text: string) => ParseResult,
-  whenBlank?: string,
-): TextSchema<number | null> =>
-  z.string().transform((text, context) => {
-    const isBlank = text.trim() === "";
-    if (isBlank && !whenBlank) return null;
-    const reading = isBlank && whenBlank ? { problem: whenBlank } : read(text);
-    if ("value" in reading) return reading.value;
-    context.addIssue(reading.problem);
-    return z.NEVER;
-  });
-
-const required = (
-  schema: z.ZodInt,
-  read: (text: string) => ParseResult,
-  whenBlank: string,
-): TextSchema<number> => numberInput(read, whenBlank).pipe(z.number().pipe(schema));
-
-const integerInput = (schema: z.ZodInt, problem: string): TextSchema<number> =>
-  required(schema, (text) => parseInteger(text, problem), problem);
-
-export const mileageInput = required(kilometresSchema, parseKilometres, "Enter the mileage.");
-export const offsetInput = integerInput(
-  offsetSchema,
-  `Enter whole days from 0 to ${LIMITS.offsetDays}.`,
-);
-export const intervalInput = integerInput(
-  intervalSchema,
-  `Enter whole months from 1 to ${LIMITS.intervalMonths}.`,
-);
+/** A reading, and the unit that it was given in. */
+export const mileageSchema = z
+  .custom<TypedDistance>()
+  .transform((typed) => ({ mileageKm: typed, distanceUnit: getTypedUnit(typed) }))
+  .pipe(schemas.vehicle.pick({ distanceUnit: true }).extend({ mileageKm: distanceInput }));
 
 type WithText<Fields, Key extends keyof Fields> = Omit<Fields, Key> & Record<Key, string>;
 
 export type VehicleFormValues = WithText<VehicleFields, "year" | "mileageKm">;
 
 export function createVehicleSchema(
-  others: readonly Vehicle[],
+  vehicles: readonly Vehicle[],
   today: Day,
+  original?: Vehicle,
 ): z.ZodType<VehicleFields, VehicleFormValues> {
   const latestYear = Number(today.slice(0, 4)) + 1;
   const yearRule = `Enter a year from ${LIMITS.firstYear} to ${latestYear}.`;
-  return schemas.vehicle.pick({ kind: true, fuel: true, photoPath: true }).extend({
-    make: textUpTo(LIMITS.nameLength).min(1, "Enter the make."),
-    model: textUpTo(LIMITS.nameLength).min(1, "Enter the model."),
-    plate: plateSchema.superRefine((plate, context) => {
-      const holder = others.find((other) => other.plate.normalize() === plate);
-      if (holder) context.addIssue(`${getVehicleName(holder)} already has the plate ${plate}.`);
-    }),
-    year: integerInput(z.int().min(LIMITS.firstYear, yearRule).max(latestYear, yearRule), yearRule),
-    mileageKm: mileageInput,
-  });
-}
-
-const deadlineEntrySchema = schemas.deadline
-  .pick({
-    vehicleId: true,
-    type: true,
-    title: true,
-    dueDate: true,
-    amount: true,
-    notes: true,
-    mileageThresholdKm: true,
-    reminderOffsetsDays: true,
-    reminderTime: true,
-    reminderSound: true,
-  })
-  .extend({ removedAttachmentIds: z.array(z.string()) });
-export type DeadlineFormData = z.infer<typeof deadlineEntrySchema>;
-export type DeadlineFormValues = WithText<
-  DeadlineFormData,
-  "amount" | "notes" | "mileageThresholdKm"
->;
-
-export function createDeadlineSchema(
-  locale: string,
-): z.ZodType<DeadlineFormData, DeadlineFormValues> {
-  const withTypeDefaults = (typed: DeadlineFormValues): DeadlineFormValues => ({
-    ...typed,
-    title: typed.title.trim() || (typed.type === "custom" ? "" : DEADLINE_TYPE_LABELS[typed.type]),
-    mileageThresholdKm: TYPES_WITH_MILEAGE.includes(typed.type) ? typed.mileageThresholdKm : "",
-  });
   return z
-    .custom<DeadlineFormValues>()
-    .transform(withTypeDefaults)
+    .custom<VehicleFormValues>()
+    .transform(({ mileageKm: text, distanceUnit: unit, ...values }) => {
+      const typed: TypedDistance = { text, unit, storedKm: original?.mileageKm };
+      return { ...values, mileageKm: typed, distanceUnit: getTypedUnit(typed) };
+    })
     .pipe(
-      deadlineEntrySchema.extend({
-        vehicleId: z.string().min(1, "Choose a vehicle."),
-        title: textUpTo(LIMITS.titleLength).min(1, "Enter a title for a custom deadline."),
-        reminderOffsetsDays: offsetsSchema,
-        reminderTime: timeSchema,
-        dueDate: z.string().min(1, "Choose the due date.").pipe(daySchema),
-        amount: numberInput((text) => parseAmount(text, locale)).pipe(amountSchema.nullable()),
-        notes: z
-          .string()
-          .transform((text) => text.trim() || null)
-          .pipe(textUpTo(LIMITS.notesLength).nullable()),
-        mileageThresholdKm: numberInput(parseKilometres).pipe(kilometresSchema.nullable()),
+      schemas.vehicle.pick({ kind: true, fuel: true, photoPath: true, distanceUnit: true }).extend({
+        make: textUpTo(LIMITS.nameLength).min(1, "Enter the make."),
+        model: textUpTo(LIMITS.nameLength).min(1, "Enter the model."),
+        plate: plateSchema.superRefine((plate, context) => {
+          const holder = !original?.soldOn && findPlateHolder(vehicles, plate, original?.id);
+          if (holder) context.addIssue(`${getVehicleName(holder)} already has the plate ${plate}.`);
+        }),
+        year: integerInput(LIMITS.firstYear, latestYear, yearRule),
+        mileageKm: distanceInput,
       }),
     );
 }
 
-export function createCompletionDateSchema(today: Day): TextSchema<Day> {
-  return z
-    .string()
-    .min(1, "Choose the completion date.")
-    .pipe(daySchema.refine((day) => day <= today, "A completion date cannot be in the future."));
+export type DeadlineFormData = Omit<DeadlineFields, "previousDeadlineId"> & {
+  removedAttachmentIds: string[];
+};
+export type DeadlineFormValues = RepeatValues &
+  WithText<Omit<DeadlineFormData, "repeat">, "amount" | "notes" | "mileageThresholdKm">;
+
+/** `basis` is the deadline that is being edited or renewed. */
+export function getTypedRepeat(
+  values: TypedRepeat["values"] & { vehicleId: string },
+  { vehicles, settings }: Household,
+  basis?: Deadline,
+): TypedRepeat {
+  return {
+    values,
+    unit: indexById(vehicles).get(values.vehicleId)?.distanceUnit ?? "km",
+    defaultMonths: settings.defaultIntervalsMonths[values.type],
+    storedKm: basis?.repeat === "never" ? undefined : basis?.repeat?.km,
+  };
+}
+
+export function createDeadlineSchema(
+  household: Household,
+  locale: string,
+  basis?: Deadline,
+): z.ZodType<DeadlineFormData, DeadlineFormValues> {
+  const fieldsSchema = schemas.deadline.pick({ type: true, reminderSound: true }).extend({
+    vehicleId: z.string().min(1, "Choose a vehicle."),
+    title: textUpTo(LIMITS.titleLength).min(1, "Enter a title for a custom deadline."),
+    dueDate: z.string().min(1, "Choose the due date.").pipe(daySchema),
+    mileageThresholdKm: optionalDistanceInput(),
+    amount: optionalAmountInput(locale),
+    notes: textUpTo(LIMITS.notesLength).transform((text) => text || null),
+    reminderOffsetsDays: offsetsSchema,
+    reminderTime: timeSchema,
+    removedAttachmentIds: z.array(z.string()),
+  });
+  return z.custom<DeadlineFormValues>().transform((values, context) => {
+    const { type, title } = values;
+    const typedRepeat = getTypedRepeat(values, household, basis);
+    const repeat = parseRepeat(typedRepeat);
+    const fields = fieldsSchema.safeParse({
+      ...values,
+      title: title.trim() || (type === "custom" ? "" : DEADLINE_TYPE_LABELS[type]),
+      mileageThresholdKm: {
+        text: TYPES_WITH_MILEAGE.includes(type) ? values.mileageThresholdKm : "",
+        unit: typedRepeat.unit,
+        storedKm: basis?.mileageThresholdKm,
+      },
+    });
+    if (fields.success && repeat.success) return { ...fields.data, repeat: repeat.data };
+    for (const { error } of [fields, repeat]) {
+      error?.issues.forEach(({ path, message }) =>
+        context.addIssue({ code: "custom", path, message }),
+      );
+    }
+    return z.NEVER;
+  });
+}
+
+export type CompletionFormData = CompletionDetails & { completedAt: Day };
+
+export interface CompletionFormValues {
+  /** Null stands for today, so that it moves on at midnight. */
+  completedAt: string | null;
+  amount: string;
+  completedKm: string;
+}
+
+export function createCompletionSchema(
+  odometer: Omit<TypedDistance, "text">,
+  today: Day,
+  locale: string,
+): z.ZodType<CompletionFormData, CompletionFormValues> {
+  return z.object({
+    completedAt: z
+      .string()
+      .min(1, "Choose the completion date.")
+      .pipe(daySchema.refine((day) => day <= today, "A completion date cannot be in the future."))
+      .nullable()
+      .transform((day) => day ?? today),
+    amount: optionalAmountInput(locale),
+    completedKm: z
+      .string()
+      .transform((text): TypedDistance => ({ ...odometer, text }))
+      .pipe(optionalDistanceInput()),
+  });
 }

@@ -1,18 +1,19 @@
 /** A number read from typed text, or why it could not be read. */
 export type ParseResult = { value: number } | { problem: string };
 
-/** The code point of zero in the scripts whose keypads type their own digits. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+/** Unicode puts each script's digits in a run of ten that starts with zero. */
+function getDigitValue(digit: string): number {
+  const code = digit.codePointAt(0) ?? 0;
+  let first = code;
+  while (/\p{Nd}/u.test(String.fromCodePoint(first - 1))) first--;
+  return (code - first) % 10;
+}
 
 function normalizeDigits(typed: string): string {
   return typed
     .normalize("NFKC")
     .replace(/\p{Cf}/gu, "")
-    .replace(/\p{Nd}/gu, (digit) => {
-      const code = digit.charCodeAt(0);
-      const zero = ZEROS.find((first) => code >= first && code <= first + 9);
-      return zero === undefined ? digit : String(code - zero);
-    })
+    .replace(/\p{Nd}/gu, (digit) => String(getDigitValue(digit)))
     .replaceAll("\u066b", ".")
     .replaceAll("\u066c", " ")
     .trim();
@@ -39,13 +40,27 @@ export function parseInteger(typed: string, problem: string): ParseResult {
   return GROUPED_DIGITS.test(text) ? { value: Number(ungroup(text)) } : { problem };
 }
 
-export function parseKilometres(typed: string): ParseResult {
-  if (/^\s*[-−]/.test(typed)) return { problem: "Mileage cannot be negative." };
-  return parseInteger(typed.replace(/kms?\.?\s*$/i, ""), "Enter whole kilometres, such as 45000.");
+const UNIT_AT_END = /(?:(kms?|kilomet(?:re|er)s?)|mi|miles?)\.?$/i;
+
+/** "28,000 mi" gives "28,000" and "mi". The unit is null if none is typed. */
+export function splitUnit(typed: string): [number: string, unit: "km" | "mi" | null] {
+  const text = typed.trim();
+  const match = UNIT_AT_END.exec(text);
+  return match ? [text.slice(0, match.index).trim(), match[1] ? "km" : "mi"] : [text, null];
 }
 
-const CURRENCY = String.raw`(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3}|[Ee]ur(?:os?)?|usd|gbp|chf|[Kk]r\.?|Fr\.?|zł|Kč|Ft|lei)`;
+// Any other word is refused, since "5k" or "2 lakh" would otherwise be read as 5 or 2.
+const CURRENCY_WORDS =
+  "[Ee]ur(?:os?)?|usd|gbp|chf|[Kk]r|Fr|zł|Kč|Ft|[Ll]ei|TL|tl|[Rr]s|Rp|RM|R|S/|din|K[Ss]h|Tk|Dhs?|[KBJ]D|D[AHT]|лв|руб|грн|円|元|원";
+const CURRENCY = String.raw`(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3}|(?:${CURRENCY_WORDS})\.?)`;
 const CURRENCY_AT_EITHER_END = new RegExp(`^${CURRENCY}|${CURRENCY}$`, "gu");
+
+/** "12.500" is twelve and a half in dinars, and twelve thousand to someone from abroad. */
+function describeThreeDecimals(text: string, mark: string): string {
+  const rounded = (Math.round(Number(ungroup(text)) / 10) / 100).toFixed(2).replace(".", mark);
+  const thousands = GROUPED_DIGITS.test(text) ? `, or ${ungroup(text)} if you mean thousands` : "";
+  return `Use at most two decimals. Type ${rounded}${thousands}.`;
+}
 
 /** The locale decides only "1,234" and "1.234", which could be either a thousand or decimals. */
 export function parseAmount(typed: string, locale: string): ParseResult {
@@ -54,7 +69,7 @@ export function parseAmount(typed: string, locale: string): ParseResult {
 
   const localDecimalMark = new Intl.NumberFormat(locale).format(0.5).includes(",") ? "," : ".";
   if (/^\d+([.,])\d{3}$/.exec(text)?.[1] === localDecimalMark) {
-    return { problem: `Use at most two decimals. For thousands, type ${ungroup(text)}.` };
+    return { problem: describeThreeDecimals(text, localDecimalMark) };
   }
 
   const [, whole = text, mark, decimals = ""] = /^(.*)([.,])(\d{0,2}|[-–])$/.exec(text) ?? [];
@@ -62,5 +77,5 @@ export function parseAmount(typed: string, locale: string): ParseResult {
     /\d/.test(text) && GROUPED_DIGITS.test(whole || "0") && !(mark && whole.includes(mark));
   return isNumber
     ? { value: Number(`${ungroup(whole) || 0}.${ungroup(decimals) || 0}`) }
-    : { problem: "Enter an amount with at most two decimals, such as 412.50." };
+    : { problem: `Enter an amount with at most two decimals, such as 412${localDecimalMark}50.` };
 }

@@ -33,10 +33,16 @@ export function formatReadingAge(vehicle: Odometer, today: Day): string {
   return `Read ${days === 0 ? "today" : days === 1 ? "yesterday" : `${pluralize(days, "day")} ago`}`;
 }
 
-/** The least that the odometer can have shown on a day. Null if nothing is known that far back. */
-export function getKnownKm(vehicle: Odometer, day: Day, today: Day): number | null {
-  if (day >= today) return vehicle.mileageKm;
-  return sortReadings(vehicle.readings).findLast((reading) => reading.day <= day)?.km ?? null;
+/** The last reading up to a day. Null if none goes that far back. */
+export function getKmOn({ readings }: Odometer, day: Day): number | null {
+  return sortReadings(readings).findLast((reading) => reading.day <= day)?.km ?? null;
+}
+
+/** What the odometer is known to have shown by the time of a new reading, if anything. */
+export function getLowestKm(vehicle: Odometer, reading: Reading, today: Day): number | null {
+  return isOlderReading(vehicle, reading, today)
+    ? getKmOn(vehicle, reading.day)
+    : vehicle.mileageKm;
 }
 
 /** Whether a reading is from before the vehicle's own, and so must not replace it. */

@@ -1,5 +1,6 @@
 import type { Deadline, RepeatRule, Settings } from "@/format/current";
 import { pluralize } from "@/lib/format";
+import { LIMITS } from "@/registry/limits";
 
 import { dayOfMonth, monthsBetween, shiftMonths, type Day } from "./calendar";
 import { formatDistance, type DistanceUnit } from "./distance";
@@ -7,9 +8,11 @@ import { formatDistance, type DistanceUnit } from "./distance";
 /** As a rule's day. Every shorter month gives its last day. */
 export const MONTH_END = 31;
 
+const isOnDay = (date: Day, aim: number): boolean => shiftMonths(date, 0, aim) === date;
+
 type Dates = Pick<Deadline, "dueDate" | "completedAt">;
 
-/** A deadline with no rule of its own takes its type's interval. So does one that is renewed although it never repeats. */
+/** The type's interval stands in for no rule, and for "never" if the owner renews all the same. */
 export function getRepeatRule(
   { type, repeat }: Pick<Deadline, "type" | "repeat">,
   settings: Settings,
@@ -37,17 +40,22 @@ export function countOtherWay({ day, ...rule }: RepeatRule): RepeatRule {
   return { ...rule, from: rule.from === "due" ? "done" : "due", ...(day === MONTH_END && { day }) };
 }
 
-/** The rule for the next deadline. It takes note of the day when a short month would lose it. */
-export function getNextRepeat(previous: Deadline, settings: Settings): Deadline["repeat"] {
-  const rule = getRepeatRule(previous, settings);
-  if (previous.repeat === "never" || rule.from === "done" || rule.day) return previous.repeat;
+/** The rule to save with a renewal. It notes the day of the month when a short month would lose it. */
+export function getNextRepeat(
+  previous: Deadline,
+  next: Pick<Deadline, "type" | "repeat" | "dueDate">,
+  settings: Settings,
+): Deadline["repeat"] {
+  const rule = getRepeatRule(next, settings);
+  if (next.repeat === "never" || rule.from === "done" || rule.day) return next.repeat;
   const day = dayOfMonth(previous.dueDate);
-  return dayOfMonth(applyRule(previous, rule)) === day ? previous.repeat : { ...rule, day };
+  const isCutShort = dayOfMonth(next.dueDate) < day && isOnDay(next.dueDate, day);
+  return isCutShort ? { ...rule, day } : next.repeat;
 }
 
 /** Whether a date keeps to the day aimed for, or is the owner's choice of a new one. */
 export function keepsDay(aim: number, before: Day, after: Day): boolean {
-  return dayOfMonth(after) === dayOfMonth(before) || shiftMonths(after, 0, aim) === after;
+  return dayOfMonth(after) === dayOfMonth(before) || isOnDay(after, aim);
 }
 
 /** The interval that gives `dueDate`, if that is the proposal moved by whole months. */
@@ -55,7 +63,8 @@ export function getMovedInterval(previous: Dates, rule: RepeatRule, dueDate: Day
   const start = getStartDay(previous, rule);
   const months = monthsBetween(start, dueDate);
   const isWhole = keepsDay(rule.day ?? dayOfMonth(start), applyRule(previous, rule), dueDate);
-  return isWhole && months !== rule.months ? months : null;
+  const isInterval = months >= 1 && months <= LIMITS.intervalMonths;
+  return isWhole && isInterval && months !== rule.months ? months : null;
 }
 
 export function formatInterval(months: number): string {

@@ -1,6 +1,8 @@
 export const LIMITS = {
   nameLength: 40,
   plateLength: { min: 2, max: 10 },
+  /** Longer text in a plate or number field is refused without being read. */
+  typedLength: 60,
   firstYear: 1900,
   firstDay: "1900-01-01",
   lastDay: "2199-12-31",

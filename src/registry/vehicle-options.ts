@@ -17,3 +17,10 @@ export const FUEL_LABELS: Record<(typeof FUELS)[number], string> = {
   electric: "Electric",
   other: "Other",
 };
+
+export const DISTANCE_UNITS = ["km", "mi"] as const;
+
+export const DISTANCE_UNIT_NAMES: Record<(typeof DISTANCE_UNITS)[number], string> = {
+  km: "kilometres",
+  mi: "miles",
+};

@@ -1,30 +1,44 @@
 import type { Day } from "@/domain/calendar";
 import {
+  completeDeadline,
+  getNextFields,
+  reopenDeadline,
+  type CompletionDetails,
+} from "@/domain/completion";
+import {
   addDeadline,
   addVehicle,
-  getCompletionPatch,
+  linkDeadlines,
   patchAttachments,
   patchDeadline,
   patchVehicle,
   removeDeadlines,
   removeVehicle,
+  requireById,
+  undoSale,
   type DeadlineFields,
+  type EditTime,
   type VehicleFields,
 } from "@/domain/edits";
-import type { Deadline, Household, StoredFile } from "@/format/current";
+import type { Household, StoredFile, Vehicle } from "@/format/current";
+import { toFileRecord } from "@/services/attachments/file-record";
 import type { ImportedFile } from "@/services/attachments/import-file";
 
+import { readCalendar } from "./launch-actions";
 import type { StoreDeps } from "./state";
 
 interface AttachmentChanges {
   added: readonly ImportedFile[];
-  removedIds: readonly string[];
+  removedIds?: readonly string[];
 }
 
 /** Each action rejects, and changes nothing, if its write fails. */
 export interface RecordActions {
   addVehicle(fields: VehicleFields, photo?: StoredFile): Promise<string>;
   editVehicle(id: string, changes: Partial<VehicleFields>, photo?: StoredFile): Promise<void>;
+  recordMileage(id: string, reading: Pick<Vehicle, "mileageKm" | "distanceUnit">): Promise<void>;
+  markSold(id: string): Promise<void>;
+  undoSale(id: string): Promise<void>;
   removeVehicle(id: string): Promise<void>;
   addDeadline(fields: DeadlineFields, added?: readonly ImportedFile[]): Promise<string>;
   editDeadline(
@@ -33,34 +47,35 @@ export interface RecordActions {
     attachments?: AttachmentChanges,
   ): Promise<void>;
   removeDeadline(id: string): Promise<void>;
-  completeDeadline(id: string, completedAt: Day): Promise<void>;
-  reopenDeadline(id: string): Promise<void>;
+  completeDeadline(
+    id: string,
+    completedAt: Day,
+    details?: CompletionDetails,
+    attachments?: AttachmentChanges,
+  ): Promise<void>;
+  /** `nextId` is a prepared next deadline to delete with the same write. */
+  reopenDeadline(id: string, nextId?: string): Promise<void>;
+  /** Saves the next deadline as it is proposed. */
+  renewDeadline(id: string): Promise<void>;
+  linkNextDeadline(id: string, nextId: string): Promise<void>;
   declineNextDeadline(id: string): Promise<void>;
 }
 
 export function createRecordActions({ device, repository }: StoreDeps): RecordActions {
   const now = (): string => new Date(device.clock.now()).toISOString();
+  const getTime = (): EditTime => ({ now: now(), today: readCalendar(device.clock).today });
 
-  const patch = (id: string, changes: Partial<Deadline>): Promise<void> =>
-    repository.edit((household) => patchDeadline(household, id, changes, now()), {
-      mayUseReserve: true,
-    });
+  /** For the edits that keep deadlines going, which must work on a full store. */
+  const editWithReserve = (change: (household: Household) => Household): Promise<void> =>
+    repository.edit(change, { mayUseReserve: true });
 
   function saveDeadline(
     deadlineId: string,
     change: (household: Household) => Household,
-    { added, removedIds }: AttachmentChanges,
+    { added, removedIds = [] }: AttachmentChanges,
     mayUseReserve = false,
   ): Promise<void> {
-    const attachments = added.map(({ kind, fileName, file }) => ({
-      id: device.newId(),
-      deadlineId,
-      kind,
-      fileName,
-      filePath: file.path,
-      sizeBytes: file.size,
-      addedAt: now(),
-    }));
+    const attachments = added.map((file) => ({ ...toFileRecord(device, file), deadlineId }));
     return repository.edit(
       (household) => patchAttachments(change(household), attachments, removedIds),
       { newFiles: added.map(({ file }) => file), mayUseReserve },
@@ -70,15 +85,23 @@ export function createRecordActions({ device, repository }: StoreDeps): RecordAc
   return {
     async addVehicle(fields, photo) {
       const id = device.newId();
-      await repository.edit((household) => addVehicle(household, id, fields, now()), {
+      await repository.edit((household) => addVehicle(household, id, fields, getTime()), {
         newFiles: photo && [photo],
       });
       return id;
     },
     editVehicle: (id, changes, photo) =>
-      repository.edit((household) => patchVehicle(household, id, changes, now()), {
+      repository.edit((household) => patchVehicle(household, id, changes, getTime()), {
         newFiles: photo && [photo],
+        mayUseReserve: "mileageKm" in changes,
       }),
+    recordMileage: (id, reading) =>
+      editWithReserve((household) => patchVehicle(household, id, reading, getTime())),
+    markSold: (id) =>
+      editWithReserve((household) =>
+        patchVehicle(household, id, { soldOn: getTime().today }, getTime()),
+      ),
+    undoSale: (id) => editWithReserve((household) => undoSale(household, id, getTime())),
     removeVehicle: (id) => repository.edit((household) => removeVehicle(household, id)),
 
     async addDeadline(fields, added = []) {
@@ -86,20 +109,32 @@ export function createRecordActions({ device, repository }: StoreDeps): RecordAc
       await saveDeadline(
         id,
         (household) => addDeadline(household, id, fields, now()),
-        {
-          added,
-          removedIds: [],
-        },
+        { added },
         fields.previousDeadlineId !== null,
       );
       return id;
     },
-    editDeadline: (id, changes, attachments = { added: [], removedIds: [] }) =>
+    editDeadline: (id, changes, attachments = { added: [] }) =>
       saveDeadline(id, (household) => patchDeadline(household, id, changes, now()), attachments),
     removeDeadline: (id) =>
       repository.edit((household) => removeDeadlines(household, (deadline) => deadline.id === id)),
-    completeDeadline: (id, completedAt) => patch(id, getCompletionPatch(completedAt)),
-    reopenDeadline: (id) => patch(id, getCompletionPatch(null)),
-    declineNextDeadline: (id) => patch(id, { nextNotNeeded: true }),
+    completeDeadline: (id, completedAt, details, attachments = { added: [] }) =>
+      saveDeadline(
+        id,
+        (household) => completeDeadline(household, id, { ...details, completedAt }, getTime()),
+        attachments,
+        true,
+      ),
+    reopenDeadline: (id, nextId) =>
+      editWithReserve((household) => reopenDeadline(household, id, nextId, now())),
+    renewDeadline: (id) =>
+      editWithReserve((household) => {
+        const fields = getNextFields(household, requireById(household.deadlines, id));
+        return addDeadline(household, device.newId(), fields, now());
+      }),
+    linkNextDeadline: (id, nextId) =>
+      editWithReserve((household) => linkDeadlines(household, id, nextId, now())),
+    declineNextDeadline: (id) =>
+      editWithReserve((household) => patchDeadline(household, id, { nextNotNeeded: true }, now())),
   };
 }

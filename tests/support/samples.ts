@@ -13,6 +13,7 @@ export const vehicleFields = (changes: Partial<VehicleFields> = {}): VehicleFiel
   year: 2019,
   fuel: "petrol",
   mileageKm: 45_000,
+  distanceUnit: "km",
   photoPath: null,
   ...changes,
 });
@@ -28,6 +29,7 @@ export const deadlineFields = (
   amount: null,
   notes: null,
   mileageThresholdKm: null,
+  repeat: null,
   previousDeadlineId: null,
   reminderOffsetsDays: [30, 7, 1, 0],
   reminderTime: "09:00",
@@ -37,7 +39,6 @@ export const deadlineFields = (
 
 export const sampleVehicle = (changes: Partial<Vehicle> = {}): Vehicle => ({
   id: nextId(),
-  distanceUnit: "km",
   readings: [],
   soldOn: null,
   ...vehicleFields(),
@@ -51,7 +52,6 @@ export const sampleDeadline = (vehicleId: string, changes: Partial<Deadline> = {
   status: changes.completedAt ? "completed" : "open",
   completedAt: null,
   nextNotNeeded: false,
-  repeat: null,
   completedKm: null,
   snoozedUntil: null,
   lastCompletedAt: null,

@@ -25,8 +25,6 @@ import { DeadlineInputs } from "./deadline-inputs";
 import { getDefaultValues, type DeadlineFormParams } from "./default-values";
 import { ReminderInputs } from "./reminder-inputs";
 
-const resolver = zodResolver(createDeadlineSchema(DEVICE_LOCALE));
-
 interface DeadlineFormProps {
   household: Household;
   params: DeadlineFormParams;
@@ -39,14 +37,14 @@ export function DeadlineForm({ household, params }: DeadlineFormProps): ReactEle
   const basis = original ?? previous;
   const draft = useDraft("/deadline/edit");
   const form = useForm<DeadlineFormValues, unknown, DeadlineFormData>({
-    resolver,
+    resolver: zodResolver(createDeadlineSchema(household, DEVICE_LOCALE, basis)),
     defaultValues: { ...getDefaultValues(household, params), ...draft?.values },
   });
   const removedIds = useWatch({ control: form.control, name: "removedAttachmentIds" });
   const saved = household.attachments.filter(({ deadlineId }) => deadlineId === params.id);
   const files = useFormFiles({
     draft,
-    describeForm: () => ({ pathname: "/deadline/edit", params, values: form.getValues() }),
+    describeForm: () => ({ pathname: "/deadline/edit", params, values: { ...form.getValues() } }),
     holds: LIMITS.filesPerRecord - saved.length + removedIds.length,
   });
 

@@ -1,25 +1,23 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactElement } from "react";
-import { Controller, useController, useWatch, type UseFormReturn } from "react-hook-form";
+import { Controller, useController, useWatch } from "react-hook-form";
 
 import { DateTimeField } from "@/components/forms/date-time-field";
 import { FormTextField } from "@/components/forms/form-text-field";
-import { AppText } from "@/components/ui/app-text";
-import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { Card } from "@/components/ui/card";
 import { ChipGroup } from "@/components/ui/chips";
 import { PickerField } from "@/components/ui/field";
 import { showOptionSheet } from "@/components/ui/option-sheet";
 import { toVehicleOption } from "@/components/vehicles/vehicle-filter";
-import { formatDay } from "@/domain/calendar";
+import { selectActiveVehicles } from "@/domain/active";
+import { getNextThreshold } from "@/domain/completion";
+import { formatDistance } from "@/domain/distance";
 import { daySchema } from "@/domain/field-rules";
-import type { DeadlineFormData, DeadlineFormValues } from "@/domain/forms";
 import { getVehicleName } from "@/domain/household";
-import { applyRule, getRepeatRule } from "@/domain/repeat";
+import { formatDistanceInput } from "@/domain/number-inputs";
 import type { Deadline } from "@/format/current";
 import { useHousehold, useRecord, useStoreState } from "@/hooks/use-store";
-import { formatKm, pluralize } from "@/lib/format";
 import {
   DEADLINE_TYPE_LABELS,
   DEADLINE_TYPES,
@@ -27,8 +25,12 @@ import {
 } from "@/registry/deadline-types";
 
 import { DEADLINE_ICONS } from "./deadline-icons";
+import { AmountField, DistanceField } from "./number-fields";
+import { RenewalHint } from "./renewal-hint";
+import { RepeatInputs, Suggestions } from "./repeat-inputs";
+import { useProposal, useRepeatRule, type DeadlineFormState } from "./use-repeat-rule";
 
-export type DeadlineFormState = UseFormReturn<DeadlineFormValues, unknown, DeadlineFormData>;
+export type { DeadlineFormState };
 
 interface InputsProps {
   form: DeadlineFormState;
@@ -48,45 +50,14 @@ function VehicleInput({ form }: InputsProps): ReactElement {
       value={vehicle ? `${vehicle.plate} · ${getVehicleName(vehicle)}` : ""}
       error={fieldState.error?.message}
       onPress={() =>
-        showOptionSheet("Vehicle", vehicles.map(toVehicleOption), field.value, field.onChange)
+        showOptionSheet(
+          "Vehicle",
+          selectActiveVehicles(vehicles).map(toVehicleOption),
+          field.value,
+          field.onChange,
+        )
       }
     />
-  );
-}
-
-interface RenewalHintProps {
-  previous: Deadline;
-  dueDate: string;
-  onChange(day: string): void;
-}
-
-function RenewalHint({ previous, dueDate, onChange }: RenewalHintProps): ReactElement {
-  const rule = getRepeatRule(previous, useHousehold().settings);
-  const { months } = rule;
-  const fromDueDate = applyRule(previous, { ...rule, from: "due" });
-  const fromCompletion = applyRule(previous, { ...rule, from: "done" });
-  const starts = [
-    { name: "the last due date", start: previous.dueDate, result: fromDueDate },
-    { name: "the completion date", start: previous.completedAt, result: fromCompletion },
-  ];
-  const used = starts.find(({ result }) => result === dueDate);
-  return (
-    <>
-      {used?.start && (
-        <AppText variant="caption">{`${pluralize(months, "month")} after ${used.name}, ${formatDay(used.start)}.`}</AppText>
-      )}
-      {starts.map(
-        ({ name, result }) =>
-          result &&
-          result !== dueDate && (
-            <Button
-              key={name}
-              label={`Count from ${name}: ${formatDay(result)}`}
-              onPress={() => onChange(result)}
-            />
-          ),
-      )}
-    </>
   );
 }
 
@@ -110,23 +81,41 @@ function DueDateInput({ form, previous }: InputsProps): ReactElement {
           detail="You can save it, and it will show as overdue."
         />
       )}
-      {previous && (
-        <RenewalHint previous={previous} dueDate={field.value} onChange={field.onChange} />
-      )}
+      {previous && <RenewalHint form={form} previous={previous} />}
+      <RepeatInputs form={form} />
     </>
+  );
+}
+
+function ThresholdInput({ form, previous }: InputsProps): ReactElement {
+  const { values, unit, rule } = useRepeatRule(form);
+  const vehicle = useRecord("vehicles", values.vehicleId);
+  const proposedKm =
+    previous && vehicle && rule?.km ? getNextThreshold(previous, vehicle, rule.km) : null;
+  useProposal(
+    form,
+    "mileageThresholdKm",
+    previous && rule ? formatDistanceInput(proposedKm, unit) : null,
+  );
+  const lastKm = previous?.mileageThresholdKm ?? null;
+  const hint = [
+    vehicle && `The odometer shows ${formatDistance(vehicle.mileageKm, unit)}.`,
+    lastKm !== null && `The last threshold was ${formatDistance(lastKm, unit)}.`,
+  ];
+  return (
+    <DistanceField
+      control={form.control}
+      name="mileageThresholdKm"
+      label="Mileage threshold"
+      hint={hint.filter(Boolean).join(" ")}
+      unit={unit}
+    />
   );
 }
 
 export function DeadlineInputs({ form, previous }: InputsProps): ReactElement {
   const { control } = form;
-  const [type, vehicleId] = useWatch({ control, name: ["type", "vehicleId"] });
-  const vehicle = useRecord("vehicles", vehicleId);
-  const lastThreshold = previous?.mileageThresholdKm ?? null;
-  const thresholdHint = [
-    "Optional, in kilometres.",
-    vehicle && `The odometer shows ${formatKm(vehicle.mileageKm)}.`,
-    lastThreshold !== null && `The last threshold was ${formatKm(lastThreshold)}.`,
-  ];
+  const type = useWatch({ control, name: "type" });
   return (
     <Card>
       <VehicleInput form={form} />
@@ -150,23 +139,10 @@ export function DeadlineInputs({ form, previous }: InputsProps): ReactElement {
         label="Title"
         placeholder={type === "custom" ? "Such as Parking permit" : DEADLINE_TYPE_LABELS[type]}
       />
+      {!previous && <Suggestions form={form} />}
       <DueDateInput form={form} previous={previous} />
-      {TYPES_WITH_MILEAGE.includes(type) && (
-        <FormTextField
-          control={control}
-          name="mileageThresholdKm"
-          label="Mileage threshold"
-          hint={thresholdHint.filter(Boolean).join(" ")}
-          inputMode="numeric"
-        />
-      )}
-      <FormTextField
-        control={control}
-        name="amount"
-        label="Amount"
-        placeholder="Optional"
-        inputMode="decimal"
-      />
+      {TYPES_WITH_MILEAGE.includes(type) && <ThresholdInput form={form} previous={previous} />}
+      <AmountField control={control} name="amount" label="Amount" />
       <FormTextField
         control={control}
         name="notes"

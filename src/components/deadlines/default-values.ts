@@ -1,56 +1,64 @@
+import { selectActiveVehicles } from "@/domain/active";
+import { getNextFields } from "@/domain/completion";
+import type { DeadlineFields } from "@/domain/edits";
 import type { DeadlineFormValues } from "@/domain/forms";
-import { getNextDueDate } from "@/domain/repeat";
-import type { Deadline, Household } from "@/format/current";
+import { formatDistanceInput } from "@/domain/number-inputs";
+import { toRepeatValues } from "@/domain/repeat-form";
+import type { Household } from "@/format/current";
 import { indexById } from "@/lib/collections";
-import { DEADLINE_TYPE_LABELS } from "@/registry/deadline-types";
+import { formatAmountInput } from "@/lib/format";
+import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES } from "@/registry/deadline-types";
 
-/** The deadline to edit, the one to renew, or the vehicle of a new one. Those unused are empty. */
-export type DeadlineFormParams = Record<"id" | "after" | "vehicle", string>;
+/** The deadline to edit, the one to renew, or a new one's vehicle and type. Those unused are empty. */
+export type DeadlineFormParams = Record<"id" | "after" | "vehicle" | "type", string>;
 
-function toFormValues(deadline: Deadline): DeadlineFormValues {
-  const { type, title } = deadline;
+function getNewFields(
+  { vehicles, settings }: Household,
+  params: DeadlineFormParams,
+): DeadlineFields {
+  const active = selectActiveVehicles(vehicles);
+  // With several vehicles, a guess would put deadlines on the wrong one.
+  const vehicle = active.length === 1 ? active[0] : indexById(active).get(params.vehicle);
   return {
-    vehicleId: deadline.vehicleId,
-    type,
-    // A default title stays blank, so that it follows a change of type.
-    title: type !== "custom" && title === DEADLINE_TYPE_LABELS[type] ? "" : title,
-    dueDate: deadline.dueDate,
-    amount: deadline.amount?.toFixed(2) ?? "",
-    notes: deadline.notes ?? "",
-    mileageThresholdKm: String(deadline.mileageThresholdKm ?? ""),
-    reminderOffsetsDays: deadline.reminderOffsetsDays,
-    reminderTime: deadline.reminderTime,
-    reminderSound: deadline.reminderSound,
-    removedAttachmentIds: [],
+    vehicleId: vehicle?.id ?? "",
+    type: DEADLINE_TYPES.find((type) => type === params.type) ?? "insurance",
+    title: "",
+    dueDate: "",
+    repeat: null,
+    amount: null,
+    notes: null,
+    mileageThresholdKm: null,
+    reminderOffsetsDays: settings.defaultOffsetsDays,
+    reminderTime: settings.defaultTime,
+    reminderSound: settings.defaultSound,
+    previousDeadlineId: null,
   };
 }
 
 export function getDefaultValues(
-  { vehicles, deadlines, settings }: Household,
+  household: Household,
   params: DeadlineFormParams,
 ): DeadlineFormValues {
-  const original = indexById(deadlines).get(params.id);
-  if (original) return toFormValues(original);
-
-  const previous = indexById(deadlines).get(params.after);
-  if (previous) {
-    const dueDate = getNextDueDate(previous, settings);
-    return { ...toFormValues(previous), dueDate, notes: "", mileageThresholdKm: "" };
-  }
-
-  // With several vehicles, a guess would put deadlines on the wrong one.
-  const vehicle = vehicles.length === 1 ? vehicles[0] : indexById(vehicles).get(params.vehicle);
+  const deadlines = indexById(household.deadlines);
+  const previous = deadlines.get(params.after);
+  const fields =
+    deadlines.get(params.id) ??
+    (previous ? getNextFields(household, previous) : getNewFields(household, params));
+  const { vehicleId, type, title, dueDate, amount } = fields;
+  const unit = indexById(household.vehicles).get(vehicleId)?.distanceUnit ?? "km";
   return {
-    vehicleId: vehicle?.id ?? "",
-    type: "insurance",
-    title: "",
-    dueDate: "",
-    amount: "",
-    notes: "",
-    mileageThresholdKm: "",
-    reminderOffsetsDays: settings.defaultOffsetsDays,
-    reminderTime: settings.defaultTime,
-    reminderSound: settings.defaultSound,
+    vehicleId,
+    type,
+    // A default title stays blank, so that it follows a change of type.
+    title: type !== "custom" && title === DEADLINE_TYPE_LABELS[type] ? "" : title,
+    dueDate,
+    ...toRepeatValues(fields.repeat, dueDate, unit),
+    amount: amount === null ? "" : formatAmountInput(amount),
+    notes: fields.notes ?? "",
+    mileageThresholdKm: formatDistanceInput(fields.mileageThresholdKm, unit),
+    reminderOffsetsDays: fields.reminderOffsetsDays,
+    reminderTime: fields.reminderTime,
+    reminderSound: fields.reminderSound,
     removedAttachmentIds: [],
   };
 }

@@ -4,7 +4,7 @@ import { promptForNumber } from "@/components/forms/prompt-dialog";
 import { AppText } from "@/components/ui/app-text";
 import { Card, DetailRow } from "@/components/ui/card";
 import { Touchable } from "@/components/ui/touchable";
-import { intervalInput } from "@/domain/forms";
+import { intervalInput } from "@/domain/repeat-form";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
 import { pluralize } from "@/lib/format";
 import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES, type DeadlineType } from "@/registry/deadline-types";
@@ -26,7 +26,7 @@ export function IntervalsCard(): ReactElement {
     });
   return (
     <Card title="Renewal intervals" className="gap-0 pb-2">
-      <AppText className="pb-1">Prepare next proposes a date this long after the last one.</AppText>
+      <AppText className="pb-1">For deadlines with no repeat rule of their own.</AppText>
       {DEADLINE_TYPES.map((type) => (
         <Touchable key={type} className="justify-center" onPress={() => edit(type)}>
           <DetailRow label={DEADLINE_TYPE_LABELS[type]}>

@@ -7,49 +7,70 @@ import type { Notice } from "@/components/ui/notice";
 import { promptForMileage } from "@/components/vehicles/prompt-for-mileage";
 import { selectActiveDeadlines } from "@/domain/active";
 import { sortOpenDeadlines } from "@/domain/agenda";
-import { getKmRemaining } from "@/domain/distance";
+import type { Day } from "@/domain/calendar";
+import { estimateThresholdDay, getKmRemaining } from "@/domain/distance";
 import { getDeadlineName, getVehicleFor } from "@/domain/household";
-import { selectWithoutNext } from "@/domain/series";
-import { useAppStore, useHousehold } from "@/hooks/use-store";
+import { selectLinkCandidates, selectWithoutNext } from "@/domain/series";
+import type { Household } from "@/format/current";
+import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
 import { goTo } from "@/navigation/routes";
+import type { AppStore } from "@/store/create-store";
 
-/** Most urgent first. They cover every vehicle, whatever the dashboard's filter. */
-export function useDeadlineNotices(): Notice[] {
-  const { records } = useAppStore();
-  const household = useHousehold();
-  return useMemo(() => {
-    const deadlines = selectActiveDeadlines(household);
-    const reached = sortOpenDeadlines(deadlines).flatMap((deadline): Notice[] => {
-      const vehicle = getVehicleFor(household.vehicles, deadline);
-      if ((getKmRemaining(deadline, vehicle) ?? Infinity) > 0) return [];
-      return [
-        {
-          kind: "mileage reached",
-          id: deadline.id,
-          tone: "warning",
-          icon: Gauge,
-          title: `Mileage reached for ${getDeadlineName(household, deadline)}`,
-          actions: [
-            { label: "Open", onPress: () => goTo.deadline(deadline.id) },
-            { label: "Update mileage", onPress: () => promptForMileage(records, vehicle) },
-          ],
-        },
-      ];
-    });
-    const withoutNext = selectWithoutNext(deadlines).map((deadline): Notice => ({
-      kind: "no next date",
+import { chooseNext } from "./deadline-actions";
+
+function getMileageNotices({ records }: AppStore, household: Household, today: Day): Notice[] {
+  const reached: Notice[] = [];
+  const estimated: Notice[] = [];
+  for (const deadline of sortOpenDeadlines(selectActiveDeadlines(household))) {
+    const vehicle = getVehicleFor(household.vehicles, deadline);
+    const isReached = (getKmRemaining(deadline, vehicle) ?? Infinity) <= 0;
+    const estimate = estimateThresholdDay(deadline, vehicle);
+    if (!isReached && (!estimate || estimate > today)) continue;
+    const name = getDeadlineName(household, deadline);
+    (isReached ? reached : estimated).push({
+      kind: isReached ? "mileage reached" : "mileage estimated",
       id: deadline.id,
       tone: "warning",
-      icon: CalendarX,
-      title: `No next date for ${getDeadlineName(household, deadline)}`,
+      icon: Gauge,
+      title: isReached ? `Mileage reached for ${name}` : `Check the odometer for ${name}`,
       actions: [
-        { label: "Prepare next", onPress: () => goTo.nextDeadline(deadline.id) },
-        {
-          label: "Not needed",
-          onPress: () => runOrAlert("Not saved", () => records.declineNextDeadline(deadline.id)),
-        },
+        { label: "Open", onPress: () => goTo.deadline(deadline.id) },
+        { label: "Update mileage", onPress: () => promptForMileage(records, vehicle) },
       ],
-    }));
-    return [...reached, ...withoutNext];
-  }, [household, records]);
+    });
+  }
+  return [...reached, ...estimated];
+}
+
+function getNoNextNotices(store: AppStore, household: Household): Notice[] {
+  const deadlines = selectActiveDeadlines(household);
+  return selectWithoutNext(deadlines).map((deadline) => ({
+    kind: "no next date",
+    id: deadline.id,
+    tone: "warning",
+    icon: CalendarX,
+    title: `No next date for ${getDeadlineName(household, deadline)}`,
+    actions: [
+      { label: "Prepare next", onPress: () => goTo.nextDeadline(deadline.id) },
+      ...(selectLinkCandidates(deadlines, deadline).length > 0
+        ? [{ label: "Already entered", onPress: () => chooseNext(store, deadline) }]
+        : []),
+      {
+        label: "Not needed",
+        onPress: () =>
+          runOrAlert("Not saved", () => store.records.declineNextDeadline(deadline.id)),
+      },
+    ],
+  }));
+}
+
+/** Most urgent first. They cover every vehicle in use, whatever the dashboard's filter. */
+export function useDeadlineNotices(): Notice[] {
+  const store = useAppStore();
+  const household = useHousehold();
+  const today = useStoreState((state) => state.today);
+  return useMemo(
+    () => [...getMileageNotices(store, household, today), ...getNoNextNotices(store, household)],
+    [household, store, today],
+  );
 }

@@ -7,29 +7,31 @@ import { TextField } from "@/components/ui/field";
 import { showOverlay, type Close } from "@/components/ui/overlay-host";
 import { getErrorMessage } from "@/lib/errors";
 
-interface InputProps {
-  value: string;
-  onChange(value: string): void;
+interface InputProps<Typed> {
+  value: Typed;
+  onChange(value: Typed): void;
   error: string | undefined;
   submit(): void;
 }
 
-interface PromptOptions<Value> {
+interface PromptOptions<Value, Typed> {
   title: string;
   confirmLabel: string;
-  initial: string;
-  schema: z.ZodType<Value, string>;
+  initial: Typed;
+  schema: z.ZodType<Value, Typed>;
+  /** Asks about a value that is allowed but unlikely. False leaves the dialog as typed. */
+  confirmValue?(value: Value): Promise<boolean>;
   /** If it fails, the dialog stays as typed and shows why. */
   save(value: Value): Promise<void> | void;
-  Input(props: InputProps): ReactNode;
+  Input(props: InputProps<Typed>): ReactNode;
   usesKeyboard?: boolean;
 }
 
-function PromptDialog<Value>({
+function PromptDialog<Value, Typed>({
   request,
   close,
 }: {
-  request: PromptOptions<Value>;
+  request: PromptOptions<Value, Typed>;
   close: Close<true>;
 }): ReactElement {
   const [value, onChange] = useState(request.initial);
@@ -38,6 +40,7 @@ function PromptDialog<Value>({
   async function save(): Promise<void> {
     const parsed = request.schema.safeParse(value);
     if (!parsed.success) return setError(parsed.error.issues[0]?.message);
+    if (request.confirmValue && !(await request.confirmValue(parsed.data))) return;
     try {
       await request.save(parsed.data);
       close(true);
@@ -64,14 +67,19 @@ function PromptDialog<Value>({
 }
 
 /** Asks for one value and saves it. False if the owner cancels. */
-export async function promptForValue<Value>(request: PromptOptions<Value>): Promise<boolean> {
+export async function promptForValue<Value, Typed>(
+  request: PromptOptions<Value, Typed>,
+): Promise<boolean> {
   const saved = await showOverlay<true>(request.title, (close) => (
     <PromptDialog request={request} close={close} />
   ));
   return saved ?? false;
 }
 
-type NumberPromptOptions = Omit<PromptOptions<number>, "Input"> & { label: string; hint?: string };
+type NumberPromptOptions = Omit<PromptOptions<number, string>, "Input"> & {
+  label: string;
+  hint?: string;
+};
 
 export function promptForNumber({ label, hint, ...request }: NumberPromptOptions): void {
   void promptForValue({

@@ -11,17 +11,27 @@ import { Touchable } from "./touchable";
 
 interface ChipProps {
   label: string;
+  /** The name for a screen reader, where the label is short for something. */
+  accessibilityLabel?: string;
   icon?: LucideIcon;
   role: "radio" | "checkbox" | "button";
   isSelected?: boolean;
   onPress(): unknown;
 }
 
-export function Chip({ label, icon, role, isSelected, onPress }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  accessibilityLabel,
+  icon,
+  role,
+  isSelected,
+  onPress,
+}: ChipProps): ReactElement {
   const color = isSelected ? "accent" : "ink-soft";
   return (
     <Touchable
       role={role}
+      aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}
       className={mergeClasses(

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { Controller, useForm, useWatch } from "react-hook-form";
+import { Controller, useController, useForm, useWatch, type Control } from "react-hook-form";
 
 import { StoredImage } from "@/components/attachments/stored-image";
 import { FormScreen, type NavigateAway } from "@/components/forms/form-screen";
@@ -13,8 +13,10 @@ import { Card } from "@/components/ui/card";
 import { ChipGroup } from "@/components/ui/chips";
 import { confirm } from "@/components/ui/dialog";
 import { showToast } from "@/components/ui/toast";
+import type { DistanceUnit } from "@/domain/distance";
 import { getChangedFields, removeVehicle, type VehicleFields } from "@/domain/edits";
 import { createVehicleSchema, type VehicleFormValues } from "@/domain/forms";
+import { formatDistanceInput } from "@/domain/number-inputs";
 import type { Household, Vehicle } from "@/format/current";
 import { useDraft } from "@/hooks/use-draft";
 import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
@@ -22,16 +24,19 @@ import { pluralize } from "@/lib/format";
 import { goBack, returnToTabs } from "@/navigation/routes";
 import { FUEL_LABELS, FUELS, VEHICLE_KIND_LABELS, VEHICLE_KINDS } from "@/registry/vehicle-options";
 
+import { MileageField } from "./mileage-field";
+import { confirmReading } from "./prompt-for-mileage";
 import { VEHICLE_ICONS } from "./vehicle-thumbnail";
 
-const getDefaultValues = (vehicle?: Vehicle): VehicleFormValues => ({
+const getDefaultValues = (vehicle: Vehicle | undefined, unit: DistanceUnit): VehicleFormValues => ({
   kind: vehicle?.kind ?? "car",
   make: vehicle?.make ?? "",
   model: vehicle?.model ?? "",
   plate: vehicle?.plate ?? "",
   year: String(vehicle?.year ?? ""),
   fuel: vehicle?.fuel ?? "petrol",
-  mileageKm: String(vehicle?.mileageKm ?? ""),
+  mileageKm: formatDistanceInput(vehicle?.mileageKm, unit),
+  distanceUnit: unit,
   photoPath: vehicle?.photoPath ?? null,
 });
 
@@ -49,15 +54,39 @@ function confirmRemoval(household: Household, { id, plate }: Vehicle): Promise<b
   });
 }
 
+interface MileageInputProps {
+  control: Control<VehicleFormValues, unknown, VehicleFields>;
+  storedKm: number | undefined;
+}
+
+function MileageInput({ control, storedKm }: MileageInputProps): ReactElement {
+  const {
+    field: { ref, value: text, onChange: setText },
+    fieldState: { error },
+  } = useController({ control, name: "mileageKm" });
+  const { value: unit, onChange: setUnit } = useController({ control, name: "distanceUnit" }).field;
+  return (
+    <MileageField
+      ref={ref}
+      error={error?.message}
+      value={{ text, unit, storedKm }}
+      onChange={(typed) => {
+        setUnit(typed.unit);
+        setText(typed.text);
+      }}
+    />
+  );
+}
+
 export function VehicleForm({ original }: { original: Vehicle | undefined }): ReactElement {
   const { records } = useAppStore();
   const household = useHousehold();
   const today = useStoreState((state) => state.today);
   const draft = useDraft("/vehicle/edit");
-  const others = household.vehicles.filter(({ id }) => id !== original?.id);
+  const unit = (original ?? household.vehicles.at(-1))?.distanceUnit ?? "km";
   const form = useForm<VehicleFormValues, unknown, VehicleFields>({
-    resolver: zodResolver(createVehicleSchema(others, today)),
-    defaultValues: { ...getDefaultValues(original), ...draft?.values },
+    resolver: zodResolver(createVehicleSchema(household.vehicles, today, original)),
+    defaultValues: { ...getDefaultValues(original, unit), ...draft?.values },
   });
   const { control } = form;
   const files = useFormFiles({
@@ -73,9 +102,12 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
   const keptPhotoPath = useWatch({ control, name: "photoPath" });
   const photoPath = newPhoto?.path ?? keptPhotoPath;
 
-  async function save(entry: VehicleFields): Promise<NavigateAway> {
+  async function save(entry: VehicleFields): Promise<NavigateAway | null> {
     const fields = { ...entry, photoPath };
     if (original) {
+      if (!(await confirmReading(fields.mileageKm, original.mileageKm, fields.distanceUnit))) {
+        return null;
+      }
       await records.editVehicle(
         original.id,
         getChangedFields<VehicleFields>(original, fields),
@@ -146,13 +178,7 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
           className="font-plate"
         />
         <FormTextField control={control} name="year" label="Year" inputMode="numeric" />
-        <FormTextField
-          control={control}
-          name="mileageKm"
-          label="Mileage"
-          hint="In kilometres."
-          inputMode="numeric"
-        />
+        <MileageInput control={control} storedKm={original?.mileageKm} />
         <Controller
           control={control}
           name="fuel"

@@ -1,0 +1,183 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useState, type ReactElement } from "react";
+import { useController, useForm, type UseFormReturn } from "react-hook-form";
+
+import { AttachmentList } from "@/components/attachments/attachment-editor";
+import { DateTimeField } from "@/components/forms/date-time-field";
+import { useFormFiles } from "@/components/forms/use-form-files";
+import { Button } from "@/components/ui/button";
+import { Callout } from "@/components/ui/callout";
+import { confirm, Dialog } from "@/components/ui/dialog";
+import { Field } from "@/components/ui/field";
+import { showOverlay, type Close } from "@/components/ui/overlay-host";
+import { confirmReading } from "@/components/vehicles/prompt-for-mileage";
+import { formatDay, type Day } from "@/domain/calendar";
+import { getYearsFromDue } from "@/domain/completion";
+import { formatDistance } from "@/domain/distance";
+import { daySchema } from "@/domain/field-rules";
+import {
+  createCompletionSchema,
+  type CompletionFormData,
+  type CompletionFormValues,
+} from "@/domain/forms";
+import { formatDistanceInput } from "@/domain/number-inputs";
+import { getLowestKm } from "@/domain/readings";
+import type { Deadline, Vehicle } from "@/format/current";
+import { useDraft } from "@/hooks/use-draft";
+import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
+import { getErrorMessage } from "@/lib/errors";
+import { DEVICE_LOCALE, formatAmountInput, pluralize } from "@/lib/format";
+import { LIMITS } from "@/registry/limits";
+
+import { AmountField, DistanceField } from "./number-fields";
+
+/** "About 2 years after the due date, 10 May 2025", or null for a day near it. */
+function describeGap(deadline: Deadline, day: Day): string | null {
+  const years = getYearsFromDue(deadline, day);
+  if (years === 0) return null;
+  return `About ${pluralize(Math.abs(years), "year")} ${years > 0 ? "after" : "before"} the due date, ${formatDay(deadline.dueDate)}`;
+}
+
+/** Only a date that the owner chose can be a slip, so the proposed one needs no answer. */
+async function confirmDate(deadline: Deadline, day: Day, today: Day): Promise<boolean> {
+  const gap = describeGap(deadline, day);
+  if (!gap || day === today || day === deadline.lastCompletedAt) return true;
+  return confirm({
+    title: `Done on ${formatDay(day)}?`,
+    body: `${gap}.`,
+    confirmLabel: "Use this date",
+    variant: "secondary",
+    cancelLabel: "Correct it",
+  });
+}
+
+interface DateInputProps {
+  form: UseFormReturn<CompletionFormValues, unknown, CompletionFormData>;
+  deadline: Deadline;
+}
+
+function DateInput({ form, deadline }: DateInputProps): ReactElement {
+  const today = useStoreState((state) => state.today);
+  const { field, fieldState } = useController({ control: form.control, name: "completedAt" });
+  const day = field.value ?? today;
+  const gap = daySchema.safeParse(day).success ? describeGap(deadline, day) : null;
+  return (
+    <DateTimeField
+      mode="date"
+      label="Completion date"
+      latest={today}
+      value={day}
+      onChange={field.onChange}
+      hint={gap ? `${gap}. Is that right?` : undefined}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+interface CompletionDialogProps {
+  deadline: Deadline;
+  vehicle: Vehicle;
+  close: Close<true>;
+  /** Reports whether there is anything to lose. */
+  onDirty(isDirty: boolean): void;
+}
+
+function CompletionDialog({
+  deadline,
+  vehicle,
+  close,
+  onDirty,
+}: CompletionDialogProps): ReactElement {
+  const { id, amount, completedKm: storedKm } = deadline;
+  const unit = vehicle.distanceUnit;
+  const { records } = useAppStore();
+  const today = useStoreState((state) => state.today);
+  const attached = useHousehold().attachments.filter(({ deadlineId }) => deadlineId === id);
+  const [failure, setFailure] = useState<string>();
+  const draft = useDraft("/deadline");
+  const form = useForm<CompletionFormValues, unknown, CompletionFormData>({
+    resolver: zodResolver(createCompletionSchema({ unit, storedKm }, today, DEVICE_LOCALE)),
+    defaultValues: {
+      completedAt: deadline.lastCompletedAt,
+      amount: amount === null ? "" : formatAmountInput(amount),
+      completedKm: formatDistanceInput(storedKm, unit),
+      ...draft?.values,
+    },
+  });
+  const [removedIds, setRemovedIds] = useState<string[]>([]);
+  const files = useFormFiles({
+    draft,
+    describeForm: () => ({
+      pathname: "/deadline",
+      params: { id, action: "complete" },
+      values: { ...form.getValues() },
+    }),
+    holds: LIMITS.filesPerRecord - attached.length + removedIds.length,
+  });
+  const isDirty = form.formState.isDirty || files.added.length > 0 || draft !== null;
+  useEffect(() => onDirty(isDirty), [isDirty, onDirty]);
+
+  async function save({ completedAt: day, ...details }: CompletionFormData): Promise<void> {
+    const km = details.completedKm;
+    if (!(await confirmDate(deadline, day, today))) return;
+    if (
+      km !== null &&
+      !(await confirmReading(km, getLowestKm(vehicle, { day, km }, today), unit))
+    ) {
+      return;
+    }
+    try {
+      await records.completeDeadline(id, day, details, { added: files.added, removedIds });
+      close(true);
+    } catch (error) {
+      setFailure(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <Dialog
+      isAtTop
+      title={`Complete ${deadline.title}`}
+      buttons={
+        <>
+          {failure && <Callout isAlert tone="danger" title={failure} />}
+          <Button label="Confirm" variant="primary" onPress={() => form.handleSubmit(save)()} />
+          <Button label="Cancel" onPress={close} />
+        </>
+      }
+    >
+      <DateInput form={form} deadline={deadline} />
+      <AmountField control={form.control} name="amount" label="Amount paid" returnKeyType="done" />
+      <DistanceField
+        control={form.control}
+        name="completedKm"
+        label="Odometer"
+        hint={`Last reading: ${formatDistance(vehicle.mileageKm, unit)}.`}
+        unit={unit}
+        returnKeyType="done"
+      />
+      <Field label={attached.length > 0 ? "Receipt and other attachments" : "Receipt"}>
+        <AttachmentList
+          saved={attached}
+          files={files}
+          removedIds={removedIds}
+          onRemovedIds={setRemovedIds}
+        />
+      </Field>
+    </Dialog>
+  );
+}
+
+/** True once the deadline is completed. With anything entered, only Cancel closes the dialog. */
+export async function showCompletionDialog(deadline: Deadline, vehicle: Vehicle): Promise<boolean> {
+  let isDirty = false;
+  const onDirty = (value: boolean): void => void (isDirty = value);
+  const isCompleted = await showOverlay<true>(
+    `Complete ${deadline.title}`,
+    (close) => (
+      <CompletionDialog deadline={deadline} vehicle={vehicle} close={close} onDirty={onDirty} />
+    ),
+    () => !isDirty,
+  );
+  return isCompleted ?? false;
+}

@@ -1,0 +1,17 @@
+import { useRef } from "react";
+
+import type { Deadline } from "@/format/current";
+import { useAppStore } from "@/hooks/use-store";
+
+import { markCompleted } from "./deadline-actions";
+
+/** Starts completing an open deadline. A reminder's Done can arrive while that is under way. */
+export function useCompletion(deadline: Deadline | undefined): () => Promise<void> {
+  const store = useAppStore();
+  const isUnderWay = useRef(false);
+  return async () => {
+    if (deadline?.status !== "open" || isUnderWay.current) return;
+    isUnderWay.current = true;
+    await markCompleted(store, deadline).finally(() => (isUnderWay.current = false));
+  };
+}

@@ -1,0 +1,35 @@
+import Gauge from "lucide-react-native/icons/gauge";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { formatDistance } from "@/domain/distance";
+import { formatReadingAge } from "@/domain/readings";
+import type { Vehicle } from "@/format/current";
+import { useAppStore, useStoreState } from "@/hooks/use-store";
+
+import { promptForMileage } from "./prompt-for-mileage";
+
+export function Odometer({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const { records } = useAppStore();
+  const today = useStoreState((state) => state.today);
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-2">
+      <View className="max-w-full">
+        <AppText variant="subtitle">
+          {formatDistance(vehicle.mileageKm, vehicle.distanceUnit)}
+        </AppText>
+        <AppText variant="caption">{formatReadingAge(vehicle, today)}</AppText>
+      </View>
+      {!vehicle.soldOn && (
+        <Button
+          label="Update mileage"
+          icon={Gauge}
+          shape="pill"
+          onPress={() => promptForMileage(records, vehicle)}
+        />
+      )}
+    </View>
+  );
+}

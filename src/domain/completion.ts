@@ -1,0 +1,107 @@
+import type { Deadline, Household, Vehicle } from "@/format/current";
+import { TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
+import { LIMITS } from "@/registry/limits";
+
+import { daysBetween, type Day } from "./calendar";
+import { addDistances } from "./distance";
+import {
+  patchDeadline,
+  patchVehicle,
+  removeDeadlines,
+  requireById,
+  type DeadlineFields,
+  type EditTime,
+} from "./edits";
+import { getVehicleFor } from "./household";
+import { getKmOn, isOlderReading } from "./readings";
+import { getNextDueDate, getRepeatRule } from "./repeat";
+
+/** A wrong year is seldom exactly a year out, since jobs are done some weeks early or late. */
+const DAYS_NEARLY_A_YEAR = 320;
+
+export type CompletionDetails = Pick<Deadline, "amount" | "completedKm">;
+
+export function completeDeadline(
+  household: Household,
+  id: string,
+  completion: Partial<CompletionDetails> & { completedAt: Day },
+  { now, today }: EditTime,
+): Household {
+  const completed = patchDeadline(
+    household,
+    id,
+    {
+      ...completion,
+      status: "completed",
+      nextNotNeeded: false,
+      snoozedUntil: null,
+      lastCompletedAt: null,
+    },
+    now,
+  );
+  const vehicle = getVehicleFor(household.vehicles, requireById(household.deadlines, id));
+  const { completedAt: day, completedKm: km = null } = completion;
+  return km === null || isOlderReading(vehicle, { day, km }, today)
+    ? completed
+    : patchVehicle(completed, vehicle.id, { mileageKm: km }, { now, today: day });
+}
+
+export function reopenDeadline(
+  household: Household,
+  id: string,
+  nextId: string | undefined,
+  now: string,
+): Household {
+  const { completedAt, lastCompletedAt } = requireById(household.deadlines, id);
+  return patchDeadline(
+    nextId ? removeDeadlines(household, (deadline) => deadline.id === nextId) : household,
+    id,
+    {
+      status: "open",
+      completedAt: null,
+      nextNotNeeded: false,
+      lastCompletedAt: completedAt ?? lastCompletedAt,
+    },
+    now,
+  );
+}
+
+/** Roughly how many years a day is after the due date: negative if before, and 0 if near it. */
+export function getYearsFromDue({ dueDate }: Deadline, day: Day): number {
+  const days = daysBetween(dueDate, day);
+  return Math.abs(days) < DAYS_NEARLY_A_YEAR ? 0 : Math.round(days / 365);
+}
+
+/** Without a reading at completion, the last one before it is used, which errs on the early side. */
+export function getNextThreshold(
+  { completedKm, completedAt, dueDate }: Deadline,
+  vehicle: Vehicle,
+  intervalKm: number,
+): number {
+  const km = completedKm ?? getKmOn(vehicle, completedAt ?? dueDate) ?? vehicle.mileageKm;
+  return Math.min(addDistances(km, intervalKm, vehicle.distanceUnit), LIMITS.mileageKm);
+}
+
+/** What is proposed for the deadline after this one. Notes and attachments stay behind. */
+export function getNextFields(
+  { vehicles, settings }: Household,
+  previous: Deadline,
+): DeadlineFields {
+  const km = TYPES_WITH_MILEAGE.includes(previous.type) && getRepeatRule(previous, settings).km;
+  return {
+    vehicleId: previous.vehicleId,
+    type: previous.type,
+    title: previous.title,
+    dueDate: getNextDueDate(previous, settings),
+    repeat: previous.repeat,
+    amount: previous.amount,
+    notes: null,
+    mileageThresholdKm: km
+      ? getNextThreshold(previous, getVehicleFor(vehicles, previous), km)
+      : null,
+    reminderOffsetsDays: previous.reminderOffsetsDays,
+    reminderTime: previous.reminderTime,
+    reminderSound: previous.reminderSound,
+    previousDeadlineId: previous.id,
+  };
+}
