@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
+import { UserFacingError } from "@/lib/errors";
 import { createSerialQueue } from "@/lib/serial-queue";
 
 import type { BackupFolder, BackupFolders } from "./backup-folders.types";
@@ -33,7 +34,8 @@ function openFolder(id: string): BackupFolder {
     async add({ uri }) {
       const copy = await copyToFolder(new File(uri), folder);
       const [written, original] = await Promise.all([copy.uri, uri].map(computeMd5));
-      if (!written || written !== original) throw new Error("The copy did not read back.");
+      if (!written || written !== original)
+        throw new UserFacingError("The copy in the folder did not read back.");
       return copy.uri;
     },
     getSize: async (address) => new File(address).size ?? null,

@@ -1,6 +1,8 @@
 import { randomUUID } from "expo-crypto";
 import { createStore, get, set } from "idb-keyval";
 
+import { UserFacingError } from "@/lib/errors";
+
 import type { BackupFolder, BackupFolders } from "./backup-folders.types";
 import { fetchBlob } from "./browser-blob";
 
@@ -62,7 +64,7 @@ function openFolder(id: string): BackupFolder {
       const file = await (await getHandle()).getFileHandle(name, { create: true });
       await blob.stream().pipeTo(await file.createWritable());
       if (!(await haveSameBytes(blob, await file.getFile()))) {
-        throw new Error("The copy did not read back.");
+        throw new UserFacingError("The copy in the folder did not read back.");
       }
       return name;
     },

@@ -12,15 +12,37 @@ const READ_AHEAD_BYTES = 2 ** 20;
 
 const keysUnder = (prefix: string): IDBKeyRange => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 
-function openBlob(blob: Blob): FileSource {
+/** A blob is a file of its own on disk, and costs about eight times more to store than small bytes. */
+const INLINE_BYTES = 64 * 2 ** 10;
+
+type StoredValue = Blob | ArrayBuffer;
+
+const getLength = (value: StoredValue): number =>
+  value instanceof Blob ? value.size : value.byteLength;
+
+/** Reads several small blobs in one round trip. */
+const readTogether = createBatcher(async (blobs: Blob[]) => {
+  const joined = await new Blob(blobs).arrayBuffer();
+  let end = 0;
+  return blobs.map(({ size }) => joined.slice(end, (end += size)));
+});
+
+/** One unreadable blob fails its whole batch, so each is then read alone. */
+const readWhole = async (blob: Blob): Promise<ArrayBuffer> =>
+  (await readTogether(blob).catch(() => undefined)) ?? blob.arrayBuffer();
+
+function openValue(value: StoredValue): FileSource {
+  const size = getLength(value);
   let ahead = { start: 0, end: 0, buffer: Promise.resolve(new ArrayBuffer(0)) };
   return {
-    size: blob.size,
+    size,
     async read(offset, length) {
-      if (offset < ahead.start || Math.min(offset + length, blob.size) > ahead.end) {
+      if (!(value instanceof Blob)) return new Uint8Array(value).subarray(offset, offset + length);
+      if (offset < ahead.start || Math.min(offset + length, size) > ahead.end) {
         const end = offset + Math.max(length, READ_AHEAD_BYTES);
-        const part = offset === 0 && end >= blob.size ? blob : blob.slice(offset, end);
-        ahead = { start: offset, end, buffer: part.arrayBuffer() };
+        const isWhole = offset === 0 && size <= READ_AHEAD_BYTES;
+        const buffer = isWhole ? readWhole(value) : value.slice(offset, end).arrayBuffer();
+        ahead = { start: offset, end, buffer };
       }
       const at = offset - ahead.start;
       return new Uint8Array(await ahead.buffer).subarray(at, at + length);
@@ -32,13 +54,15 @@ function openBlob(blob: Blob): FileSource {
 function volumeNamed(name: string): Volume {
   const store = createStore(`vehicle-deadlines-${name}`, "files");
   // A transaction costs far more than a request in it.
-  const find = createBatcher((paths: string[]) => getMany<Blob | undefined>(paths, store));
-  const put = createBatcher<[string, Blob], void>((files) => setMany(files, store).then(() => []));
+  const find = createBatcher((paths: string[]) => getMany<StoredValue | undefined>(paths, store));
+  const put = createBatcher<[string, StoredValue], void>((files) =>
+    setMany(files, store).then(() => []),
+  );
 
-  async function existing(path: string): Promise<Blob> {
-    const blob = await find(path);
-    if (!blob) throw new Error(`${path} is missing.`);
-    return blob;
+  async function existing(path: string): Promise<StoredValue> {
+    const value = await find(path);
+    if (!value) throw new Error(`${path} is missing.`);
+    return value;
   }
 
   return {
@@ -49,17 +73,20 @@ function volumeNamed(name: string): Volume {
       );
       return [...new Set(keys.map((key) => String(key).slice(prefix.length).replace(/\/.*/, "")))];
     },
-    getSize: async (path) => (await find(path))?.size ?? null,
-    openSource: async (path) => openBlob(await existing(path)),
+    getSize: (path) => find(path).then((value) => (value ? getLength(value) : null)),
+    openSource: async (path) => openValue(await existing(path)),
     async openSink(path) {
       // The browser keeps blobs outside the page's memory, on disk once they are large.
-      const parts: Blob[] = [];
+      const parts: StoredValue[] = [];
       return {
-        write: async (bytes) => void parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>])),
-        close: () => put([path, parts.length === 1 && parts[0] ? parts[0] : new Blob(parts)]),
+        async write(bytes) {
+          const isSmall = bytes.length <= INLINE_BYTES;
+          parts.push(isSmall ? bytes.slice().buffer : new Blob([bytes as Uint8Array<ArrayBuffer>]));
+        },
+        close: () => put([path, (parts.length === 1 && parts[0]) || new Blob(parts)]),
       };
     },
-    readText: async (path) => (await existing(path)).text(),
+    readText: async (path) => new Blob([await existing(path)]).text(),
     writeText: (path, text) => put([path, new Blob([text])]),
     copyIn: async (uri, path) => put([path, await fetchBlob(uri)]),
     md5: null,
@@ -70,9 +97,9 @@ function volumeNamed(name: string): Volume {
         return promisifyRequest(files.transaction);
       }),
     async getUri(path) {
-      const blob = await find(path);
-      if (!blob) return null;
-      const uri = URL.createObjectURL(blob.slice(0, blob.size, getMimeType(path)));
+      const value = await find(path);
+      if (!value) return null;
+      const uri = URL.createObjectURL(new Blob([value], { type: getMimeType(path) }));
       return { uri, release: () => URL.revokeObjectURL(uri) };
     },
   };
@@ -86,7 +113,7 @@ if (window.isSecureContext) {
 export const disk: Disk = {
   documents: volumeNamed("documents"),
   cache: volumeNamed("cache"),
-  openPicked: async (uri) => openBlob(await fetchBlob(uri)),
+  openPicked: async (uri) => openValue(await fetchBlob(uri)),
   async freeBytes() {
     const { quota, usage = 0 } = await navigator.storage.estimate();
     return quota === undefined ? null : quota - usage;

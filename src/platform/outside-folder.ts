@@ -1,5 +1,7 @@
 import { Directory, type File } from "expo-file-system";
 
+import { UserFacingError } from "@/lib/errors";
+
 /** Gives null if the owner cancels. */
 export async function pickDirectory(): Promise<Directory | null> {
   try {
@@ -23,6 +25,7 @@ export async function copyToFolder(
   // An Android provider's addresses need not hold names. The copy is then known only by being new.
   const added = entries.filter((entry) => !before.has(entry.uri) && entry.size === source.size);
   const copy = entries.find(({ name }) => name === source.name) ?? (added.length === 1 && added[0]);
-  if (!copy || copy.size !== source.size) throw new Error("The copy is incomplete.");
+  if (!copy || copy.size !== source.size)
+    throw new UserFacingError("The folder did not take the whole file.");
   return copy;
 }

@@ -1,4 +1,4 @@
-import { findFileProblems, writeBackup, type BackupFile } from "@/services/backup/create-backup";
+import { writeBackup, type BackupFile } from "@/services/backup/create-backup";
 import { CancelledError, type FileProblem, type WithProgress } from "@/services/backup/job";
 import type { Snapshot } from "@/storage/snapshot";
 
@@ -18,6 +18,11 @@ export interface CreatedBackup extends BackupFile {
   record: LastBackup;
 }
 
+function summarize(leftOut: readonly FileProblem[]): LastBackup["leftOut"] {
+  const labels = leftOut.slice(0, MAX_LEFT_OUT_NAMED).map(({ label }) => label);
+  return leftOut.length > 0 ? { count: leftOut.length, labels } : null;
+}
+
 /** Writes the present data to a zip in the cache. Edits and deletions go on meanwhile. */
 export async function createArchive(
   { device, repository, state }: StoreDeps,
@@ -34,21 +39,18 @@ export async function createArchive(
 
   async function attempt(snapshot: Snapshot): Promise<CreatedBackup | null> {
     const { household, folder, revision } = snapshot;
-    const problems = await withProgress("Checking your files", (job) =>
-      findFileProblems(device, household, job),
-    );
-    if (problems.length > 0 && (await hasLostFiles(snapshot))) return null;
-    if (problems.length > 0 && !(await acceptProblems(problems))) throw new CancelledError();
-    try {
-      const file = await withProgress("Creating the backup", (job) =>
-        writeBackup(device, household, { leftOut: problems, nameSuffix }, job),
+    const leftOut: FileProblem[] = [];
+    for (;;) {
+      const result = await withProgress("Creating the backup", (job) =>
+        writeBackup(device, household, { leftOut, nameSuffix }, job),
       );
-      const labels = problems.slice(0, MAX_LEFT_OUT_NAMED).map(({ label }) => label);
-      const leftOut = problems.length > 0 ? { count: problems.length, labels } : null;
-      return { ...file, record: { folder, revision, at: file.createdAt, leftOut } };
-    } catch (error) {
-      if (!(error instanceof CancelledError) && (await hasLostFiles(snapshot))) return null;
-      throw error;
+      if (!("problems" in result)) {
+        const record = { folder, revision, at: result.createdAt, leftOut: summarize(leftOut) };
+        return { ...result, record };
+      }
+      if (await hasLostFiles(snapshot)) return null;
+      if (!(await acceptProblems(result.problems))) throw new CancelledError();
+      leftOut.push(...result.problems);
     }
   }
 

@@ -23,9 +23,9 @@ async function phoneWith(plate: string, pdf?: Buffer) {
 const archiveOf = async (plate: string) => backUp(await phoneWith(plate));
 const plates = (store) => household(store).vehicles.map(({ plate }) => plate);
 
-/** Cancels once a tenth is done, on a clock that makes every step take a frame. */
+/** Cancels once a tenth is done, on a clock that makes every step slow. */
 function cancellingJob({ device }) {
-  device.clock.now = () => (device.time.now += 20);
+  device.clock.now = () => (device.time.now += 200);
   const job = {
     signal: { aborted: false },
     onProgress: (fraction: number) => (job.signal.aborted = fraction > 0.1),

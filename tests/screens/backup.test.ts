@@ -1,18 +1,35 @@
 import { readFileSync } from "node:fs";
 
-import { screen } from "@testing-library/react-native";
-import { unzipSync } from "fflate";
+import { act, screen } from "@testing-library/react-native";
+import { strFromU8, unzipSync } from "fflate";
+import { AppState } from "react-native";
 
 import { system } from "@tests/stand-ins/native/notifications";
-import { fullDiskError, phone } from "@tests/stand-ins/native/phone";
+import { fullDiskError, isAndroid, phone } from "@tests/stand-ins/native/phone";
 import { familyHousehold } from "@tests/support/households";
-import { choose, openApp, pickFiles, press, visibleText } from "@tests/support/screens";
+import {
+  choose,
+  openApp,
+  openTab,
+  pickFiles,
+  press,
+  visibleText,
+  wait,
+} from "@tests/support/screens";
 
 const FOLDER = "file:///storage/Backups";
 const SAVED = `${FOLDER}/vehicle-deadlines-2027-01-06-1100.zip`;
 
 const pickBackup = (name: string) =>
   pickFiles("Restore backup", { [name]: readFileSync(`tests/fixtures/backups/${name}`) });
+
+async function leaveApp() {
+  const [, listener] = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.findLast(([event]) => event === "change");
+  act(() => listener("background"));
+  await wait();
+}
 
 test("a backup counts only once the owner has it, and Settings notices later changes", async () => {
   await openApp(familyHousehold(), "/settings");
@@ -31,6 +48,7 @@ test("a backup counts only once the owner has it, and Settings notices later cha
     if (step === `write ${SAVED}`) throw fullDiskError(step);
   };
   await press("Save to folder");
+  expect(visibleText()).toContain("Not enough storage");
   await press("OK");
   expect(phone.files.has(SAVED)).toBe(false);
   phone.beforeWrite = () => {};
@@ -48,8 +66,13 @@ test("a backup counts only once the owner has it, and Settings notices later cha
 });
 
 test("a restore compares, names damaged files, asks for permission and can be undone", async () => {
-  await openApp(familyHousehold(), "/settings");
+  const { permission } = phone;
+  phone.permission = "granted";
+  await openApp(familyHousehold());
   const reminders = system.upcomingTimes();
+  expect(reminders).not.toEqual([]);
+  phone.permission = permission;
+  await openApp(undefined, "/settings");
   await pickBackup("damaged-file.zip");
   expect(screen.getByLabelText("Deadlines: 3 in the backup, 10 now")).toBeOnTheScreen();
   expect(visibleText()).toMatch(
@@ -65,9 +88,7 @@ test("a restore compares, names damaged files, asks for permission and can be un
   await pickBackup("damaged-file.zip");
   await press("Replace my data");
   await press("Restore without them");
-  expect(visibleText()).toMatch(
-    /Backup restored.*6 reminders scheduled \| Notification permission \| Allowed/,
-  );
+  expect(visibleText()).toMatch(/Backup restored.*6 reminders scheduled \| Done/);
   expect(phone.prompts).toBe(1);
   await press("Done");
 
@@ -79,3 +100,67 @@ test("a restore compares, names damaged files, asks for permission and can be un
   await press("Discard for good");
   expect(screen.queryByRole("button", { name: "Undo restore" })).toBeNull();
 });
+
+test("a backup that lacks a file is not shown as complete, and its restore names the file", async () => {
+  await openApp(undefined, "/settings");
+  await pickBackup("plain.zip");
+  await press("Restore");
+  await press("Done");
+  const scan = [...phone.files.keys()].find((uri) => uri.endsWith(".pdf"));
+  phone.files.delete(scan);
+
+  await press("Create backup");
+  await press("Back up the rest");
+  await press("Yes, it is saved");
+  const lacking = /This backup lacks 1 file \| Missing or damaged when it was made: scan\.pdf/;
+  expect(visibleText()).toMatch(lacking);
+  expect(visibleText()).not.toContain("Nothing changed");
+  await pickFiles("Restore backup", { "backup.zip": phone.shared[0].bytes });
+  expect(visibleText()).toMatch(new RegExp(`Restore this backup\\?.*${lacking.source}`));
+  expect(screen.getByLabelText("Documents: 0 in the backup, 0 now")).toBeOnTheScreen();
+});
+
+if (isAndroid) {
+  test("backups follow an edit, come at once on leaving, and report a full disk", async () => {
+    const tree = "content://provider/tree/backups";
+    const sounds = () =>
+      [...phone.files]
+        .filter(([uri]) => uri.startsWith(tree))
+        .map(([, zip]) => JSON.parse(strFromU8(unzipSync(zip)["manifest.json"])))
+        .map(({ settings }) => settings.defaultSound);
+    phone.folders.add((phone.pickedFolder = tree));
+    await openApp(familyHousehold(), "/settings");
+    await press("Choose folder");
+    expect([sounds(), visibleText()]).toEqual([["default"], expect.stringContaining("Up to date")]);
+
+    await choose("Bell");
+    expect(sounds()).toEqual(["default"]);
+    await wait(45_000);
+    expect(sounds()).toEqual(["bell"]);
+
+    await choose("Chime");
+    await leaveApp();
+    expect(sounds()).toEqual(["chime"]);
+
+    await choose("Bell");
+    phone.freeBytes = 1_000;
+    await openApp();
+    expect(visibleText()).toContain("Automatic backup has stopped | Not enough storage.");
+    phone.freeBytes = 2 ** 30;
+    await press("Try again");
+    expect([sounds(), visibleText()]).toEqual([["bell"], expect.not.stringContaining("stopped")]);
+
+    await openTab("Settings");
+    await press("Turn off automatic backup");
+    await press("Turn it off");
+    await choose("Chime");
+    await leaveApp();
+    expect(sounds()).toEqual(["bell"]);
+  });
+} else {
+  test("Settings says why backups cannot be automatic", async () => {
+    await openApp(familyHousehold(), "/settings");
+    expect(visibleText()).toContain("iOS does not let this app keep access to a folder");
+    expect(screen.queryByRole("button", { name: "Choose folder" })).toBeNull();
+  });
+}

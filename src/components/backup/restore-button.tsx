@@ -2,7 +2,7 @@ import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement } from "react";
 
-import { ReminderSummary } from "@/components/reminders/reminder-summary";
+import { RestoredReminders } from "@/components/reminders/reminder-summary";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { confirm, showAlert, showDialog } from "@/components/ui/dialog";
@@ -48,7 +48,7 @@ async function showRestored(household: Household): Promise<void> {
           icon={CircleCheck}
           title={`${records}, with ${files.join(" and ")}.`}
         />
-        <ReminderSummary />
+        <RestoredReminders />
       </>
     ),
     cancelLabel: "Done",

@@ -18,21 +18,27 @@ interface ProgressDialogProps {
   onCancel: (() => void) | null;
 }
 
-function ProgressDialog({ title, percent, onCancel }: ProgressDialogProps): ReactElement {
+function ProgressBar({ title, percent }: Omit<ProgressDialogProps, "onCancel">): ReactElement {
   const done = useSyncExternalStore(percent.subscribe, percent.getState);
   return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={title}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={done}
+      className="h-2 overflow-hidden rounded-full bg-pressed"
+    >
+      <View className="h-2 bg-brand" style={{ width: `${Math.max(done, 3)}%` }} />
+    </View>
+  );
+}
+
+function ProgressDialog({ title, percent, onCancel }: ProgressDialogProps): ReactElement {
+  return (
     <Dialog title={title} buttons={onCancel && <Button label="Cancel" onPress={onCancel} />}>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={done}
-        className="h-2 overflow-hidden rounded-full bg-pressed"
-      >
-        <View className="h-2 bg-brand" style={{ width: `${Math.max(done, 3)}%` }} />
-      </View>
+      <ProgressBar title={title} percent={percent} />
       <AppText>Keep the app open until this is done.</AppText>
     </Dialog>
   );

@@ -2,8 +2,8 @@ import { getFileRefs, relocateFiles } from "@/domain/file-owners";
 import { getFileExtension } from "@/domain/file-type";
 import { wallTimeAt } from "@/domain/wall-clock";
 import type { Household, StoredFile } from "@/format/current";
-import { logError } from "@/lib/errors";
-import type { ReadableBytes, Volume } from "@/platform/disk.types";
+import { logError, UserFacingError } from "@/lib/errors";
+import type { FileSink, ReadableBytes, Volume } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import type { OutgoingFile } from "@/platform/sharing.types";
 import {
@@ -17,58 +17,11 @@ import {
 import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 
 import { mapInBatches, splitIntoBatches } from "./batches";
-import {
-  CancelledError,
-  trackProgress,
-  type FileProblem,
-  type Job,
-  type ReportProgress,
-} from "./job";
+import { readChecked } from "./checked-read";
+import { trackProgress, type FileProblem, type Job, type ReportProgress } from "./job";
 import { FORMAT_VERSION, MANIFEST_FILE } from "./manifest";
 import { openArchive } from "./open-archive";
-import { createZipWriter, type ZipWriter } from "./zip-writer";
-
-async function checkFile(
-  documents: Volume,
-  { path, size, md5, crc32 }: StoredFile,
-  advance: ReportProgress,
-): Promise<FileProblem["cause"] | null> {
-  try {
-    const actualSize = await documents.getSize(path);
-    if (actualSize !== size) return actualSize === null ? "missing" : "damaged";
-    const actualMd5 = md5 && (await documents.md5?.(path));
-    const isWhole = actualMd5
-      ? actualMd5 === md5
-      : (await withSource(documents, path, (source) => computeCrc32(source, advance))) === crc32;
-    return isWhole ? null : "damaged";
-  } catch (error) {
-    if (error instanceof CancelledError) throw error;
-    logError(`Checking ${path}`, error);
-    return "damaged";
-  }
-}
-
-/** Checks the free space, then each file against its recorded size and checksum. */
-export async function findFileProblems(
-  { disk, clock }: Device,
-  household: Household,
-  job: Job,
-): Promise<FileProblem[]> {
-  const bytes = totalSize(household.files);
-  await requireFreeSpace(disk, bytes);
-  const advance = trackProgress(clock, job, bytes);
-  const causes = new Map(
-    await mapInBatches(household.files, async (file) => {
-      const cause = await checkFile(disk.documents, file, advance);
-      await advance(file.size);
-      return [file.path, cause] as const;
-    }),
-  );
-  return getFileRefs(household).flatMap(({ path, label }) => {
-    const cause = causes.get(path);
-    return cause ? [{ path, label, cause }] : [];
-  });
-}
+import { createZipWriter, READ_BYTES, type ZipWriter } from "./zip-writer";
 
 export interface BackupFile {
   /** In the cache, alone in a folder. */
@@ -92,8 +45,17 @@ export function withOutgoingFile<Result>(
   return withFileUri(disk.cache, path, (uri) => task({ uri, name, mimeType: "application/zip" }));
 }
 
-function sourceOfBytes(bytes: Uint8Array, size = bytes.length): ReadableBytes {
-  return { size, read: async (offset, length) => bytes.subarray(offset, offset + length) };
+function sourceOfBytes(bytes: Uint8Array): ReadableBytes {
+  return {
+    size: bytes.length,
+    read: async (offset, length) => bytes.subarray(offset, offset + length),
+  };
+}
+
+async function readThrough({ size, read }: ReadableBytes, advance: ReportProgress): Promise<void> {
+  for (let offset = 0; offset < size; offset += READ_BYTES) {
+    await advance((await read(offset, READ_BYTES)).length);
+  }
 }
 
 async function checkWritten(
@@ -106,11 +68,10 @@ async function checkWritten(
     const { manifest, entryAt } = await openArchive(source, advance);
     return manifest.household.files.every(({ path, size }) => entryAt(path)?.size === size);
   });
-  if (!isWhole) throw new Error("The backup did not read back as it was written.");
+  if (!isWhole) throw new UserFacingError("The backup did not read back as it was written.");
 }
 
-/** A stored file under its name in the archive. */
-type ArchiveCopy = StoredFile & { storedPath: string };
+type ArchiveCopy = StoredFile & { archivePath: string };
 
 /** The records with the archive's paths. A file that several records share goes in once. */
 function planArchive(
@@ -130,63 +91,93 @@ function planArchive(
   }
   return {
     archived: { ...relocateFiles(household, places), files: [...renamed.values()] },
-    copies: [...renamed].map(([storedPath, file]) => ({ ...file, storedPath })),
+    copies: [...renamed].map(([path, file]) => ({ ...file, path, archivePath: file.path })),
   };
 }
 
-async function addFiles(zip: ZipWriter, documents: Volume, copies: ArchiveCopy[]): Promise<void> {
+/** Gives the cause for each stored path that is at fault. From the first one on, it only checks. */
+async function addFiles(
+  zip: ZipWriter,
+  documents: Volume,
+  copies: ArchiveCopy[],
+  advance: ReportProgress,
+): Promise<Map<string, FileProblem["cause"]>> {
+  const causes = new Map<string, FileProblem["cause"]>();
+  const add = ({ archivePath, crc32 }: ArchiveCopy, source: ReadableBytes): Promise<unknown> =>
+    causes.size === 0 ? zip.add(archivePath, crc32, source) : readThrough(source, advance);
+
   for (const batch of splitIntoBatches(copies)) {
-    // Small files are read side by side, and a large one is streamed.
-    const contents = await mapInBatches(batch.length > 1 ? batch : [], ({ storedPath, size }) =>
-      withSource(documents, storedPath, ({ read }) => read(0, size)),
-    );
-    for (const [index, { storedPath, path, size, crc32 }] of batch.entries()) {
-      const bytes = contents[index];
-      await (bytes
-        ? zip.add(path, crc32, sourceOfBytes(bytes, size))
-        : withSource(documents, storedPath, ({ read }) => zip.add(path, crc32, { size, read })));
+    // Small files are read side by side and then added in turn. A large one is streamed.
+    const inMemory = new Map<ArchiveCopy, Uint8Array>();
+    await mapInBatches(batch, async (copy) => {
+      const cause = await readChecked(documents, copy, async (source) =>
+        batch.length > 1 ? inMemory.set(copy, await source.read(0, copy.size)) : add(copy, source),
+      );
+      if (cause) causes.set(copy.path, cause);
+    });
+    for (const copy of batch) {
+      const bytes = inMemory.get(copy);
+      if (bytes) await add(copy, sourceOfBytes(bytes));
     }
   }
+  return causes;
 }
 
-/** Streams the archive into the cache, without the files in `leftOut`. A failure leaves no file. */
+interface BackupOptions {
+  leftOut: readonly FileProblem[];
+  nameSuffix?: string;
+}
+
+/**
+ * Streams the archive into the cache, without the files in `leftOut`, and checks every other one.
+ * If some are missing or damaged, it gives those instead. Only a success leaves a file.
+ */
 export async function writeBackup(
   device: Device,
   household: Household,
-  { leftOut, nameSuffix = "" }: { leftOut: readonly FileProblem[]; nameSuffix?: string },
+  { leftOut, nameSuffix = "" }: BackupOptions,
   job: Job,
-): Promise<BackupFile> {
+): Promise<BackupFile | { problems: FileProblem[] }> {
   const { disk, clock, appVersion, newId } = device;
   const { archived, copies } = planArchive(household, leftOut);
+  await requireFreeSpace(disk, totalSize(copies));
   const now = clock.now();
   const createdAt = new Date(now).toISOString();
-  const manifest = {
+  const manifest = JSON.stringify({
     formatVersion: FORMAT_VERSION,
     createdAt,
     appVersion,
     ...archived,
     leftOut: leftOut.map(({ label }) => label),
-  };
-
+  });
   const { day, time } = wallTimeAt(now, clock.zone());
   const name = `vehicle-deadlines-${day}-${time.replace(":", "")}${nameSuffix}.zip`;
   const path = `${CACHE_FOLDERS.outgoing}/${newId()}/${name}`;
-  const advance = trackProgress(clock, job, totalSize(copies));
+  const advance = trackProgress(clock, job, totalSize(copies) + manifest.length);
+
+  async function fill(sink: Pick<FileSink, "write">): Promise<number | FileProblem[]> {
+    const zip = createZipWriter(sink, now, advance);
+    const text = sourceOfBytes(new TextEncoder().encode(manifest));
+    await zip.add(MANIFEST_FILE, await computeCrc32(text, advance), text);
+    const causes = await addFiles(zip, disk.documents, copies, advance);
+    if (causes.size === 0) return zip.finish();
+    return getFileRefs(household).flatMap(({ path: stored, label }) => {
+      const cause = causes.get(stored);
+      return cause ? [{ path: stored, label, cause }] : [];
+    });
+  }
+
+  let isKept = false;
   try {
     return await mapDiskFullError(disk, async () => {
-      const size = await withSink(disk.cache, path, async (sink) => {
-        const zip = createZipWriter(sink, now, advance);
-        const text = sourceOfBytes(new TextEncoder().encode(JSON.stringify(manifest)));
-        await zip.add(MANIFEST_FILE, await computeCrc32(text, advance), text);
-        await addFiles(zip, disk.documents, copies);
-        return zip.finish();
-      });
-      const backup = { path, name, size, createdAt };
+      const result = await withSink(disk.cache, path, fill);
+      if (typeof result !== "number") return { problems: result };
+      const backup = { path, name, size: result, createdAt };
       await checkWritten(disk.cache, backup, advance);
+      isKept = true;
       return backup;
     });
-  } catch (error) {
-    await removeBackupFile(device, path);
-    throw error;
+  } finally {
+    if (!isKept) await removeBackupFile(device, path);
   }
 }

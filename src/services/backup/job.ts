@@ -2,6 +2,9 @@ import { UserFacingError } from "@/lib/errors";
 import { createPacer } from "@/lib/pacer";
 import type { Clock } from "@/platform/clock.types";
 
+/** Drawing the progress at every pause would take a good part of the time. */
+const REPORT_EVERY_MS = 200;
+
 export interface Job {
   signal: { readonly aborted: boolean };
   onProgress(fraction: number): void;
@@ -31,10 +34,14 @@ export type ReportProgress = (bytes?: number) => Promise<void>;
 
 export function trackProgress(clock: Clock, job: Job, totalBytes: number): ReportProgress {
   let done = 0;
+  let reportedAt = clock.now();
   const pace = createPacer({
     now: clock.now,
     pause() {
-      job.onProgress(Math.min(1, done / Math.max(1, totalBytes)));
+      if (Math.abs(clock.now() - reportedAt) >= REPORT_EVERY_MS) {
+        reportedAt = clock.now();
+        job.onProgress(Math.min(1, done / Math.max(1, totalBytes)));
+      }
       return clock.pause();
     },
   });

@@ -5,7 +5,7 @@ import type { FileSink, ReadableBytes } from "@/platform/disk.types";
 import type { ReportProgress } from "./job";
 import { DEFLATED, PLAIN_BLOCK } from "./zip-entry";
 
-const READ_BYTES = 16 * PLAIN_BLOCK.longest;
+export const READ_BYTES = 16 * PLAIN_BLOCK.longest;
 
 /** fflate 0.8.4 drops "sizes follow the data" from the central directory, and 7-Zip then complains. */
 const FLAG_SIZES_FOLLOW = 4;
@@ -63,7 +63,6 @@ export function createZipWriter(
       for (let offset = 0; offset < size; offset += READ_BYTES) {
         const wanted = Math.min(READ_BYTES, size - offset);
         const bytes = (await read(offset, wanted)) as Uint8Array<ArrayBuffer>;
-        if (bytes.length !== wanted) throw new Error(`${filename} could not be read whole.`);
         for (let at = 0; at < wanted; at += PLAIN_BLOCK.longest) {
           const block = bytes.subarray(at, at + PLAIN_BLOCK.longest);
           const isLast = offset + at + block.length === size;
