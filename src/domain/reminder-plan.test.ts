@@ -168,6 +168,18 @@ test.each([61, 100, 120, 240])("of %i deadlines due on one day, each is mentione
   expect(new Set(mentioned.slice(0, Math.ceil(count / 60)).flat()).size).toBe(count);
 });
 
+test("the turns go on through the endless follow-ups", () => {
+  const fleet = schedulesOf(
+    Array.from({ length: 120 }, () => dueIn(panda, "road_tax", -50)),
+    true,
+  );
+  const mentioned = [0, 30].flatMap((days) => {
+    const now = Date.parse(shiftDays(TODAY, days));
+    return planReminders(fleet, { ...MOMENT, now }).planned.map(({ schedule }) => schedule.id);
+  });
+  expect(new Set(mentioned).size).toBe(120);
+});
+
 test("within one minute, what is due today is not crowded out by old follow-ups", () => {
   const old = Array.from({ length: 70 }, () => dueIn(panda, "custom", -299));
   expect(offsetsOf(schedulesOf([...old, dueIn(panda, "insurance", 1)], true))[0]).toBe(0);

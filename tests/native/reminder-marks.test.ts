@@ -46,6 +46,20 @@ describe("the tray", () => {
     expect(phone.shown.size).toBe(0);
   });
 
+  test("with follow-ups, every reminder from the due date on outlasts a tap", async () => {
+    const store = await withDeadlines({});
+    await callsDuring(store, () => store.settings.edit({ remindWhenOverdue: true }));
+    const firstSix = system.upcoming().slice(0, 6);
+    expect(firstSix.map(({ content }) => content.autoDismiss)).toEqual([
+      true,
+      true,
+      true,
+      false,
+      false,
+      false,
+    ]);
+  });
+
   test("it keeps each deadline's newest reminder, and none for a date that was changed", async () => {
     const store = await withDeadlines({ dueDate: "2027-01-08" }, { dueDate: "2027-01-08" });
     expect(deliverAt("2027-01-08T08:00Z")).toHaveLength(4);
@@ -81,6 +95,19 @@ test("on iOS the badge counts what is due or overdue, also with the app closed",
     badges.push(phone.badge);
   }
   expect(badges).toEqual(isAndroid ? [0, 0, 0, 0, 0] : [1, 1, 2, 1, 0]);
+});
+
+test("scheduled badges follow an edit to another deadline, and count no job without a next date", async () => {
+  const store = await withDeadlines(
+    { dueDate: "2028-06-01", reminderOffsetsDays: [0] },
+    { dueDate: TODAY, type: "road_tax" },
+  );
+  const badge = () => phone.pending.get(`${store.ids[0]}:0`).content.badge;
+  const before = badge();
+  await callsDuring(store, () => store.records.completeDeadline(store.ids[1], TODAY));
+  const after = badge();
+  await callsDuring(store, () => store.settings.edit({ remindWhenOverdue: true }));
+  expect([before, after, badge()]).toEqual(isAndroid ? Array(3).fill(undefined) : [2, 1, 1]);
 });
 
 describe("the repeating reminder to open the app", () => {
@@ -144,4 +171,11 @@ test("a job with no next date is asked about, without buttons, until it gets one
   ]);
   await callsDuring(store, () => store.records.declineNextDeadline(store.ids[0]));
   expect(phone.pending.size).toBe(0);
+});
+
+test("a snooze may use the room that a full store reserves", async () => {
+  const store = await withDeadlines({});
+  const edit = jest.spyOn(store.repository, "edit");
+  await store.reminders.snooze(store.ids[0], "2027-01-13");
+  expect(edit).toHaveBeenCalledWith(expect.any(Function), { mayUseReserve: true });
 });

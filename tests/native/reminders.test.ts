@@ -195,6 +195,15 @@ describe("sync", () => {
     expect([system.upcoming().length, status(store).hasFailed]).toEqual([4, false]);
   });
 
+  test("a late reminder goes at once when its notice is removed", async () => {
+    const store = await withDeadlines({ dueDate: "2027-01-08", reminderOffsetsDays: [1, 0] });
+    moveClockTo("2027-01-07T08:00:05Z");
+    await callsDuring(store, () =>
+      store.records.editDeadline(store.ids[0], { reminderOffsetsDays: [0] }),
+    );
+    expect([...phone.pending.keys()]).toEqual([`${store.ids[0]}:0`]);
+  });
+
   test("a reminder that is seconds away is left alone", async () => {
     const store = await withDeadlines({ dueDate: "2027-01-07", reminderOffsetsDays: [0] });
     moveClockTo("2027-01-07T07:59:58Z");

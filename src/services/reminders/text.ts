@@ -26,7 +26,7 @@ function describeTiming(offsetDays: number): string {
 function describeOthers(others: readonly PlannedReminder[]): string {
   const [dueDate, ...otherDates] = new Set(others.map(({ schedule }) => schedule.dueDate));
   if (!dueDate) return "";
-  const when = otherDates.length === 0 ? `due ${formatDay(dueDate, "d MMM")}` : "on other dates";
+  const when = otherDates.length === 0 ? `due ${formatDay(dueDate, "d MMM")}` : "on several dates";
   return `, and ${formatCount(others.length)} more ${when}`;
 }
 

@@ -1,0 +1,43 @@
+import { shiftDays } from "@/domain/calendar";
+import { planReminders } from "@/domain/reminder-plan";
+import { selectSchedules } from "@/domain/reminder-schedule";
+import type { Household } from "@/format/current";
+import { dueIn, householdWith } from "@tests/support/households";
+import { NOW, TODAY } from "@tests/support/now";
+import { sampleVehicle } from "@tests/support/samples";
+
+import { buildNotifications } from "./notification";
+
+function notificationsOf(household: Household) {
+  const plan = planReminders(selectSchedules(household), { now: Date.parse(NOW), zone: "UTC" });
+  return buildNotifications(plan, household, false);
+}
+
+test("the odometer reminder gives the threshold in the vehicle's unit, and takes a place under the cap", () => {
+  const readings = [
+    { day: shiftDays(TODAY, -20), km: 44_000 },
+    { day: TODAY, km: 45_000 },
+  ];
+  const panda = sampleVehicle({ readings, distanceUnit: "mi" });
+  const oil = dueIn(panda, "maintenance", 200, { title: "Oil change", mileageThresholdKm: 48_280 });
+  const crowd = Array.from({ length: 15 }, () => dueIn(panda, "custom", 120));
+  const notifications = notificationsOf(householdWith([panda], [oil, ...crowd]));
+  expect(notifications).toHaveLength(60);
+  expect(notifications[0]).toMatchObject({
+    fireAt: Date.parse("2027-03-13T09:00Z"),
+    title: "Check the odometer · AB123CD",
+    body: "Fiat Panda. Oil change is due by Sun 25 Jul or at 30,000 mi, which is about now at your pace.",
+  });
+});
+
+test("the last reminder of a crowded minute names no date if the rest have several", () => {
+  const panda = sampleVehicle();
+  const withNotice = (days: number, count: number) =>
+    Array.from({ length: count }, () =>
+      dueIn(panda, "custom", 1 + days, { reminderOffsetsDays: [days] }),
+    );
+  const crowd = [...withNotice(0, 61), ...withNotice(7, 2)];
+  expect(notificationsOf(householdWith([panda], crowd)).at(-1).body).toContain(
+    "Fiat Panda, and 3 more on several dates.",
+  );
+});
