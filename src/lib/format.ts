@@ -41,10 +41,6 @@ export function pluralize(count: number, noun: string): string {
   return `${formatCount(count)} ${noun}${count === 1 ? "" : "s"}`;
 }
 
-export function formatKm(km: number): string {
-  return `${formatCount(km)} km`;
-}
-
 /** "€412.50", or "412.50" without a currency. Yen and the like show decimals only if they have some. */
 export function formatAmount(amount: number, currency: string | null = null): string {
   const isWholeUnits =

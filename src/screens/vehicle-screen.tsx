@@ -1,4 +1,3 @@
-import Gauge from "lucide-react-native/icons/gauge";
 import History from "lucide-react-native/icons/history";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
@@ -15,11 +14,12 @@ import { Card } from "@/components/ui/card";
 import { Columns } from "@/components/ui/columns";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenSectionList } from "@/components/ui/screen-section-list";
-import { promptForMileage } from "@/components/vehicles/prompt-for-mileage";
+import { Odometer } from "@/components/vehicles/odometer";
+import { MarkSoldButton, SoldNotice } from "@/components/vehicles/sale";
 import { selectOpenDeadlines } from "@/domain/agenda";
 import { getVehicleName } from "@/domain/household";
 import type { Vehicle } from "@/format/current";
-import { useAppStore, useHousehold } from "@/hooks/use-store";
+import { useHousehold } from "@/hooks/use-store";
 import { groupByKey } from "@/lib/collections";
 import { goBack, goTo } from "@/navigation/routes";
 import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES } from "@/registry/deadline-types";
@@ -29,7 +29,6 @@ const DETAIL_WIDTH = 80;
 
 /** The fields that the screen's title does not give. */
 function VehicleDetails({ vehicle }: { vehicle: Vehicle }): ReactElement {
-  const { records } = useAppStore();
   const details = [
     ["Kind", VEHICLE_KIND_LABELS[vehicle.kind]],
     ["Year", String(vehicle.year)],
@@ -52,11 +51,8 @@ function VehicleDetails({ vehicle }: { vehicle: Vehicle }): ReactElement {
           </View>
         ))}
       </Columns>
-      <Button
-        label="Update mileage"
-        icon={Gauge}
-        onPress={() => promptForMileage(records, vehicle)}
-      />
+      <View className="h-px bg-edge" />
+      <Odometer vehicle={vehicle} />
     </Card>
   );
 }
@@ -80,6 +76,7 @@ export function VehicleScreen({ vehicle }: { vehicle: Vehicle }): ReactElement {
       <ScreenSectionList
         header={
           <>
+            <SoldNotice vehicle={vehicle} />
             {!vehicle.soldOn && (
               <>
                 <StatusTiles vehicleId={vehicle.id} open={open} />
@@ -108,6 +105,7 @@ export function VehicleScreen({ vehicle }: { vehicle: Vehicle }): ReactElement {
               onPress={() => goTo.historyOf(vehicle.id)}
             />
             <ExportSheetButton vehicle={vehicle} />
+            <MarkSoldButton vehicle={vehicle} />
           </>
         }
       />

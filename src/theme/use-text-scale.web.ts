@@ -1,9 +1,16 @@
-import { useState } from "react";
-
 const USUAL_FONT_SIZE = 16;
 
-/** A browser's text setting shows in the root's font size, and never in `fontScale`. */
+let scale: number | undefined;
+
+/**
+ * A browser's text setting shows in the root's font size, and never in `fontScale`. It is read
+ * once, since each reading makes the browser work out its styles.
+ */
 export function useTextScale(): number {
-  const [fontSize] = useState(() => getComputedStyle(document.documentElement).fontSize);
-  return parseFloat(fontSize) / USUAL_FONT_SIZE;
+  return readScale();
+}
+
+function readScale(): number {
+  scale ??= parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_FONT_SIZE;
+  return scale;
 }

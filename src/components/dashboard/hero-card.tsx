@@ -23,7 +23,8 @@ import { useTextScale } from "@/theme/use-text-scale";
 /** The ring closes over the year before a due date, by a square root so that the last days show. */
 const RING_DAYS = 365;
 const MIN_PROGRESS = 0.02;
-const TEXT_WIDTH = 130;
+/** From this text size on, a title no longer fits beside the ring. */
+const LARGE_TEXT = 1.3;
 
 const UNREMINDED = {
   waiting: "Its reminder is not scheduled yet",
@@ -74,32 +75,40 @@ export function HeroCard({ first, overdue }: { first: Deadline; overdue: number 
   const { tone } = getDeadlineStatus(first, today);
   const color = tone === "neutral" ? "accent" : tone;
   const isLate = overdue > 0;
+  const isStacked = useTextScale() >= LARGE_TEXT;
+  const heading = (
+    <>
+      <AppText variant="eyebrow" color={color}>
+        {isLate ? "Needs attention" : "Next deadline"}
+      </AppText>
+      <AppText variant={isLate ? "banner" : "headline"} numberOfLines={2}>
+        {isLate ? `${formatCount(overdue)} overdue` : first.title}
+      </AppText>
+      {isLate && (
+        <AppText color="ink" numberOfLines={1}>
+          {`${overdue > 1 ? "Oldest: " : ""}${first.title}`}
+        </AppText>
+      )}
+    </>
+  );
+  const reminder = !isLate && <NextReminder deadline={first} />;
   return (
     <Touchable
-      className={mergeClasses(
-        CARD_CLASSES,
-        "flex-row flex-wrap items-center gap-3 rounded-hero px-4 py-3",
-      )}
+      className={mergeClasses(CARD_CLASSES, "gap-0.5 rounded-hero px-4 py-3")}
       onPress={() => goTo.deadline(first.id)}
     >
-      <View className="shrink grow gap-0.5" style={{ flexBasis: TEXT_WIDTH * useTextScale() }}>
-        <AppText variant="eyebrow" color={color}>
-          {isLate ? "Needs attention" : "Next deadline"}
-        </AppText>
-        <AppText variant={isLate ? "banner" : "headline"} numberOfLines={2}>
-          {isLate ? `${formatCount(overdue)} overdue` : first.title}
-        </AppText>
-        {isLate && (
-          <AppText color="ink" numberOfLines={1}>
-            {`${overdue > 1 ? "Oldest: " : ""}${first.title}`}
+      {isStacked && heading}
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 gap-0.5">
+          {!isStacked && heading}
+          <AppText>
+            {formatDay(first.dueDate)} · <PlateText>{vehicle?.plate ?? ""}</PlateText>
           </AppText>
-        )}
-        <AppText>
-          {formatDay(first.dueDate)} · <PlateText>{vehicle?.plate ?? ""}</PlateText>
-        </AppText>
-        {!isLate && <NextReminder deadline={first} />}
+          {!isStacked && reminder}
+        </View>
+        <Countdown days={daysBetween(today, first.dueDate)} color={color} />
       </View>
-      <Countdown days={daysBetween(today, first.dueDate)} color={color} />
+      {isStacked && reminder}
     </Touchable>
   );
 }

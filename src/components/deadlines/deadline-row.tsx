@@ -26,11 +26,15 @@ import { memoizeByRef } from "@/lib/collections";
 import { formatAmount } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
 import { selectHousehold } from "@/store/state";
+import { useTextScale } from "@/theme/use-text-scale";
 
 import { DEADLINE_HUES, DEADLINE_ICONS } from "./deadline-icons";
 
 /** Nothing is due on a vehicle that is sold. */
 const LEFT_OPEN = { tone: "neutral", label: "Not completed" } as const;
+
+/** With less room than this for the plate and name, the amount goes under them. */
+const VEHICLE_WIDTH = 110;
 
 const getIdsWithFiles = memoizeByRef(
   (attachments: readonly Attachment[]) => new Set(attachments.map(({ deadlineId }) => deadlineId)),
@@ -83,6 +87,7 @@ const DeadlineRow = memo(function DeadlineRow({
   const vehicle = useRecord("vehicles", deadline.vehicleId);
   const today = useStoreState((state) => state.today);
   const currency = useCurrency();
+  const textScale = useTextScale();
   // The row can re-render after its vehicle is deleted, before the list drops it.
   if (!vehicle) return null;
   const { id, type, title, amount, dueDate } = deadline;
@@ -102,7 +107,13 @@ const DeadlineRow = memo(function DeadlineRow({
       onPress={() => goTo.deadline(id)}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <AppText variant="caption" color="ink-soft" numberOfLines={1} className="min-w-32 flex-1">
+        <AppText
+          variant="caption"
+          color="ink-soft"
+          numberOfLines={1}
+          className="shrink grow"
+          style={{ flexBasis: VEHICLE_WIDTH * textScale }}
+        >
           <PlateText>{vehicle.plate}</PlateText> · {isSold && "Sold · "}
           {getVehicleName(vehicle)}
         </AppText>

@@ -50,11 +50,14 @@ export function StatusTiles({ vehicleId, open }: StatusTilesProps): ReactElement
         return (
           <Touchable
             key={type}
-            className={mergeClasses(CARD_CLASSES, "grow gap-2 p-2.5")}
+            className={mergeClasses(
+              CARD_CLASSES,
+              "grow flex-row flex-wrap content-start items-center gap-x-3 gap-y-2 p-2.5",
+            )}
             onPress={() => (next ? goTo.deadline(next.id) : goTo.newDeadline(vehicleId, type))}
           >
             <IconTile icon={DEADLINE_ICONS[type]} hue={DEADLINE_HUES[type]} />
-            <View className="gap-0.5">
+            <View className="min-w-20 gap-0.5">
               <AppText variant="caption" color="ink-soft">
                 {DEADLINE_TYPE_LABELS[type]}
               </AppText>

@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
 
 import { mergeClasses } from "@/theme/merge-classes";
+import { TYPE_SCALE } from "@/theme/tokens";
+import { useTextScale } from "@/theme/use-text-scale";
 
 import { TEXT_COLORS, type TextColor } from "./tone";
 
@@ -33,6 +35,18 @@ interface AppTextProps extends TextProps, VariantProps<typeof textClasses> {
 export function AppText({ variant, color, className, ...props }: AppTextProps): ReactElement {
   const classes = mergeClasses(textClasses({ variant }), color && TEXT_COLORS[color], className);
   return <Text className={classes} {...props} />;
+}
+
+const MAX_HEADER_SCALE = 1.4;
+
+/** Shares one line with buttons, so like the systems' own bars it grows only so far. */
+export function HeaderText(
+  props: AppTextProps & { variant: "headline" | "title" | "control" },
+): ReactElement {
+  const scale = Math.min(useTextScale(), MAX_HEADER_SCALE);
+  const [size, lineHeight] = TYPE_SCALE[props.variant];
+  const style = { fontSize: size * scale, lineHeight: lineHeight * scale };
+  return <AppText {...props} allowFontScaling={false} style={style} />;
 }
 
 /** A run of a licence plate inside other text. */

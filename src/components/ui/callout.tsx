@@ -38,32 +38,42 @@ export function Callout({
 }: CalloutProps): ReactElement {
   const { color, tint } = TONES[tone];
   useAnnouncement(isAlert ? title : undefined);
+  const isOutline = variant === "outline";
   return (
     <View
       className={mergeClasses(
-        "flex-row gap-3 rounded-card px-4 pt-3",
+        "rounded-card px-4 pt-3",
         actions.length === 0 && "pb-3",
-        variant === "tinted" ? tint : OUTLINE_CLASSES,
+        isOutline ? OUTLINE_CLASSES : tint,
       )}
     >
-      <Icon icon={icon} color={color} />
-      <View className="flex-1">
-        <View className="flex-row items-start">
-          <AppText variant="control" role={isAlert ? "alert" : undefined} className="flex-1">
+      <View className="flex-row items-start gap-3">
+        <Icon icon={icon} color={color} />
+        <View className="flex-1">
+          <AppText variant="control" role={isAlert ? "alert" : undefined}>
             {title}
           </AppText>
-          {accessory && <View className="-my-3 -mr-3">{accessory}</View>}
+          {detail && <AppText>{detail}</AppText>}
         </View>
-        {detail && <AppText>{detail}</AppText>}
-        <View className="flex-row flex-wrap gap-x-6">
-          {actions.map(({ label, onPress }) => (
-            <Touchable key={label} className="max-w-full justify-center" onPress={onPress}>
-              <AppText variant="control" color={tone === "neutral" ? "accent" : color}>
-                {label}
-              </AppText>
-            </Touchable>
-          ))}
-        </View>
+        {accessory && <View className="-m-3">{accessory}</View>}
+      </View>
+      {/* Three actions need the whole width to stay on one line of a small phone. */}
+      <View
+        className={mergeClasses(
+          "flex-row flex-wrap",
+          actions.length < 3 ? "gap-x-6 pl-8" : "gap-x-4",
+        )}
+      >
+        {actions.map(({ label, onPress }) => (
+          <Touchable key={label} className="max-w-full justify-center" onPress={onPress}>
+            <AppText
+              variant={isOutline ? "tag" : "control"}
+              color={tone === "neutral" ? "accent" : color}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
       </View>
     </View>
   );

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { mergeClasses } from "@/theme/merge-classes";
 
-import { AppText } from "./app-text";
+import { HeaderText } from "./app-text";
 import { Icon } from "./icon";
 import { Touchable } from "./touchable";
 
@@ -27,9 +27,9 @@ export function FilterPill({ purpose, value, isActive, onPress }: FilterPillProp
       )}
     >
       <View className={mergeClasses("h-2 w-2 rounded-full", isActive ? "bg-accent" : "bg-ink")} />
-      <AppText variant="control" className="flex-1">
+      <HeaderText variant="control" className="flex-1">
         {value}
-      </AppText>
+      </HeaderText>
       <Icon icon={ChevronDown} size={18} />
     </Touchable>
   );

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { mergeClasses } from "@/theme/merge-classes";
 
-import { AppText } from "./app-text";
+import { AppText, HeaderText } from "./app-text";
 import { Button } from "./button";
 
 interface ScreenProps {
@@ -45,14 +45,14 @@ export function ScreenTitle({ title, caption, onBack }: ScreenTitleProps): React
     <>
       {onBack && <Button label="Back" icon={ChevronLeft} shape="round" onPress={onBack} />}
       <View className="min-h-11 flex-1 justify-center">
-        <AppText
+        <HeaderText
           variant={onBack ? "title" : "headline"}
           role="heading"
           aria-level={1}
           numberOfLines={2}
         >
           {title}
-        </AppText>
+        </HeaderText>
         {caption && (
           <AppText variant="caption" numberOfLines={1}>
             {caption}

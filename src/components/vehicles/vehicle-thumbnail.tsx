@@ -18,6 +18,10 @@ export function VehicleThumbnail({ vehicle }: { vehicle: Vehicle }): ReactElemen
       className="h-16 w-16 rounded-hero"
     />
   ) : (
-    <IconTile icon={VEHICLE_ICONS[vehicle.kind]} isLarge />
+    <IconTile
+      icon={VEHICLE_ICONS[vehicle.kind]}
+      tone={vehicle.soldOn ? "neutral" : "accent"}
+      isLarge
+    />
   );
 }
