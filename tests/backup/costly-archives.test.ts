@@ -19,7 +19,10 @@ const plainText = Buffer.from(plain["manifest.json"]).toString();
 
 /** The plain archive, with a field of its manifest replaced by raw JSON. */
 const withField = (name: string, json: string) =>
-  zipSync({ ...plain, "manifest.json": strToU8(plainText.replace(/}\s*$/, `,"${name}":${json}}`)) });
+  zipSync({
+    ...plain,
+    "manifest.json": strToU8(plainText.replace(/}\s*$/, `,"${name}":${json}}`)),
+  });
 
 const listOf = (item: string, count: number) => `[${`${item},`.repeat(count)}${item}]`;
 const nested = (depth: number) => "[".repeat(depth) + "]".repeat(depth);

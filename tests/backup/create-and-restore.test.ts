@@ -21,7 +21,6 @@ async function phoneWith(plate: string, pdf?: Buffer) {
 }
 
 const archiveOf = async (plate: string) => backUp(await phoneWith(plate));
-const plates = (store) => household(store).vehicles.map(({ plate }) => plate);
 
 /** Cancels once a tenth is done, on a clock that makes every step slow. */
 function cancellingJob({ device }) {

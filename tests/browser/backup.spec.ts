@@ -105,3 +105,12 @@ test("two tabs write one backup for one change", async ({ page, context }) => {
   await Promise.all([page, other].map(expectUpToDate));
   expect(await soundsInFolder(page)).toEqual(["bell"]);
 });
+
+test("a tap outside “Did you keep the backup?” is no answer", async ({ page }) => {
+  await press(page, "Create backup");
+  await button(page, "Yes, it is saved").click({ trial: true });
+  await page.mouse.click(3, 3);
+  await page.keyboard.press("Escape");
+  await press(page, "Yes, it is saved");
+  await expect(text(page, "Backup saved")).toBeVisible();
+});

@@ -76,7 +76,7 @@ test("a restore compares, names damaged files, asks for permission and can be un
   await pickBackup("damaged-file.zip");
   expect(screen.getByLabelText("Deadlines: 3 in the backup, 10 now")).toBeOnTheScreen();
   expect(visibleText()).toMatch(
-    /Created 2 Jan 2027, 11:00.*newer changes.*will go \| GF482KL, EX40917/,
+    /Created 2 Jan 2027, 11:00.*will go \| GF482KL, EX40917.*newer changes/,
   );
   await press("Replace my data");
   expect(visibleText()).toContain("scan.pdf (Insurance · AB123CD) is damaged.");

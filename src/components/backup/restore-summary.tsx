@@ -21,14 +21,13 @@ const COUNTS: [label: string, count: (household: Household) => number][] = [
 ];
 
 function Comparison({ backup, present }: { backup: Household; present: Household }): ReactElement {
-  const figureClasses = "min-w-[22%] text-right";
   return (
     <View className="gap-2 rounded-card bg-raised p-3">
       <View aria-hidden className="flex-row justify-end">
-        <AppText variant="caption" className={figureClasses}>
+        <AppText variant="caption" className="min-w-[22%] pl-2 text-right">
           Backup
         </AppText>
-        <AppText variant="caption" className={figureClasses}>
+        <AppText variant="caption" className="min-w-[22%] pl-2 text-right">
           Now
         </AppText>
       </View>
@@ -38,29 +37,65 @@ function Comparison({ backup, present }: { backup: Household; present: Household
           accessible
           role="group"
           aria-label={`${label}: ${count(backup)} in the backup, ${count(present)} now`}
-          className="flex-row"
+          className="flex-row flex-wrap justify-end"
         >
-          <AppText className="flex-1">{label}</AppText>
-          <AppText variant="control" className={figureClasses}>
-            {formatCount(count(backup))}
-          </AppText>
-          <AppText className={figureClasses}>{formatCount(count(present))}</AppText>
+          <AppText className="grow">{label}</AppText>
+          <View className="min-w-[44%] flex-row">
+            <AppText variant="control" className="grow basis-0 text-right">
+              {formatCount(count(backup))}
+            </AppText>
+            <AppText className="grow basis-0 text-right">{formatCount(count(present))}</AppText>
+          </View>
         </View>
       ))}
     </View>
   );
 }
 
-export function RestoreSummary({ preview }: { preview: RestorePreview }): ReactElement {
-  const { manifest, present, hasNewerChanges, isFromNewerApp } = preview;
+/** What the owner would give up, the gravest first. */
+function Losses({ manifest, present, hasNewerChanges }: RestorePreview): ReactElement | null {
   const zone = useStoreState((state) => state.zone);
-  const { vehicles } = present?.household ?? EMPTY_HOUSEHOLD;
+  if (!present) return null;
   const inBackup = new Set(manifest.household.vehicles.map(({ plate }) => plate));
-  const going = vehicles.map(({ plate }) => plate).filter((plate) => !inBackup.has(plate));
+  const going = present.household.vehicles.filter(({ plate }) => !inBackup.has(plate));
+  const changedAt = formatInstant(present.changedAt, zone);
+  return (
+    <>
+      {going.length > 0 && (
+        <Callout
+          tone="danger"
+          title="These vehicles are not in the backup and will go"
+          detail={going.map(({ plate }) => plate).join(", ")}
+        />
+      )}
+      {hasNewerChanges === true && (
+        <Callout
+          tone="warning"
+          title="This device has newer changes"
+          detail={`The last was on ${changedAt}.`}
+        />
+      )}
+      {hasNewerChanges === "unknown" && (
+        <Callout
+          tone="warning"
+          title="This device may have newer changes"
+          detail={`The backup is dated in the future, so a clock was wrong. The last change here was on ${changedAt}.`}
+        />
+      )}
+    </>
+  );
+}
+
+export function RestoreSummary({ preview }: { preview: RestorePreview }): ReactElement {
+  const { manifest, isFromNewerApp } = preview;
+  const zone = useStoreState((state) => state.zone);
+  const present = preview.present?.household ?? EMPTY_HOUSEHOLD;
+  const replaces = present.vehicles.length > 0;
   return (
     <>
       <AppText>{`Created ${formatInstant(manifest.createdAt, zone)}.`}</AppText>
-      <Comparison backup={manifest.household} present={present?.household ?? EMPTY_HOUSEHOLD} />
+      <Comparison backup={manifest.household} present={present} />
+      {replaces && <Losses {...preview} />}
       {manifest.leftOut.length > 0 && (
         <LeftOutFiles count={manifest.leftOut.length} labels={manifest.leftOut} />
       )}
@@ -71,34 +106,11 @@ export function RestoreSummary({ preview }: { preview: RestorePreview }): ReactE
           detail="Some details may be left out. To keep them all, update the app first."
         />
       )}
-      {present && vehicles.length > 0 && (
-        <>
-          {hasNewerChanges === "unknown" && (
-            <Callout
-              tone="warning"
-              title="This device may have newer changes"
-              detail={`The backup is dated in the future, so a clock was wrong. The last change here was on ${formatInstant(present.changedAt, zone)}.`}
-            />
-          )}
-          {hasNewerChanges === true && (
-            <Callout
-              tone="warning"
-              title="This device has newer changes"
-              detail={`The last was on ${formatInstant(present.changedAt, zone)}.`}
-            />
-          )}
-          {going.length > 0 && (
-            <Callout
-              tone="danger"
-              title="These vehicles are not in the backup and will go"
-              detail={going.join(", ")}
-            />
-          )}
-          <AppText>
-            Everything here is replaced, and nothing is merged. It is kept under Earlier data in
-            Settings, where you can bring it back.
-          </AppText>
-        </>
+      {replaces && (
+        <AppText>
+          Everything here is replaced, and nothing is merged. It is kept under Earlier data in
+          Settings, where you can bring it back.
+        </AppText>
       )}
     </>
   );
