@@ -26,7 +26,7 @@ interface Candidate {
   isLaterFollowUp: boolean;
 }
 
-export interface PlannedReminder extends Omit<Candidate, "minute"> {
+export interface PlannedReminder extends Candidate {
   fireAt: number;
 }
 
@@ -132,7 +132,7 @@ export function planReminders(
   const toInstant = createInstantResolver(moment.zone);
   const { candidates, total } = gather(schedules, moment, limit);
   const sorted = candidates
-    .map(({ minute, ...reminder }) => ({ ...reminder, fireAt: toInstant(minute) }))
+    .map((candidate) => ({ ...candidate, fireAt: toInstant(candidate.minute) }))
     .sort(
       (left, right) =>
         byTimeAndUrgency(left, right) || compareStrings(left.schedule.id, right.schedule.id),

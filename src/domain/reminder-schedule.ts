@@ -80,7 +80,8 @@ function scheduleOpen(household: Household, deadline: Deadline): ReminderSchedul
   const odometerOffset = getOdometerOffset(household, deadline);
   if (snoozeOffset !== null) addOffset(timing, snoozeOffset);
   if (odometerOffset !== null) addOffset(timing, odometerOffset);
-  return { id, deadline, snoozeOffset, odometerOffset, ...timing };
+  const { time, offsets, hasFollowUps } = timing;
+  return { id, deadline, dueDate, time, offsets, hasFollowUps, snoozeOffset, odometerOffset };
 }
 
 function scheduleNextDate({ settings }: Household, deadline: Deadline): ReminderSchedule {
