@@ -16,7 +16,7 @@ import { formatTime } from "@/lib/format";
 import { SOUND_LABELS } from "@/registry/sounds";
 import { selectIsSilenced } from "@/store/reminder-status";
 
-import type { DeadlineFormState } from "./deadline-inputs";
+import { setFields, type DeadlineFormState } from "./use-repeat-rule";
 
 /** "13 Feb, 8 Mar 2027", with each year said once. */
 function formatDays(days: readonly Day[]): string {
@@ -63,7 +63,6 @@ export function ReminderInputs({ form }: { form: DeadlineFormState }): ReactElem
     ? "They will not show until you allow them."
     : `Sound: ${SOUND_LABELS[sound]}.`;
   const willCome = days !== null && !isSilenced;
-  const asEdit = { shouldDirty: true };
   return (
     <Card className="py-3">
       <Disclosure
@@ -77,14 +76,10 @@ export function ReminderInputs({ form }: { form: DeadlineFormState }): ReactElem
           time={time}
           sound={sound}
           onOffsets={(change) =>
-            form.setValue(
-              "reminderOffsetsDays",
-              change(form.getValues("reminderOffsetsDays")),
-              asEdit,
-            )
+            setFields(form, { reminderOffsetsDays: change(form.getValues("reminderOffsetsDays")) })
           }
-          onTime={(value) => form.setValue("reminderTime", value, asEdit)}
-          onSound={(value) => form.setValue("reminderSound", value, asEdit)}
+          onTime={(reminderTime) => setFields(form, { reminderTime })}
+          onSound={(reminderSound) => setFields(form, { reminderSound })}
         />
       </Disclosure>
     </Card>
