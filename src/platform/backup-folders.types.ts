@@ -2,7 +2,7 @@ import type { SerialQueue } from "@/lib/serial-queue";
 
 import type { OutgoingFile } from "./sharing.types";
 
-export interface FolderFile {
+interface FolderFile {
   name: string;
   /** Null if its copy never finished, so that only its name is known. */
   address: string | null;

@@ -5,7 +5,7 @@ import type { Device } from "@/platform/platform.types";
 import { CACHE_FOLDERS, withFileUri } from "./file-store";
 import { mapDiskFullError, requireFreeSpace } from "./free-space";
 
-export interface OpenedFile {
+interface OpenedFile {
   source: FileSource;
   /** Gives a task an address from which the whole file can be copied. */
   withUri(task: (uri: string) => Promise<void>): Promise<void>;

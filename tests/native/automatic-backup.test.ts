@@ -4,6 +4,7 @@ import { fullDiskError, isAndroid, phone, saveDisk } from "@tests/stand-ins/nati
 import { FAULTS, injectFault, NO_FAULT } from "@tests/support/faults";
 import { launchOnPhone } from "@tests/support/phone-store";
 import { createRandom } from "@tests/support/random";
+import { pdfBytes } from "@tests/support/samples";
 import { addVehicleWithFiles, household, settle, storedPaths } from "@tests/support/store";
 import { unzip } from "@tests/support/unzip";
 
@@ -165,6 +166,45 @@ if (isAndroid) {
     expect([inFolder().length, await versionsInFolder()]).toEqual([1, [0]]);
   });
 
+  test("on the phone's own storage, it stops before the copy would fill the phone", async () => {
+    const store = await launchOnPhone();
+    await addVehicleWithFiles(store, "AB123CD", Buffer.concat([pdfBytes()], 100_000));
+    const tree = "content://com.android.externalstorage.documents/tree/primary:Backups";
+    phone.folders.add((phone.pickedFolder = tree));
+    phone.beforeWrite = (step) => {
+      if (/^write .*\.zip$/.test(step)) phone.freeBytes = 8 * 2 ** 20 + 50_000;
+    };
+    await store.backups.automatic.chooseFolder();
+    expect(store.state.getState().local.backupFolder.name).toBe("Backups/Vehicle deadline backups");
+    expect([inFolder(tree), failureOf(store).message]).toEqual([
+      [],
+      expect.stringMatching(/^Not enough storage/),
+    ]);
+  });
+
+  test("a failed backup is not tried again at every tick, but after a change", async () => {
+    const store = await startWithFolder();
+    phone.provider.store = (bytes) => bytes.subarray(1);
+    await backUpVersion(store, 1);
+    phone.provider.store = (bytes) => bytes;
+    for (let ticks = 0; ticks < 3; ticks++) await store.backups.tick();
+    expect(statusOf(store)).toBe("stopped");
+    await saveVersion(store, 2);
+    for (let ticks = 0; ticks < 2; ticks++) await store.backups.tick();
+    expect([await versionsInFolder(), statusOf(store)]).toEqual([[2], "current"]);
+  });
+
+  test("turning it off stops a backup that is being built", async () => {
+    const store = await startWithFolder();
+    await saveVersion(store, 1);
+    let turningOff;
+    phone.beforeWrite = () => void (turningOff ??= store.backups.automatic.turnOff());
+    await store.backups.automatic.run();
+    await turningOff;
+    expect([await versionsInFolder(), failureOf(store)]).toEqual([[0], null]);
+    expect(storedPaths(store, "cache/")).toEqual([]);
+  });
+
   test("the backups in an earlier folder are left alone", async () => {
     const store = await startWithFolder();
     phone.folders.add((phone.pickedFolder = "content://provider/tree/other"));
@@ -178,6 +218,22 @@ if (isAndroid) {
     await store.records.removeVehicle(household(store).vehicles[0].id);
     await backUpVersion(store, 1);
     expect([await versionsInFolder(), statusOf(store)]).toEqual([[0], "empty"]);
+  });
+
+  test("a copy that a kill left unconfirmed is not pruned without a good write", async () => {
+    const store = await startWithFolder();
+    await saveVersion(store, 1);
+    phone.provider.store = (bytes) => {
+      phone.beforeWrite = (step) => {
+        if (!step.startsWith("write")) throw new Error("Killed");
+      };
+      return bytes;
+    };
+    await store.backups.automatic.run();
+    const reopened = await launchOnPhone();
+    await reopened.records.removeVehicle(household(reopened).vehicles[0].id);
+    await reopened.backups.automatic.run();
+    expect(await versionsInFolder()).toEqual([0, 1]);
   });
 
   test("a backup that lacks a file says so, and spares the last one that has it", async () => {
