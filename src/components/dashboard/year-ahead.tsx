@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { CARD_CLASSES, SectionTitle } from "@/components/ui/card";
 import { Columns } from "@/components/ui/columns";
+import type { TextColor } from "@/components/ui/tone";
 import { Touchable } from "@/components/ui/touchable";
 import { formatMonth, formatTotal, getTotal, type Month, type MonthSummary } from "@/domain/totals";
 import { useCurrency } from "@/hooks/use-currency";
@@ -15,6 +16,17 @@ import { useTextScale } from "@/theme/use-text-scale";
 const BAR_WIDTH = 19;
 const TRACK_HEIGHT = 48;
 const HALF_YEAR_WIDTH = 144;
+
+/** Six bars fill the smallest phone at this text size. */
+const MAX_SCALE = 2;
+
+function ChartText({ color, children }: { color: TextColor; children: string }): ReactElement {
+  return (
+    <AppText variant="chart" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_SCALE}>
+      {children}
+    </AppText>
+  );
+}
 
 interface MonthBarProps {
   summary: MonthSummary;
@@ -28,7 +40,7 @@ interface MonthBarProps {
 function MonthBar({ summary, share, isSelected, onPress }: MonthBarProps): ReactElement {
   const { month, count, amount, missing } = summary;
   const currency = useCurrency();
-  const width = BAR_WIDTH * useTextScale();
+  const width = BAR_WIDTH * Math.min(useTextScale(), MAX_SCALE);
   const rise = TRACK_HEIGHT - BAR_WIDTH;
   const isMuted = isSelected === false;
   return (
@@ -39,9 +51,7 @@ function MonthBar({ summary, share, isSelected, onPress }: MonthBarProps): React
       className="min-w-0 flex-1 items-center gap-1"
       onPress={onPress}
     >
-      <AppText variant="chart" color="ink" numberOfLines={1}>
-        {missing < count ? formatCompact(amount) : "\u00a0"}
-      </AppText>
+      <ChartText color="ink">{missing < count ? formatCompact(amount) : "\u00a0"}</ChartText>
       <View className="justify-end rounded-full bg-pressed" style={{ width, height: width + rise }}>
         {count > 0 && (
           <View
@@ -52,16 +62,12 @@ function MonthBar({ summary, share, isSelected, onPress }: MonthBarProps): React
             style={{ height: width + rise * share }}
           >
             <View className="items-center justify-center" style={{ height: width }}>
-              <AppText variant="chart" color={isMuted ? "ink" : "on-brand"}>
-                {formatCompact(count)}
-              </AppText>
+              <ChartText color={isMuted ? "ink" : "on-brand"}>{formatCompact(count)}</ChartText>
             </View>
           </View>
         )}
       </View>
-      <AppText variant="chart" color={isSelected ? "accent" : "ink-faint"} numberOfLines={1}>
-        {formatMonth(month, "MMM")}
-      </AppText>
+      <ChartText color={isSelected ? "accent" : "ink-faint"}>{formatMonth(month, "MMM")}</ChartText>
     </Touchable>
   );
 }
