@@ -38,7 +38,12 @@ const config: ExpoConfig = {
     "./plugins/without-push.ts",
     "./plugins/without-network-in-release.ts",
     "./plugins/without-icloud-backup.ts",
-    "expo-router",
+    // The sitemap screen reads `window.location`, which a release build on a phone lacks.
+    ["expo-router", { sitemap: false }],
+    // Built for iOS 27, an app without the scene life cycle stops at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    // The screens are in English, so they must not be mirrored.
+    ["expo-localization", { supportsRTL: false }],
     [
       "expo-notifications",
       {

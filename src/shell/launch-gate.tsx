@@ -15,7 +15,13 @@ function Screens(): ReactElement {
   const { page } = useThemeColors();
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          // From iOS 26 a swipe anywhere goes back, which would take the drag from a zoomed photo.
+          ...(route.name === "attachment" && { fullScreenGestureEnabled: false }),
+        })}
+      />
     </ThemeProvider>
   );
 }

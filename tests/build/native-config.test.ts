@@ -9,6 +9,13 @@ const read = (path: string) => readFileSync(join(project, path), "utf8");
 const ANDROID = "android/app/src";
 const IOS = "ios/VehicleDeadlineTracker";
 
+const expo = (...command: string[]) =>
+  execFileSync(process.execPath, [resolve("node_modules/expo/bin/cli"), ...command], {
+    cwd: project,
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    stdio: "pipe",
+  }).toString();
+
 beforeAll(() => {
   for (const path of [
     "package.json",
@@ -21,17 +28,7 @@ beforeAll(() => {
     cpSync(path, join(project, path), { recursive: true });
   }
   symlinkSync(resolve("node_modules"), join(project, "node_modules"), "junction");
-  const prebuild = [
-    "prebuild",
-    "--no-install",
-    "--template",
-    resolve("node_modules/expo/template.tgz"),
-  ];
-  execFileSync(process.execPath, [resolve("node_modules/expo/bin/cli"), ...prebuild], {
-    cwd: project,
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-    stdio: "pipe",
-  });
+  expo("prebuild", "--no-install", "--template", resolve("node_modules/expo/template.tgz"));
 });
 
 afterAll(() => rmSync(project, { recursive: true }));
@@ -61,7 +58,7 @@ test("an Android release has no internet, microphone or overlay permission, and 
 test("the systems' cloud backups are off", () => {
   expect(read(`${ANDROID}/main/AndroidManifest.xml`)).toContain('android:allowBackup="false"');
   expect(read(`${IOS}/AppDelegate.swift`)).toMatch(
-    /didFinishLaunching.*\.documentDirectory.*isExcludedFromBackup = true.*startReactNative/s,
+    /didFinishLaunching.*\.documentDirectory.*isExcludedFromBackup = true.*return super\.application\(application, didFinishLaunching/s,
   );
 });
 
@@ -76,4 +73,26 @@ test("both systems get the sounds, and Android its notification icon", () => {
   expect(readdirSync(join(project, ANDROID, "main/res/raw"))).toEqual(sounds);
   expect(readdirSync(join(project, IOS))).toEqual(sounds);
   expect(read(`${ANDROID}/main/AndroidManifest.xml`)).toContain("@drawable/notification_icon");
+});
+
+test("iOS adopts the scene life cycle, and leaves the start of React Native to the scene", () => {
+  expect(read(`${IOS}/Info.plist`)).toMatch(/UISceneDelegateClassName.*?EXExpoAppSceneDelegate/s);
+  expect(read(`${IOS}/AppDelegate.swift`)).toContain("ExpoReactNativeFactoryProvider");
+  expect(read(`${IOS}/AppDelegate.swift`)).not.toContain("startReactNative");
+});
+
+test("neither system mirrors the screens", () => {
+  expect(read(`${IOS}/Info.plist`)).toMatch(/ExpoLocalization_supportsRTL<\/key>\s*<false/);
+  expect(read(`${ANDROID}/main/res/values/strings.xml`)).toMatch(/supportsRTL"[^>]*>false</);
+});
+
+test("the router gets no sitemap route", () => {
+  expect(JSON.parse(expo("config", "--type", "public", "--json")).extra.router.sitemap).toBe(false);
+});
+
+test("Reanimated's build keeps finished animations, through a flag that it still knows", () => {
+  const flag = "FORCE_REACT_RENDER_FOR_SETTLED_ANIMATIONS";
+  const defaults = read("node_modules/react-native-reanimated/src/featureFlags/staticFlags.json");
+  expect(JSON.parse(defaults)).toHaveProperty(flag);
+  expect(JSON.parse(read("package.json")).reanimated.staticFeatureFlags[flag]).toBe(false);
 });
