@@ -26,3 +26,11 @@ export function getMimeType(path: string): string {
     ? FILE_TYPES[extension as FileExtension].mimeType
     : "application/octet-stream";
 }
+
+/** The identifier of PKCS #7 signed data, which follows the length at the start of a .p7m file. */
+const SIGNED_DATA = "\x06\x09\x2a\x86\x48\x86\xf7\x0d\x01\x07\x02";
+
+/** Whether a PDF lies inside a signature's envelope, which may cut it into pieces. */
+export function isSignedEnvelope(start: Uint8Array): boolean {
+  return start[0] === 0x30 && String.fromCharCode(...start.subarray(0, 20)).includes(SIGNED_DATA);
+}

@@ -1,31 +1,61 @@
 import type { AttachedFile } from "@/domain/documents";
-import { getFileExtension, getMimeType } from "@/domain/file-type";
+import { detectFileExtension, isSignedEnvelope, SIGNATURE_BYTES } from "@/domain/file-type";
+import { getShareName } from "@/domain/share-name";
+import { UserFacingError } from "@/lib/errors";
 import type { Device } from "@/platform/platform.types";
-import { CACHE_FOLDERS, withFileUri } from "@/storage/file-store";
+import { FILE_TYPES } from "@/registry/file-types";
+import { CACHE_FOLDERS, withFileUri, withSink, withSource } from "@/storage/file-store";
 import { mapDiskFullError } from "@/storage/free-space";
 
-/** Short enough for any file system, at four bytes a character. */
-const LONGEST_STEM = 60;
+import { stripMetadata } from "./photos/strip-metadata";
 
-/** The receiver sees the name on disk, so the file is copied under the name that it should have. */
-export async function shareCopy(
+const SIGNED_MIME_TYPE = "application/pkcs7-mime";
+
+/** The receiver sees the name on disk, so a copy is written under the name that it should have. */
+async function share(
   { disk, sharing }: Device,
-  from: string,
   name: string,
   mimeType: string,
+  writeCopy: (path: string) => Promise<void>,
 ): Promise<void> {
   const path = `${CACHE_FOLDERS.outgoing}/${name}`;
-  await mapDiskFullError(disk, () => disk.cache.copyIn(from, path));
+  await mapDiskFullError(disk, () => writeCopy(path));
   await withFileUri(disk.cache, path, (uri) => sharing.share({ uri, name, mimeType }));
 }
 
+export function shareCopy(
+  device: Device,
+  uri: string,
+  name: string,
+  mimeType: string,
+): Promise<void> {
+  return share(device, name, mimeType, (path) => device.disk.cache.copyIn(uri, path));
+}
+
+/** A photo leaves without the place where it was taken, or not at all. The stored file stays as it is. */
 export function shareAttachment(
   device: Device,
-  { fileName, filePath }: AttachedFile,
+  { fileName, filePath }: Pick<AttachedFile, "fileName" | "filePath">,
 ): Promise<void> {
-  const safeName = fileName.replace(/\.\w{2,4}$/, "").replace(/[^\p{L}\p{M}\p{N} ()_-]+/gu, "_");
-  const stem = [...safeName].slice(0, LONGEST_STEM).join("").trim() || "attachment";
-  return withFileUri(device.disk.documents, filePath, (uri) =>
-    shareCopy(device, uri, `${stem}.${getFileExtension(filePath)}`, getMimeType(filePath)),
-  );
+  const { documents, cache } = device.disk;
+  const read = (length?: number): Promise<Uint8Array> =>
+    withSource(documents, filePath, (source) => source.read(0, length ?? source.size));
+
+  return withFileUri(documents, filePath, async (uri) => {
+    const start = await read(SIGNATURE_BYTES);
+    const extension = detectFileExtension(start);
+    if (!extension) throw new UserFacingError("The file is damaged. Restore it from a backup.");
+    if (isSignedEnvelope(start)) {
+      return shareCopy(device, uri, getShareName(fileName, "p7m"), SIGNED_MIME_TYPE);
+    }
+    const name = getShareName(fileName, extension);
+    const { kind, mimeType } = FILE_TYPES[extension];
+    if (kind === "pdf") return shareCopy(device, uri, name, mimeType);
+    const parts = stripMetadata(await read());
+    return share(device, name, mimeType, (path) =>
+      withSink(cache, path, async (sink) => {
+        for (const part of parts) await sink.write(part);
+      }),
+    );
+  });
 }

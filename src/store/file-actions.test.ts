@@ -1,8 +1,8 @@
 import { createHash } from "node:crypto";
 import { crc32 } from "node:zlib";
 
-import { shareAttachment } from "@/services/share-file";
-import { jpegBytes, pdfBytes } from "@tests/support/samples";
+import { readFixture } from "@tests/support/fixture-files";
+import { jpegBytes, pdfBytes, sampleVehicle } from "@tests/support/samples";
 import { importBytes, launchStore, storedPaths } from "@tests/support/store";
 
 const LIMIT = 20_971_520;
@@ -71,15 +71,23 @@ test("a PDF is no vehicle photo", async () => {
   expect(errors).toEqual(["“a.pdf” was not added. It is not a JPEG, PNG or HEIC image."]);
 });
 
-test("a shared attachment's name cannot be a path, and has its real extension", async () => {
+test.each([
+  ["../../Prüfung 50%?", pdfBytes(), "_.._Prüfung 50%_.pdf", "application/pdf"],
+  ["policy.pdf.p7m", readFixture("policy.pdf.p7m"), "policy.pdf.p7m", "application/pkcs7-mime"],
+])("%s is shared whole, under a name that is no path", async (picked, bytes, name, mimeType) => {
   const store = await launchStore();
-  const { file, fileName } = await importBytes(store, "../../Prüfung 50%?.exe", pdfBytes());
-  await shareAttachment(store.device, { fileName, filePath: file.path });
-  expect(store.device.shared).toEqual([
-    {
-      uri: "cache/outgoing/_Prüfung 50_.pdf",
-      name: "_Prüfung 50_.pdf",
-      mimeType: "application/pdf",
-    },
-  ]);
+  const { file, fileName } = await importBytes(store, picked, bytes);
+  await store.files.shareFile({ fileName, filePath: file.path });
+  const uri = `cache/outgoing/${name}`;
+  expect(store.device.shared).toEqual([{ uri, name, mimeType }]);
+  expect(store.device.disk.contents.get(uri)).toEqual(bytes);
+});
+
+test("a document for a vehicle that is gone is refused, and its file deleted", async () => {
+  const store = await launchStore();
+  const imported = await importBytes(store, "registration.pdf", pdfBytes());
+  await expect(store.files.addDocuments(sampleVehicle().id, [imported])).rejects.toThrow(
+    "no vehicle",
+  );
+  expect(storedPaths(store, "documents/data")).toEqual([]);
 });

@@ -1,0 +1,3 @@
+import { readFileSync } from "node:fs";
+
+export const readFixture = (name: string) => readFileSync(`tests/fixtures/files/${name}`);
