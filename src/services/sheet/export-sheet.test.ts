@@ -6,10 +6,12 @@ import { sampleVehicle } from "@tests/support/samples";
 
 import { exportSheet } from "./export-sheet";
 
-async function sheetOf(vehicle, deadlines) {
+async function sheetOf(vehicle, deadlines, currency = null) {
   const device = createMemoryDevice();
   device.disk.contents.set("documents/photo.jpg", Buffer.from("photo"));
-  const result = await exportSheet(device, householdWith([vehicle], deadlines), vehicle, TODAY);
+  const household = householdWith([vehicle], deadlines);
+  const settings = { ...household.settings, currency };
+  const result = await exportSheet(device, { ...household, settings }, vehicle, TODAY);
   return { ...result, page: device.disk.contents.get(device.shared[0].uri).toString() };
 }
 
@@ -41,4 +43,34 @@ test("a missing photo is reported and does not stop the sheet", async () => {
     isPhotoLeftOut: true,
     page: expect.stringContaining("Fiat Panda"),
   });
+});
+
+test("a row has its type, its distances in the vehicle's unit and its amount in the currency", async () => {
+  const panda = sampleVehicle({ distanceUnit: "mi" });
+  const service = { title: "Oil", mileageThresholdKm: 96_561, completedKm: 94_951, amount: 180 };
+  const { page } = await sheetOf(
+    panda,
+    [
+      dueIn(panda, "maintenance", -2, { ...service, completedAt: TODAY }),
+      dueIn(panda, "tyres", 3, service),
+    ],
+    "GBP",
+  );
+  expect([...page.matchAll(/<td.*?>(.*?)<\/td>/gs)].map(([, cell]) => cell.trim())).toEqual([
+    ...["Oil", "Tyres", "9 Jan 2027", "3 days left", "60,000 mi", "£180.00"],
+    ...["Oil", "Maintenance", "4 Jan 2027", "6 Jan 2027", "60,000 mi", "59,000 mi", "£180.00"],
+  ]);
+});
+
+test("every part that can start a page names the plate", async () => {
+  const panda = sampleVehicle();
+  const open = Array.from({ length: 25 }, (_, days) => dueIn(panda, "custom", days));
+  const { page } = await sheetOf(panda, [
+    ...open,
+    dueIn(panda, "tyres", 0, { completedAt: TODAY }),
+  ]);
+  const blocks = page.split('class="block"').slice(1);
+  expect(
+    blocks.map((block) => [block.split("<tr>").length - 1, block.includes("AB123CD")]),
+  ).toEqual([11, 11, 6, 2, 0].map((rows) => [rows, true]));
 });

@@ -1,4 +1,5 @@
 import type { Day } from "@/domain/calendar";
+import { getFileExtension } from "@/domain/file-type";
 import type { Household, Vehicle } from "@/format/current";
 import { logError } from "@/lib/errors";
 import type { Device } from "@/platform/platform.types";
@@ -12,8 +13,12 @@ import { getSheetTitle, renderSheetHtml, SHEET_MARGIN_POINTS } from "./sheet-htm
 const PHOTO_WIDTH = 720;
 
 async function inlinePhoto({ disk, printer }: Device, path: string): Promise<string | null> {
+  // As a JPEG, whatever is transparent would turn black.
+  const format = getFileExtension(path) === "png" ? "png" : "jpeg";
   try {
-    return await withFileUri(disk.documents, path, (uri) => printer.inlineImage(uri, PHOTO_WIDTH));
+    return await withFileUri(disk.documents, path, (uri) =>
+      printer.inlineImage(uri, PHOTO_WIDTH, format),
+    );
   } catch (error) {
     logError("Scaling the photo", error);
     return null;

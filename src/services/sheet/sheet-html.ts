@@ -1,13 +1,16 @@
 import { getDeadlineStatus, selectCompletedDeadlines, selectOpenDeadlines } from "@/domain/agenda";
 import { formatDay, type Day } from "@/domain/calendar";
+import { formatDistance } from "@/domain/distance";
 import { getVehicleDetails, getVehicleName } from "@/domain/household";
 import type { Deadline, Household, Vehicle } from "@/format/current";
 import { formatAmount, formatCount } from "@/lib/format";
 import { html, type Markup } from "@/lib/html";
+import { DEADLINE_TYPE_LABELS } from "@/registry/deadline-types";
 import { DISCLAIMER } from "@/registry/disclaimer";
 
 export const SHEET_MARGIN_POINTS = 42;
 const COMPLETED_SHOWN = 20;
+const ROWS_PER_TABLE = 10;
 
 const STYLE = html`<style>
   @page {
@@ -48,24 +51,26 @@ const STYLE = html`<style>
   }
   table {
     width: 100%;
+    margin-top: 6pt;
     border-collapse: collapse;
     table-layout: fixed;
+    font-size: 9pt;
   }
+  .block,
   tr {
     break-inside: avoid;
   }
   th,
   td {
-    padding: 4pt 8pt 4pt 0;
+    padding: 4pt 6pt 4pt 0;
     border-bottom: 0.5pt solid #c8c8d0;
     text-align: left;
     vertical-align: top;
   }
   th:first-child {
-    width: 42%;
+    width: 23%;
   }
-  th:last-child,
-  td:last-child {
+  .number {
     padding-right: 0;
     text-align: right;
   }
@@ -77,38 +82,93 @@ const STYLE = html`<style>
   }
   footer {
     margin-top: 20pt;
-    break-inside: avoid;
   }
 </style>`;
 
-function table(
-  deadlines: readonly Deadline[],
-  heading: string,
-  cell: (deadline: Deadline) => string,
-): Markup {
+interface Column {
+  heading: string;
+  isNumber?: boolean;
+  getText(deadline: Deadline): string;
+}
+
+function getColumns(
+  { plate, distanceUnit }: Vehicle,
+  currency: string | null,
+  today: Day,
+): { open: Column[]; completed: Column[] } {
+  const distance = (km: number | null): string =>
+    km === null ? "" : formatDistance(km, distanceUnit);
+  const first: Column[] = [
+    { heading: `Deadline of ${plate}`, getText: ({ title }) => title },
+    { heading: "Type", getText: ({ type }) => DEADLINE_TYPE_LABELS[type] },
+    { heading: "Due date", getText: ({ dueDate }) => formatDay(dueDate) },
+  ];
+  const threshold: Column = {
+    heading: "Threshold",
+    isNumber: true,
+    getText: ({ mileageThresholdKm }) => distance(mileageThresholdKm),
+  };
+  const amount: Column = {
+    heading: "Amount",
+    isNumber: true,
+    getText: (deadline) =>
+      deadline.amount === null ? "" : formatAmount(deadline.amount, currency),
+  };
+  return {
+    open: [
+      ...first,
+      { heading: "Status", getText: (deadline) => getDeadlineStatus(deadline, today).label },
+      threshold,
+      amount,
+    ],
+    completed: [
+      ...first,
+      {
+        heading: "Completed",
+        getText: ({ completedAt }) => (completedAt ? formatDay(completedAt) : ""),
+      },
+      threshold,
+      { heading: "Odometer", isNumber: true, getText: ({ completedKm }) => distance(completedKm) },
+      amount,
+    ],
+  };
+}
+
+function renderTable(deadlines: readonly Deadline[], columns: readonly Column[]): Markup {
   if (deadlines.length === 0) return html`<p>None.</p>`;
-  const rows = deadlines.map(
-    (deadline) =>
-      html`<tr>
-        <td>${deadline.title}</td>
-        <td>${formatDay(deadline.dueDate)}</td>
-        <td>${cell(deadline)}</td>
-        <td>${deadline.amount === null ? "" : formatAmount(deadline.amount)}</td>
-      </tr>`,
-  );
+  const classOf = ({ isNumber }: Column): string => (isNumber ? "number" : "text");
+  const renderRow = (deadline: Deadline): Markup =>
+    html`<tr>
+      ${columns.map((column) => html`<td class="${classOf(column)}">${column.getText(deadline)}</td>`)}
+    </tr>`;
   return html`<table>
     <thead>
       <tr>
-        <th>Deadline</th>
-        <th>Due date</th>
-        <th>${heading}</th>
-        <th>Amount</th>
+        ${columns.map((column) => html`<th class="${classOf(column)}">${column.heading}</th>`)}
       </tr>
     </thead>
     <tbody>
-      ${rows}
+      ${deadlines.map(renderRow)}
     </tbody>
   </table>`;
+}
+
+/**
+ * iOS prints no running header, and does not repeat a table's headings. So the rows go in short
+ * tables that no page break splits, and each page starts with a heading that names the plate.
+ */
+function renderSection(
+  title: Markup,
+  deadlines: readonly Deadline[],
+  columns: readonly Column[],
+): Markup[] {
+  const count = Math.max(1, Math.ceil(deadlines.length / ROWS_PER_TABLE));
+  return Array.from({ length: count }, (_, index) => {
+    const rows = deadlines.slice(index * ROWS_PER_TABLE, (index + 1) * ROWS_PER_TABLE);
+    return html`<div class="block">
+      ${index === 0 ? html`<h2>${title}</h2>` : ""}${renderTable(rows, columns)}
+    </div>`;
+  });
 }
 
 export function getSheetTitle(vehicle: Vehicle, today: Day): string {
@@ -117,7 +177,7 @@ export function getSheetTitle(vehicle: Vehicle, today: Day): string {
 
 /** `photo` is a data address, since the page may load nothing. */
 export function renderSheetHtml(
-  { deadlines }: Household,
+  { deadlines, settings }: Household,
   vehicle: Vehicle,
   photo: string | null,
   today: Day,
@@ -125,6 +185,7 @@ export function renderSheetHtml(
   const completed = selectCompletedDeadlines(deadlines).filter(
     ({ vehicleId }) => vehicleId === vehicle.id,
   );
+  const columns = getColumns(vehicle, settings.currency, today);
   const extent =
     completed.length > COMPLETED_SHOWN
       ? `Last ${COMPLETED_SHOWN} of ${formatCount(completed.length)}`
@@ -145,12 +206,12 @@ export function renderSheetHtml(
         <h1>${getVehicleName(vehicle)}</h1>
         ${getVehicleDetails(vehicle).map(([label, value]) => html`<p>${label}: <b>${value}</b></p>`)}
         <section>
-          <h2>Open deadlines</h2>
-          ${table(selectOpenDeadlines(deadlines, vehicle.id), "Status", (deadline) => getDeadlineStatus(deadline, today).label)}
-          <h2>Completed deadlines <small>${extent}</small></h2>
-          ${table(completed.slice(0, COMPLETED_SHOWN), "Completed", ({ completedAt }) => (completedAt ? formatDay(completedAt) : ""))}
+          ${renderSection(html`Open deadlines`, selectOpenDeadlines(deadlines, vehicle.id), columns.open)}
+          ${renderSection(html`Completed deadlines <small>${extent}</small>`, completed.slice(0, COMPLETED_SHOWN), columns.completed)}
         </section>
-        <footer>Generated on ${formatDay(today)}. ${DISCLAIMER}</footer>
+        <footer class="block">
+          Generated on ${formatDay(today)} for ${vehicle.plate}. ${DISCLAIMER}
+        </footer>
       </body>
     </html>`.source;
 }

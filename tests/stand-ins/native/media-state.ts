@@ -6,4 +6,8 @@ export const freshMedia = () => ({
   interruptedPick: null,
   shared: [] as { uri: string; mimeType: string; bytes: Buffer }[],
   printed: [] as object[],
+  isPrinterStuck: false,
+  /** The addresses of which expo-image keeps a copy on disk. */
+  imageDiskCache: [] as string[],
+  cameraOptions: null,
 });

@@ -14,6 +14,7 @@ export const print = {
   /** The "PDF" holds the page's HTML, under a name that means nothing. */
   async printToFileAsync({ html, ...options }) {
     phone.printed.push(options);
+    if (phone.isPrinterStuck) await new Promise(() => {});
     const file = new File(CACHE, "Print", `${phone.printed.length}.pdf`);
     file.create({ intermediates: true });
     file.write(`%PDF-1.4\n${html}`);
@@ -21,18 +22,23 @@ export const print = {
   },
 };
 
+/** The static functions of expo-image's `Image`. */
+export const imageLoader = {
+  async loadAsync(uri: string, { maxWidth = Infinity } = {}) {
+    const base64 = await new File(uri).base64();
+    phone.imageDiskCache.push(uri);
+    return { base64, width: Math.min(maxWidth, 8000) };
+  },
+  clearDiskCache: async () => void (phone.imageDiskCache = []),
+};
+
 export const imageManipulator = {
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
   ImageManipulator: {
-    manipulate: (uri: string) => ({
-      resize: () => ({
-        async renderAsync() {
-          const base64 = await new File(uri).base64();
-          return {
-            saveAsync: async (options) => ({ uri, base64: options.base64 ? base64 : undefined }),
-          };
-        },
-      }),
-    }),
+    manipulate(source) {
+      if (typeof source === "string" || source.width > 4000) throw new Error("OutOfMemoryError");
+      const saveAsync = async ({ base64 }) => ({ base64: base64 ? source.base64 : undefined });
+      return { resize: () => ({ renderAsync: async () => ({ saveAsync }) }) };
+    },
   },
 };

@@ -32,7 +32,8 @@ export const imagePicker = {
     wasCameraRequested = true;
     return { granted: phone.isCameraAllowed };
   },
-  async launchCameraAsync() {
+  async launchCameraAsync(options) {
+    phone.cameraOptions = options;
     if (!phone.isCameraAllowed || (!isAndroid && !wasCameraRequested))
       throw new Error("Missing camera permission");
     return pick((file) => ({ ...asImage(file), fileName: isAndroid ? file.name : null }));
