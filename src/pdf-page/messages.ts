@@ -8,9 +8,12 @@ export interface PageCommand {
 
 export type PdfError = "locked" | "damaged";
 
-/** What the page answers. */
-export type PageReport = "ready" | PdfError;
-
-export function isPdfError(report: unknown): report is PdfError {
-  return report === "locked" || report === "damaged";
+/** What the page sends back. */
+export interface PageReport {
+  ready?: true;
+  error?: PdfError;
+  /** The PDF lies inside a signature's envelope. */
+  signed?: true;
+  /** Where a pinch ended. */
+  zoom?: number;
 }

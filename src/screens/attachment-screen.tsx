@@ -1,16 +1,18 @@
 import FileX from "lucide-react-native/icons/file-x";
 import Share2 from "lucide-react-native/icons/share-2";
+import Signature from "lucide-react-native/icons/signature";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
-import { useState, type ReactElement } from "react";
+import { useReducer, type ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { DeleteDocumentButton } from "@/components/attachments/delete-document-button";
 import { ImageViewer } from "@/components/attachments/image-viewer";
 import { PdfViewer } from "@/components/attachments/pdf-viewer";
-import type { ViewerError } from "@/components/attachments/viewer.types";
+import type { ViewerError, ViewerReport } from "@/components/attachments/viewer.types";
 import { Button } from "@/components/ui/button";
+import { Callout } from "@/components/ui/callout";
 import { runOrAlert } from "@/components/ui/dialog";
 import { EmptyView } from "@/components/ui/empty-view";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
@@ -19,9 +21,10 @@ import type { AttachedFile } from "@/domain/documents";
 import { useFileUri } from "@/hooks/use-file-uri";
 import { useAppStore } from "@/hooks/use-store";
 import { formatBytes } from "@/lib/format";
+import { clampZoom, MAX_ZOOM } from "@/lib/zoom";
 import { goBack } from "@/navigation/routes";
 
-const MAX_ZOOM = 4;
+const ZOOM_STEP = 2;
 
 const ERROR_TEXTS: Record<ViewerError, { title: string; message: string }> = {
   missing: {
@@ -42,18 +45,32 @@ const ERROR_TEXTS: Record<ViewerError, { title: string; message: string }> = {
   },
 };
 
+const mergeReports = (known: ViewerReport, news: ViewerReport): ViewerReport => ({
+  ...known,
+  ...news,
+});
+
 export function AttachmentScreen({ attachment }: { attachment: AttachedFile }): ReactElement {
   const { files } = useAppStore();
   const { bottom } = useSafeAreaInsets();
   const uri = useFileUri(attachment.filePath);
-  const [zoom, setZoom] = useState(1);
-  const [viewerError, setViewerError] = useState<ViewerError>();
+  const [{ zoom = 1, signed, error: viewerError }, report] = useReducer(mergeReports, {});
   const error = uri === null ? "missing" : viewerError;
   const Viewer = attachment.kind === "pdf" ? PdfViewer : ImageViewer;
 
   return (
     <Screen
       isWide
+      pinned={
+        signed && (
+          <Callout
+            tone="warning"
+            icon={Signature}
+            title="A signed file may not show whole"
+            detail="Share it to an app that opens .p7m files."
+          />
+        )
+      }
       header={
         <>
           <ScreenTitle
@@ -80,9 +97,7 @@ export function AttachmentScreen({ attachment }: { attachment: AttachedFile }): 
       ) : (
         <View className="flex-1" style={{ paddingBottom: bottom }}>
           <View className="flex-1">
-            {uri && (
-              <Viewer uri={uri} label={attachment.fileName} zoom={zoom} onError={setViewerError} />
-            )}
+            {uri && <Viewer uri={uri} label={attachment.fileName} zoom={zoom} onReport={report} />}
           </View>
           <View className="flex-row justify-center gap-2.5 p-2.5">
             <Button
@@ -91,7 +106,7 @@ export function AttachmentScreen({ attachment }: { attachment: AttachedFile }): 
               isRepeatable
               shape="round"
               disabled={zoom === 1}
-              onPress={() => setZoom(zoom - 1)}
+              onPress={() => report({ zoom: clampZoom(zoom / ZOOM_STEP) })}
             />
             <Button
               label="Zoom in"
@@ -99,7 +114,7 @@ export function AttachmentScreen({ attachment }: { attachment: AttachedFile }): 
               isRepeatable
               shape="round"
               disabled={zoom === MAX_ZOOM}
-              onPress={() => setZoom(zoom + 1)}
+              onPress={() => report({ zoom: clampZoom(zoom * ZOOM_STEP) })}
             />
           </View>
         </View>

@@ -5,7 +5,7 @@ import { WebView } from "react-native-webview";
 
 import pdfPage from "@assets/generated/pdf-page.html";
 import { logError } from "@/lib/errors";
-import { isPdfError, type PageCommand } from "@/pdf-page/messages";
+import type { PageCommand, PageReport } from "@/pdf-page/messages";
 
 import type { ViewerProps } from "./viewer.types";
 
@@ -13,7 +13,7 @@ import type { ViewerProps } from "./viewer.types";
 const PIECE_LENGTH = 2 ** 20;
 
 /** Android's web view cannot show a PDF, so a bundled page draws it with pdf.js. */
-export function PdfViewer({ uri, label, zoom, onError }: ViewerProps): ReactElement | null {
+export function PdfViewer({ uri, label, zoom, onReport }: ViewerProps): ReactElement | null {
   const [assets, assetError] = useAssets(pdfPage);
   const pageUri = assets?.[0]?.localUri;
   const webView = useRef<WebView>(null);
@@ -24,8 +24,8 @@ export function PdfViewer({ uri, label, zoom, onError }: ViewerProps): ReactElem
     send({ zoom });
   }, [zoom]);
   useEffect(() => {
-    if (assetError) onError("undisplayable");
-  }, [assetError, onError]);
+    if (assetError) onReport({ error: "undisplayable" });
+  }, [assetError, onReport]);
 
   async function sendFile(): Promise<void> {
     const base64 = await new File(uri).base64();
@@ -37,7 +37,7 @@ export function PdfViewer({ uri, label, zoom, onError }: ViewerProps): ReactElem
 
   function fail(cause?: unknown): void {
     logError("Showing a PDF", cause);
-    onError("undisplayable");
+    onReport({ error: "undisplayable" });
   }
 
   if (!pageUri) return null;
@@ -54,8 +54,9 @@ export function PdfViewer({ uri, label, zoom, onError }: ViewerProps): ReactElem
       }
       setSupportMultipleWindows={false}
       onMessage={({ nativeEvent: { data } }) => {
-        if (data === "ready") sendFile().catch(fail);
-        else if (isPdfError(data)) onError(data);
+        const { ready, ...report } = JSON.parse(data) as PageReport;
+        if (ready) sendFile().catch(fail);
+        else onReport(report);
       }}
       onError={({ nativeEvent }) => fail(nativeEvent.description)}
       onRenderProcessGone={() => fail("The web view was closed.")}

@@ -2,12 +2,12 @@ import { Asset } from "expo-asset";
 import { useEffect, useRef, type ReactElement } from "react";
 
 import pdfPage from "@assets/generated/pdf-page.html";
-import { isPdfError, type PageCommand } from "@/pdf-page/messages";
+import type { PageCommand, PageReport } from "@/pdf-page/messages";
 import { fetchBlob } from "@/platform/browser-blob";
 
 import type { ViewerProps } from "./viewer.types";
 
-export function PdfViewer({ uri, label, zoom, onError }: ViewerProps): ReactElement {
+export function PdfViewer({ uri, label, zoom, onReport }: ViewerProps): ReactElement {
   const frame = useRef<HTMLIFrameElement>(null);
   // The sandbox gives the page no origin that could be named here.
   const send = (command: PageCommand): void =>
@@ -17,18 +17,17 @@ export function PdfViewer({ uri, label, zoom, onError }: ViewerProps): ReactElem
     send({ zoom });
   }, [zoom]);
   useEffect(() => {
-    function listen({ source, data }: MessageEvent<unknown>): void {
+    function listen({ source, data }: MessageEvent<PageReport>): void {
       if (source !== frame.current?.contentWindow) return;
-      if (isPdfError(data)) onError(data);
-      if (data === "ready")
-        fetchBlob(uri).then(
-          (blob) => send({ blob, open: true }),
-          () => onError("missing"),
-        );
+      if (!data.ready) return onReport(data);
+      fetchBlob(uri).then(
+        (blob) => send({ blob, open: true }),
+        () => onReport({ error: "missing" }),
+      );
     }
     window.addEventListener("message", listen);
     return () => window.removeEventListener("message", listen);
-  }, [uri, onError]);
+  }, [uri, onReport]);
 
   return (
     <iframe

@@ -1,11 +1,18 @@
 import { Image } from "expo-image";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
+import { getFileExtension } from "@/domain/file-type";
 import { useFileUri } from "@/hooks/use-file-uri";
 import { mergeClasses } from "@/theme/merge-classes";
+
+import { DOUBLE_SIZE, PAPER } from "./image-styles";
+
+// iOS decodes an image to fit inside its box, which is too few pixels for one that covers it.
+const IMAGE_BOX =
+  Platform.OS === "ios" ? [DOUBLE_SIZE, { transform: [{ scale: 0.5 }] }] : StyleSheet.absoluteFill;
 
 interface StoredImageProps {
   path: string;
@@ -33,7 +40,9 @@ export function StoredImage({ path, label, className }: StoredImageProps): React
             accessibilityLabel={label}
             recyclingKey={path}
             cachePolicy="memory"
-            style={StyleSheet.absoluteFill}
+            // Otherwise iOS decodes every thumbnail at the photo's full size.
+            enforceEarlyResizing
+            style={[IMAGE_BOX, getFileExtension(path) === "png" && PAPER]}
             onError={() => setFailedUri(uri)}
           />
         )

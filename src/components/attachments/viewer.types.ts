@@ -1,11 +1,15 @@
-import type { PdfError } from "@/pdf-page/messages";
+import type { PageReport, PdfError } from "@/pdf-page/messages";
 
 export type ViewerError = PdfError | "missing" | "undisplayable";
+
+export interface ViewerReport extends Pick<PageReport, "zoom" | "signed"> {
+  error?: ViewerError;
+}
 
 export interface ViewerProps {
   uri: string;
   label: string;
-  /** 1 fits the file to the screen. */
   zoom: number;
-  onError(error: ViewerError): void;
+  /** Tells of a pinch, a signed file or a failure. */
+  onReport(report: ViewerReport): void;
 }
