@@ -1,6 +1,7 @@
 import type { Attachment, Deadline, Household, VehicleDocument } from "@/format/current";
-import { compareStrings, groupByKey, memoizeByRef } from "@/lib/collections";
+import { groupByKey, memoizeByRef } from "@/lib/collections";
 
+import { selectOpenDeadlines } from "./agenda";
 import { selectLastCompleted } from "./series";
 
 /** A file that the viewer can show. */
@@ -18,10 +19,7 @@ export function selectCurrentAttachments(
   { deadlines, attachments }: Household,
   vehicleId: string,
 ): { attachment: Attachment; deadline: Deadline }[] {
-  // A sold vehicle's deadlines are not active, but its papers are still wanted.
-  const open = deadlines
-    .filter((deadline) => deadline.vehicleId === vehicleId && deadline.status === "open")
-    .sort((left, right) => compareStrings(left.dueDate, right.dueDate));
+  const open = selectOpenDeadlines(deadlines, vehicleId);
   return [...open, ...selectLastCompleted(deadlines, vehicleId)].flatMap((deadline) =>
     (groupByDeadline(attachments).get(deadline.id) ?? []).map((attachment) => ({
       attachment,

@@ -11,7 +11,7 @@ import { disk } from "./disk";
 import type { PickedFile } from "./disk.types";
 import type { Pickers } from "./pickers.types";
 
-// Both libraries work in a browser too, so this adapter has no web twin.
+// Both libraries work in a browser too, so there is no web version of this file.
 
 const LIBRARY_CACHE_FOLDERS = ["ImagePicker", "DocumentPicker", "ImageManipulator", "Print"];
 
@@ -21,6 +21,15 @@ const IMAGE_OPTIONS: ImagePicker.ImagePickerOptions = {
   preferredAssetRepresentationMode:
     ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
+
+// iOS encodes a camera photo afresh, by default at several times its usual size. Android keeps the
+// camera's own file at full quality, and would decode it whole for any other.
+const CAMERA_QUALITY = Platform.OS === "ios" ? 0.8 : 1;
+
+const IMAGE_TYPES = [
+  ...Object.values(FILE_TYPES).flatMap(({ kind, mimeType }) => (kind === "image" ? mimeType : [])),
+  "image/heif",
+];
 
 const toPickedFiles = (result: ImagePicker.ImagePickerResult): PickedFile[] =>
   (result.assets ?? []).map(({ uri, fileName, fileSize }) => ({
@@ -45,7 +54,7 @@ async function pickWith(
 }
 
 /** iOS hands over a copy in a folder that it seldom empties. On Android it is the owner's original. */
-async function adopt(uri: string): Promise<string> {
+async function moveToCache(uri: string): Promise<string> {
   if (Platform.OS !== "ios") return uri;
   const folder = new Directory(Paths.cache, "DocumentPicker", randomUUID());
   folder.create({ intermediates: true });
@@ -63,7 +72,7 @@ async function pickFiles(options: DocumentPickerOptions): Promise<PickedFile[]> 
   });
   return Promise.all(
     (assets ?? []).map(async ({ uri, name, size }) => ({
-      uri: await adopt(uri),
+      uri: await moveToCache(uri),
       name,
       size: size ?? null,
     })),
@@ -78,20 +87,25 @@ export const pickers: Pickers = {
         "The app is not allowed to use the camera. Allow it in the system's settings, or choose a file instead.",
       );
     }
-    return pickWith(() => ImagePicker.launchCameraAsync(IMAGE_OPTIONS));
+    return pickWith(() =>
+      ImagePicker.launchCameraAsync({ ...IMAGE_OPTIONS, quality: CAMERA_QUALITY }),
+    );
   },
-  // The photo library needs no permission on either system.
-  pickImages: (limit) =>
-    pickWith(() =>
+  pickImages(limit) {
+    // In a browser, the image picker drops the whole pick if one file is not an image.
+    if (Platform.OS === "web") return pickFiles({ type: IMAGE_TYPES, multiple: limit > 1 });
+    // The photo library needs no permission on either system.
+    return pickWith(() =>
       ImagePicker.launchImageLibraryAsync({
         ...IMAGE_OPTIONS,
         allowsMultipleSelection: limit > 1,
         selectionLimit: limit,
       }),
-    ),
+    );
+  },
   pickDocuments: (limit) =>
     pickFiles({
-      type: [...Object.values(FILE_TYPES).map(({ mimeType }) => mimeType), "image/heif"],
+      type: [...IMAGE_TYPES, FILE_TYPES.pdf.mimeType],
       multiple: limit > 1,
     }),
   pickAnyFile: async () => (await pickFiles({ type: "*/*" }))[0] ?? null,

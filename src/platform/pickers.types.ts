@@ -1,6 +1,6 @@
 import type { PickedFile } from "./disk.types";
 
-/** A cancelled pick gives no files. A denied camera rejects with a Refusal that explains it. */
+/** A cancelled pick gives no files. A denied camera rejects with a UserFacingError that explains it. */
 export interface Pickers {
   /** Whether the system may close the app while a picker is open, as Android does. */
   mayCloseApp: boolean;

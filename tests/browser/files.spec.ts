@@ -1,13 +1,46 @@
-import { expect } from "@playwright/test";
+import { readFileSync } from "node:fs";
 
+import { expect, type Page } from "@playwright/test";
+
+import { readFixture } from "@tests/support/fixture-files";
 import { dueIn, householdWith } from "@tests/support/households";
 import { pdfBytes, sampleVehicle } from "@tests/support/samples";
 
+import { findAccessProblems } from "./support/access";
 import { seed } from "./support/site";
-import { button, pickFiles, press, text } from "./support/steps";
+import { button, dialog, field, fill, PANDA, pickFiles, press, text } from "./support/steps";
 import { test } from "./support/test";
 
 const panda = sampleVehicle();
+
+const fixture = (name: string) => ({ name, mimeType: "", buffer: readFixture(name) });
+
+async function openDocument(page: Page, name: string) {
+  await seed(page, householdWith([panda]));
+  await page.goto(`/vehicle?id=${panda.id}`);
+  await pickFiles(page, "Choose file", fixture(name));
+  await press(page, `Open ${name}`);
+}
+
+async function share(page: Page) {
+  const download = page.waitForEvent("download");
+  await press(page, "Share");
+  return download;
+}
+
+/** Spreads two fingers in the middle of the screen to `factor` times their distance. */
+async function pinch(page: Page, factor: number) {
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, reach?: number) =>
+    session.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: reach ? [-reach, reach].map((dx, id) => ({ id, x: 180 + dx, y: 300 })) : [],
+    });
+  await touch("touchStart", 30);
+  for (let step = 1; step <= 20; step++)
+    await touch("touchMove", 30 + (30 * (factor - 1) * step) / 20);
+  await touch("touchEnd");
+}
 
 test("a damaged PDF and an image that cannot be drawn each get a message and Share", async ({
   page,
@@ -18,11 +51,7 @@ test("a damaged PDF and an image that cannot be drawn each get a message and Sha
   await press(page, "Edit");
   await pickFiles(page, "Choose file", [
     { name: "cut.pdf", mimeType: "application/pdf", buffer: pdfBytes() },
-    {
-      name: "photo.heic",
-      mimeType: "image/heic",
-      buffer: Buffer.from("\0\0\0\x18ftypheic\0\0\0\0mif1heic", "latin1"),
-    },
+    { name: "photo.heic", mimeType: "image/heic", buffer: readFixture("tagged.heic") },
   ]);
   await button(page, "Remove photo.heic").waitFor();
   await press(page, "Save");
@@ -32,9 +61,107 @@ test("a damaged PDF and an image that cannot be drawn each get a message and Sha
   ]) {
     await press(page, `Open ${name}`);
     await expect(text(page, message)).toBeVisible();
-    const download = page.waitForEvent("download");
-    await press(page, "Share");
-    expect((await download).suggestedFilename()).toBe(name);
+    expect((await share(page)).suggestedFilename()).toBe(name);
     await press(page, "Back");
   }
+});
+
+test("one wrong file among photos is reported in view, and the others are kept", async ({
+  page,
+}) => {
+  await seed(page, householdWith([panda]));
+  await page.goto(`/vehicle?id=${panda.id}`);
+  const notes = { name: "notes.txt", mimeType: "text/plain", buffer: Buffer.from("x") };
+  await pickFiles(page, "Choose photo", [fixture("with-location.jpg"), notes]);
+  await expect(dialog(page).getByText(/“notes.txt” was not added/)).toBeInViewport();
+  await press(page, "OK");
+  await expect(button(page, "Open with-location.jpg")).toBeVisible();
+  await expect(button(page, "Choose file")).toHaveCSS("pointer-events", "auto");
+  expect(await findAccessProblems(page, "documents")).toEqual([]);
+});
+
+test("a downloaded photo has no location", async ({ page }) => {
+  await openDocument(page, "tagged.jpg");
+  const bytes = readFileSync(await (await share(page)).path());
+  expect([bytes.includes("JFIF"), bytes.includes("Hometown")]).toEqual([true, false]);
+});
+
+test("a PDF without its Japanese font is not blank", async ({ page }) => {
+  await openDocument(page, "japanese.pdf");
+  const hasInk = await page
+    .frameLocator("iframe")
+    .locator("canvas")
+    .evaluate((canvas: HTMLCanvasElement) =>
+      canvas
+        .getContext("2d")
+        .getImageData(0, 0, canvas.width, canvas.height / 4)
+        .data.some((value) => value < 128),
+    );
+  expect(hasInk).toBe(true);
+});
+
+test("a signed file says so, and keeps its name", async ({ page }) => {
+  await openDocument(page, "policy.pdf.p7m");
+  await expect(text(page, "A signed file may not show whole")).toBeVisible();
+  expect((await share(page)).suggestedFilename()).toBe("policy.pdf.p7m");
+});
+
+test.describe("on a small touch screen", () => {
+  test.use({ viewport: { width: 360, height: 640 }, hasTouch: true });
+
+  test("the zoom buttons go on from a pinch on a PDF", async ({ page }) => {
+    await openDocument(page, "japanese.pdf");
+    await page.frameLocator("iframe").locator("canvas").waitFor();
+    const getWidth = async () =>
+      (await page.frameLocator("iframe").locator("main").boundingBox()).width;
+    const fitted = await getWidth();
+    await pinch(page, 4);
+    await expect(button(page, "Zoom out")).toBeEnabled();
+    await expect.poll(getWidth).toBeGreaterThan(2 * fitted);
+    const pinched = await getWidth();
+    await press(page, "Zoom out");
+    await expect.poll(getWidth).toBeCloseTo(pinched / 2, 0);
+  });
+
+  test("a pinched photo cannot be dragged off the screen, and the buttons go on from the pinch", async ({
+    page,
+  }) => {
+    await openDocument(page, "transparent.png");
+    const paper = page.locator("div:empty:has(+ div img[alt='transparent.png'])");
+    const getBox = () => paper.boundingBox();
+    await expect.poll(async () => (await getBox()).width).toBeCloseTo(359, 0);
+    await pinch(page, 4);
+    await expect(button(page, "Zoom out")).toBeEnabled();
+    const pinched = await getBox();
+    for (let drag = 0; drag < 4; drag++) {
+      await page.mouse.move(180, 120);
+      await page.mouse.down();
+      await page.mouse.move(180, 520, { steps: 4 });
+      await page.mouse.up();
+    }
+    const header = await button(page, "Back").boundingBox();
+    const frameTop = header.y + header.height + 10;
+    await expect.poll(async () => Math.abs((await getBox()).y - frameTop)).toBeLessThan(6);
+    await press(page, "Zoom out");
+    await expect.poll(async () => (await getBox()).width).toBeCloseTo(pinched.width / 2, 0);
+  });
+
+  test("Save scrolls to the first field with an error, whatever its kind", async ({ page }) => {
+    await seed(page, householdWith([panda]));
+    await page.goto(`/deadline/edit?vehicle=${panda.id}`);
+    await fill(page, { Amount: "many" });
+    for (let attempt = 0; attempt < 2; attempt++) {
+      await button(page, "Choose file").scrollIntoViewIfNeeded();
+      await press(page, "Save");
+      await expect(text(page, "Due date")).toBeInViewport();
+      await expect(field(page, "Due date")).toBeInViewport({ ratio: 1 });
+    }
+  });
+
+  test("Save puts the cursor in the first text field with an error", async ({ page }) => {
+    await page.goto("/vehicle/edit");
+    await fill(page, { ...PANDA, Plate: "", Year: "" });
+    await press(page, "Save");
+    await expect(field(page, "Plate")).toBeFocused();
+  });
 });

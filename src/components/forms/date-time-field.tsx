@@ -2,12 +2,15 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
 import { useState, type ReactElement } from "react";
-import { Keyboard, Platform } from "react-native";
+import { Keyboard, Platform, View } from "react-native";
 
 import { showAlert } from "@/components/ui/dialog";
 import { PickerField } from "@/components/ui/field";
 import { formatDay } from "@/domain/calendar";
+import { use24HourClock } from "@/hooks/use-24-hour-clock";
 import { useStoreState } from "@/hooks/use-store";
+import { getErrorMessage } from "@/lib/errors";
+import { formatTime } from "@/lib/format";
 
 import type { DateTimeFieldProps } from "./date-time-field.types";
 
@@ -24,7 +27,8 @@ export function DateTimeField({
   const today = useStoreState((state) => state.today);
   const [isExpanded, setExpanded] = useState(false);
   const isDate = mode === "date";
-  const shown = value && isDate ? formatDay(value) : value;
+  const is24Hour = use24HourClock();
+  const shown = value && (isDate ? formatDay(value) : formatTime(value));
 
   const picker = {
     mode,
@@ -42,7 +46,8 @@ export function DateTimeField({
     if (Platform.OS === "android") {
       DateTimePickerAndroid.open({
         ...picker,
-        onError: ({ message }) => void showAlert("The picker did not open", message),
+        is24Hour,
+        onError: (error) => void showAlert("The picker did not open", getErrorMessage(error)),
       });
       return;
     }
@@ -59,7 +64,12 @@ export function DateTimeField({
       icon={isDate ? Calendar : Clock}
       onPress={open}
     >
-      {isExpanded && <DateTimePicker {...picker} display={isDate ? "inline" : "spinner"} />}
+      {isExpanded && (
+        // The picker has a fixed width of about 330 points, so it also takes the padding around it.
+        <View className="-mx-4 items-center">
+          <DateTimePicker {...picker} display={isDate ? "inline" : "spinner"} />
+        </View>
+      )}
     </PickerField>
   );
 }

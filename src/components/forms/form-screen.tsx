@@ -8,10 +8,11 @@ import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { confirm } from "@/components/ui/dialog";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
-import { ScreenScrollView } from "@/components/ui/screen-content";
 import { useBrowserBack } from "@/components/ui/use-browser-back";
 import { getErrorMessage } from "@/lib/errors";
 import { goBack } from "@/navigation/routes";
+
+import { FormScrollView } from "./form-scroll-view";
 
 /** Where to go once the form's work is done. It is not asked about unsaved changes. */
 export type NavigateAway = () => void;
@@ -59,7 +60,7 @@ export function FormScreen<Values extends FieldValues, Parsed>({
   remove,
   children,
 }: FormScreenProps<Values, Parsed>): ReactElement {
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { isDirty, errors, submitCount } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<string>();
   const isDone = useRef(false);
   useLeaveGuard(isDirty || hasUnsavedWork, () => isDone.current);
@@ -87,10 +88,10 @@ export function FormScreen<Values extends FieldValues, Parsed>({
       }
       pinned={problem && <Callout isAlert tone="danger" title={problem} />}
     >
-      <ScreenScrollView>
+      <FormScrollView submitCount={submitCount}>
         {children}
         {remove && <Button label="Delete" variant="danger" onPress={() => finish(remove)} />}
-      </ScreenScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

@@ -19,12 +19,11 @@ export function FormTextField<Values extends FieldValues, Parsed>({
   ...props
 }: FormTextFieldProps<Values, Parsed>): ReactElement {
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
   return (
     <TextField
-      ref={ref}
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement, ReactNode, Ref } from "react";
+import { useRef, type ReactElement, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
 import { mergeClasses } from "@/theme/merge-classes";
@@ -7,6 +7,7 @@ import { useThemeColors } from "@/theme/use-theme-colors";
 
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
+import { useInvalidField, type InvalidField } from "./invalid-fields";
 import { Touchable } from "./touchable";
 import { useAnnouncement } from "./use-announcement";
 
@@ -32,11 +33,13 @@ export function Field({
   label,
   hint,
   error,
+  inputRef,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: FieldProps & { inputRef?: InvalidField["input"]; children: ReactNode }): ReactElement {
+  const ref = useInvalidField(Boolean(error), inputRef);
   useAnnouncement(error && `${label}: ${error}`);
   return (
-    <View className="gap-1.5">
+    <View ref={ref} className="gap-1.5">
       <AppText variant="tag">{label}</AppText>
       {children}
       {error ? (
@@ -64,11 +67,13 @@ export function TextField({
   trailing,
   ...input
 }: TextFieldProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} inputRef={inputRef}>
       <View className="flex-row items-center gap-2">
         <View className="min-w-0 flex-1">
           <TextInput
+            ref={inputRef}
             aria-label={label}
             aria-invalid={Boolean(error)}
             placeholderTextColor={useThemeColors()["ink-faint"]}
