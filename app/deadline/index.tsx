@@ -12,14 +12,14 @@ export default function DeadlineRoute(): ReactElement {
   const navigation = useNavigation<{ setParams(params: { action: undefined }): void }>();
   const complete = useCompletion(deadline);
 
-  const handleAction = useEffectEvent(() => {
-    // Dropping the parameter keeps a reload from opening the dialog again.
-    navigation.setParams({ action: undefined });
-    void complete();
-  });
+  const startCompleting = useEffectEvent(complete);
   useEffect(() => {
-    if (action === "complete") handleAction();
-  }, [action]);
+    if (action !== "complete") return;
+    let isCurrent = true;
+    // Dropping the parameter keeps a reload from asking again, and lets the next Done through.
+    void startCompleting().then(() => isCurrent && navigation.setParams({ action: undefined }));
+    return () => void (isCurrent = false);
+  }, [action, navigation]);
 
   return deadline ? (
     <DeadlineScreen deadline={deadline} onComplete={complete} />

@@ -25,7 +25,7 @@ import { formatAmount, pluralize } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
 import { DEADLINE_TYPE_LABELS } from "@/registry/deadline-types";
 
-import { DEADLINE_ICONS } from "./deadline-icons";
+import { DEADLINE_HUES, DEADLINE_ICONS } from "./deadline-icons";
 
 interface Props {
   deadline: Deadline;
@@ -51,7 +51,7 @@ export function DeadlineDetails({ deadline, vehicle }: Props): ReactElement {
           <AppText variant="banner">{formatDay(deadline.dueDate)}</AppText>
           <Tag tone={tone}>{label}</Tag>
         </View>
-        <IconTile icon={DEADLINE_ICONS[type]} tone={tone} />
+        <IconTile icon={DEADLINE_ICONS[type]} hue={DEADLINE_HUES[type]} />
       </View>
       {title !== DEADLINE_TYPE_LABELS[type] && <DetailRow label="Title">{title}</DetailRow>}
       <DetailRow label="Vehicle">{vehicle.plate}</DetailRow>

@@ -30,8 +30,6 @@ import { RenewalHint } from "./renewal-hint";
 import { RepeatInputs, Suggestions } from "./repeat-inputs";
 import { useProposal, useRepeatRule, type DeadlineFormState } from "./use-repeat-rule";
 
-export type { DeadlineFormState };
-
 interface InputsProps {
   form: DeadlineFormState;
   /** The deadline that is being renewed. */

@@ -4,7 +4,7 @@ import type { FieldValues } from "react-hook-form";
 import { FormTextField } from "@/components/forms/form-text-field";
 import { AppText } from "@/components/ui/app-text";
 import type { DistanceUnit } from "@/domain/distance";
-import { useHousehold } from "@/hooks/use-store";
+import { useCurrency } from "@/hooks/use-currency";
 import { getCurrencySymbol } from "@/lib/format";
 
 type NumberFieldProps<Values extends FieldValues, Parsed> = ComponentProps<
@@ -20,7 +20,7 @@ const Unit = ({ children }: { children: string }): ReactElement => (
 export function AmountField<Values extends FieldValues, Parsed>(
   props: NumberFieldProps<Values, Parsed>,
 ): ReactElement {
-  const { currency } = useHousehold().settings;
+  const currency = useCurrency();
   return (
     <FormTextField
       placeholder="Optional"

@@ -1,16 +1,12 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Repeat from "lucide-react-native/icons/repeat";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useFormState } from "react-hook-form";
 import { View } from "react-native";
 
 import { FormTextField } from "@/components/forms/form-text-field";
-import { AppText } from "@/components/ui/app-text";
 import { Chip, ChipGroup } from "@/components/ui/chips";
-import { Icon } from "@/components/ui/icon";
+import { Disclosure } from "@/components/ui/disclosure";
 import { Toggle } from "@/components/ui/toggle";
-import { Touchable } from "@/components/ui/touchable";
 import { formatRule, MONTH_END } from "@/domain/repeat";
 import { changeStart, getAimedDay, toSuggestedValues } from "@/domain/repeat-form";
 import { useHousehold, useStoreState } from "@/hooks/use-store";
@@ -24,7 +20,7 @@ interface Props {
   form: DeadlineFormState;
 }
 
-const REPEAT_LABELS = { months: "Every few months", never: "Never" };
+const REPEAT_LABELS = { months: "At an interval", never: "Never" };
 const START_LABELS = { due: "The due date", done: "The day done" };
 
 export function Suggestions({ form }: Props): ReactElement | null {
@@ -92,30 +88,19 @@ function RuleFields({ form }: Props): ReactElement {
 export function RepeatInputs({ form }: Props): ReactElement {
   const { values, unit, rule } = useRepeatRule(form);
   const { errors } = useFormState({ control: form.control });
-  const [isUnfolded, setUnfolded] = useState(false);
-  const hasError = Boolean(errors.repeatMonths ?? errors.repeatDistance);
-  // It stays open once the error is mended, or it would fold up under the keyboard.
-  if (hasError && !isUnfolded) setUnfolded(true);
   const summary = !values.isRepeating
     ? "Does not repeat"
     : rule
       ? `Repeats ${formatRule(rule, unit)}`
       : "Repeats: check its numbers";
   return (
-    <View className="-mt-2 gap-2">
-      <Touchable
-        aria-expanded={isUnfolded}
-        className="flex-row items-center gap-2"
-        onPress={() => setUnfolded(!isUnfolded)}
+    <View className="-my-2 gap-2">
+      <Disclosure
+        icon={Repeat}
+        title={summary}
+        isForcedOpen={Boolean(errors.repeatMonths ?? errors.repeatDistance)}
       >
-        <Icon icon={Repeat} color="accent" size={16} />
-        <AppText variant="tag" color="accent" className="flex-1">
-          {summary}
-        </AppText>
-        <Icon icon={isUnfolded ? ChevronUp : ChevronDown} color="accent" size={18} />
-      </Touchable>
-      {isUnfolded && (
-        <View className="gap-4 rounded-control border border-edge p-3">
+        <View className="mb-2 gap-4 rounded-control border border-edge p-3">
           <ChipGroup
             label="Repeat"
             options={["months", "never"]}
@@ -125,7 +110,7 @@ export function RepeatInputs({ form }: Props): ReactElement {
           />
           {values.isRepeating && <RuleFields form={form} />}
         </View>
-      )}
+      </Disclosure>
     </View>
   );
 }

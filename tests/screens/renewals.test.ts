@@ -1,0 +1,264 @@
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { system } from "@tests/stand-ins/native/notifications";
+import { isAndroid, phone, pickedFile } from "@tests/stand-ins/native/phone";
+import { dueIn, householdWith } from "@tests/support/households";
+import { TODAY } from "@tests/support/now";
+import { jpegBytes, pdfBytes, sampleVehicle } from "@tests/support/samples";
+import {
+  choose,
+  currentPath,
+  fill,
+  openApp,
+  PANDA,
+  pickDateTime,
+  pickFiles,
+  press,
+  rebuildScreens,
+  visibleText,
+  wait,
+} from "@tests/support/screens";
+import { household } from "@tests/support/store";
+
+const panda = sampleVehicle({ readings: [{ day: "2026-12-01", km: 45_000 }] });
+const insurance = dueIn(panda, "insurance", 10);
+const oil = dueIn(panda, "maintenance", -30, { title: "Oil change", completedAt: "2026-12-07" });
+
+const stored = () => household(phone.store);
+const valueOf = (label: string) => screen.getByLabelText(label).props.value;
+const openFirst = (deadlines, query = "") =>
+  openApp(householdWith([panda], deadlines), `/deadline?id=${deadlines[0].id}${query}`);
+const openNextForm = (previous) =>
+  openApp(householdWith([panda], [previous]), `/deadline/edit?after=${previous.id}`);
+
+describe("completing", () => {
+  test("a renewal takes three taps, and the new deadline leads to the one before", async () => {
+    await openFirst([{ ...insurance, notes: "Policy 4711", amount: 300 }]);
+    for (const step of ["Mark completed", "Confirm", "Renew for 16 Jan 2028"]) await press(step);
+    expect(stored().deadlines[1]).toMatchObject({ amount: 300, notes: null });
+    await press(/^Insurance/);
+    await press(/^Insurance, due 16 Jan 2027/);
+    expect(visibleText()).toMatch(/Done 6 Jan 2027.*Policy 4711/);
+  });
+
+  test("the amount, odometer and receipt are recorded, and outlast a question", async () => {
+    await openFirst([insurance], "&action=complete");
+    fill({ "Amount paid": "412,50", Odometer: "4600" });
+    await pickFiles("Choose file", { "receipt.pdf": pdfBytes() });
+    await press("Confirm");
+    expect(visibleText()).toContain("the odometer already showed 45,000 km");
+    await press("Correct it");
+    fill({ Odometer: "46000" });
+    await press("Confirm");
+    await press("Not now");
+    expect(stored()).toMatchObject({
+      vehicles: [{ mileageKm: 46_000 }],
+      deadlines: [{ amount: 412.5, completedKm: 46_000, completedAt: TODAY }],
+      attachments: [{ fileName: "receipt.pdf" }],
+    });
+    expect([...phone.files.keys()].join()).toContain(stored().attachments[0].filePath);
+  });
+
+  test("a repeated Done opens one dialog, which follows midnight, and none once completed", async () => {
+    const pressDone = async () => {
+      act(() => router.setParams({ action: "complete" }));
+      await wait();
+    };
+    await openFirst([{ ...insurance, repeat: "never" }], "&action=complete");
+    await pressDone();
+    jest.setSystemTime(Date.parse("2027-01-07T12:00:00Z"));
+    await wait(15_000);
+    await press("Confirm");
+    await pressDone();
+    expect(stored().deadlines[0].completedAt).toBe("2027-01-07");
+    expect(visibleText()).not.toMatch(/Completion date|Renew for/);
+  });
+
+  test("a date years off is questioned, and a past proposal goes through the form", async () => {
+    await openFirst([{ ...insurance, repeat: { months: 12, from: "done" } }], "&action=complete");
+    await pickDateTime("Completion date", "2025-01-06");
+    await press("Confirm");
+    expect(visibleText()).toContain("About 2 years before the due date");
+    await press("Use this date");
+    expect(visibleText()).toContain("due 6 Jan 2026, which is already past");
+    expect(screen.queryByRole("button", { name: /^Renew/ })).toBeNull();
+    await press("Prepare next");
+    expect(visibleText()).toContain("This date is in the past");
+  });
+
+  test("a proposal after 2199 goes through the form, which refuses it", async () => {
+    await openFirst([{ ...insurance, dueDate: "2199-06-01" }], "&action=complete");
+    await press("Confirm");
+    expect(visibleText()).toContain("due 1 Jun 2200, which is too far ahead");
+    await press("Prepare next");
+    await press("Save");
+    expect(visibleText()).toContain("Choose a year from 1900 to 2199.");
+  });
+
+  test("reopening offers to remove the next one, and the earlier date is proposed again", async () => {
+    await openFirst([oil, dueIn(panda, "maintenance", 300, { previousDeadlineId: oil.id })]);
+    for (const step of ["Reopen", "Reopen and keep it", "Mark completed", "Confirm"])
+      await press(step);
+    expect(visibleText()).toContain("The next one is already there");
+    for (const step of ["Not now", "Reopen", "Reopen and remove it"]) await press(step);
+    await press("Mark completed");
+    await press("Confirm");
+    expect(stored().deadlines).toMatchObject([{ completedAt: "2026-12-07" }]);
+  });
+
+  (isAndroid ? test.each : test.skip.each)([
+    ["its process", () => openApp()],
+    ["only its screens", () => rebuildScreens()],
+  ])("the dialog comes back when Android ends %s behind the camera", async (_what, comeBack) => {
+    await openFirst([insurance], "&action=complete");
+    fill({ "Amount paid": "80" });
+    let endPick;
+    phone.picks.push(() => new Promise((resolve) => (endPick = resolve)));
+    await press("Take photo");
+    phone.interruptedPick = [pickedFile("camera.jpg", jpegBytes())];
+    await comeBack();
+    await press("Confirm");
+    await act(async () => endPick(null));
+    expect(stored()).toMatchObject({
+      deadlines: [{ amount: 80 }],
+      attachments: [{ kind: "image" }],
+    });
+  });
+});
+
+describe("series", () => {
+  test("a likely next one is named, and another can still be made", async () => {
+    await openFirst([oil, dueIn(panda, "maintenance", 300, { title: "oil  change" })]);
+    await press("Prepare next");
+    expect(visibleText()).toContain("“oil  change”, due 2 Nov 2027");
+    await press("Make another");
+    expect([currentPath(), valueOf("Title")]).toEqual(["/deadline/edit", "Oil change"]);
+  });
+
+  test("the notice lets the owner point to a next one with another title", async () => {
+    await openApp(
+      householdWith([panda], [oil, dueIn(panda, "maintenance", 300, { title: "Service" })]),
+    );
+    expect(visibleText()).toContain("No next date for Oil change");
+    await press("Already entered");
+    await choose(/^Service/);
+    expect(visibleText()).not.toContain("No next date");
+  });
+});
+
+describe("the form", () => {
+  const paid = dueIn(panda, "insurance", 10, { completedAt: TODAY });
+
+  test("a proposal moved by whole months can become the rule", async () => {
+    await openNextForm(paid);
+    expect(visibleText()).toContain("12 months after the last due date, 16 Jan 2027.");
+    await pickDateTime("Due date", "2027-07-16");
+    await press("Repeat every 6 months from now on");
+    await press("Save");
+    expect(stored().deadlines[1]).toMatchObject({ dueDate: "2027-07-16", repeat: { months: 6 } });
+  });
+
+  test("the other way of counting is one tap away, and can become the rule", async () => {
+    await openNextForm(paid);
+    await press("Count from the completion date: 6 Jan 2028");
+    await press("Always count from the completion date");
+    await press("Save");
+    expect(stored().deadlines[1]).toMatchObject({
+      dueDate: "2028-01-06",
+      repeat: { from: "done" },
+    });
+  });
+
+  test("the proposed date and threshold follow the rule, and the owner's own do not", async () => {
+    await openNextForm({ ...oil, completedKm: 45_500 });
+    await press(/^Repeats/);
+    fill({ "Months between": "6", "Distance between": "10000" });
+    await wait();
+    expect(visibleText()).toMatch(/Due date \| 7 Jun 2027/);
+    expect(valueOf("Mileage threshold")).toBe("55500");
+    await pickDateTime("Due date", "2027-06-20");
+    fill({ "Months between": "9" });
+    await press("Save");
+    expect(stored().deadlines[1].dueDate).toBe("2027-06-20");
+  });
+
+  test("a link chooses the type, a suggestion fills the rule, and its error unfolds it", async () => {
+    phone.locale = { regionCode: "GB", currencyCode: "GBP" };
+    await openApp(householdWith([panda]), "/deadline/edit?type=road_tax");
+    await press("Vehicle tax, 6 months");
+    await pickDateTime("Due date", "2027-06-15");
+    await press("Repeats every 6 months, to the month's end");
+    fill({ "Months between": "0" });
+    await press(/^Repeats/);
+    await press("Save");
+    expect(visibleText()).toContain("Enter whole months from 1 to 120.");
+    fill({ "Months between": "6" });
+    await press("Save");
+    expect(stored().deadlines).toMatchObject([
+      { title: "Vehicle tax", repeat: { months: 6, day: 31 } },
+    ]);
+  });
+
+  test("an edit shows the currency, and leaves the snooze and the rule as they are", async () => {
+    const base = householdWith([panda], [{ ...insurance, snoozedUntil: "2027-01-12" }]);
+    const settings = { ...base.settings, currency: "EUR" };
+    await openApp({ ...base, settings }, `/deadline/edit?id=${insurance.id}`);
+    expect(visibleText()).toContain("Amount | €");
+    await pickDateTime("Due date", "2027-01-02");
+    await press("Save");
+    expect(stored().deadlines).toMatchObject([
+      { dueDate: "2027-01-02", snoozedUntil: "2027-01-12", repeat: null },
+    ]);
+  });
+
+  test("an interval changed in Settings is proposed for a deadline with no rule", async () => {
+    await openApp(householdWith([panda], [paid]), "/settings");
+    await press(/^Insurance/);
+    fill({ Months: "3" });
+    await press("Save");
+    await openApp(undefined, `/deadline/edit?after=${paid.id}`);
+    expect(visibleText()).toMatch(/Due date \| 16 Apr 2027/);
+  });
+});
+
+describe("vehicles", () => {
+  test("miles are chosen by typing, kept exact, questioned when lower, and the next default", async () => {
+    await openApp(undefined, "/vehicle/edit");
+    fill({ ...PANDA, Mileage: "28,001 mi" });
+    await press("Save");
+    expect(visibleText()).toContain("28,001 mi | Read today");
+    await press("Update mileage");
+    fill({ Mileage: "2900" });
+    await press("Save");
+    await press("Use 2,900 mi");
+    await press("Edit");
+    fill({ Mileage: "290" });
+    await press("Save");
+    await press("Correct it");
+    expect([currentPath(), stored().vehicles[0].mileageKm]).toEqual(["/vehicle/edit", 4_667]);
+    await openApp(undefined, "/vehicle/edit");
+    expect(screen.getByRole("radio", { name: "miles" })).toBeChecked();
+  });
+
+  test("a sale silences a vehicle and frees its plate, and is reversed once that is free", async () => {
+    phone.permission = "granted";
+    await openApp(householdWith([panda], [insurance, oil]), `/vehicle?id=${panda.id}`);
+    await press("Mark as sold");
+    await press("Mark as sold");
+    expect(system.upcoming()).toEqual([]);
+    await openApp(undefined, "/");
+    expect(visibleText()).not.toContain("AB123CD");
+
+    await openApp(undefined, "/deadline/edit");
+    fill({ ...PANDA, Model: "Tipo" });
+    await press("Save");
+    await openApp(undefined, `/deadline?id=${insurance.id}`);
+    await press("Undo sale");
+    expect(visibleText()).toContain("Fiat Tipo now has the plate AB123CD.");
+    await press("OK");
+    await act(() => phone.store.records.removeVehicle(stored().vehicles[1].id));
+    await press("Undo sale");
+    expect(system.upcoming()).toHaveLength(3);
+  });
+});
