@@ -1,6 +1,7 @@
+import { LIMITS } from "@/registry/limits";
 import { createMemoryDevice } from "@tests/stand-ins/memory-device";
 import { backUp, restore } from "@tests/support/backups";
-import { pdfBytes, vehicleFields } from "@tests/support/samples";
+import { deadlineFields, pdfBytes, vehicleFields } from "@tests/support/samples";
 import {
   addVehicleWithFiles,
   contentsOf,
@@ -14,6 +15,7 @@ import {
   undoRestore,
 } from "@tests/support/store";
 
+import { encodeSnapshot } from "./snapshot";
 import { RECORDS_KEY } from "./stored-value";
 
 async function phoneWith(plate: string) {
@@ -105,6 +107,37 @@ test("bringing back an equal set that has lost a file keeps the whole one", asyn
   expect(contentsOf(store)).toEqual(whole);
 });
 
+test("nothing is replaced while its spare copy does not read back", async () => {
+  const store = await phoneWith("MINE1");
+  const { documents } = store.device.disk;
+  const { writeText } = documents;
+  documents.writeText = (path, text) => writeText(path, text.slice(0, 100));
+  await store.settings.edit({ defaultTime: "07:00" });
+  const mine = contentsOf(store);
+  await expect(restore(store, await archiveOf("OTHER"))).rejects.toThrow("did not read back");
+  expect(contentsOf(await relaunch(store))).toEqual(mine);
+});
+
+test("a form that was open during a restore cannot save a file of the replaced set", async () => {
+  const store = await phoneWith("MINE1");
+  const attached = await importBytes(store, "late.pdf", pdfBytes());
+  await restore(store, await archiveOf("OTHER"));
+  const fields = deadlineFields(household(store).vehicles[0].id);
+  await expect(store.records.addDeadline(fields, [attached])).rejects.toThrow("no longer there");
+});
+
+test("a full list refuses a restore, and drops no set to make room", async () => {
+  const { device, state } = await phoneWith("MINE1");
+  const earlier = Array.from({ length: LIMITS.earlierSets }, (_, index) => ({
+    folder: `data-${String(index).padStart(8, "0")}`,
+    commit: null,
+  }));
+  device.values.set(RECORDS_KEY, encodeSnapshot({ ...state.getState().snapshot, earlier }));
+  const store = await launchStore(createMemoryDevice(device));
+  await expect(restore(store, await archiveOf("OTHER"))).rejects.toThrow("Discard some");
+  expect(earlierSets(store)).toHaveLength(LIMITS.earlierSets);
+});
+
 test("discarding one set frees its files and records, and no others", async () => {
   const store = await phoneWith("FIRST");
   for (const plate of ["SECOND", "THIRD"]) await restore(store, await archiveOf(plate));
@@ -144,6 +177,30 @@ describe("what a recovery leaves behind joins the list", () => {
     expect(contentsOf(next)).toEqual(older);
     await bringBack(next, 1);
     expect(contentsOf(next)).toEqual(latest);
+  });
+
+  test("once, when the previous spare copy holds the same data", async () => {
+    const store = await phoneWith("SAME");
+    await restore(store, await backUp(store));
+    store.device.values.clear();
+    const recovering = await relaunch(store);
+    await recovering.startup.startEmpty();
+    await settle(recovering);
+    expect(listedPlates(recovering)).toEqual(["SAME"]);
+  });
+
+  test("even if a restore comes before the leftovers could be listed", async () => {
+    const store = await launchStore();
+    const { file } = await importBytes(store, "only-copy.pdf", pdfBytes());
+    store.device.values.clear();
+    const recovering = await relaunch(store);
+    recovering.device.beforeWrite = (step) => {
+      if (step.endsWith(file.path.split("/")[1]) && !step.startsWith("delete"))
+        throw new Error("ENOSPC");
+    };
+    await recovering.startup.recoverFromSpare();
+    await restore(recovering, await archiveOf("OTHER"));
+    expect(earlierSets(await relaunch(recovering))).toMatchObject([{ records: null, files: 1 }]);
   });
 
   test("when only the previous spare copy can be read, the newer files are kept", async () => {

@@ -214,6 +214,10 @@ describe("an unreadable store", () => {
       (values) => values.set(RECORDS_KEY, values.get(RECORDS_KEY).replace("petrol", "coal")),
       "damaged",
     ],
+    "contradicts itself": [
+      (values) => values.set(RECORDS_KEY, values.get(RECORDS_KEY).replace('"open"', '"completed"')),
+      "damaged",
+    ],
     "is from a newer version": [
       (values) => values.set(RECORDS_KEY, '{"schemaVersion":99}'),
       "newer",
