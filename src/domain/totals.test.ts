@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { dueIn } from "@tests/support/households";
 import { TODAY } from "@tests/support/now";
