@@ -1,3 +1,4 @@
+import { act } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { isAndroid, phone } from "@tests/stand-ins/native/phone";
@@ -34,6 +35,14 @@ test("each step does its job, and a finished checklist never comes back", async 
   await toggle(/^Keep reminding me/);
   await openApp();
   expect(visibleText()).not.toContain("Finish setting up");
+});
+
+test("someone who declined to be kept reminded in version 1.0.0 is not asked again", async () => {
+  await openApp(familyHousehold());
+  await act(() => phone.store.deviceState.update({ overdueOfferAnswered: true }));
+  await press(/^Finish setting up/);
+  expect(visibleText()).toContain(`0 of ${STEPS - 1} done`);
+  expect(visibleText()).not.toContain("Keep reminding me");
 });
 
 test("a dismissed checklist stays away, and leaves the missing backup to its notice", async () => {

@@ -72,6 +72,16 @@ test("a sold vehicle leaves the dashboard, and stays marked in Vehicles and Hist
   expect(visibleText()).not.toMatch(/Add da|Add deadline|days left/);
 });
 
+test("selling the vehicle that the dashboard is filtered by clears the filter", async () => {
+  await openApp(familyHousehold());
+  await press(/^Filter by vehicle/);
+  await choose(/^AB123CD/);
+  await openTab("Vehicles");
+  for (const step of [/^Fiat Panda/, "Mark as sold", "Mark as sold", "Back"]) await press(step);
+  await openTab("Dashboard");
+  expect(visibleText()).toMatch(/^All vehicles.*3 days overdue/);
+});
+
 test("with every vehicle sold, the dashboard offers to add the next", async () => {
   await openApp(withSold("AB123CD", "GF482KL", "EX40917"));
   expect(visibleText()).toContain("No vehicles in use");

@@ -2,7 +2,6 @@ import { useBackupNotices } from "@/components/backup/use-backup-notices";
 import { useDeadlineNotices } from "@/components/deadlines/use-deadline-notices";
 import { useReminderNotices } from "@/components/reminders/use-reminder-notices";
 import type { Notice } from "@/components/ui/notice";
-import type { Tone } from "@/components/ui/tone";
 import { getStoreUsage } from "@/domain/store-usage";
 import { useHousehold } from "@/hooks/use-store";
 import { goTo } from "@/navigation/routes";
@@ -14,9 +13,7 @@ const NEARLY_FULL: Notice = {
   actions: [{ label: "See Settings", onPress: goTo.settings }],
 };
 
-const URGENCY: Record<Tone, number> = { danger: 2, warning: 1, accent: 0, success: 0, neutral: 0 };
-
-/** Most urgent first. While the set-up checklist asks for a first backup, no notice does. */
+/** While the set-up checklist asks for a first backup, no notice does. */
 export function useNotices(hasChecklist: boolean): Notice[] {
   const { isNearlyFull } = getStoreUsage(useHousehold());
   return [
@@ -24,7 +21,5 @@ export function useNotices(hasChecklist: boolean): Notice[] {
     ...useDeadlineNotices(),
     ...(isNearlyFull ? [NEARLY_FULL] : []),
     ...useBackupNotices(),
-  ]
-    .filter(({ kind }) => !(hasChecklist && kind === "first backup"))
-    .sort((left, right) => URGENCY[right.tone] - URGENCY[left.tone]);
+  ].filter(({ kind }) => !(hasChecklist && kind === "first backup"));
 }

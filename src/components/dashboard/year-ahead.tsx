@@ -55,6 +55,7 @@ function MonthBar({ summary, share, isSelected, onPress }: MonthBarProps): React
       <View className="justify-end rounded-full bg-pressed" style={{ width, height: width + rise }}>
         {count > 0 && (
           <View
+            testID="month-bar-fill"
             className={mergeClasses(
               "justify-end rounded-full",
               isMuted ? "bg-brand/30" : "bg-brand",
