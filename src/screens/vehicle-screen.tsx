@@ -51,8 +51,10 @@ function VehicleDetails({ vehicle }: { vehicle: Vehicle }): ReactElement {
           </View>
         ))}
       </Columns>
-      <View className="h-px bg-edge" />
-      <Odometer vehicle={vehicle} />
+      <View className="border-t border-edge pt-3">
+        <AppText variant="caption">Mileage</AppText>
+        <Odometer vehicle={vehicle} />
+      </View>
     </Card>
   );
 }

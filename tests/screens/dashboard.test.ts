@@ -36,7 +36,7 @@ const inEuros = (household) => ({
 test("with nothing due, five of Later show and the rest unfold by month", async () => {
   await openApp(inEuros(quietHousehold()));
   expect(visibleText()).toContain(
-    "Next deadline | Summer tyres | 15 Apr 2027 · AB123CD | Reminder 16 Mar 2027, 09:00 | 99 | days to go",
+    "Next deadline | Summer tyres | 15 Apr 2027 · AB123CD | 99 | days to go | Reminder 16 Mar 2027, 09:00",
   );
   expect(visibleText()).toContain("Upcoming | Nothing in the next 60 days | Later");
   await drawWholeLists();
@@ -59,7 +59,7 @@ test("the hero does not promise a reminder that waits beyond the cap", async () 
   await openApp(householdWith([panda, vespa], [...crowd, dueIn(vespa, "insurance", 300)]));
   await press(/^Filter by vehicle/);
   await choose(/^EX40917/);
-  expect(visibleText()).toContain("EX40917 | Its reminder is not scheduled yet");
+  expect(visibleText()).toContain("300 | days to go | Its reminder is not scheduled yet");
 });
 
 test("the tile adds up what is to pay, and a month's bar opens that month", async () => {
