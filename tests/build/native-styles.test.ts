@@ -27,6 +27,8 @@ const PLAIN_WORDS = [
   "visible",
   "resize",
   "blur",
+  "outline",
+  "ring",
 ];
 
 test("every class that the browser draws has a meaning on a phone", () => {
