@@ -54,6 +54,16 @@ export async function computeCrc32(source: ReadableBytes, pace: Pacer): Promise<
 
 const WRITE_BUFFER_BYTES = 2 ** 20;
 
+/** Passed from one large file to the next, since a new megabyte for each is slow and piles up. */
+let spareBuffer: Uint8Array | null = null;
+
+function takeBuffer(expectedBytes: number): Uint8Array {
+  if (expectedBytes < WRITE_BUFFER_BYTES) return new Uint8Array(expectedBytes);
+  const buffer = spareBuffer ?? new Uint8Array(WRITE_BUFFER_BYTES);
+  spareBuffer = null;
+  return buffer;
+}
+
 /** Gathers small writes, since each one is a call into native code. */
 export async function withSink<Result>(
   volume: Volume,
@@ -61,7 +71,7 @@ export async function withSink<Result>(
   fill: (sink: Pick<FileSink, "write">) => Promise<Result>,
   expectedBytes = WRITE_BUFFER_BYTES,
 ): Promise<Result> {
-  const buffer = new Uint8Array(Math.min(expectedBytes, WRITE_BUFFER_BYTES));
+  const buffer = takeBuffer(expectedBytes);
   let filled = 0;
   const sink = await volume.openSink(path);
   async function flush(): Promise<void> {
@@ -81,6 +91,7 @@ export async function withSink<Result>(
     return result;
   } finally {
     await sink.close();
+    if (buffer.length === WRITE_BUFFER_BYTES) spareBuffer = buffer;
   }
 }
 
