@@ -127,7 +127,7 @@ test.describe("on a small touch screen", () => {
     page,
   }) => {
     await openDocument(page, "transparent.png");
-    const paper = page.locator("div:empty:has(+ div img[alt='transparent.png'])");
+    const paper = page.locator("div:empty:has(+ div img[alt='transparent.png'])").last();
     const getBox = () => paper.boundingBox();
     await expect.poll(async () => (await getBox()).width).toBeCloseTo(359, 0);
     await pinch(page, 4);
