@@ -83,6 +83,8 @@ export function ImageViewer({ uri, label, zoom, onReport }: ViewerProps): ReactE
             contentFit="contain"
             cachePolicy="none"
             enforceEarlyResizing
+            // A browser would drag the image out of the page instead of panning it.
+            draggable={false}
             style={StyleSheet.absoluteFill}
             onLoad={({ source }) => setNatural(source)}
             onError={() => onReport({ error: "undisplayable" })}

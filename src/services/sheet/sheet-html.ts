@@ -54,7 +54,7 @@ const STYLE = html`<style>
     margin-top: 6pt;
     border-collapse: collapse;
     table-layout: fixed;
-    font-size: 9pt;
+    font-size: 8.5pt;
   }
   .block,
   tr {
@@ -68,7 +68,7 @@ const STYLE = html`<style>
     vertical-align: top;
   }
   th:first-child {
-    width: 23%;
+    width: 22%;
   }
   .number {
     padding-right: 0;
@@ -78,7 +78,7 @@ const STYLE = html`<style>
   small,
   footer {
     color: #53535a;
-    font-size: 9pt;
+    font-size: 8.5pt;
   }
   footer {
     margin-top: 20pt;
