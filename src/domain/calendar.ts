@@ -16,7 +16,7 @@ function toLocalNoon(day: Day): Date {
 }
 
 /** Days since 1970-01-01. */
-export function dayNumber(day: Day): number {
+function dayNumber(day: Day): number {
   return Date.parse(day) / MS_PER_DAY;
 }
 

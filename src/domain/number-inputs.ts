@@ -9,7 +9,7 @@ import { parseAmount, parseInteger, splitUnit, type ParseResult } from "./parse-
 
 // Schemas that turn the text of one field into a number, and refuse it only in the app's own words.
 
-export type TextSchema<Value> = z.ZodType<Value, string>;
+type TextSchema<Value> = z.ZodType<Value, string>;
 
 function readText(
   text: string,

@@ -58,3 +58,9 @@ test.each([
   const rule = { months: 12, from: "due" } as const;
   expect(getMovedInterval({ dueDate, completedAt: "2027-01-01" }, rule, moved)).toBe(months);
 });
+
+test("a rule counted from the day done takes no day from the due date", () => {
+  const repeat = { months: 6, from: "done" } as const;
+  const previous = sampleDeadline("panda", { repeat, dueDate: "2027-08-31" });
+  expect(getNextRepeat(previous, { ...previous, dueDate: "2028-02-29" }, settings)).toEqual(repeat);
+});

@@ -77,6 +77,9 @@ describe("completing", () => {
 
   test("a date years off is questioned, and a past proposal goes through the form", async () => {
     await openFirst([{ ...insurance, repeat: { months: 12, from: "done" } }], "&action=complete");
+    await pickDateTime("Completion date", "2027-01-07");
+    await press("Confirm");
+    expect(visibleText()).toMatch(/cannot be in the future.*Check the marked fields/);
     await pickDateTime("Completion date", "2025-01-06");
     await press("Confirm");
     expect(visibleText()).toContain("About 2 years before the due date");

@@ -134,13 +134,16 @@ function CompletionDialog({
     }
   }
 
+  // With large text, the field at fault can be out of view.
+  const problem =
+    Object.keys(form.formState.errors).length > 0 ? "Check the marked fields." : failure;
   return (
     <Dialog
       isAtTop
       title={`Complete ${deadline.title}`}
       buttons={
         <>
-          {failure && <Callout isAlert tone="danger" title={failure} />}
+          {problem && <Callout isAlert tone="danger" title={problem} />}
           <Button label="Confirm" variant="primary" onPress={() => form.handleSubmit(save)()} />
           <Button label="Cancel" onPress={close} />
         </>

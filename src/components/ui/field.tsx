@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import { useRef, type ReactElement, type ReactNode, type Ref } from "react";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
 import { mergeClasses } from "@/theme/merge-classes";
@@ -54,7 +54,6 @@ export function Field({
 }
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
-  ref?: Ref<TextInput>;
   /** Drawn beside the input, as a unit is. */
   trailing?: ReactNode;
 }

@@ -17,7 +17,7 @@ import type { DistanceUnit } from "@/domain/distance";
 import { getChangedFields, removeVehicle, type VehicleFields } from "@/domain/edits";
 import { createVehicleSchema, type VehicleFormValues } from "@/domain/forms";
 import { formatDistanceInput } from "@/domain/number-inputs";
-import type { Household, Vehicle } from "@/format/current";
+import type { Household, TableName, Vehicle } from "@/format/current";
 import { useDraft } from "@/hooks/use-draft";
 import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
 import { pluralize } from "@/lib/format";
@@ -42,14 +42,13 @@ const getDefaultValues = (vehicle: Vehicle | undefined, unit: DistanceUnit): Veh
 
 function confirmRemoval(household: Household, { id, plate }: Vehicle): Promise<boolean> {
   const rest = removeVehicle(household, id);
-  const deadlines = pluralize(household.deadlines.length - rest.deadlines.length, "deadline");
-  const attachments = pluralize(
-    household.attachments.length - rest.attachments.length,
-    "attachment",
-  );
+  const countGone = (table: TableName): number => household[table].length - rest[table].length;
+  const deadlines = pluralize(countGone("deadlines"), "deadline");
+  const attachments = pluralize(countGone("attachments"), "attachment");
+  const documents = countGone("documents");
   return confirm({
     title: `Delete ${plate}?`,
-    body: `Its ${deadlines} and ${attachments} go too, with its history and reminders. This cannot be undone.`,
+    body: `Its ${deadlines} and ${attachments} go too, with its ${documents > 0 ? `${pluralize(documents, "document")}, ` : ""}history and reminders. This cannot be undone.`,
     confirmLabel: "Delete vehicle",
   });
 }
@@ -61,13 +60,12 @@ interface MileageInputProps {
 
 function MileageInput({ control, storedKm }: MileageInputProps): ReactElement {
   const {
-    field: { ref, value: text, onChange: setText },
+    field: { value: text, onChange: setText },
     fieldState: { error },
   } = useController({ control, name: "mileageKm" });
   const { value: unit, onChange: setUnit } = useController({ control, name: "distanceUnit" }).field;
   return (
     <MileageField
-      ref={ref}
       error={error?.message}
       value={{ text, unit, storedKm }}
       onChange={(typed) => {
