@@ -20,7 +20,16 @@ const LAYERS = [
   "lib",
 ];
 /** The same holds among the folders of components, so none import each other in a circle. */
-const AREAS = ["dashboard", "settings", "deadlines", "vehicles", "backup", "reminders", "attachments", "forms"];
+const AREAS = [
+  "dashboard",
+  "settings",
+  "deadlines",
+  "vehicles",
+  "backup",
+  "reminders",
+  "attachments",
+  "forms",
+];
 const RUNS_IN_PLAIN_NODE = ["store", "services", "storage", "domain", "format", "registry", "lib"];
 const TESTS = ["**/*.test.{ts,tsx}", "tests/**"];
 

@@ -1,6 +1,13 @@
 const { spacing } = require("tailwindcss/defaultTheme");
 
-const { COLORS, COLUMN_WIDTH, FONTS, RADII, TINT_OPACITY, TYPE_SCALE } = require("./src/theme/tokens.ts");
+const {
+  COLORS,
+  COLUMN_WIDTH,
+  FONTS,
+  RADII,
+  TINT_OPACITY,
+  TYPE_SCALE,
+} = require("./src/theme/tokens.ts");
 
 const mapValues = (table, convert) =>
   Object.fromEntries(Object.entries(table).map(([name, value]) => [name, convert(value, name)]));

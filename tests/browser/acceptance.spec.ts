@@ -230,6 +230,7 @@ test("check 10: a backup brings back vehicles, deadlines, attachments and remind
   await expect(dialog(page)).toContainText(/Backup restored.*4 reminders scheduled/);
   await page.goto(`/deadline?id=${insurance.id}`);
   await expect(button(page, /^Open /)).toHaveCount(2);
+  await press(page, /^Next reminder/);
   await expect(text(page, "Scheduled")).toHaveCount(4);
   expect(await storedFiles(page)).toEqual(files);
 });

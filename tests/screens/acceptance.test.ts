@@ -122,7 +122,9 @@ test("check 7: a 2 MB PDF and a photo are kept, and open in the viewer", async (
   expect(shownImage("card.jpg")).toEqual(jpegBytes());
   await press("Back");
   await press("Open policy.pdf");
-  fireEvent(screen.getByTestId("web-view"), "message", { nativeEvent: { data: "ready" } });
+  fireEvent(screen.getByTestId("web-view"), "message", {
+    nativeEvent: { data: JSON.stringify({ ready: true }) },
+  });
   await wait();
   const commands = webViewMessages.map((message) => JSON.parse(message));
   expect(
@@ -135,6 +137,7 @@ test("check 8: of 120 reminders the earliest 60 are pending, and Settings says s
   const deadlines = Array.from({ length: 30 }, (_, index) =>
     dueIn(panda, "custom", 40 + 3 * index),
   );
+  phone.permission = "granted";
   await openApp(householdWith([panda], deadlines));
   await openTab("Settings");
   expect(visibleText()).toMatch(

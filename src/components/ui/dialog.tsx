@@ -81,7 +81,7 @@ export function showDialog<Result>({
   );
 }
 
-interface ConfirmOptions extends Omit<DialogOptions<true>, "answers"> {
+interface ConfirmOptions extends Omit<DialogOptions<true>, "buttons"> {
   confirmLabel: string;
   variant?: ButtonVariant;
 }

@@ -44,4 +44,6 @@ export async function addDeadline(page: Page, type: string, dueDate: string) {
   await choose(page, type);
   await fill(page, { "Due date": dueDate });
   await press(page, "Save");
+  // The address changes a moment after the screen, and a reload would reopen the form.
+  await page.waitForURL(({ pathname }) => pathname !== "/deadline/edit");
 }
