@@ -1,7 +1,7 @@
 import { fromAscii, readAscii, viewOf } from "./bytes";
 import { keepOnlyOrientation } from "./exif";
 
-const MARKER = { end: 0xd9, scan: 0xda, exif: 0xe1, firstApp: 0xe0 };
+const MARKER = { start: 0xd8, end: 0xd9, scan: 0xda, exif: 0xe1, firstApp: 0xe0 };
 const EXIF_PREFIX = "Exif\0\0";
 
 /** The application segments that affect how the pixels look, by marker. */
@@ -32,14 +32,17 @@ function cleanSegment(marker: number, segment: Uint8Array): Uint8Array[] {
   return prefix && startsWith(prefix) ? [segment] : [];
 }
 
-/** Stops at the image's end, since phones append further images and videos with their own location. */
+/**
+ * Stops at the image's end, since phones append further images and videos with their own location.
+ * An image with no end is refused, because its pixels cannot be told from what follows.
+ */
 export function stripJpegMetadata(bytes: Uint8Array): Uint8Array[] {
   const view = viewOf(bytes);
   const parts = [bytes.subarray(0, 2)];
   let hasPixels = false;
-  let at = findMarker(bytes, 2);
-  while (at < bytes.length && bytes[at + 1] !== MARKER.end) {
-    const marker = view.getUint8(at + 1);
+  for (let at = findMarker(bytes, 2); bytes[at + 1] !== MARKER.end;) {
+    const marker = bytes[at + 1];
+    if (marker === undefined || marker === MARKER.start) throw new Error("The JPEG has no end.");
     const end = at + 2 + view.getUint16(at + 2);
     const next = findMarker(bytes, end);
     hasPixels ||= marker === MARKER.scan;

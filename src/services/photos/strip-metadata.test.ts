@@ -62,6 +62,15 @@ test.each(TAGGED)("what a phone appends to %s does not leave", (name) => {
   }
 });
 
+test("a JPEG with no end is refused, whatever follows it", () => {
+  const photo = readFixture("tagged.jpg");
+  for (const trailer of [photo, box("mpvd", PLACE)]) {
+    expect(() => strip(Buffer.concat([photo.subarray(0, -2), trailer]))).toThrow(
+      "cannot be removed",
+    );
+  }
+});
+
 test.each(TAGGED)("%s, cut anywhere, leaves clean or not at all", (name) => {
   const photo = readFixture(name);
   const outcomes = new Set<string>();
