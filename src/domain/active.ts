@@ -7,6 +7,10 @@ export const selectActiveVehicles = memoizeByRef((vehicles: readonly Vehicle[]) 
   vehicles.filter(({ soldOn }) => soldOn === null),
 );
 
+export function selectSoldVehicles(vehicles: readonly Vehicle[]): Vehicle[] {
+  return vehicles.filter(({ soldOn }) => soldOn !== null);
+}
+
 /** The deadlines, open and completed, of the vehicles that are not sold. */
 export const selectActiveDeadlines = memoizeByRef(
   ({ vehicles, deadlines }: Household): readonly Deadline[] => {

@@ -9,6 +9,9 @@ export type Day = string;
 
 export const MS_PER_DAY = 86_400_000;
 
+/** From this many days away, a date without its year could be misread. */
+export const DAYS_WITHOUT_YEAR = 180;
+
 // date-fns reads local fields, so it gets local noon and no instant is kept. Whatever zone the
 // engine assumes, the same day comes back, and no clock change is near.
 function toLocalNoon(day: Day): Date {

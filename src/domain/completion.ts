@@ -13,7 +13,7 @@ import {
   type EditTime,
 } from "./edits";
 import { getVehicleFor } from "./household";
-import { getKmOn, isOlderReading } from "./readings";
+import { addOlderReading, addReading, getKmNear, isOlderReading } from "./readings";
 import { getNextDueDate, getRepeatRule } from "./repeat";
 
 /** A wrong year is seldom exactly a year out, since jobs are done some weeks early or late. */
@@ -41,9 +41,12 @@ export function completeDeadline(
   );
   const vehicle = getVehicleFor(household.vehicles, requireById(household.deadlines, id));
   const { completedAt: day, completedKm: km = null } = completion;
-  return km === null || isOlderReading(vehicle, { day, km }, today)
-    ? completed
-    : patchVehicle(completed, vehicle.id, { mileageKm: km }, { now, today: day });
+  if (km === null) return completed;
+  const reading = { day, km };
+  const odometer = isOlderReading(vehicle, reading, today)
+    ? { readings: addOlderReading(vehicle, reading, today) }
+    : addReading(vehicle, reading);
+  return patchVehicle(completed, vehicle.id, odometer, { now, today });
 }
 
 export function reopenDeadline(
@@ -72,13 +75,14 @@ export function getYearsFromDue({ dueDate }: Deadline, day: Day): number {
   return Math.abs(days) < DAYS_NEARLY_A_YEAR ? 0 : Math.round(days / 365);
 }
 
-/** Without a reading at completion, the last one before it is used, which errs on the early side. */
+/** Null if no reading is from around the completion, since a guess could put the threshold far out. */
 export function getNextThreshold(
   { completedKm, completedAt, dueDate }: Deadline,
   vehicle: Vehicle,
   intervalKm: number,
-): number {
-  const km = completedKm ?? getKmOn(vehicle, completedAt ?? dueDate) ?? vehicle.mileageKm;
+): number | null {
+  const km = completedKm ?? getKmNear(vehicle, completedAt ?? dueDate);
+  if (km === null) return null;
   return Math.min(addDistances(km, intervalKm, vehicle.distanceUnit), LIMITS.mileageKm);
 }
 

@@ -6,7 +6,7 @@ import { sampleDeadline, sampleVehicle } from "@tests/support/samples";
 import { shiftDays } from "./calendar";
 import { completeDeadline, getNextFields } from "./completion";
 import { estimateThresholdDay, formatEstimate, fromKm, getKmRemaining, toKm } from "./distance";
-import { addReading, formatReadingAge, getLowestKm } from "./readings";
+import { addReading, findConflictingKm, formatReadingAge, getPace } from "./readings";
 
 const TODAY = "2027-06-01";
 
@@ -64,7 +64,8 @@ test.each([
   );
 });
 
-test("an estimate names its year only when it is far off", () => {
+test("an estimate names its year only when it is far off, and no day once it is past", () => {
+  expect(formatEstimate("2026-12-06", "2027-01-06")).toBe("probably reached by now");
   expect(formatEstimate("2027-03-12", "2027-01-06")).toBe("about 12 Mar at your pace");
   expect(formatEstimate("2028-03-12", "2027-01-06")).toBe("about 12 Mar 2028 at your pace");
 });
@@ -87,6 +88,13 @@ test("a corrected reading drops the mistaken one", () => {
   ]);
 });
 
+test("a reading with a dropped digit spoils no pace once it is corrected", () => {
+  const add = (vehicle, day, km) => ({ ...vehicle, ...addReading(vehicle, { day, km }) });
+  const corrected = add(vehicleRead({ "2027-01-01": 4_500 }), "2027-01-02", 45_000);
+  expect(getPace(add(corrected, "2027-03-03", 46_000))).toMatchObject({ km: 1_000, days: 60 });
+  expect(getPace(add(vehicleRead({ "2027-01-01": 4_500 }), "2027-01-21", 45_000))).toBeNull();
+});
+
 test.each([
   [{}, "Date of reading not known"],
   [{ [TODAY]: 1 }, "Read today"],
@@ -98,29 +106,49 @@ test.each([
 
 const READINGS = { "2027-01-01": 40_000, "2027-05-01": 45_000 };
 
-test.each([
-  ["a new job", READINGS, "2027-05-20", 46_000, 45_000, 46_000],
-  ["a new job with a dropped digit", READINGS, "2027-05-20", 4_600, 45_000, 4_600],
-  ["an older job", READINGS, "2027-03-01", 42_000, 40_000, 45_000],
-  ["a job before all readings", READINGS, "2026-03-01", 30_000, null, 45_000],
-  ["an old job, with an undated mileage", {}, "2026-03-01", 30_000, null, 45_000],
-  ["today's job, with an undated mileage", {}, TODAY, 4_600, 45_000, 4_600],
-])("the reading of %s", (_name, readings, day, km, comparedWith, mileageKm) => {
-  const vehicle = vehicleRead(readings);
+function complete(vehicle, day: string, km: number) {
   const deadline = oilChange(vehicle);
-  expect(getLowestKm(vehicle, { day, km }, TODAY)).toBe(comparedWith);
-  const after = completeDeadline(
+  return completeDeadline(
     householdWith([vehicle], [deadline]),
     deadline.id,
     { completedAt: day, completedKm: km },
     { now: "", today: TODAY },
   );
+}
+
+test.each([
+  ["a new job", READINGS, "2027-05-20", 46_000, null, 46_000],
+  ["a new job with a dropped digit", READINGS, "2027-05-20", 4_600, 45_000, 4_600],
+  ["an older job", READINGS, "2027-03-01", 42_000, null, 45_000],
+  ["an older job with a dropped digit", READINGS, "2027-03-01", 4_200, 40_000, 45_000],
+  ["an older job with a digit too many", READINGS, "2027-04-27", 448_000, 45_000, 45_000],
+  ["a job before all readings", READINGS, "2026-03-01", 30_000, null, 45_000],
+  ["an old job, with an undated mileage", {}, "2026-03-01", 30_000, null, 45_000],
+  ["yesterday's job, with an undated mileage", {}, "2027-05-31", 4_600, 45_000, 45_000],
+  ["today's job, with an undated mileage", {}, TODAY, 4_600, 45_000, 4_600],
+])("the reading of %s", (_name, readings, day, km, contradicts, mileageKm) => {
+  const vehicle = vehicleRead(readings);
+  expect(findConflictingKm(vehicle, { day, km }, TODAY)).toBe(contradicts);
+  const after = complete(vehicle, day, km);
   expect(after.vehicles[0].mileageKm).toBe(mileageKm);
   expect(getNextFields(after, after.deadlines[0]).mileageThresholdKm).toBe(km + 15_000);
 });
 
-test("without a reading at completion, the next threshold counts from the one before it", () => {
-  const vehicle = vehicleRead(READINGS);
-  const previous = oilChange(vehicle, { completedAt: "2027-03-01" });
-  expect(getNextFields(householdWith([vehicle]), previous).mileageThresholdKm).toBe(55_000);
+test("an older job's reading gives the pace, unless it contradicts the mileage", () => {
+  const paceWith = (km: number) =>
+    getPace(complete(vehicleRead({ [TODAY]: 45_000 }), "2026-12-03", km).vehicles[0]);
+  expect(paceWith(33_000)).toEqual({ km: 12_000, days: 180, until: TODAY });
+  expect(paceWith(330_000)).toBeNull();
+});
+
+test.each([
+  ["counts from the reading before it", READINGS, "2027-03-01", 55_000],
+  ["counts from a reading soon after it", { "2027-05-01": 45_000 }, "2027-04-20", 60_000],
+  ["ignores a reading long after it", READINGS, "2026-03-01", null],
+  ["ignores a reading long before it", { "2026-07-01": 45_000 }, TODAY, null],
+  ["ignores an undated mileage", {}, "2026-03-01", null],
+])("without a reading at completion, the next threshold %s", (_name, readings, completedAt, km) => {
+  const vehicle = vehicleRead(readings);
+  const previous = oilChange(vehicle, { completedAt });
+  expect(getNextFields(householdWith([vehicle]), previous).mileageThresholdKm).toBe(km);
 });

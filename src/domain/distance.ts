@@ -2,7 +2,7 @@ import type { Deadline, Vehicle } from "@/format/current";
 import { formatCount } from "@/lib/format";
 import { TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
 
-import { daysBetween, formatDay, shiftDays, type Day } from "./calendar";
+import { DAYS_WITHOUT_YEAR, daysBetween, formatDay, shiftDays, type Day } from "./calendar";
 import { getPace } from "./readings";
 
 export type DistanceUnit = Vehicle["distanceUnit"];
@@ -10,7 +10,6 @@ export type DistanceUnit = Vehicle["distanceUnit"];
 const KM_PER_UNIT: Record<DistanceUnit, number> = { km: 1, mi: 1.609344 };
 /** An estimate further off than this says nothing. */
 const MAX_ESTIMATE_DAYS = 3_650;
-const DAYS_WITHOUT_YEAR = 180;
 
 /** A mile is longer than a kilometre, so whole miles come back from `fromKm` unchanged. */
 export function toKm(distance: number, unit: DistanceUnit): number {
@@ -29,6 +28,12 @@ export function addDistances(leftKm: number, rightKm: number, unit: DistanceUnit
 /** "45,000 km" or "28,000 mi" */
 export function formatDistance(km: number, unit: DistanceUnit): string {
   return `${formatCount(fromKm(km, unit))} ${unit}`;
+}
+
+/** Whether a job has a threshold, or a rule that gives its next one a threshold. */
+export function watchesDistance({ type, mileageThresholdKm, repeat }: Deadline): boolean {
+  const hasRule = repeat !== "never" && Boolean(repeat?.km);
+  return TYPES_WITH_MILEAGE.includes(type) && (hasRule || mileageThresholdKm !== null);
 }
 
 type WithThreshold = Pick<Deadline, "type" | "mileageThresholdKm">;
@@ -60,6 +65,7 @@ export function estimateThresholdDay(deadline: WithThreshold, vehicle: Vehicle):
 
 /** "about 12 Mar at your pace", with the year if the day is far off. */
 export function formatEstimate(day: Day, today: Day): string {
-  const isNear = Math.abs(daysBetween(today, day)) <= DAYS_WITHOUT_YEAR;
+  if (day <= today) return "probably reached by now";
+  const isNear = daysBetween(today, day) < DAYS_WITHOUT_YEAR;
   return `about ${isNear ? formatDay(day, "d MMM") : formatDay(day)} at your pace`;
 }

@@ -67,17 +67,19 @@ export function addVehicle(
   return { ...household, vehicles: [...household.vehicles, vehicle] };
 }
 
-/** A mileage among the changes is recorded as the reading of `today`. */
+/** A mileage that comes without readings is recorded as today's. */
 export function patchVehicle(
   household: Household,
   id: string,
-  changes: Partial<VehicleFields & Pick<Vehicle, "soldOn">>,
+  changes: Partial<VehicleFields & Pick<Vehicle, "soldOn" | "readings">>,
   { now, today }: EditTime,
 ): Household {
   const { vehicles } = household;
   const km = changes.mileageKm;
   const odometer =
-    km === undefined ? {} : addReading(requireById(vehicles, id), { day: today, km });
+    km === undefined || changes.readings
+      ? {}
+      : addReading(requireById(vehicles, id), { day: today, km });
   return {
     ...household,
     vehicles: patchById<Vehicle>(vehicles, id, { ...changes, ...odometer }, now),

@@ -41,10 +41,6 @@ export function isBlank(household: Household, deviceCurrency: string | null): bo
   return isEqual(household, createBlankHousehold(currency));
 }
 
-export function selectSoldVehicles(vehicles: readonly Vehicle[]): Vehicle[] {
-  return vehicles.filter(({ soldOn }) => soldOn !== null);
-}
-
 export function getVehicleName(vehicle: Vehicle): string {
   return `${vehicle.make} ${vehicle.model}`;
 }

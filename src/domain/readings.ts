@@ -12,6 +12,9 @@ const READINGS_KEPT = 12;
 const MIN_GAP_DAYS = 7;
 const PACE_DAYS = { min: 14, max: 365 };
 const DAYS_SHOWN_AS_AGE = 60;
+const NEAR_DAYS = { before: 92, after: 14 };
+/** Readings further apart than this allows have a digit too many or too few. */
+const MAX_KM_PER_DAY = 1_000;
 
 // A backup may list them in any order.
 const sortReadings = memoizeByRef((readings: readonly Reading[]) =>
@@ -33,16 +36,30 @@ export function formatReadingAge(vehicle: Odometer, today: Day): string {
   return `Read ${days === 0 ? "today" : days === 1 ? "yesterday" : `${pluralize(days, "day")} ago`}`;
 }
 
-/** The last reading up to a day. Null if none goes that far back. */
-export function getKmOn({ readings }: Odometer, day: Day): number | null {
-  return sortReadings(readings).findLast((reading) => reading.day <= day)?.km ?? null;
+/** Whether an odometer can get from one reading to the other. */
+function canFollow(earlier: Reading, later: Reading): boolean {
+  const km = later.km - earlier.km;
+  return km >= 0 && km <= MAX_KM_PER_DAY * (daysBetween(earlier.day, later.day) + 1);
 }
 
-/** What the odometer is known to have shown by the time of a new reading, if anything. */
-export function getLowestKm(vehicle: Odometer, reading: Reading, today: Day): number | null {
-  return isOlderReading(vehicle, reading, today)
-    ? getKmOn(vehicle, reading.day)
-    : vehicle.mileageKm;
+/** What the odometer showed around a day. A reading before it is preferred, as it errs on the early side. */
+export function getKmNear({ readings }: Odometer, day: Day): number | null {
+  const near = sortReadings(readings).filter((reading) => {
+    const days = daysBetween(day, reading.day);
+    return days >= -NEAR_DAYS.before && days <= NEAR_DAYS.after;
+  });
+  return (near.findLast((reading) => reading.day <= day) ?? near[0])?.km ?? null;
+}
+
+/** A known mileage that a new reading contradicts, or null. */
+export function findConflictingKm(vehicle: Odometer, reading: Reading, today: Day): number | null {
+  const { mileageKm, readings } = vehicle;
+  if (!isOlderReading(vehicle, reading, today)) return reading.km < mileageKm ? mileageKm : null;
+  const sorted = sortReadings(readings);
+  const before = sorted.findLast(({ day }) => day <= reading.day);
+  const after = sorted.find(({ day }) => day > reading.day) ?? { day: today, km: mileageKm };
+  if (before && reading.km < before.km) return before.km;
+  return canFollow(reading, after) ? null : after.km;
 }
 
 /** Whether a reading is from before the vehicle's own, and so must not replace it. */
@@ -53,12 +70,20 @@ export function isOlderReading(vehicle: Odometer, { day, km }: Reading, today: D
 
 /** Makes a reading the current one. Any that are higher or later were mistakes, and are dropped. */
 export function addReading({ readings }: Pick<Odometer, "readings">, reading: Reading): Odometer {
-  const kept = sortReadings(readings).filter(
+  const earlier = sortReadings(readings).filter(
     ({ day, km }) => day < reading.day && km <= reading.km,
   );
+  const kept = earlier.filter((one) => canFollow(one, earlier.at(-1) ?? one));
   const [beforeLast, last] = kept.slice(-2);
   if (beforeLast && last && daysBetween(beforeLast.day, last.day) < MIN_GAP_DAYS) kept.pop();
   return { mileageKm: reading.km, readings: [...kept, reading].slice(-READINGS_KEPT) };
+}
+
+/** Keeps the reading of an older job for the pace, unless it contradicts the others. */
+export function addOlderReading(vehicle: Odometer, reading: Reading, today: Day): Reading[] {
+  if (findConflictingKm(vehicle, reading, today) !== null) return vehicle.readings;
+  const others = vehicle.readings.filter(({ day }) => day !== reading.day);
+  return sortReadings([...others, reading]).slice(-READINGS_KEPT);
 }
 
 interface Pace {
@@ -73,6 +98,7 @@ export function getPace(vehicle: Odometer): Pace | null {
   const last = getLastReading(vehicle);
   if (!last) return null;
   const spans = sortReadings(vehicle.readings)
+    .filter((reading) => canFollow(reading, last))
     .map(({ day, km }) => ({ km: last.km - km, days: daysBetween(day, last.day), until: last.day }))
     .filter(({ days }) => days >= PACE_DAYS.min);
   const pace = spans.find(({ days }) => days <= PACE_DAYS.max) ?? spans.at(-1);

@@ -146,6 +146,17 @@ export function listReminders(timing: ReminderTiming, moment: ClockReading): Lis
     }));
 }
 
+/** True on the estimated day, and for a snooze from then until the due date. */
+export function asksForOdometer(
+  { odometerOffset, snoozeOffset }: ReminderSchedule,
+  offsetDays: number,
+): boolean {
+  if (odometerOffset === null) return false;
+  const isLaterSnooze =
+    offsetDays === snoozeOffset && offsetDays > 0 && offsetDays < odometerOffset;
+  return offsetDays === odometerOffset || isLaterSnooze;
+}
+
 /** "7 days before", or the reason for a reminder that is not one of the usual ones. */
 export function describeReminder(schedule: ReminderSchedule, offsetDays: number): string {
   if (schedule.deadline.status !== "open") return "No next date";

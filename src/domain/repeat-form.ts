@@ -87,7 +87,7 @@ const numbersSchema = z.object({
   repeatDistance: optionalDistanceInput(1),
 });
 
-/** The rule is null if nothing is set that the type's interval does not say. */
+/** Gives null for an untouched rule, so that it keeps following the type's interval in Settings. */
 export function parseRepeat({
   values,
   unit,

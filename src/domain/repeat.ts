@@ -47,7 +47,9 @@ export function getNextRepeat(
   settings: Settings,
 ): Deadline["repeat"] {
   const rule = getRepeatRule(next, settings);
-  if (next.repeat === "never" || rule.from === "done" || rule.day) return next.repeat;
+  // If only the previous rule has a day, the owner has just dropped it.
+  const hasDay = rule.day ?? getRepeatRule(previous, settings).day;
+  if (next.repeat === "never" || rule.from === "done" || hasDay) return next.repeat;
   const day = dayOfMonth(previous.dueDate);
   const isCutShort = dayOfMonth(next.dueDate) < day && isOnDay(next.dueDate, day);
   return isCutShort ? { ...rule, day } : next.repeat;

@@ -45,7 +45,11 @@ function takeStep(household: Household, random: Random): Household {
     const removes = next?.status === "open" && random.chance(0.5);
     return reopenDeadline(household, id, removes ? next.id : undefined, now);
   }
-  if (next) return household;
+  if (next) {
+    const unlinked = patchDeadline(household, next.id, { previousDeadlineId: null }, now);
+    return random.chance(0.1) ? unlinked : household;
+  }
+  if (random.chance(0.05)) return patchDeadline(household, id, { nextNotNeeded: true }, now);
   const candidates = selectLinkCandidates(deadlines, deadline);
   if (candidates.length > 0 && random.chance(0.2)) {
     return linkDeadlines(household, id, random.pick(candidates).id, now);
@@ -67,7 +71,9 @@ function findLoss(deadlines: readonly Deadline[], start: Deadline): string | nul
     const next = getSuccessor(deadlines, current.id);
     if (!next) {
       const isAccountedFor =
-        current.repeat === "never" || selectWithoutNext(deadlines).includes(current);
+        current.repeat === "never" ||
+        current.nextNotNeeded ||
+        selectWithoutNext(deadlines).includes(current);
       return isAccountedFor ? null : "it has no next date and no notice";
     }
     const isSameJob =
@@ -75,6 +81,7 @@ function findLoss(deadlines: readonly Deadline[], start: Deadline): string | nul
       next.type === current.type &&
       (next.previousDeadlineId === current.id ||
         (next.title.toLowerCase() === current.title.toLowerCase() &&
+          next.repeat !== "never" &&
           next.dueDate > current.dueDate));
     if (!isSameJob) return "another job stands in for it";
     current = next;

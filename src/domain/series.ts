@@ -11,6 +11,9 @@ const getTypeKey = ({ vehicleId, type }: Deadline): string => `${vehicleId} ${ty
 const getJobKey = (deadline: Deadline): string =>
   `${getTypeKey(deadline)} ${deadline.title.normalize().toLowerCase().replace(/\s+/g, " ")}`;
 
+export const hasSameTitle = (left: Deadline, right: Deadline): boolean =>
+  getJobKey(left) === getJobKey(right);
+
 /** Each map is by deadline id. */
 interface Links {
   next: Map<string, Deadline>;
@@ -44,7 +47,7 @@ export const getLinks = memoizeByRef((deadlines: readonly Deadline[]): Links => 
   return links;
 });
 
-/** By id: for a completed deadline with no link, a later one of the same vehicle, type and title. */
+/** By id: for a completed deadline with no link, a later repeating one of the same vehicle, type and title. */
 export const getLikelySuccessors = memoizeByRef((deadlines: readonly Deadline[]) => {
   const { next, last } = getLinks(deadlines);
   const likely = new Map<string, Deadline>();
@@ -52,9 +55,11 @@ export const getLikelySuccessors = memoizeByRef((deadlines: readonly Deadline[])
     job.sort(byDueDate).forEach(({ id, status, dueDate }, index) => {
       if (status === "open" || next.has(id)) return;
       for (let other = job[++index]; other; other = job[++index]) {
-        // A series that ends no later than this one cannot stand in for it, or each would hide the other.
+        // A one-off does not carry the job on.
+        if (other.dueDate === dueDate || other.repeat === "never") continue;
+        // Its series must reach past this date, or two finished series could each excuse the other.
         const end = last.get(other.id) ?? other;
-        if (other.dueDate > dueDate && (end.status === "open" || end.dueDate > dueDate)) {
+        if (end.status === "open" || end.dueDate > dueDate) {
           likely.set(id, other);
           return;
         }

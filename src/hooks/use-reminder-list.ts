@@ -51,7 +51,7 @@ export function useReminderList(): { entries: ReminderEntry[]; unlisted: number 
     const counted = planned.filter(({ isLaterFollowUp }) => !isLaterFollowUp);
     for (const reminder of counted) add(reminder, "waiting");
     // Of several hundred in one minute, the system can hold some that this plan leaves out.
-    const heldOutside = Math.max(0, entries.size - planned.length);
-    return { entries: [...entries.values()], unlisted: Math.max(0, waiting - heldOutside) };
+    const listedBeyondPlan = Math.max(0, entries.size - planned.length);
+    return { entries: [...entries.values()], unlisted: Math.max(0, waiting - listedBeyondPlan) };
   }, [startup, state]);
 }

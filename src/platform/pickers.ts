@@ -103,11 +103,8 @@ export const pickers: Pickers = {
       }),
     );
   },
-  pickDocuments: (limit) =>
-    pickFiles({
-      type: [...IMAGE_TYPES, FILE_TYPES.pdf.mimeType],
-      multiple: limit > 1,
-    }),
+  // A signed PDF has no type that all providers agree on. Import tells files by their content.
+  pickDocuments: (limit) => pickFiles({ type: "*/*", multiple: limit > 1 }),
   pickAnyFile: async () => (await pickFiles({ type: "*/*" }))[0] ?? null,
   async takeInterruptedPick() {
     const result = await ImagePicker.getPendingResultAsync();

@@ -4,12 +4,13 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactElement } from "react";
 
 import { AttachmentGallery } from "@/components/attachments/attachment-gallery";
-import { confirmAndDelete, prepareNext, reopen } from "@/components/deadlines/deadline-actions";
+import { confirmAndDelete, reopen } from "@/components/deadlines/deadline-actions";
 import {
   DeadlineDetails,
   DistanceCard,
   PreviousCard,
 } from "@/components/deadlines/deadline-details";
+import { prepareNext } from "@/components/deadlines/renewal-actions";
 import { ReminderTimes } from "@/components/reminders/reminder-times";
 import { Button } from "@/components/ui/button";
 import { runOrAlert } from "@/components/ui/dialog";

@@ -29,13 +29,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         <View role="tablist" className="flex-row rounded-hero border border-edge bg-panel p-1">
           {TABS.map(({ name, label, icon }) => {
             const isShown = name === shownName;
+            // History keeps its filters in its params.
+            const params = state.routes.find((route) => route.name === name)?.params;
             const color = isShown ? "accent" : "ink-soft";
             return (
               <Touchable
                 key={name}
                 role="tab"
                 aria-selected={isShown}
-                onPress={() => navigation.navigate(name)}
+                onPress={() => navigation.navigate(name, params)}
                 className={mergeClasses(
                   "flex-1 items-center justify-center gap-0.5 rounded-card py-1.5",
                   isShown && "bg-accent/tint",

@@ -58,6 +58,7 @@ export interface RecordActions {
   /** Saves the next deadline as it is proposed. */
   renewDeadline(id: string): Promise<void>;
   linkNextDeadline(id: string, nextId: string): Promise<void>;
+  unlinkNextDeadline(nextId: string): Promise<void>;
   declineNextDeadline(id: string): Promise<void>;
 }
 
@@ -134,6 +135,10 @@ export function createRecordActions({ device, repository }: StoreDeps): RecordAc
       }),
     linkNextDeadline: (id, nextId) =>
       editWithReserve((household) => linkDeadlines(household, id, nextId, now())),
+    unlinkNextDeadline: (nextId) =>
+      editWithReserve((household) =>
+        patchDeadline(household, nextId, { previousDeadlineId: null }, now()),
+      ),
     declineNextDeadline: (id) =>
       editWithReserve((household) => patchDeadline(household, id, { nextNotNeeded: true }, now())),
   };

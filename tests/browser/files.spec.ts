@@ -158,6 +158,36 @@ test.describe("on a small touch screen", () => {
     }
   });
 
+  test("Confirm scrolls to an error in the completion dialog", async ({ page, uploads }) => {
+    const insurance = dueIn(panda, "insurance", 10);
+    await seed(page, householdWith([panda], [insurance]));
+    await page.goto(`/deadline?id=${insurance.id}&action=complete`);
+    await fill(page, { "Amount paid": "many" });
+    await pickFiles(page, "Choose file", Array(4).fill(uploads.pdf));
+    await text(page, /^4 of 10/).scrollIntoViewIfNeeded();
+    await expect(field(page, "Amount paid")).not.toBeInViewport();
+    await press(page, "Confirm");
+    await expect(dialog(page).getByRole("alert")).toBeInViewport({ ratio: 1 });
+  });
+
+  test("a tap outside closes a prompt only while nothing is typed in it", async ({ page }) => {
+    await seed(page, householdWith([panda]));
+    await page.goto(`/vehicle?id=${panda.id}`);
+    const tapOutside = async () => {
+      await page.clock.runFor(500);
+      await button(page, "Cancel").click({ trial: true });
+      await page.mouse.click(180, 600);
+    };
+    await press(page, "Update mileage");
+    await tapOutside();
+    await expect(dialog(page)).toBeHidden();
+    await press(page, "Update mileage");
+    await fill(page, { Mileage: "46123" });
+    await tapOutside();
+    await press(page, "Save");
+    await expect(text(page, "46,123 km")).toBeVisible();
+  });
+
   test("Save puts the cursor in the first text field with an error", async ({ page }) => {
     await page.goto("/vehicle/edit");
     await fill(page, { ...PANDA, Plate: "", Year: "" });

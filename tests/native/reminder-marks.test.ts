@@ -132,6 +132,20 @@ describe("the repeating reminder to open the app", () => {
     expect(standby()).toBeUndefined();
   });
 
+  test("leaves the tray once the app is opened", async () => {
+    const store = await withDeadlines(...many(30));
+    await keepReminding(store, true);
+    // Android's tray has no room for it behind 60 others.
+    jest.setSystemTime(standby().date - HOUR);
+    system.deliver();
+    phone.shown.clear();
+    jest.setSystemTime(standby().date + HOUR);
+    system.deliver();
+    expect(phone.shown.has("open-the-app")).toBe(true);
+    await store.reminders.refresh();
+    expect(phone.shown.has("open-the-app")).toBe(false);
+  });
+
   test("comes at least every 90 days while advance notices depend on it", async () => {
     const store = await withDeadlines(...Array(20).fill({ dueDate: "2028-06-01" }));
     await keepReminding(store, true);

@@ -87,7 +87,7 @@ test("a restore compares, names damaged files, asks for permission and can be un
 
   await pickBackup("damaged-file.zip");
   await press("Replace my data");
-  await press("Restore without them");
+  await press("Restore the rest");
   expect(visibleText()).toMatch(/Backup restored.*6 reminders scheduled \| Done/);
   expect(phone.prompts).toBe(1);
   await press("Done");

@@ -36,6 +36,9 @@ test("History totals each year of completion, and a vehicle's link clears the ty
   await press(/^Filter by type/);
   await choose("Maintenance");
   expect(visibleText()).toContain("2026 | 1 deadline · 289.90");
+  await openTab("Settings");
+  await openTab("History");
+  expect(visibleText()).toContain("2026 | 1 deadline · 289.90");
   await openTab("Vehicles");
   await press(/^Fiat Panda/);
   await press("History of this vehicle");

@@ -20,7 +20,7 @@ import { RestoreSummary } from "./restore-summary";
 
 const PROMPTS: RestorePrompts = {
   withProgress,
-  acceptProblems: (problems) => acceptProblems(problems, "Restore without them"),
+  acceptProblems: (problems) => acceptProblems(problems, "Restore the rest"),
   confirmRestore(preview) {
     const replaces = (preview.present?.household.vehicles.length ?? 0) > 0;
     return confirm({

@@ -14,12 +14,12 @@ const NEARLY_FULL: Notice = {
 };
 
 /** While the set-up checklist asks for a first backup, no notice does. */
-export function useNotices(hasChecklist: boolean): Notice[] {
+export function useNotices(needsSetup: boolean): Notice[] {
   const { isNearlyFull } = getStoreUsage(useHousehold());
   return [
     ...useReminderNotices(),
     ...useDeadlineNotices(),
     ...(isNearlyFull ? [NEARLY_FULL] : []),
     ...useBackupNotices(),
-  ].filter(({ kind }) => !(hasChecklist && kind === "first backup"));
+  ].filter(({ kind }) => !(needsSetup && kind === "first backup"));
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useController, useForm, type UseFormReturn } from "react-hook-form";
 
 import { AttachmentList } from "@/components/attachments/attachment-editor";
@@ -9,11 +9,11 @@ import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { confirm, Dialog } from "@/components/ui/dialog";
 import { Field } from "@/components/ui/field";
-import { showOverlay, type Close } from "@/components/ui/overlay-host";
-import { confirmReading } from "@/components/vehicles/prompt-for-mileage";
+import { showOverlay, usePreventDismiss, type Close } from "@/components/ui/overlay-host";
+import { confirmOddReading } from "@/components/vehicles/prompt-for-mileage";
 import { formatDay, type Day } from "@/domain/calendar";
 import { getYearsFromDue } from "@/domain/completion";
-import { formatDistance } from "@/domain/distance";
+import { formatDistance, watchesDistance } from "@/domain/distance";
 import { daySchema } from "@/domain/field-rules";
 import {
   createCompletionSchema,
@@ -21,7 +21,7 @@ import {
   type CompletionFormValues,
 } from "@/domain/forms";
 import { formatDistanceInput } from "@/domain/number-inputs";
-import { getLowestKm } from "@/domain/readings";
+import { findConflictingKm } from "@/domain/readings";
 import type { Deadline, Vehicle } from "@/format/current";
 import { useDraft } from "@/hooks/use-draft";
 import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
@@ -78,16 +78,9 @@ interface CompletionDialogProps {
   deadline: Deadline;
   vehicle: Vehicle;
   close: Close<true>;
-  /** Reports whether there is anything to lose. */
-  onDirty(isDirty: boolean): void;
 }
 
-function CompletionDialog({
-  deadline,
-  vehicle,
-  close,
-  onDirty,
-}: CompletionDialogProps): ReactElement {
+function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): ReactElement {
   const { id, amount, completedKm: storedKm } = deadline;
   const unit = vehicle.distanceUnit;
   const { records } = useAppStore();
@@ -114,17 +107,14 @@ function CompletionDialog({
     }),
     holds: LIMITS.filesPerRecord - attached.length + removedIds.length,
   });
-  const isDirty = form.formState.isDirty || files.added.length > 0 || draft !== null;
-  useEffect(() => onDirty(isDirty), [isDirty, onDirty]);
+  usePreventDismiss(form.formState.isDirty || files.added.length > 0 || draft !== null);
 
   async function save({ completedAt: day, ...details }: CompletionFormData): Promise<void> {
     const km = details.completedKm;
     if (!(await confirmDate(deadline, day, today))) return;
-    if (
-      km !== null &&
-      !(await confirmReading(km, getLowestKm(vehicle, { day, km }, today), unit))
-    ) {
-      return;
+    if (km !== null) {
+      const knownKm = findConflictingKm(vehicle, { day, km }, today);
+      if (knownKm !== null && !(await confirmOddReading(km, knownKm, unit))) return;
     }
     try {
       await records.completeDeadline(id, day, details, { added: files.added, removedIds });
@@ -134,16 +124,15 @@ function CompletionDialog({
     }
   }
 
-  // With large text, the field at fault can be out of view.
-  const problem =
-    Object.keys(form.formState.errors).length > 0 ? "Check the marked fields." : failure;
+  const purpose = watchesDistance(deadline) ? " The next threshold counts from here." : "";
   return (
     <Dialog
       isAtTop
+      submitCount={form.formState.submitCount}
       title={`Complete ${deadline.title}`}
       buttons={
         <>
-          {problem && <Callout isAlert tone="danger" title={problem} />}
+          {failure && <Callout isAlert tone="danger" title={failure} />}
           <Button label="Confirm" variant="primary" onPress={() => form.handleSubmit(save)()} />
           <Button label="Cancel" onPress={close} />
         </>
@@ -155,7 +144,7 @@ function CompletionDialog({
         control={form.control}
         name="completedKm"
         label="Odometer"
-        hint={`Last reading: ${formatDistance(vehicle.mileageKm, unit)}.`}
+        hint={`Last reading: ${formatDistance(vehicle.mileageKm, unit)}.${purpose}`}
         unit={unit}
         returnKeyType="done"
       />
@@ -171,16 +160,10 @@ function CompletionDialog({
   );
 }
 
-/** True once the deadline is completed. With anything entered, only Cancel closes the dialog. */
+/** True once the deadline is completed. */
 export async function showCompletionDialog(deadline: Deadline, vehicle: Vehicle): Promise<boolean> {
-  let isDirty = false;
-  const onDirty = (value: boolean): void => void (isDirty = value);
-  const isCompleted = await showOverlay<true>(
-    `Complete ${deadline.title}`,
-    (close) => (
-      <CompletionDialog deadline={deadline} vehicle={vehicle} close={close} onDirty={onDirty} />
-    ),
-    () => !isDirty,
-  );
+  const isCompleted = await showOverlay<true>(`Complete ${deadline.title}`, (close) => (
+    <CompletionDialog deadline={deadline} vehicle={vehicle} close={close} />
+  ));
   return isCompleted ?? false;
 }

@@ -99,6 +99,7 @@ function ThresholdInput({ form, previous }: InputsProps): ReactElement {
   const hint = [
     vehicle && `The odometer shows ${formatDistance(vehicle.mileageKm, unit)}.`,
     lastKm !== null && `The last threshold was ${formatDistance(lastKm, unit)}.`,
+    rule?.km && !values.mileageThresholdKm && "Without a threshold, only the date is watched.",
   ];
   return (
     <DistanceField

@@ -11,7 +11,7 @@ import { daySchema } from "@/domain/field-rules";
 import { createTiming, listReminders, type ReminderTiming } from "@/domain/reminder-schedule";
 import type { ClockReading } from "@/domain/wall-clock";
 import { useClockReading } from "@/hooks/use-clock-reading";
-import { useHousehold, useStoreState } from "@/hooks/use-store";
+import { useHousehold, useRecord, useStoreState } from "@/hooks/use-store";
 import { formatTime } from "@/lib/format";
 import { SOUND_LABELS } from "@/registry/sounds";
 import { selectIsSilenced } from "@/store/reminder-status";
@@ -44,9 +44,9 @@ function describeDays(timing: ReminderTiming, moment: ClockReading): string | nu
 }
 
 export function ReminderInputs({ form }: { form: DeadlineFormState }): ReactElement {
-  const [dueDate, offsets, time, sound] = useWatch({
+  const [vehicleId, dueDate, offsets, time, sound] = useWatch({
     control: form.control,
-    name: ["dueDate", "reminderOffsetsDays", "reminderTime", "reminderSound"],
+    name: ["vehicleId", "dueDate", "reminderOffsetsDays", "reminderTime", "reminderSound"],
   });
   const { remindWhenOverdue } = useHousehold().settings;
   const moment = useClockReading();
@@ -56,9 +56,14 @@ export function ReminderInputs({ form }: { form: DeadlineFormState }): ReactElem
       (state.local.permissionAsked || state.reminders.access?.permission !== "askable") &&
       selectIsSilenced(state, { reminderSound: sound }),
   );
-  const days = describeDays(createTiming(dueDate, time, offsets, remindWhenOverdue), moment);
-  const reason =
-    offsets.length > 0 ? "Their times have all passed." : "No advance notice is chosen.";
+  const isSold = Boolean(useRecord("vehicles", vehicleId)?.soldOn);
+  const timing = createTiming(dueDate, time, offsets, remindWhenOverdue);
+  const days = isSold ? null : describeDays(timing, moment);
+  const reason = isSold
+    ? "The vehicle is sold."
+    : offsets.length > 0
+      ? "Their times have all passed."
+      : "No advance notice is chosen.";
   const note = isSilenced
     ? "They will not show until you allow them."
     : `Sound: ${SOUND_LABELS[sound]}.`;

@@ -16,7 +16,7 @@ import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
 import { goTo } from "@/navigation/routes";
 import type { AppStore } from "@/store/create-store";
 
-import { chooseNext } from "./deadline-actions";
+import { chooseNext } from "./renewal-actions";
 
 function getMileageNotices({ records }: AppStore, household: Household, today: Day): Notice[] {
   const reached: Notice[] = [];

@@ -23,7 +23,7 @@ export function setFields(form: DeadlineFormState, changes: Partial<DeadlineForm
 interface FormRule {
   values: DeadlineFormValues;
   unit: DistanceUnit;
-  /** The rule that would be saved. Null while one of its numbers cannot be read. */
+  /** The rule as it is typed. Null while one of its numbers cannot be read. */
   rule: RepeatRule | null;
   /** The same without the owner's change of day, which is what a renewal's date is proposed from. */
   proposalRule: RepeatRule | null;
@@ -35,7 +35,9 @@ export function useRepeatRule({ control }: DeadlineFormState): FormRule {
   const typed = getTypedRepeat(values, household);
 
   function readRule(dueDate: string): RepeatRule | null {
-    const { success, data: repeat } = parseRepeat({ ...typed, values: { ...values, dueDate } });
+    // "Never" is about what comes after this deadline, so it must not move the proposals for it.
+    const repeating = { ...values, dueDate, isRepeating: true };
+    const { success, data: repeat } = parseRepeat({ ...typed, values: repeating });
     return success ? getRepeatRule({ type: values.type, repeat }, household.settings) : null;
   }
 

@@ -3,16 +3,17 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { Platform } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { confirm } from "@/components/ui/dialog";
+import { FormContent } from "@/components/ui/form-content";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
+import { ScreenScrollView } from "@/components/ui/screen-content";
 import { useBrowserBack } from "@/components/ui/use-browser-back";
 import { getErrorMessage } from "@/lib/errors";
 import { goBack } from "@/navigation/routes";
-
-import { FormScrollView } from "./form-scroll-view";
 
 /** Where to go once the form's work is done. It is not asked about unsaved changes. */
 export type NavigateAway = () => void;
@@ -63,6 +64,7 @@ export function FormScreen<Values extends FieldValues, Parsed>({
   const { isDirty, errors, submitCount } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<string>();
   const isDone = useRef(false);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   useLeaveGuard(isDirty || hasUnsavedWork, () => isDone.current);
 
   async function finish(work: () => Promise<NavigateAway | null>): Promise<void> {
@@ -88,10 +90,12 @@ export function FormScreen<Values extends FieldValues, Parsed>({
       }
       pinned={problem && <Callout isAlert tone="danger" title={problem} />}
     >
-      <FormScrollView submitCount={submitCount}>
-        {children}
-        {remove && <Button label="Delete" variant="danger" onPress={() => finish(remove)} />}
-      </FormScrollView>
+      <ScreenScrollView ref={scrollView}>
+        <FormContent scrollView={scrollView} submitCount={submitCount} className="gap-2.5">
+          {children}
+          {remove && <Button label="Delete" variant="danger" onPress={() => finish(remove)} />}
+        </FormContent>
+      </ScreenScrollView>
     </Screen>
   );
 }

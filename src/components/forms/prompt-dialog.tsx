@@ -4,7 +4,7 @@ import type { z } from "zod";
 import { Button } from "@/components/ui/button";
 import { Dialog } from "@/components/ui/dialog";
 import { TextField } from "@/components/ui/field";
-import { showOverlay, type Close } from "@/components/ui/overlay-host";
+import { showOverlay, usePreventDismiss, type Close } from "@/components/ui/overlay-host";
 import { getErrorMessage } from "@/lib/errors";
 
 interface InputProps<Typed> {
@@ -36,6 +36,7 @@ function PromptDialog<Value, Typed>({
 }): ReactElement {
   const [value, onChange] = useState(request.initial);
   const [error, setError] = useState<string>();
+  usePreventDismiss(value !== request.initial);
 
   async function save(): Promise<void> {
     const parsed = request.schema.safeParse(value);

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -8,6 +8,7 @@ import { GUTTER } from "@/theme/tokens";
 
 import { AppText } from "./app-text";
 import { Button, type ButtonVariant } from "./button";
+import { FormContent } from "./form-content";
 import { showOverlay } from "./overlay-host";
 import { SCROLL_TAB_INDEX } from "./screen-content";
 
@@ -17,10 +18,19 @@ interface DialogProps {
   isAtTop?: boolean;
   /** Stay in view while a long body scrolls. */
   buttons: ReactNode;
+  /** For a form: each new attempt scrolls to the first error. */
+  submitCount?: number;
   children: ReactNode;
 }
 
-export function Dialog({ title, isAtTop, buttons, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  isAtTop,
+  buttons,
+  submitCount = 0,
+  children,
+}: DialogProps): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View
@@ -29,13 +39,22 @@ export function Dialog({ title, isAtTop, buttons, children }: DialogProps): Reac
       pointerEvents="box-none"
     >
       <View className="w-full max-w-[420px] shrink overflow-hidden rounded-sheet border border-edge-firm/50 bg-panel">
-        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={SCROLL_TAB_INDEX}>
-          <View className="gap-3 px-5 pb-3 pt-5">
+        <ScrollView
+          ref={scrollView}
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          tabIndex={SCROLL_TAB_INDEX}
+        >
+          <FormContent
+            scrollView={scrollView}
+            submitCount={submitCount}
+            className="gap-3 px-5 pb-3 pt-5"
+          >
             <AppText variant="title" role="heading" aria-level={2}>
               {title}
             </AppText>
             {children}
-          </View>
+          </FormContent>
         </ScrollView>
         <View className="gap-2.5 px-5 pb-5 pt-1">{buttons}</View>
       </View>

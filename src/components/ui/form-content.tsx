@@ -1,10 +1,16 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { Keyboard, View } from "react-native";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from "react";
+import { Keyboard, View, type ScrollView } from "react-native";
 
-import { InvalidFieldsContext, type InvalidField } from "@/components/ui/invalid-fields";
-import { ScreenScrollView } from "@/components/ui/screen-content";
 import { GUTTER } from "@/theme/tokens";
+
+import { InvalidFieldsContext, type InvalidField } from "./invalid-fields";
 
 /** Time for the errors to be laid out, and for a folded section that holds one to open. */
 const LAYOUT_MS = 50;
@@ -22,14 +28,21 @@ async function findTopmost(
   return (await Promise.all(measured)).sort((left, right) => left.top - right.top)[0];
 }
 
-interface FormScrollViewProps {
+interface FormContentProps {
+  /** The scroll view that this fills. */
+  scrollView: RefObject<Pick<ScrollView, "scrollTo"> | null>;
   submitCount: number;
+  className: string;
   children: ReactNode;
 }
 
 /** After each attempt to save, it brings the first field with an error into view, whatever its kind. */
-export function FormScrollView({ submitCount, children }: FormScrollViewProps): ReactElement {
-  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+export function FormContent({
+  scrollView,
+  submitCount,
+  className,
+  children,
+}: FormContentProps): ReactElement {
   const content = useRef<View>(null);
   const [invalidFields] = useState(() => new Set<InvalidField>());
 
@@ -44,13 +57,11 @@ export function FormScrollView({ submitCount, children }: FormScrollViewProps): 
     }
     const timer = setTimeout(() => void showFirst(), LAYOUT_MS);
     return () => clearTimeout(timer);
-  }, [submitCount, invalidFields]);
+  }, [submitCount, invalidFields, scrollView]);
 
   return (
-    <ScreenScrollView ref={scrollView}>
-      <View ref={content} collapsable={false} className="gap-2.5">
-        <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
-      </View>
-    </ScreenScrollView>
+    <View ref={content} collapsable={false} className={className}>
+      <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+    </View>
   );
 }

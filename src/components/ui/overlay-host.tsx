@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from "react";
 import { Keyboard, Modal, Platform, Pressable, TextInput, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
@@ -17,6 +17,18 @@ interface Overlay {
 
 const useOverlays = create(() => ({ stack: [] as Overlay[], isHidden: false }));
 let overlaysShown = 0;
+const keysWithInput = new Set<number>();
+const OverlayKeyContext = createContext(-1);
+
+/** While a dialog holds something that the owner entered, only its own buttons close it. */
+export function usePreventDismiss(hasInput: boolean): void {
+  const key = useContext(OverlayKeyContext);
+  useEffect(() => {
+    if (!hasInput) return;
+    keysWithInput.add(key);
+    return () => void keysWithInput.delete(key);
+  }, [hasInput, key]);
+}
 
 export type Close<Result> = (answer?: Result) => void;
 
@@ -24,7 +36,7 @@ export type Close<Result> = (answer?: Result) => void;
 export function showOverlay<Result>(
   label: string,
   render: (close: Close<Result>) => ReactNode,
-  isDismissible: boolean | (() => boolean) = true,
+  isDismissible = true,
 ): Promise<Result | undefined> {
   Keyboard.dismiss();
   blockTaps();
@@ -38,7 +50,7 @@ export function showOverlay<Result>(
       resolve(answer);
     };
     function dismiss(): void {
-      if (typeof isDismissible === "function" ? isDismissible() : isDismissible) close();
+      if (isDismissible && !keysWithInput.has(key)) close();
     }
     const overlay = { key, label, content: render(close), dismiss };
     useOverlays.setState(({ stack }) => ({ stack: [...stack, overlay] }));
@@ -92,7 +104,7 @@ function Layer({ overlay, isCovered }: { overlay: Overlay; isCovered: boolean })
           onPress={overlay.dismiss}
         />
       </View>
-      {overlay.content}
+      <OverlayKeyContext value={overlay.key}>{overlay.content}</OverlayKeyContext>
     </View>
   );
 }

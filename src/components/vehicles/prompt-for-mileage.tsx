@@ -8,20 +8,32 @@ import type { RecordActions } from "@/store/record-actions";
 
 import { MileageField } from "./mileage-field";
 
-/** Questions a reading below a known one, since a dropped digit would put every threshold out of sight. */
-export async function confirmReading(
+/** Questions a reading that contradicts a known one, since a wrong digit puts thresholds out of sight. */
+export function confirmOddReading(
   km: number,
-  knownKm: number | null,
+  knownKm: number,
   unit: DistanceUnit,
 ): Promise<boolean> {
-  if (knownKm === null || km >= knownKm) return true;
+  const [entered, known] = [km, knownKm].map((one) => formatDistance(one, unit));
+  const isLower = km < knownKm;
   return confirm({
-    title: "Lower than the last reading",
-    body: `You entered ${formatDistance(km, unit)}, and the odometer already showed ${formatDistance(knownKm, unit)}. Is a digit missing?`,
-    confirmLabel: `Use ${formatDistance(km, unit)}`,
+    title: isLower ? "Lower than the last reading" : "Higher than a later reading",
+    body: isLower
+      ? `You entered ${entered}, and the odometer already showed ${known}. Is a digit missing?`
+      : `You entered ${entered}, and later the odometer showed only ${known}. Is there a digit too many?`,
+    confirmLabel: `Use ${entered}`,
     variant: "secondary",
     cancelLabel: "Correct it",
   });
+}
+
+/** For today's reading, which is odd only if it is lower than the vehicle's mileage. */
+export async function confirmReading(
+  km: number,
+  storedKm: number,
+  unit: DistanceUnit,
+): Promise<boolean> {
+  return km >= storedKm || confirmOddReading(km, storedKm, unit);
 }
 
 export function promptForMileage(records: RecordActions, vehicle: Vehicle): void {

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 
 import { FilterPill } from "@/components/ui/filter-pill";
 import { showOptionSheet, type SheetOption } from "@/components/ui/option-sheet";
-import { selectActiveDeadlines, selectActiveVehicles } from "@/domain/active";
+import { selectActiveDeadlines, selectActiveVehicles, selectSoldVehicles } from "@/domain/active";
 import { countDueBefore, selectOpenDeadlines } from "@/domain/agenda";
-import { getVehicleName, selectSoldVehicles } from "@/domain/household";
+import { getVehicleName } from "@/domain/household";
 import type { Vehicle } from "@/format/current";
 import { useHousehold, useStoreState } from "@/hooks/use-store";
 import { formatCount } from "@/lib/format";

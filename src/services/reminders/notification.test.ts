@@ -30,6 +30,20 @@ test("the odometer reminder gives the threshold in the vehicle's unit, and takes
   });
 });
 
+test("a snoozed odometer reminder still asks for the odometer", () => {
+  const readings = [
+    { day: shiftDays(TODAY, -20), km: 44_000 },
+    { day: shiftDays(TODAY, -5), km: 45_000 },
+  ];
+  const panda = sampleVehicle({ readings });
+  const changes = { mileageThresholdKm: 45_100, snoozedUntil: shiftDays(TODAY, 1) };
+  const household = householdWith([panda], [dueIn(panda, "maintenance", 200, changes)]);
+  expect(notificationsOf(household).slice(0, 2)).toMatchObject([
+    { title: "Check the odometer · AB123CD" },
+    { title: "Maintenance due in 30 days · AB123CD" },
+  ]);
+});
+
 test("the last reminder of a crowded minute names no date if the rest have several", () => {
   const panda = sampleVehicle();
   const withNotice = (days: number, count: number) =>

@@ -5,13 +5,12 @@ import { selectSchedules } from "@/domain/reminder-schedule";
 import type { Household } from "@/format/current";
 import type { DatedNotification } from "@/platform/notifications.types";
 
-import { getDueKey, getReminderId } from "./reminder-data";
+import { getDueKey, getReminderId, STANDBY_ID } from "./reminder-data";
 import { writeReminder } from "./text";
 
 /** No app code runs when a reminder is delivered, so only the owner can get the later ones scheduled. */
 const REMINDERS_THAT_ASK_TO_OPEN = 3;
 
-const STANDBY_ID = "open-the-app";
 const STANDBY_MAX_DAYS = 90;
 
 /** How many open deadlines are due or overdue on a day. */
@@ -29,7 +28,7 @@ function withFingerprint(notification: DatedNotification): DatedNotification {
   };
 }
 
-/** When the cap falls inside one instant, all of that instant ask, and so do the last before it. */
+/** The reminders that ask to open the app: the last few before the first waiting one, and any at its time. */
 function findAsking({ planned, nextWaiting: [firstWaiting] }: ReminderPlan): PlannedReminder[] {
   if (!firstWaiting) return [];
   const inTime = planned.filter(({ fireAt }) => fireAt < firstWaiting.fireAt);
@@ -85,7 +84,7 @@ export function buildStandby(
 ): DatedNotification[] {
   if (!firstWaiting || !settings.remindWhenOverdue) return [];
   const daysLeft = Math.max(1, Math.floor((firstWaiting.fireAt - now) / MS_PER_DAY));
-  // It repeats at the same interval, which must stay short if more than follow-ups depend on it.
+  // The first delay is also the repeat interval, so it is kept short while advance notices wait.
   const days = waiting > 0 ? Math.min(daysLeft, STANDBY_MAX_DAYS) : daysLeft;
   return [
     withFingerprint({

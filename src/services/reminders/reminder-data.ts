@@ -31,3 +31,6 @@ export function getDueKey({ dueDate, time }: ReminderTiming): string {
 export function getReminderId(deadlineId: string, offsetDays: number): string {
   return `${deadlineId}:${offsetDays}`;
 }
+
+/** The repeating notification that asks the owner to open the app. */
+export const STANDBY_ID = "open-the-app";

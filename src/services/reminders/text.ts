@@ -1,14 +1,12 @@
-import { formatDay, formatWeekday } from "@/domain/calendar";
+import { DAYS_WITHOUT_YEAR, formatDay, formatWeekday } from "@/domain/calendar";
 import { formatDistance } from "@/domain/distance";
 import { getVehicleName } from "@/domain/household";
 import type { PlannedReminder } from "@/domain/reminder-plan";
+import { asksForOdometer } from "@/domain/reminder-schedule";
 import type { Vehicle } from "@/format/current";
 import { formatCount, pluralize } from "@/lib/format";
 
 // The text shows on the lock screen, so it has no amount and no notes.
-
-/** From this far off, a date without its year could be misread. */
-const YEAR_SHOWN_FROM_DAYS = 180;
 
 interface TextContext {
   vehicle: Vehicle;
@@ -35,14 +33,13 @@ function describeSubject(
   vehicle: Vehicle,
 ): [headline: string, detail: string] {
   const { title, status, mileageThresholdKm } = schedule.deadline;
-  const year =
-    Math.abs(offsetDays) >= YEAR_SHOWN_FROM_DAYS ? ` ${schedule.dueDate.slice(0, 4)}` : "";
+  const year = Math.abs(offsetDays) >= DAYS_WITHOUT_YEAR ? ` ${schedule.dueDate.slice(0, 4)}` : "";
   const date = formatWeekday(schedule.dueDate) + year;
   if (status !== "open") {
     const tense = offsetDays < 0 ? "would have been" : "would be";
     return [`${title} has no next date`, `The next one ${tense} due ${date}. Tap to add it.`];
   }
-  if (offsetDays === schedule.odometerOffset && mileageThresholdKm !== null) {
+  if (asksForOdometer(schedule, offsetDays) && mileageThresholdKm !== null) {
     const threshold = formatDistance(mileageThresholdKm, vehicle.distanceUnit);
     return [
       "Check the odometer",

@@ -1,6 +1,6 @@
 import type { NotificationScheduler } from "@/platform/notifications.types";
 
-import { parseReminderData, type ReminderData } from "./reminder-data";
+import { parseReminderData, STANDBY_ID, type ReminderData } from "./reminder-data";
 
 /** Android shows about 50 notifications of one app and drops any more, so room must stay free. */
 const MAX_SHOWN = 30;
@@ -18,6 +18,7 @@ export async function tidyTray(
     .sort((left, right) => (right.reminder?.fireAt ?? 0) - (left.reminder?.fireAt ?? 0));
   const kept = new Set<string>();
   for (const { id, reminder } of newestFirst) {
+    if (id === STANDBY_ID) await scheduler.dismiss(id);
     if (!reminder) continue;
     const hasRoom = kept.size < MAX_SHOWN && !kept.has(reminder.deadlineId);
     if (hasRoom && isWanted(reminder)) kept.add(reminder.deadlineId);

@@ -68,10 +68,13 @@ const STYLE = html`<style>
     vertical-align: top;
   }
   th:first-child {
-    width: 22%;
+    width: 19%;
+  }
+  tr > :last-child {
+    width: 15%;
+    padding-right: 0;
   }
   .number {
-    padding-right: 0;
     text-align: right;
   }
   th,

@@ -97,8 +97,8 @@ export async function tour(
   await pickFiles(page, "Restore backup", "tests/fixtures/backups/damaged-file.zip");
   await at("restore", "Restore this backup?");
   await press(page, "Replace my data");
-  await at("restore-problems", "Restore without them");
-  await press(page, "Restore without them");
+  await at("restore-problems", "Restore the rest");
+  await press(page, "Restore the rest");
   await at("restored", "Backup restored");
   await press(page, "Done");
   await expect(dialog(page)).toBeHidden();

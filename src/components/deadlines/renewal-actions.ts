@@ -1,0 +1,172 @@
+import { runOrAlert, showDialog } from "@/components/ui/dialog";
+import { showOptionSheet } from "@/components/ui/option-sheet";
+import { showToast } from "@/components/ui/toast";
+import { formatDay } from "@/domain/calendar";
+import { getNextFields } from "@/domain/completion";
+import { formatDistance, watchesDistance } from "@/domain/distance";
+import { getVehicleFor } from "@/domain/household";
+import { formatRule, getRepeatRule } from "@/domain/repeat";
+import { getLikelySuccessors, getLinks, hasSameTitle, selectLinkCandidates } from "@/domain/series";
+import type { Deadline, Household } from "@/format/current";
+import { goTo, returnToTabs } from "@/navigation/routes";
+import { LIMITS } from "@/registry/limits";
+import type { AppStore } from "@/store/create-store";
+import { selectHousehold } from "@/store/state";
+
+import { DEADLINE_ICONS } from "./deadline-icons";
+
+export const getHousehold = ({ state }: AppStore): Household => selectHousehold(state.getState());
+
+/** "“Oil change”, due 3 Mar 2028" */
+export const describeDeadline = ({ title, dueDate }: Deadline): string =>
+  `“${title}”, due ${formatDay(dueDate)}`;
+
+const AFTER_COMPLETION = { title: "Marked completed", cancelLabel: "Not now" };
+const OPEN_IT = { value: "open", label: "Open it" };
+
+async function offerLikelyNext(
+  id: string,
+  likely: Deadline,
+  wording: { title: string; anotherLabel: string; cancelLabel?: string },
+): Promise<void> {
+  const choice = await showDialog({
+    ...wording,
+    body: `${describeDeadline(likely)}, looks like the next one${likely.status === "open" ? "" : ", and is completed"}. You can open it, or prepare another.`,
+    buttons: [OPEN_IT, { value: "another", label: wording.anotherLabel, variant: "secondary" }],
+  });
+  if (choice === "open") goTo.deadline(likely.id);
+  if (choice === "another") goTo.nextDeadline(id);
+}
+
+/** A link to another title can be a wrong tap under Already entered, so it can be taken back. */
+async function offerUnlink({ records }: AppStore, id: string, linked: Deadline): Promise<void> {
+  const choice = await showDialog({
+    title: "The next one is already there",
+    body: `It is ${describeDeadline(linked)}. If that is another job, it stays as it is and you prepare this one's next date.`,
+    buttons: [OPEN_IT, { value: "unlink", label: "That is another job", variant: "secondary" }],
+  });
+  if (choice === "open") goTo.deadline(linked.id);
+  if (choice !== "unlink") return;
+  await runOrAlert("Not saved", async () => {
+    await records.unlinkNextDeadline(linked.id);
+    goTo.nextDeadline(id);
+  });
+}
+
+export async function prepareNext(store: AppStore, deadline: Deadline): Promise<void> {
+  const { id } = deadline;
+  const { deadlines } = getHousehold(store);
+  const linked = getLinks(deadlines).next.get(id);
+  if (linked && !hasSameTitle(deadline, linked)) return offerUnlink(store, id, linked);
+  const likely = getLikelySuccessors(deadlines).get(id);
+  if (!likely) return goTo.nextDeadline(id);
+  await offerLikelyNext(id, likely, {
+    title: "The next one may be there already",
+    anotherLabel: "Make another",
+  });
+}
+
+function describeProposal(
+  household: Household,
+  deadline: Deadline,
+  thresholdKm: number | null,
+): string {
+  const unit = getVehicleFor(household.vehicles, deadline).distanceUnit;
+  const rule = getRepeatRule(deadline, household.settings);
+  const repeats = `It repeats ${formatRule(rule, unit)}.`;
+  if (thresholdKm !== null) {
+    const source = deadline.completedKm === null ? ", counted from the nearest reading" : "";
+    return `${repeats} The next threshold is ${formatDistance(thresholdKm, unit)}${source}.`;
+  }
+  if (!watchesDistance(deadline)) return repeats;
+  const cause = rule.km ? "The odometer on that day is not known" : "Its rule has no distance";
+  return `${repeats} ${cause}, so the next one has no mileage threshold. Prepare next lets you set one.`;
+}
+
+async function offerRenewal(store: AppStore, deadline: Deadline): Promise<void> {
+  const household = getHousehold(store);
+  const { dueDate, mileageThresholdKm } = getNextFields(household, deadline);
+  const day = formatDay(dueDate);
+  const canRenew = dueDate >= store.state.getState().today && dueDate <= LIMITS.lastDay;
+  const needsForm = !canRenew || (watchesDistance(deadline) && mileageThresholdKm === null);
+  const renew = { value: "renew", label: `Renew for ${day}` };
+  const form = { value: "form", label: "Prepare next" };
+  const choices = !canRenew ? [form] : needsForm ? [form, renew] : [renew, form];
+  const choice = await showDialog({
+    ...AFTER_COMPLETION,
+    body: canRenew
+      ? describeProposal(household, deadline, mileageThresholdKm)
+      : `The next one would be due ${day}, which is ${dueDate > LIMITS.lastDay ? "too far ahead" : "already past"}. Prepare next lets you change that.`,
+    buttons: choices.map((one, index) => ({
+      ...one,
+      variant: index === 0 ? "primary" : "secondary",
+    })),
+  });
+  if (choice === "form") goTo.nextDeadline(deadline.id);
+  if (choice !== "renew") return;
+  await runOrAlert("Not renewed", async () => {
+    await store.records.renewDeadline(deadline.id);
+    showToast(`Renewed for ${day}`);
+    returnToTabs();
+    void store.reminders.askOnce();
+  });
+}
+
+/** A job is completed again to correct its date or reading, which the next one was counted from. */
+async function offerCorrection(
+  store: AppStore,
+  deadline: Deadline,
+  linked: Deadline,
+): Promise<void> {
+  const household = getHousehold(store);
+  const proposal = getNextFields(household, deadline);
+  const { dueDate } = proposal;
+  const km = proposal.mileageThresholdKm ?? linked.mileageThresholdKm;
+  const differs = dueDate !== linked.dueDate || km !== linked.mileageThresholdKm;
+  const canMove = linked.status === "open" && differs && dueDate <= LIMITS.lastDay;
+  const unit = getVehicleFor(household.vehicles, deadline).distanceUnit;
+  const byRule = ` By the rule it would be due ${formatDay(dueDate)}${km === null ? "" : ` or at ${formatDistance(km, unit)}`}.`;
+  const choice = await showDialog({
+    ...AFTER_COMPLETION,
+    body: `The next one is already there: ${describeDeadline(linked)}.${canMove ? byRule : ""}`,
+    buttons: [
+      OPEN_IT,
+      ...(canMove
+        ? [{ value: "move", label: "Follow the rule", variant: "secondary" as const }]
+        : []),
+    ],
+  });
+  if (choice === "open") goTo.deadline(linked.id);
+  if (choice !== "move") return;
+  await runOrAlert("Not saved", async () => {
+    await store.records.editDeadline(linked.id, { dueDate, mileageThresholdKm: km });
+    showToast(`The next one is due ${formatDay(dueDate)}`);
+  });
+}
+
+/** What follows the completion of a repeating job. */
+export function offerNext(store: AppStore, deadline: Deadline): Promise<void> {
+  const { deadlines } = getHousehold(store);
+  const linked = getLinks(deadlines).next.get(deadline.id);
+  if (linked) return offerCorrection(store, deadline, linked);
+  const likely = getLikelySuccessors(deadlines).get(deadline.id);
+  return likely
+    ? offerLikelyNext(deadline.id, likely, { ...AFTER_COMPLETION, anotherLabel: "Prepare next" })
+    : offerRenewal(store, deadline);
+}
+
+/** Lets the owner point to a next one that they entered under another title. */
+export function chooseNext(store: AppStore, deadline: Deadline): void {
+  const options = selectLinkCandidates(getHousehold(store).deadlines, deadline).map((next) => ({
+    value: next.id,
+    label: next.title,
+    detail: `Due ${formatDay(next.dueDate)}`,
+    icon: DEADLINE_ICONS[next.type],
+  }));
+  showOptionSheet(`Which one follows ${deadline.title}?`, options, "", (nextId) => {
+    void runOrAlert("Not saved", async () => {
+      await store.records.linkNextDeadline(deadline.id, nextId);
+      showToast(`Saved as the next ${deadline.title}`);
+    });
+  });
+}
