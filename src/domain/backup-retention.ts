@@ -7,6 +7,8 @@ interface DatedBackup {
   day: Day;
   /** False if it had to leave a file out. */
   isComplete: boolean;
+  /** Names the set of earlier data that it is a backup of, if any. */
+  earlierSet?: string | null;
 }
 
 /** The automatic backups to keep. They come newest first as written, since a clock can be wrong. */
@@ -21,10 +23,16 @@ export function selectBackupsToKeep<Backup extends DatedBackup>(
   const kept = [
     ...newestOfEachDay.slice(0, RECENT_DAYS_KEPT),
     newestOfEachDay.find(isOld),
-    // Unless one is left to age, none would ever become old.
+    // The oldest of the younger ones takes that place when it turns 30 days old.
     newestOfEachDay.findLast((backup) => !isOld(backup)),
     // It may hold the only good copy of a file that has since been damaged.
     backups.find(({ isComplete }) => isComplete),
+    // Restoring a wrong file must not push out the same day's backup of the real data.
+    ...backups.filter(
+      (backup) =>
+        backup.earlierSet &&
+        backups.find(({ earlierSet }) => earlierSet === backup.earlierSet) === backup,
+    ),
   ];
   return new Set(kept.filter((backup) => backup !== undefined));
 }

@@ -37,7 +37,8 @@ export function createBlankHousehold(deviceCurrency: string | null): Household {
 
 /** Whether the owner has entered nothing and changed no setting. */
 export function isBlank(household: Household, deviceCurrency: string | null): boolean {
-  const currency = household.settings.currency && deviceCurrency;
+  // Data from 1.0.0 has no currency, and a new installation has the device's.
+  const currency = household.settings.currency === null ? null : deviceCurrency;
   return isEqual(household, createBlankHousehold(currency));
 }
 

@@ -26,7 +26,7 @@ const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Not a time in t
 
 function text(min: number, max: number): z.ZodString {
   const message = `Not a text of ${min} to ${max} characters.`;
-  return z.string(message).trim().min(min, message).max(max, message);
+  return z.string(message).trim().min(min, message).max(max, { error: message, abort: true });
 }
 
 function integer(min: number, max: number): z.ZodInt {

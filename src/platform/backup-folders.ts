@@ -3,8 +3,9 @@ import { Platform } from "react-native";
 
 import { UserFacingError } from "@/lib/errors";
 import { createSerialQueue } from "@/lib/serial-queue";
+import { CACHE_FOLDERS } from "@/registry/cache-folders";
 
-import type { BackupFolder, BackupFolders } from "./backup-folders.types";
+import { COPY_DIFFERS, type BackupFolder, type BackupFolders } from "./backup-folders.types";
 import { computeMd5 } from "./disk";
 import { copyToFolder, pickDirectory } from "./outside-folder";
 
@@ -13,9 +14,12 @@ const SUBFOLDER = "Vehicle deadline backups";
 
 const LOCAL_STORAGE = "content://com.android.externalstorage.documents/tree/";
 
-/** Only a copy can find a document by name, so an empty file replaces it and is then deleted. */
+/**
+ * Deletes a file whose address was never learnt. The library finds a provider's file by name only
+ * when it copies over it, so an empty file of that name is copied in and then deleted.
+ */
 async function removeByName(folder: Directory, name: string): Promise<void> {
-  const empty = new File(Paths.cache, "outgoing", name);
+  const empty = new File(Paths.cache, CACHE_FOLDERS.outgoing, name);
   empty.create({ intermediates: true, overwrite: true });
   try {
     (await copyToFolder(empty, folder, true)).delete();
@@ -34,8 +38,7 @@ function openFolder(id: string): BackupFolder {
     async add({ uri }) {
       const copy = await copyToFolder(new File(uri), folder);
       const [written, original] = await Promise.all([copy.uri, uri].map(computeMd5));
-      if (!written || written !== original)
-        throw new UserFacingError("The copy in the folder did not read back.");
+      if (!written || written !== original) throw new UserFacingError(COPY_DIFFERS);
       return copy.uri;
     },
     getSize: async (address) => new File(address).size ?? null,

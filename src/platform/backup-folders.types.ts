@@ -2,6 +2,8 @@ import type { SerialQueue } from "@/lib/serial-queue";
 
 import type { OutgoingFile } from "./sharing.types";
 
+export const COPY_DIFFERS = "The copy in the folder did not read back.";
+
 interface FolderFile {
   name: string;
   /** Null if its copy never finished, so that only its name is known. */

@@ -3,7 +3,7 @@ import { createStore, get, set } from "idb-keyval";
 
 import { UserFacingError } from "@/lib/errors";
 
-import type { BackupFolder, BackupFolders } from "./backup-folders.types";
+import { COPY_DIFFERS, type BackupFolder, type BackupFolders } from "./backup-folders.types";
 import { fetchBlob } from "./browser-blob";
 
 const READ_WRITE = { mode: "readwrite" } as const;
@@ -64,7 +64,7 @@ function openFolder(id: string): BackupFolder {
       const file = await (await getHandle()).getFileHandle(name, { create: true });
       await blob.stream().pipeTo(await file.createWritable());
       if (!(await haveSameBytes(blob, await file.getFile()))) {
-        throw new UserFacingError("The copy in the folder did not read back.");
+        throw new UserFacingError(COPY_DIFFERS);
       }
       return name;
     },

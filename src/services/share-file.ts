@@ -3,8 +3,9 @@ import { detectFileExtension, isSignedEnvelope, SIGNATURE_BYTES } from "@/domain
 import { getShareName } from "@/domain/share-name";
 import { UserFacingError } from "@/lib/errors";
 import type { Device } from "@/platform/platform.types";
+import { CACHE_FOLDERS } from "@/registry/cache-folders";
 import { FILE_TYPES } from "@/registry/file-types";
-import { CACHE_FOLDERS, withFileUri, withSink, withSource } from "@/storage/file-store";
+import { withFileUri, withSink, withSource } from "@/storage/file-store";
 import { mapDiskFullError } from "@/storage/free-space";
 
 import { stripMetadata } from "./photos/strip-metadata";

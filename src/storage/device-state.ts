@@ -24,6 +24,15 @@ export type FormDraft = NonNullable<DeviceState["draft"]>;
 
 export const INITIAL_DEVICE_STATE: DeviceState = deviceStateSchema.parse({});
 
+function parseDeviceState(text: string | null): DeviceState {
+  try {
+    return deviceStateSchema.parse(JSON.parse(text ?? "{}"));
+  } catch (error) {
+    logError("Decoding the device state", error);
+    return INITIAL_DEVICE_STATE;
+  }
+}
+
 export interface DeviceStateStore {
   load(): Promise<void>;
   /** Takes effect at once. It never rejects: a failed write is made up for by the next one. */
@@ -37,13 +46,25 @@ export function createDeviceStateStore(
   const queue = createSerialQueue();
   let local = INITIAL_DEVICE_STATE;
 
-  async function load(): Promise<void> {
-    try {
-      local = deviceStateSchema.parse(JSON.parse((await keyValue.read(DEVICE_STATE_KEY)) ?? "{}"));
-      onChange(local);
-    } catch (error) {
+  /** The changes since a read failed. Writing before one succeeds would erase what is stored. */
+  let unmerged: Partial<DeviceState> | null = null;
+
+  async function read(): Promise<void> {
+    const text = await keyValue.read(DEVICE_STATE_KEY);
+    local = { ...parseDeviceState(text), ...unmerged };
+    unmerged = null;
+    onChange(local);
+  }
+
+  const load = (): Promise<void> =>
+    read().catch((error: unknown) => {
       logError("Reading the device state", error);
-    }
+      unmerged ??= {};
+    });
+
+  async function write(): Promise<void> {
+    if (unmerged) await read();
+    await keyValue.write(DEVICE_STATE_KEY, JSON.stringify(local));
   }
 
   otherTabs?.onWrite((key) => {
@@ -54,10 +75,9 @@ export function createDeviceStateStore(
     load,
     update(changes) {
       local = { ...local, ...changes };
+      unmerged &&= { ...unmerged, ...changes };
       onChange(local);
-      return queue(() => keyValue.write(DEVICE_STATE_KEY, JSON.stringify(local))).catch(
-        (error: unknown) => logError("Saving the device state", error),
-      );
+      return queue(write).catch((error: unknown) => logError("Saving the device state", error));
     },
   };
 }

@@ -1,7 +1,8 @@
 import { LIMITS } from "@/registry/limits";
 import { createMemoryDevice } from "@tests/stand-ins/memory-device";
 import { backUp, restore } from "@tests/support/backups";
-import { deadlineFields, pdfBytes, vehicleFields } from "@tests/support/samples";
+import { archiveOf, bringBack, listedPlates, phoneWith } from "@tests/support/earlier-sets";
+import { deadlineFields, pdfBytes } from "@tests/support/samples";
 import {
   addVehicleWithFiles,
   contentsOf,
@@ -17,20 +18,6 @@ import {
 
 import { encodeSnapshot } from "./snapshot";
 import { RECORDS_KEY } from "./stored-value";
-
-async function phoneWith(plate: string) {
-  const store = await launchStore();
-  await addVehicleWithFiles(store, plate);
-  return store;
-}
-
-const archiveOf = async (plate: string) => backUp(await phoneWith(plate));
-const listedPlates = (store) => earlierSets(store).map(({ records }) => records?.plates.join());
-
-async function bringBack(store, index: number) {
-  await store.earlierData.bringBack(earlierSets(store)[index].folder);
-  await settle(store);
-}
 
 describe("a restore keeps what it replaces", () => {
   test("through a trial vehicle, the real backup and a wrong file", async () => {
@@ -95,13 +82,13 @@ describe("a restore keeps what it replaces", () => {
   });
 });
 
-test("bringing back an equal set that has lost a file keeps the whole one", async () => {
+test("bringing back an equal set that has a damaged file keeps the whole one", async () => {
   const store = await phoneWith("SAME");
   const [archive, whole] = [await backUp(store), contentsOf(store)];
-  const [lost] = storedPaths(store, "documents/data");
+  const [damaged] = storedPaths(store, "documents/data");
   await restore(store, await archiveOf("OTHER"));
   await restore(store, archive);
-  store.device.disk.contents.delete(lost);
+  store.device.disk.contents.get(damaged).fill(0);
   await bringBack(store, 1);
   await undoRestore(store);
   expect(contentsOf(store)).toEqual(whole);
@@ -159,92 +146,4 @@ test("a shortage of space names the sets that could make room", async () => {
   await expect(importBytes(store, "a.pdf", pdfBytes())).rejects.toThrow(
     /Not enough storage.*earlier data.*BULKY1 \(3 MB\)/,
   );
-});
-
-describe("what a recovery leaves behind joins the list", () => {
-  test("after Start empty, with the sets that were listed before", async () => {
-    const store = await phoneWith("OLDER");
-    const older = contentsOf(store);
-    await restore(store, await archiveOf("LATEST"));
-    const latest = contentsOf(store);
-    store.device.values.clear();
-    const recovering = await relaunch(store);
-    await recovering.startup.startEmpty();
-    await recovering.records.addVehicle(vehicleFields());
-    const next = await relaunch(recovering);
-    expect(listedPlates(next)).toEqual(["LATEST", "OLDER"]);
-    await bringBack(next, 1);
-    expect(contentsOf(next)).toEqual(older);
-    await bringBack(next, 1);
-    expect(contentsOf(next)).toEqual(latest);
-  });
-
-  test("once, when the previous spare copy holds the same data", async () => {
-    const store = await phoneWith("SAME");
-    await restore(store, await backUp(store));
-    store.device.values.clear();
-    const recovering = await relaunch(store);
-    await recovering.startup.startEmpty();
-    await settle(recovering);
-    expect(listedPlates(recovering)).toEqual(["SAME"]);
-  });
-
-  test("even if a restore comes before the leftovers could be listed", async () => {
-    const store = await launchStore();
-    const { file } = await importBytes(store, "only-copy.pdf", pdfBytes());
-    store.device.values.clear();
-    const recovering = await relaunch(store);
-    recovering.device.beforeWrite = (step) => {
-      if (step.endsWith(file.path.split("/")[1]) && !step.startsWith("delete"))
-        throw new Error("ENOSPC");
-    };
-    await recovering.startup.recoverFromSpare();
-    await restore(recovering, await archiveOf("OTHER"));
-    expect(earlierSets(await relaunch(recovering))).toMatchObject([{ records: null, files: 1 }]);
-  });
-
-  test("when only the previous spare copy can be read, the newer files are kept", async () => {
-    const store = await phoneWith("MINE1");
-    const { contents } = store.device.disk;
-    store.device.values.set(RECORDS_KEY, "{");
-    contents.set(storedPaths(store, "documents/spare/").at(-1), Buffer.from("{"));
-    const recovering = await relaunch(store);
-    await recovering.startup.recoverFromSpare();
-    await settle(recovering);
-    const next = await relaunch(recovering);
-    expect(household(next)).toMatchObject({ vehicles: [{ plate: "MINE1" }], attachments: [] });
-    const [{ folder, ...set }] = earlierSets(next);
-    expect(set).toEqual({ records: null, files: 1, bytes: pdfBytes("MINE1").length });
-    const [path] = storedPaths(next, `documents/${folder}`);
-    expect(next.device.disk.contents.get(path)).toEqual(pdfBytes("MINE1"));
-    await expect(next.earlierData.bringBack(folder)).rejects.toThrow("cannot be read");
-  });
-
-  test("a newer version's records are kept for that version to read", async () => {
-    const store = await phoneWith("FUTURE");
-    const future = contentsOf(store);
-    const setVersion = ({ device }, paths: string[], from: number, to: number) => {
-      for (const path of paths.filter((one) => device.disk.contents.has(one))) {
-        const text = device.disk.contents.get(path).toString();
-        device.disk.contents.set(
-          path,
-          Buffer.from(text.replace(`Version":${from}`, `Version":${to}`)),
-        );
-      }
-    };
-    const spares = storedPaths(store, "documents/spare/");
-    setVersion(store, spares, 2, 99);
-    store.device.values.set(RECORDS_KEY, '{"schemaVersion":99}');
-    const recovering = await relaunch(store);
-    await recovering.startup.startEmpty();
-    for (const plate of ["AA1", "BB2"])
-      await recovering.records.addVehicle(vehicleFields({ plate }));
-    await settle(recovering);
-    expect(earlierSets(recovering)).toMatchObject([{ records: null, files: 2 }]);
-
-    setVersion(recovering, spares, 99, 2);
-    const updated = await relaunch(recovering);
-    await undoRestore(updated);
-    expect(contentsOf(updated)).toEqual(future);
-  });
 });

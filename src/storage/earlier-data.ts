@@ -11,7 +11,7 @@ import { listSpares, readSpare, readSpareText } from "./spare-copies";
 
 // The app never deletes a set of data by itself. Whatever is replaced is listed in the snapshot.
 
-export type EarlierEntry = Snapshot["earlier"][number];
+type EarlierEntry = Snapshot["earlier"][number];
 
 export interface EarlierSet {
   folder: string;
@@ -59,49 +59,60 @@ interface FoundRecords {
   commit: number;
   /** Null if the spare copy cannot be read. A later version of the app may still read it. */
   household: Household | null;
+  /** False if it is damaged, so that an older copy may serve better. */
+  isWhole: boolean;
 }
 
-/** By folder, newest first: its newest readable spare copy, or else its newest one. */
+/** By folder, newest first: its newest whole spare copy, or else its newest one. */
 async function findRecordsOnDisk(documents: Volume): Promise<Map<string, FoundRecords>> {
   const found = new Map<string, FoundRecords>();
   for (const commit of await listSpares(documents)) {
     const text = await readSpareText(documents, commit);
     const folder = findFolderName(text);
-    if (!folder || found.get(folder)?.household) continue;
+    if (!folder || found.get(folder)?.isWhole) continue;
     const decoded = decodeSnapshot(text);
     const household = "cause" in decoded ? null : decoded.snapshot.household;
-    if (household || !found.has(folder)) found.set(folder, { commit, household });
+    const isWhole = !("cause" in decoded) || decoded.cause === "newer";
+    if (isWhole || !found.has(folder)) found.set(folder, { commit, household, isWhole });
   }
   return found;
 }
 
 /**
  * Lists what a recovery left on disk. Files in the live folder that no record names are copied
- * to `spareFolder`, so that each set has a folder to itself.
+ * to `newFolder`, so that each set has a folder to itself.
  */
 export async function collectLeftovers(
   device: Device,
   snapshot: Snapshot,
-  spareFolder: string,
+  newFolder: string,
 ): Promise<EarlierEntry[]> {
   const { documents } = device.disk;
   const listed = new Set([snapshot, ...snapshot.earlier].map(({ folder }) => folder));
   const staying = [snapshot.household];
   const withRecords: EarlierEntry[] = [];
   for (const [folder, { commit, household }] of await findRecordsOnDisk(documents)) {
-    if (listed.has(folder) || (household && !isWorthKeeping(device, household, staying))) continue;
+    if (listed.has(folder)) continue;
+    // A set's files would otherwise be listed as if their records were lost.
+    const hasFiles = (await documents.list(folder)).length > 0;
+    if (household && !isWorthKeeping(device, household, hasFiles ? [] : staying)) continue;
     withRecords.push({ folder, commit });
     listed.add(folder);
     if (household) staying.push(household);
   }
 
   const { folders, files } = await listUnnamed(documents, snapshot);
-  for (const path of files) {
-    const target = path.replace(snapshot.folder, spareFolder);
-    await withFileUri(documents, path, (uri) => documents.copyIn(uri, target));
+  try {
+    for (const path of files) {
+      const target = path.replace(snapshot.folder, newFolder);
+      await withFileUri(documents, path, (uri) => documents.copyIn(uri, target));
+    }
+  } catch (error) {
+    await documents.remove(newFolder);
+    throw error;
   }
   const filesOnly: EarlierEntry[] = [];
-  for (const folder of [spareFolder, ...folders]) {
+  for (const folder of [newFolder, ...folders]) {
     const isLeftover = !listed.has(folder) && (await documents.list(folder)).length > 0;
     if (isLeftover) filesOnly.push({ folder, commit: null });
   }

@@ -5,9 +5,6 @@ import type { Pacer } from "@/lib/pacer";
 import type { FileSink, FileSource, ReadableBytes, Volume } from "@/platform/disk.types";
 import type { FileExtension } from "@/registry/file-types";
 
-/** Emptied at the next launch: a receiver may read a shared file after the share sheet has closed. */
-export const CACHE_FOLDERS = { incoming: "incoming", outgoing: "outgoing" } as const;
-
 /** On Hermes, the CRC of this many bytes takes about half a frame. */
 const CRC_CHUNK_BYTES = 256 * 2 ** 10;
 
@@ -55,12 +52,12 @@ export async function computeCrc32(source: ReadableBytes, pace: Pacer): Promise<
 const WRITE_BUFFER_BYTES = 2 ** 20;
 
 /** Passed from one large file to the next, since a new megabyte for each is slow and piles up. */
-let spareBuffer: Uint8Array | null = null;
+let idleBuffer: Uint8Array | null = null;
 
 function takeBuffer(expectedBytes: number): Uint8Array {
   if (expectedBytes < WRITE_BUFFER_BYTES) return new Uint8Array(expectedBytes);
-  const buffer = spareBuffer ?? new Uint8Array(WRITE_BUFFER_BYTES);
-  spareBuffer = null;
+  const buffer = idleBuffer ?? new Uint8Array(WRITE_BUFFER_BYTES);
+  idleBuffer = null;
   return buffer;
 }
 
@@ -91,7 +88,7 @@ export async function withSink<Result>(
     return result;
   } finally {
     await sink.close();
-    if (buffer.length === WRITE_BUFFER_BYTES) spareBuffer = buffer;
+    if (buffer.length === WRITE_BUFFER_BYTES) idleBuffer = buffer;
   }
 }
 

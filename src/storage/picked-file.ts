@@ -1,8 +1,9 @@
 import { logError, UserFacingError } from "@/lib/errors";
 import type { FileSource, PickedFile } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
+import { CACHE_FOLDERS } from "@/registry/cache-folders";
 
-import { CACHE_FOLDERS, withFileUri } from "./file-store";
+import { withFileUri } from "./file-store";
 import { mapDiskFullError, requireFreeSpace } from "./free-space";
 
 interface OpenedFile {

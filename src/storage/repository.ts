@@ -51,17 +51,19 @@ export function createRepository(device: Device): Repository {
     await store.commit({ ...next, earlier, hasLeftovers: present.hasLeftovers }, [next.folder]);
   }
 
-  async function hasAllFiles({ household }: Snapshot): Promise<boolean> {
-    for (const { path, size } of household.files) {
-      if ((await documents.getSize(path)) !== size) return false;
-    }
-    return true;
+  /** Null if the data still does not open. It may by now, or another tab may have recovered it. */
+  async function loadIfRecovering(): Promise<Snapshot | null> {
+    if (!store.get()) await store.load();
+    return store.get();
   }
 
-  async function removeUnsaved(paths: readonly string[], spared: readonly string[]): Promise<void> {
+  async function removeUnsaved(
+    paths: readonly string[],
+    keptPaths: readonly string[],
+  ): Promise<void> {
     const snapshot = store.get();
     const inUse = snapshot ? getPathsInUse(snapshot) : [];
-    const kept = new Set([...inUse, ...spared, ...(await store.getPathsInDoubt())]);
+    const kept = new Set([...inUse, ...keptPaths, ...(await store.getPathsInDoubt())]);
     for (const path of paths) {
       if (!kept.has(path)) await documents.remove(path);
     }
@@ -76,7 +78,9 @@ export function createRepository(device: Device): Repository {
       withLock(async () => {
         const found = await store.load();
         if (typeof found === "object") {
-          return { ...found, spare: (await readNewestSpare(documents))?.snapshot ?? null };
+          // An older spare copy would take the folder, and so the place, of a newer version's records.
+          const spare = found.cause === "newer" ? null : await readNewestSpare(documents);
+          return { ...found, spare: spare?.snapshot ?? null };
         }
         if (found === "fresh install") {
           await store.commit({ ...createBlank(), earlier: [], hasLeftovers: false });
@@ -95,8 +99,8 @@ export function createRepository(device: Device): Repository {
       }),
 
     restore: (staged) =>
-      withLock(() => {
-        const present = store.get();
+      withLock(async () => {
+        const present = await loadIfRecovering();
         return present
           ? switchTo(staged, isWorthKeeping(device, present.household, [staged.household]))
           : store.commit({ ...staged, earlier: [], hasLeftovers: true }, [staged.folder]);
@@ -110,11 +114,9 @@ export function createRepository(device: Device): Repository {
         if (!found) {
           throw new UserFacingError("The earlier data cannot be read. Nothing has changed.");
         }
-        // A set that has lost a file cannot stand in for the present one, whatever its records say.
-        const isKept =
-          isWorthKeeping(device, household, [found.household]) ||
-          (household.files.length > 0 && !(await hasAllFiles(found)));
-        await switchTo(found, isKept);
+        // Its files are not verified, so equal records do not make the present files needless.
+        const staying = household.files.length > 0 ? [] : [found.household];
+        await switchTo(found, isWorthKeeping(device, household, staying));
       }),
 
     discard: (folder) =>
@@ -126,7 +128,7 @@ export function createRepository(device: Device): Repository {
 
     recoverWith: (spare) =>
       withLock(async () => {
-        if (store.get()) return;
+        if (await loadIfRecovering()) return;
         await store.commit({ earlier: [], ...(spare ?? createBlank()), hasLeftovers: true });
       }),
 
@@ -141,13 +143,13 @@ export function createRepository(device: Device): Repository {
 
     abandon: (paths) => withLock(() => removeUnsaved(paths, [])),
 
-    sweep: (spared) =>
+    sweep: (keptPaths) =>
       withLock(async () => {
         const snapshot = requireLoaded();
         // Another tab may have a form or a restore open.
         if (snapshot.hasLeftovers || (await device.otherTabs?.anyOpen())) return;
         const { folders, files } = await listUnnamed(documents, snapshot);
-        await removeUnsaved([...folders, ...files], spared);
+        await removeUnsaved([...folders, ...files], keptPaths);
       }),
   };
 }

@@ -7,7 +7,7 @@ export interface Recovery extends Unreadable {
   spare: Snapshot | null;
 }
 
-export interface EditOptions {
+interface EditOptions {
   /** The files, already written, that the edit begins to name. */
   newFiles?: readonly StoredFile[];
   /** True for what a full store must still allow: completing, renewing, snoozing and settings. */
@@ -33,14 +33,14 @@ export interface Repository {
   /** Makes an earlier set the live one. What it replaces is kept. */
   bringBack(folder: string): Promise<void>;
   discard(folder: string): Promise<void>;
-  /** Ends a recovery with a spare copy, or with blank data. */
+  /** Ends a recovery with a spare copy or with blank data, unless the stored records open after all. */
   recoverWith(spare: Snapshot | null): Promise<void>;
   /** Runs a task on the present data. Edits go on, but this process deletes no file until it ends. */
   withFilesHeld<Result>(task: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
   /** Deletes files or a staged folder that were never saved, unless a failed commit may have named them. */
   abandon(paths: readonly string[]): Promise<void>;
   /** Deletes what interrupted work left behind. Call it only while nothing is being staged. */
-  sweep(spared: readonly string[]): Promise<void>;
+  sweep(keptPaths: readonly string[]): Promise<void>;
   /** Resolves once queued changes and their cleanup are done. */
   settled(): Promise<void>;
 }

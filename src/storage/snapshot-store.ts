@@ -11,7 +11,7 @@ import { encodeSnapshot, type SavedSnapshot, type Snapshot, type Unreadable } fr
 import { ensureSpare, listSpares, readNewestSpare, removeOutdatedSpares } from "./spare-copies";
 import { createStoredValue, RECORDS_KEY } from "./stored-value";
 
-export type NextSnapshot = Omit<Snapshot, "commit" | "savedAt">;
+type NextSnapshot = Omit<Snapshot, "commit" | "savedAt">;
 
 /** How a snapshot is loaded, committed and copied. The repository decides what is in it. */
 interface SnapshotStore {

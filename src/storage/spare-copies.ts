@@ -1,6 +1,7 @@
 import { logError } from "@/lib/errors";
 import type { Volume } from "@/platform/disk.types";
 
+import { withSource } from "./file-store";
 import { decodeSnapshot, type SavedSnapshot, type Snapshot } from "./snapshot";
 
 // The system can lose the stored value, so each commit is copied to a file named by its number.
@@ -17,8 +18,16 @@ export async function listSpares(documents: Volume): Promise<number[]> {
     .sort((left, right) => right - left);
 }
 
+/** iOS refuses to read a file as text if it was cut inside a character, so its bytes are read then. */
 export function readSpareText(documents: Volume, commit: number): Promise<string> {
-  return documents.readText(getSparePath(commit));
+  const path = getSparePath(commit);
+  return documents
+    .readText(path)
+    .catch(() =>
+      withSource(documents, path, async ({ read, size }) =>
+        new TextDecoder().decode(await read(0, size)),
+      ),
+    );
 }
 
 /** Null if the copy is missing or cannot be read. */
@@ -47,7 +56,7 @@ export async function ensureSpare(
 ): Promise<void> {
   const path = getSparePath(snapshot.commit);
   const readsBack = async (): Promise<boolean> =>
-    (await documents.getSize(path)) !== null && (await documents.readText(path)) === text;
+    (await documents.readText(path).catch(() => null)) === text;
   if (await readsBack()) return;
   await documents.writeText(path, text);
   if (!(await readsBack())) throw new Error("The spare copy did not read back.");

@@ -3,9 +3,10 @@ import type { BackupFolder } from "@/platform/backup-folders.types";
 import { CancelledError } from "@/services/backup/job";
 
 import {
+  selectIsFolderBackupIncomplete,
   selectNeedsFolderBackup,
   type AutomaticBackupFailure,
-  type BackupProgress,
+  type AutomaticBackupState,
 } from "./backup-status";
 import { createFolderWriter } from "./backup-to-folder";
 import type { StoreDeps } from "./state";
@@ -31,8 +32,9 @@ export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
   let signal = { aborted: false };
   let revisionAtLastCall: string | undefined;
   let revisionTried: string | undefined;
+  let hasWritten = false;
 
-  const setProgress = (changes: Partial<BackupProgress>): void =>
+  const setBackupState = (changes: Partial<AutomaticBackupState>): void =>
     state.setState({ backup: { ...state.getState().backup, ...changes } });
 
   function openFolder(): BackupFolder | undefined {
@@ -47,8 +49,11 @@ export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
     await writer.forgetLostFiles();
     // The launch empties the cache, where the archive is built.
     await fileQueue(async () => undefined);
-    if (selectNeedsFolderBackup(state.getState())) {
-      setProgress({ isRunning: true });
+    // What made a file unreadable may have passed, so an incomplete backup is made again at a launch.
+    const isRetry = !hasWritten && selectIsFolderBackupIncomplete(state.getState());
+    if (isRetry || selectNeedsFolderBackup(state.getState())) {
+      hasWritten = true;
+      setBackupState({ isRunning: true });
       await writer.write(signal);
     }
     await writer.prune();
@@ -73,7 +78,7 @@ export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
       const failure = await backUp(folder).catch((error: unknown) =>
         describeFailure(folder, error),
       );
-      setProgress({ isRunning: false, failure });
+      setBackupState({ isRunning: false, failure });
     });
   }
 
@@ -85,7 +90,7 @@ export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
       const { local, today } = state.getState();
       const before = local.backupFolder;
       const files = before && before.id === picked?.id ? before.files : [];
-      setProgress({ failure: null });
+      setBackupState({ failure: null });
       await deviceState.update({
         backupFolder: picked && { ...picked, files },
         copyElsewhereOn: local.copyElsewhereOn ?? today,

@@ -40,7 +40,7 @@ function previewRestore({ device, state }: StoreDeps, manifest: Manifest): Resto
   const createdAt = Date.parse(manifest.createdAt);
   function hasNewerChanges(): RestorePreview["hasNewerChanges"] {
     if (!present) return false;
-    // For the last backup of this very data, revisions tell whatever the clock did.
+    // If this is the data's own last backup, a new revision proves a change even with a wrong clock.
     if (last?.at === manifest.createdAt && last.revision !== present.revision) return true;
     if (Date.parse(present.changedAt) > createdAt) return true;
     return createdAt > device.clock.now() && last?.at !== manifest.createdAt ? "unknown" : false;

@@ -9,12 +9,12 @@ export type AutomaticBackupFailure =
   { cause: "missing" | "denied" } | { cause: "failed"; message: string };
 
 /** What the automatic backup is doing. */
-export interface BackupProgress {
+export interface AutomaticBackupState {
   isRunning: boolean;
   failure: AutomaticBackupFailure | null;
 }
 
-export const INITIAL_BACKUP_PROGRESS: BackupProgress = { isRunning: false, failure: null };
+export const INITIAL_AUTOMATIC_BACKUP: AutomaticBackupState = { isRunning: false, failure: null };
 
 export type LastBackup = DeviceState["lastBackups"][number];
 
@@ -40,6 +40,12 @@ export function selectNeedsFolderBackup(state: StoreState): boolean {
   );
 }
 
+/** Whether the automatic backup of the present data had to leave a file out. */
+export function selectIsFolderBackupIncomplete(state: StoreState): boolean {
+  const last = selectLastFolderBackup(state);
+  return last !== undefined && last.leftOut !== null && last.revision === state.snapshot?.revision;
+}
+
 export type AutomaticStatus = "running" | "stopped" | "empty" | "due" | "incomplete" | "current";
 
 export function selectAutomaticStatus(state: StoreState): AutomaticStatus {
@@ -47,7 +53,7 @@ export function selectAutomaticStatus(state: StoreState): AutomaticStatus {
   if (state.backup.failure) return "stopped";
   if (selectHousehold(state).vehicles.length === 0) return "empty";
   if (selectNeedsFolderBackup(state)) return "due";
-  return selectLastFolderBackup(state)?.leftOut ? "incomplete" : "current";
+  return selectIsFolderBackupIncomplete(state) ? "incomplete" : "current";
 }
 
 /** Whether to ask for a backup by hand. */

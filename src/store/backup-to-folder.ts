@@ -1,14 +1,14 @@
 import { selectBackupsToKeep } from "@/domain/backup-retention";
 import { wallTimeAt } from "@/domain/wall-clock";
-import { logError } from "@/lib/errors";
+import { logError, UserFacingError } from "@/lib/errors";
 import type { BackupFolder } from "@/platform/backup-folders.types";
 import { removeBackupFile, withOutgoingFile } from "@/services/backup/create-backup";
-import type { Job } from "@/services/backup/job";
+import { CancelledError, type Job } from "@/services/backup/job";
 import type { FolderBackup } from "@/storage/device-fields/backup";
-import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
+import { DiskFullError, mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 
 import { createArchive, recordBackup, type CreatedBackup } from "./backup-archive";
-import type { StoreDeps } from "./state";
+import { selectHousehold, type StoreDeps } from "./state";
 
 interface FolderWriter {
   /** Forgets the backups that were deleted or changed outside the app. */
@@ -41,8 +41,9 @@ export function createFolderWriter(deps: StoreDeps, folder: BackupFolder): Folde
 
   async function copyToFolder(backup: CreatedBackup): Promise<void> {
     const { name, size, record } = backup;
-    const { at, revision, leftOut } = record;
-    const entry = { name, size, at, revision, leftOut, address: null };
+    const entry = { name, size, ...record, address: null };
+    // Another tab can have deleted the last vehicle while the archive was built.
+    if (selectHousehold(state.getState()).vehicles.length === 0) throw new CancelledError();
     // Filling the phone would make the owner's next save fail.
     if (folder.isOnAppDisk) await requireFreeSpace(device.disk, size);
     await replaceEntry(name, entry);
@@ -53,7 +54,11 @@ export function createFolderWriter(deps: StoreDeps, folder: BackupFolder): Folde
       await replaceEntry(name, { ...entry, address });
     } catch (error) {
       await remove(entry);
-      throw error;
+      // The usual advice, to discard earlier data, frees nothing on a card or in a cloud.
+      if (folder.isOnAppDisk || !(error instanceof DiskFullError)) throw error;
+      throw new UserFacingError(
+        "Not enough storage in the backup folder. Free some space there, or choose another.",
+      );
     }
   }
 
@@ -77,10 +82,12 @@ export function createFolderWriter(deps: StoreDeps, folder: BackupFolder): Folde
       await recordBackup(deps, backup.record);
     },
     async prune() {
+      const earlierFolders = state.getState().snapshot?.earlier.map((set) => set.folder) ?? [];
       const files = listFiles().map((file) => ({
         ...file,
         day: wallTimeAt(Date.parse(file.at), device.clock.zone()).day,
         isComplete: file.leftOut === null,
+        earlierSet: earlierFolders.includes(file.folder) ? file.folder : null,
       }));
       const [newest] = files;
       if (!newest?.address) return;

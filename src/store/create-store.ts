@@ -6,7 +6,7 @@ import { createDeviceStateStore, INITIAL_DEVICE_STATE } from "@/storage/device-s
 import { createRepository } from "@/storage/repository";
 
 import { createBackupActions, type BackupActions } from "./backup-actions";
-import { INITIAL_BACKUP_PROGRESS } from "./backup-status";
+import { INITIAL_AUTOMATIC_BACKUP } from "./backup-status";
 import { createEarlierDataActions, type EarlierDataActions } from "./earlier-data-actions";
 import { createFileActions, type FileActions } from "./file-actions";
 import { createLaunchActions, readCalendar, type LaunchActions } from "./launch-actions";
@@ -38,7 +38,7 @@ export function createAppStore(device: Device): AppStore & StoreDeps {
     recovery: null,
     launchFailure: null,
     earlierSets: [],
-    backup: INITIAL_BACKUP_PROGRESS,
+    backup: INITIAL_AUTOMATIC_BACKUP,
     locale: readLocale(device),
     local: INITIAL_DEVICE_STATE,
     reminders: INITIAL_REMINDER_STATUS,

@@ -2,8 +2,8 @@ import { wallTimeAt } from "@/domain/wall-clock";
 import { isEqual } from "@/lib/collections";
 import { getErrorMessage, logError } from "@/lib/errors";
 import type { Clock } from "@/platform/clock.types";
+import { CACHE_FOLDERS } from "@/registry/cache-folders";
 import type { DeviceState } from "@/storage/device-state";
-import { CACHE_FOLDERS } from "@/storage/file-store";
 
 import { readLocale } from "./read-locale";
 import type { StoreDeps, StoreState } from "./state";
@@ -32,7 +32,7 @@ export function createLaunchActions({
   state,
   fileQueue,
 }: StoreDeps): LaunchActions {
-  async function clearLeftovers({ draft }: DeviceState): Promise<void> {
+  async function clearTemporaryFiles({ draft }: DeviceState): Promise<void> {
     await repository.sweep(draft?.files.map(({ file }) => file.path) ?? []);
     if (await device.otherTabs?.anyOpen()) return;
     for (const folder of Object.values(CACHE_FOLDERS)) await device.disk.cache.remove(folder);
@@ -55,8 +55,8 @@ export function createLaunchActions({
         state.setState({ launchFailure: getErrorMessage(error) });
         return;
       }
-      await fileQueue(() => clearLeftovers(local)).catch((error: unknown) =>
-        logError("Clearing leftovers", error),
+      await fileQueue(() => clearTemporaryFiles(local)).catch((error: unknown) =>
+        logError("Clearing temporary files", error),
       );
     },
     async recoverFromSpare() {

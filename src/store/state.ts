@@ -11,7 +11,7 @@ import type { EarlierSet } from "@/storage/earlier-data";
 import type { Recovery, Repository } from "@/storage/repository.types";
 import type { Snapshot } from "@/storage/snapshot";
 
-import type { BackupProgress } from "./backup-status";
+import type { AutomaticBackupState } from "./backup-status";
 import type { ReminderStatus } from "./reminder-status";
 
 export interface StoreState {
@@ -23,7 +23,7 @@ export interface StoreState {
   earlierSets: readonly EarlierSet[];
   /** What belongs to this device and to no backup. */
   local: DeviceState;
-  backup: BackupProgress;
+  backup: AutomaticBackupState;
   locale: DeviceLocale;
   reminders: ReminderStatus;
   today: Day;

@@ -25,6 +25,12 @@ const withField = (name: string, json: string) =>
   });
 
 const listOf = (item: string, count: number) => `[${`${item},`.repeat(count)}${item}]`;
+/** Accents in an order that takes quadratic time to normalise. */
+const ACCENTS = `a${"\u0301".repeat(500_000)}${"\u0316".repeat(500_000)}`;
+const withVehicleField = (name: string, value: string) => {
+  const { vehicles } = JSON.parse(plainText);
+  return withField("vehicles", JSON.stringify(vehicles.with(0, { ...vehicles[0], [name]: value })));
+};
 const nested = (depth: number) => "[".repeat(depth) + "]".repeat(depth);
 
 test("small archives that are costly to read are answered without a JIT in a 256 MB heap", () => {
@@ -38,6 +44,8 @@ test("small archives that are costly to read are answered without a JIT in a 256
     [withField("settings", nested(100_000)), /^Not valid: .*mistake in settings/],
     [withField("leftOut", listOf("0", 4_000_000)), /^Restored without 0 files/],
     [withField("extra", JSON.stringify('\\"[{'.repeat(600_000))), /^Restored without 0 files/],
+    [withVehicleField("photoPath", ACCENTS), /^Restored without 1 files/],
+    [withVehicleField("plate", ACCENTS), /^Not valid: .*vehicle 1, plate/],
   ];
   const folder = mkdtempSync(join(tmpdir(), "archives-"));
   try {

@@ -125,7 +125,22 @@ test.each([
   [
     "has a manifest in another encoding",
     () => zipSync({ "manifest.json": Buffer.from(JSON.stringify(plainManifest()), "latin1") }),
-    "not JSON in UTF-8",
+    "not in UTF-8",
+  ],
+  [
+    "has a trailing comma in its manifest",
+    () => zipSync({ "manifest.json": Buffer.from('{"formatVersion":1,}') }),
+    "not valid JSON",
+  ],
+  [
+    "lacks a field",
+    () => edited(({ deadlines }) => delete deadlines[0].notes),
+    "deadline 1, notes: It is missing.",
+  ],
+  [
+    "has a reading on no real day",
+    () => edited(({ vehicles }) => (vehicles[0].readings = [{ day: "2027-02-30", km: 1 }])),
+    "vehicle 1, readings, item 1, day: Not a real date",
   ],
   ["holds two backups", () => zipSync({ a: plain, b: plain }), "several backups"],
   [

@@ -1,11 +1,19 @@
 import { MS_PER_DAY } from "@/domain/calendar";
 import { selectAutomaticStatus, selectLastBackup } from "@/store/backup-status";
 import { fullDiskError, isAndroid, phone, saveDisk } from "@tests/stand-ins/native/phone";
+import { backUp, restore } from "@tests/support/backups";
 import { FAULTS, injectFault, NO_FAULT } from "@tests/support/faults";
 import { launchOnPhone } from "@tests/support/phone-store";
 import { createRandom } from "@tests/support/random";
 import { pdfBytes } from "@tests/support/samples";
-import { addVehicleWithFiles, household, settle, storedPaths } from "@tests/support/store";
+import {
+  addVehicleWithFiles,
+  earlierSets,
+  household,
+  launchStore,
+  settle,
+  storedPaths,
+} from "@tests/support/store";
 import { unzip } from "@tests/support/unzip";
 
 const TREE = "content://provider/tree/backups";
@@ -162,7 +170,7 @@ if (isAndroid) {
       if (step.startsWith(`write ${TREE}`)) throw fullDiskError(step);
     };
     await backUpVersion(store, 1);
-    expect(failureOf(store).message).toMatch(/^Not enough storage/);
+    expect(failureOf(store).message).toMatch(/^Not enough storage in the backup folder/);
     expect([inFolder().length, await versionsInFolder()]).toEqual([1, [0]]);
   });
 
@@ -246,6 +254,30 @@ if (isAndroid) {
       count: 1,
       labels: ["policy.pdf (Insurance · AB123CD)"],
     });
+  });
+
+  test("a backup that lacks a file is made again at the next launch", async () => {
+    const store = await startWithFolder();
+    const [uri, pdf] = [...phone.files].find(([address]) => address.endsWith(".pdf"));
+    phone.files.delete(uri);
+    await backUpVersion(store, 1);
+    phone.files.set(uri, pdf);
+    const next = await launchOnPhone();
+    await next.backups.automatic.run();
+    expect([await versionsInFolder(), statusOf(next)]).toEqual([[1], "current"]);
+  });
+
+  test("the backup of data that a restore replaced stays until that data is discarded", async () => {
+    const other = await launchStore();
+    await addVehicleWithFiles(other, "WRONG1");
+    await saveVersion(other, 7);
+    const store = await startWithFolder();
+    await restore(store, await backUp(other));
+    await backUpVersion(store, 8);
+    expect(await versionsInFolder()).toEqual([0, 8]);
+    await store.earlierData.discard(earlierSets(store)[0].folder);
+    await backUpVersion(store, 9);
+    expect(await versionsInFolder()).toEqual([9]);
   });
 
   test("an import, an edit and a deletion go through while it runs", async () => {

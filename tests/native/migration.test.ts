@@ -76,3 +76,28 @@ test("the old value is on disk before it is overwritten, and stays until the new
   expect(storedText()).not.toBe(oldText);
   expect(phone.files.get(`file:///app/${sparePath}`).toString()).toBe(oldText);
 });
+
+describe("a spare copy that was cut inside a character", () => {
+  const saved = readSavedState("in-use");
+  function installWithCutSpare() {
+    installOnPhone(saved);
+    const text = Buffer.from(saved.values[RECORDS_KEY]);
+    const cut = text.subarray(0, text.findIndex((byte) => byte > 0x7f) + 1);
+    phone.files.set(`file:///app/documents/spare/${JSON.parse(text.toString()).commit}.json`, cut);
+  }
+
+  test("does not stop the migration", async () => {
+    installWithCutSpare();
+    await launchOnPhone();
+    expect(JSON.parse(storedText()).schemaVersion).toBe(2);
+  });
+
+  test("does not keep a recovery's leftovers off the list", async () => {
+    installWithCutSpare();
+    phone.index = {};
+    const store = await launchOnPhone();
+    await store.startup.startEmpty();
+    await settle(store);
+    expect(earlierSets(store)).toHaveLength(2);
+  });
+});

@@ -45,7 +45,7 @@ test("a full disk is named, whatever the system's language", async () => {
   await expect(backUp(store)).rejects.toThrow("Not enough storage");
 });
 
-test("a pause ends while timers are stopped, as in Android's background", async () => {
+test("a pause waits for an idle callback and no timer, since Android stops timers in the background", async () => {
   const idle = jest.spyOn(globalThis, "requestIdleCallback").mockImplementation(() => 0);
   const resumed = jest.fn();
   const paused = pause().then(resumed);

@@ -16,6 +16,8 @@ test("lost records lead to the recovery screen, where the spare copy or a backup
     expect(visibleText()).toMatch(
       /Your data did not open.*Saved 6 Jan 2027, 11:00, with 3 vehicles and 10 deadlines/,
     );
+    await press("Try again");
+    expect(visibleText()).toContain("It still did not work after 1 attempt.");
     if (way === "spare") await press("Use the spare copy");
     else
       await pickBackup("plain.zip")

@@ -5,12 +5,11 @@ import type { FileProblem } from "@/services/backup/job";
 
 const MAX_NAMED = 50;
 
-/** Names the files, and asks whether to go on without them. With none, it asks nothing. */
+/** Names the files, and asks whether to go on without them. */
 export async function acceptProblems(
   problems: readonly FileProblem[],
   confirmLabel: string,
 ): Promise<boolean> {
-  if (problems.length === 0) return true;
   const named = problems.slice(0, MAX_NAMED).map(({ label, cause }) => `${label} is ${cause}.`);
   const rest =
     problems.length > MAX_NAMED ? [`And ${formatCount(problems.length - MAX_NAMED)} more.`] : [];

@@ -2,14 +2,24 @@ import Archive from "lucide-react-native/icons/archive";
 
 import type { Notice } from "@/components/ui/notice";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
+import { goTo } from "@/navigation/routes";
 import {
   selectIsBackupDue,
   selectIsCopyElsewhereDue,
+  selectIsFolderBackupIncomplete,
   selectLastBackup,
 } from "@/store/backup-status";
 
 import { startBackup } from "./backup-flow";
 import { useBackupFailure } from "./use-backup-failure";
+
+const INCOMPLETE: Notice = {
+  kind: "backup incomplete",
+  tone: "warning",
+  icon: Archive,
+  title: "The last backup lacks a missing or damaged file",
+  actions: [{ label: "See Settings", onPress: goTo.settings }],
+};
 
 export function useBackupNotices(): Notice[] {
   const store = useAppStore();
@@ -17,6 +27,7 @@ export function useBackupNotices(): Notice[] {
   const hasBackup = useStoreState((state) => selectLastBackup(state) !== undefined);
   const isBackupDue = useStoreState(selectIsBackupDue);
   const isCopyDue = useStoreState(selectIsCopyElsewhereDue);
+  const isIncomplete = useStoreState(selectIsFolderBackupIncomplete);
   const { dismissNotice, dismissCopySuggestion } = store.backups;
 
   const suggest = (kind: string, title: string, dismiss: () => Promise<void>): Notice => ({
@@ -31,6 +42,7 @@ export function useBackupNotices(): Notice[] {
   });
 
   if (failure) return [failure];
+  if (isIncomplete) return [INCOMPLETE];
   if (isCopyDue) {
     return [suggest("backup copy", "Keep a backup away from this device", dismissCopySuggestion)];
   }

@@ -29,9 +29,19 @@ export function EarlierDataCard(): ReactElement | null {
   const [newest] = sets;
   if (!newest) return null;
 
-  const bringBack = (set: EarlierSet, title: string): Promise<void> =>
+  /** Sets of one household share their plates, so those are told apart by date. */
+  function getSpokenName(set: EarlierSet): string {
+    const name = getEarlierSetName(set);
+    const isShared = sets.some((other) => other !== set && getEarlierSetName(other) === name);
+    return isShared && set.records
+      ? `${name}, as of ${formatInstant(set.records.changedAt, zone)}`
+      : name;
+  }
+
+  const bringBack = (set: EarlierSet): Promise<void> =>
     runOrAlert("Not brought back", async () => {
       const body = `${getEarlierSetName(set)}. ${formatContents(set, zone)} What you have now is kept under Earlier data.`;
+      const title = "Bring this data back?";
       if (!(await confirm({ title, body, confirmLabel: "Bring it back", variant: "primary" })))
         return;
       await earlierData.bringBack(set.folder);
@@ -50,11 +60,7 @@ export function EarlierDataCard(): ReactElement | null {
     <Card title="Earlier data" className="gap-3">
       <AppText>Whatever a restore replaces stays here until you discard it.</AppText>
       {newest.records && (
-        <Button
-          label="Undo restore"
-          icon={Undo2}
-          onPress={() => bringBack(newest, "Undo the restore?")}
-        />
+        <Button label="Undo restore" icon={Undo2} onPress={() => bringBack(newest)} />
       )}
       {sets.map((set) => (
         <View key={set.folder} className="gap-1 border-t border-edge pt-3">
@@ -64,14 +70,14 @@ export function EarlierDataCard(): ReactElement | null {
             {set.records && (
               <Button
                 label="Bring back"
-                accessibilityLabel={`Bring back ${getEarlierSetName(set)}`}
+                accessibilityLabel={`Bring back ${getSpokenName(set)}`}
                 shape="pill"
-                onPress={() => bringBack(set, "Bring this data back?")}
+                onPress={() => bringBack(set)}
               />
             )}
             <Button
               label="Discard"
-              accessibilityLabel={`Discard ${getEarlierSetName(set)}`}
+              accessibilityLabel={`Discard ${getSpokenName(set)}`}
               variant="danger"
               shape="pill"
               onPress={() => discard(set)}

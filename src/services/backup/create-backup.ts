@@ -6,14 +6,8 @@ import { logError, UserFacingError } from "@/lib/errors";
 import type { FileSink, ReadableBytes, Volume } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import type { OutgoingFile } from "@/platform/sharing.types";
-import {
-  CACHE_FOLDERS,
-  computeCrc32,
-  totalSize,
-  withFileUri,
-  withSink,
-  withSource,
-} from "@/storage/file-store";
+import { CACHE_FOLDERS } from "@/registry/cache-folders";
+import { computeCrc32, totalSize, withFileUri, withSink, withSource } from "@/storage/file-store";
 import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 
 import { mapInBatches, splitIntoBatches } from "./batches";

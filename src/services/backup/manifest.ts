@@ -25,7 +25,6 @@ const ROWS_PER_STEP = 50;
 const rows = z.custom<unknown[]>(Array.isArray, "Not a list.");
 
 const manifestSchema = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
   createdAt: instantRule,
   appVersion: z.string(),
   vehicles: rows,
@@ -44,7 +43,6 @@ const manifestSchema = z.object({
 
 /** In the file, the household's tables stand beside the other fields. */
 export interface Manifest {
-  formatVersion: typeof FORMAT_VERSION;
   createdAt: string;
   appVersion: string;
   /** Names the files that were missing or damaged when the backup was made. */
@@ -75,7 +73,8 @@ function parseJson(bytes: Uint8Array): unknown {
   try {
     return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
   } catch (cause) {
-    throw new InvalidBackupError(`Its ${MANIFEST_FILE} is not JSON in UTF-8.`, { cause });
+    const problem = cause instanceof SyntaxError ? "is not valid JSON" : "is not in UTF-8";
+    throw new InvalidBackupError(`Its ${MANIFEST_FILE} ${problem}.`, { cause });
   }
 }
 
@@ -97,8 +96,13 @@ function check<Value>(rule: z.ZodType<Value>, value: unknown, ...place: string[]
   const result = rule.safeParse(value);
   if (result.success) return result.data;
   const { path = [], message } = result.error.issues[0] ?? {};
+  const found = path.reduce(
+    (inner, key) => (inner as Record<PropertyKey, unknown> | null)?.[key],
+    value,
+  );
+  const steps = path.map((key) => (typeof key === "number" ? `item ${key + 1}` : key));
   throw new InvalidBackupError(
-    `Its ${MANIFEST_FILE} has a mistake in ${[...place, ...path].join(", ")}: ${message}`,
+    `Its ${MANIFEST_FILE} has a mistake in ${[...place, ...steps].join(", ")}: ${found === undefined ? "It is missing." : message}`,
   );
 }
 
@@ -108,10 +112,7 @@ const leavesArchive = (path: string): boolean =>
 export async function parseManifest(bytes: Uint8Array, pace: Pacer): Promise<Manifest> {
   const json = parseJson(bytes);
   checkVersion(json);
-  const { formatVersion, createdAt, appVersion, leftOut, settings, ...unchecked } = check(
-    manifestSchema,
-    json,
-  );
+  const { createdAt, appVersion, leftOut, settings, ...unchecked } = check(manifestSchema, json);
   const tables: Record<string, object[]> = {};
   for (const table of TABLE_NAMES) {
     const checked: object[] = (tables[table] = []);
@@ -135,5 +136,5 @@ export async function parseManifest(bytes: Uint8Array, pace: Pacer): Promise<Man
     const isDangling = previous !== null && (previous === id || !known.has(previous));
     return isDangling ? { ...deadline, previousDeadlineId: null } : deadline;
   });
-  return { formatVersion, createdAt, appVersion, leftOut, household: { ...household, deadlines } };
+  return { createdAt, appVersion, leftOut, household: { ...household, deadlines } };
 }

@@ -65,18 +65,20 @@ async function readManifest(
   return parseManifest(bytes, advance);
 }
 
+/** macOS decomposes accented letters in names. Joining an unreal run of accents takes quadratic time. */
+const normalizeName = (name: string): string => (/\p{M}{31}/u.test(name) ? name : name.normalize());
+
 export async function openArchive(source: FileSource, advance: ReportProgress): Promise<Archive> {
   const entries = await readZipDirectory(source, advance);
   const manifestEntry = findManifest(entries);
   const root = manifestEntry.name.slice(0, -MANIFEST_FILE.length);
-  // macOS decomposes accented letters in names.
   const byName = new Map(
     entries
       .filter(({ name }) => name.startsWith(root))
-      .map((entry) => [entry.name.slice(root.length).normalize(), entry]),
+      .map((entry) => [normalizeName(entry.name.slice(root.length)), entry]),
   );
   return {
     manifest: await readManifest(source, manifestEntry, advance),
-    entryAt: (path) => byName.get(path.normalize()),
+    entryAt: (path) => byName.get(normalizeName(path)),
   };
 }

@@ -6,7 +6,7 @@ const leftOut = z
   .nullable()
   .catch(null);
 
-const backup = z.object({ at: z.string(), revision: z.string(), leftOut });
+const backup = z.object({ folder: z.string(), at: z.string(), revision: z.string(), leftOut });
 
 /** A file that this installation wrote to the backup folder. It has no address until it has read back. */
 const folderBackup = backup.extend({
@@ -19,7 +19,7 @@ export type FolderBackup = z.infer<typeof folderBackup>;
 
 export const BACKUP_FIELDS = {
   /** The last backup of each data folder, so that an undone restore gets its own status back. */
-  lastBackups: z.array(backup.extend({ folder: z.string() })).catch([]),
+  lastBackups: z.array(backup).catch([]),
   /** The folder of automatic backups, and its files in the order of writing, newest first. */
   backupFolder: z
     .object({ id: z.string(), name: z.string(), files: z.array(folderBackup) })

@@ -149,7 +149,8 @@ export class File extends Entry {
     return this.exists ? this.content.length : null;
   }
 
-  text = async () => this.content.toString();
+  /** iOS refuses bytes that are not UTF-8. */
+  text = async () => new TextDecoder("utf-8", { fatal: !isAndroid }).decode(this.content);
   base64 = async () => this.content.toString("base64");
 
   create({ intermediates = false, overwrite = false } = {}) {
