@@ -1,7 +1,12 @@
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
+const { version } = require("./package.json");
+
 const config = getDefaultConfig(__dirname);
+
+// The web build has the app's version compiled in, and Metro's cache would keep the old one.
+config.cacheVersion = version;
 
 // zod bundles its messages in dozens of languages. The app uses English, which it imports by itself.
 config.resolver.resolveRequest = (context, name, platform) =>

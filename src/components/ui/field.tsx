@@ -24,9 +24,13 @@ const boxClasses = (error: string | undefined, more: string): string =>
     more,
   );
 
-// With a line height, iOS sets an input's text too low.
+// With a line height, iOS sets an input's text too low. In a browser, Tailwind's base style would
+// make an empty input's text and caret pale grey.
 export function inputClasses(error: string | undefined, more?: string): string {
-  return boxClasses(error, mergeClasses("font-regular text-[1rem] text-ink", more));
+  return boxClasses(
+    error,
+    mergeClasses("font-regular text-[1rem] text-ink web:placeholder-shown:text-ink", more),
+  );
 }
 
 export function Field({
