@@ -34,7 +34,7 @@ const PLAIN_WORDS = [
 test("every class that the browser draws has a meaning on a phone", () => {
   const classes = [...compile("web").matchAll(/^\.(\S+) \{/gm)]
     .map(([, name]) => name.replaceAll("\\", ""))
-    .filter((name) => !PLAIN_WORDS.includes(name));
+    .filter((name) => !PLAIN_WORDS.includes(name) && !name.startsWith("web:"));
   const { rules } = cssToReactNativeRuntime(compile("android"), cssToReactNativeRuntimeOptions);
   // A class that sets variables remounts its component when it first applies.
   const isUsable = (rule) => rule?.n?.some(({ d }) => d.length > 0) && !rule.variables;
