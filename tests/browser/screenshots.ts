@@ -11,7 +11,7 @@ import { chromiumOptions } from "../../scripts/chromium";
 
 const PICTURES = {
   dark: ["dashboard", "deadline", "restore"],
-  light: ["vehicle", "reminders", "history"],
+  light: ["vehicle", "completed", "history"],
 };
 
 async function main() {
@@ -28,7 +28,9 @@ async function main() {
       permissions: ["notifications"],
     });
     await page.clock.install({ time: NOW });
-    await tour(page, familyHousehold(), uploads, async (screen) => {
+    const family = familyHousehold();
+    const settings = { ...family.settings, currency: "EUR" };
+    await tour(page, { ...family, settings }, uploads, async (screen) => {
       if (!PICTURES[colorScheme].includes(screen)) return;
       // Lets a toast go.
       await page.clock.runFor(4_000);
