@@ -1,3 +1,5 @@
+import { groupByKey } from "@/lib/collections";
+
 import { daysBetween, type Day } from "./calendar";
 
 const RECENT_DAYS_KEPT = 3;
@@ -25,14 +27,12 @@ export function selectBackupsToKeep<Backup extends DatedBackup>(
     newestOfEachDay.find(isOld),
     // The oldest of the younger ones takes that place when it turns 30 days old.
     newestOfEachDay.findLast((backup) => !isOld(backup)),
-    // It may hold the only good copy of a file that has since been damaged.
-    backups.find(({ isComplete }) => isComplete),
-    // Restoring a wrong file must not push out the same day's backup of the real data.
-    ...backups.filter(
-      (backup) =>
-        backup.earlierSet &&
-        backups.find(({ earlierSet }) => earlierSet === backup.earlierSet) === backup,
-    ),
+    // Each set of data keeps its own, so that restoring a wrong file pushes out nothing of the real one.
+    ...[...groupByKey(backups, ({ earlierSet }) => earlierSet ?? "").values()].flatMap((ofSet) => [
+      ofSet[0],
+      // It may hold the only good copy of a file that has since been damaged.
+      ofSet.find(({ isComplete }) => isComplete),
+    ]),
   ];
   return new Set(kept.filter((backup) => backup !== undefined));
 }

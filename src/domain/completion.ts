@@ -109,3 +109,22 @@ export function getNextFields(
     previousDeadlineId: previous.id,
   };
 }
+
+export type NextCorrection = Partial<Pick<Deadline, "dueDate" | "mileageThresholdKm">>;
+
+/** What a prepared next deadline would become, after its predecessor's completion was corrected. */
+export function getNextCorrection(
+  household: Household,
+  reopened: Deadline,
+  completed: Deadline,
+  next: Deadline,
+): NextCorrection {
+  // The owner may have changed the rule when they prepared the next one.
+  const repeat = next.repeat === "never" ? completed.repeat : next.repeat;
+  const completedAt = reopened.lastCompletedAt;
+  const before = getNextFields(household, { ...reopened, repeat, completedAt });
+  const { dueDate, mileageThresholdKm: km } = getNextFields(household, { ...completed, repeat });
+  const movesDate = ![before.dueDate, next.dueDate].includes(dueDate) && dueDate <= LIMITS.lastDay;
+  const movesKm = ![before.mileageThresholdKm, next.mileageThresholdKm, null].includes(km);
+  return { ...(movesDate && { dueDate }), ...(movesKm && { mileageThresholdKm: km }) };
+}

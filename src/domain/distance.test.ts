@@ -6,7 +6,7 @@ import { sampleDeadline, sampleVehicle } from "@tests/support/samples";
 import { shiftDays } from "./calendar";
 import { completeDeadline, getNextFields } from "./completion";
 import { estimateThresholdDay, formatEstimate, fromKm, getKmRemaining, toKm } from "./distance";
-import { addReading, findConflictingKm, formatReadingAge, getPace } from "./readings";
+import { addReading, findConflictOn, formatReadingAge, getPace } from "./readings";
 
 const TODAY = "2027-06-01";
 
@@ -119,6 +119,8 @@ function complete(vehicle, day: string, km: number) {
 test.each([
   ["a new job", READINGS, "2027-05-20", 46_000, null, 46_000],
   ["a new job with a dropped digit", READINGS, "2027-05-20", 4_600, 45_000, 4_600],
+  ["a new job with a digit too many", READINGS, "2027-05-20", 452_000, 45_000, 452_000],
+  ["a job long ago with a dropped digit", READINGS, "2026-03-01", 3_000, 40_000, 45_000],
   ["an older job", READINGS, "2027-03-01", 42_000, null, 45_000],
   ["an older job with a dropped digit", READINGS, "2027-03-01", 4_200, 40_000, 45_000],
   ["an older job with a digit too many", READINGS, "2027-04-27", 448_000, 45_000, 45_000],
@@ -128,7 +130,7 @@ test.each([
   ["today's job, with an undated mileage", {}, TODAY, 4_600, 45_000, 4_600],
 ])("the reading of %s", (_name, readings, day, km, contradicts, mileageKm) => {
   const vehicle = vehicleRead(readings);
-  expect(findConflictingKm(vehicle, { day, km }, TODAY)).toBe(contradicts);
+  expect(findConflictOn(vehicle, { day, km }, TODAY)?.km ?? null).toBe(contradicts);
   const after = complete(vehicle, day, km);
   expect(after.vehicles[0].mileageKm).toBe(mileageKm);
   expect(getNextFields(after, after.deadlines[0]).mileageThresholdKm).toBe(km + 15_000);

@@ -13,8 +13,9 @@ const MIN_GAP_DAYS = 7;
 const PACE_DAYS = { min: 14, max: 365 };
 const DAYS_SHOWN_AS_AGE = 60;
 const NEAR_DAYS = { before: 92, after: 14 };
-/** Readings further apart than this allows have a digit too many or too few. */
 const MAX_KM_PER_DAY = 1_000;
+/** Readings this far apart look like one digit too many or too few, however much time has passed. */
+const WRONG_DIGIT = { times: 5, km: 30_000 };
 
 // A backup may list them in any order.
 const sortReadings = memoizeByRef((readings: readonly Reading[]) =>
@@ -51,15 +52,31 @@ export function getKmNear({ readings }: Odometer, day: Day): number | null {
   return (near.findLast((reading) => reading.day <= day) ?? near[0])?.km ?? null;
 }
 
-/** A known mileage that a new reading contradicts, or null. */
-export function findConflictingKm(vehicle: Odometer, reading: Reading, today: Day): number | null {
-  const { mileageKm, readings } = vehicle;
-  if (!isOlderReading(vehicle, reading, today)) return reading.km < mileageKm ? mileageKm : null;
-  const sorted = sortReadings(readings);
+/** A known mileage that makes a new reading doubtful. Its day is null if it is not dated. */
+export interface Conflict {
+  km: number;
+  day: Day | null;
+}
+
+const isDigitApart = (lowKm: number, highKm: number): boolean =>
+  highKm > WRONG_DIGIT.times * lowKm && highKm - lowKm > WRONG_DIGIT.km;
+
+/** For a reading that would replace the vehicle's mileage. */
+export function findConflict(vehicle: Odometer, km: number): Conflict | null {
+  const { mileageKm } = vehicle;
+  const isOdd = km < mileageKm || isDigitApart(mileageKm, km);
+  return isOdd ? { km: mileageKm, day: getLastReading(vehicle)?.day ?? null } : null;
+}
+
+/** For the reading of a job, which may be older than the vehicle's mileage. */
+export function findConflictOn(vehicle: Odometer, reading: Reading, today: Day): Conflict | null {
+  if (!isOlderReading(vehicle, reading, today)) return findConflict(vehicle, reading.km);
+  const sorted = sortReadings(vehicle.readings);
   const before = sorted.findLast(({ day }) => day <= reading.day);
-  const after = sorted.find(({ day }) => day > reading.day) ?? { day: today, km: mileageKm };
-  if (before && reading.km < before.km) return before.km;
-  return canFollow(reading, after) ? null : after.km;
+  if (before && reading.km < before.km) return before;
+  const after = sorted.find(({ day }) => day > reading.day) ?? { km: vehicle.mileageKm, day: null };
+  const fits = canFollow(reading, { km: after.km, day: after.day ?? today });
+  return fits && !isDigitApart(reading.km, after.km) ? null : after;
 }
 
 /** Whether a reading is from before the vehicle's own, and so must not replace it. */
@@ -81,7 +98,7 @@ export function addReading({ readings }: Pick<Odometer, "readings">, reading: Re
 
 /** Keeps the reading of an older job for the pace, unless it contradicts the others. */
 export function addOlderReading(vehicle: Odometer, reading: Reading, today: Day): Reading[] {
-  if (findConflictingKm(vehicle, reading, today) !== null) return vehicle.readings;
+  if (findConflictOn(vehicle, reading, today)) return vehicle.readings;
   const others = vehicle.readings.filter(({ day }) => day !== reading.day);
   return sortReadings([...others, reading]).slice(-READINGS_KEPT);
 }

@@ -4,10 +4,12 @@ import { RestoreButton } from "@/components/backup/restore-button";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { confirm, runOrAlert } from "@/components/ui/dialog";
+import { showToast } from "@/components/ui/toast";
 import { formatRecordCounts } from "@/domain/household";
 import { formatInstant } from "@/domain/wall-clock";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
 import type { Recovery } from "@/storage/repository.types";
+import { selectHousehold } from "@/store/state";
 
 import { ErrorScreen } from "./error-screen";
 
@@ -23,8 +25,8 @@ export function RecoveryScreen({
 }: {
   recovery: Recovery;
 }): ReactElement {
-  const { startup } = useAppStore();
-  const zone = useStoreState((state) => state.zone);
+  const { startup, state } = useAppStore();
+  const zone = useStoreState(({ zone }) => zone);
 
   async function startEmpty(): Promise<void> {
     const confirmed = await confirm({
@@ -32,7 +34,10 @@ export function RecoveryScreen({
       body: "The spare copy, photos and attachments stay on this device, under Earlier data in Settings.",
       confirmLabel: "Start empty",
     });
-    if (confirmed) await startup.startEmpty();
+    if (!confirmed) return;
+    await startup.startEmpty();
+    if (selectHousehold(state.getState()).vehicles.length > 0)
+      showToast("Your data opened after all");
   }
 
   return (

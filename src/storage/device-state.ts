@@ -10,6 +10,7 @@ import { REMINDER_FIELDS } from "./device-fields/reminders";
 import { SETUP_FIELDS } from "./device-fields/setup";
 
 const DEVICE_STATE_KEY = "vehicle-deadlines/device";
+const MAX_FAILED_READS = 3;
 
 /** What belongs to this phone and to no backup. Losing it loses no record, so a bad field resets. */
 const deviceStateSchema = z.object({
@@ -34,7 +35,8 @@ function parseDeviceState(text: string | null): DeviceState {
 }
 
 export interface DeviceStateStore {
-  load(): Promise<void>;
+  /** False if the read failed, so that the state is not known yet. */
+  load(): Promise<boolean>;
   /** Takes effect at once. It never rejects: a failed write is made up for by the next one. */
   update(changes: Partial<DeviceState>): Promise<void>;
 }
@@ -48,6 +50,7 @@ export function createDeviceStateStore(
 
   /** The changes since a read failed. Writing before one succeeds would erase what is stored. */
   let unmerged: Partial<DeviceState> | null = null;
+  let failedReads = 0;
 
   async function read(): Promise<void> {
     const text = await keyValue.read(DEVICE_STATE_KEY);
@@ -56,14 +59,22 @@ export function createDeviceStateStore(
     onChange(local);
   }
 
-  const load = (): Promise<void> =>
-    read().catch((error: unknown) => {
+  async function load(): Promise<boolean> {
+    try {
+      await read();
+      return true;
+    } catch (error) {
       logError("Reading the device state", error);
       unmerged ??= {};
-    });
+      failedReads++;
+      return false;
+    }
+  }
 
   async function write(): Promise<void> {
-    if (unmerged) await read();
+    // A value that never reads is replaced in the end, or nothing could be saved again.
+    if (unmerged && !(await load()) && failedReads < MAX_FAILED_READS) return;
+    unmerged = null;
     await keyValue.write(DEVICE_STATE_KEY, JSON.stringify(local));
   }
 

@@ -63,6 +63,44 @@ test("one failed read of the device state does not turn automatic backup off", a
   });
 });
 
+test("one failed read of the device state sweeps no file, since a draft may name it", async () => {
+  const store = await launchStore();
+  await importBytes(store, "drafted.pdf", pdfBytes());
+  expect(
+    storedPaths(await relaunchWithFailedRead(store, "/device"), "documents/data"),
+  ).toHaveLength(1);
+});
+
+test("a device state that never reads is replaced in the end", async () => {
+  const device = createMemoryDevice((await phoneWith("MINE1")).device);
+  const { read } = device.keyValue;
+  device.keyValue.read = (key) =>
+    key.endsWith("/device") ? Promise.reject(new Error("Too big")) : read(key);
+  const store = await launchStore(device);
+  await store.backups.automatic.chooseFolder();
+  expect((await relaunch(store)).state.getState().local.backupFolder.name).toBe("Backups");
+});
+
+test("the spare copy does not replace records that turn out to be of a newer version", async () => {
+  const store = await phoneWith("MINE1");
+  store.device.values.set(RECORDS_KEY, '{"schemaVersion":99}');
+  const recovering = await relaunchWithFailedRead(store, RECORDS_KEY);
+  await expect(recovering.startup.recoverFromSpare()).rejects.toThrow("newer version");
+});
+
+test("an automatic backup waits until the launch has emptied the cache", async () => {
+  const store = await phoneWith("MINE1");
+  let endLaunch;
+  void store.fileQueue(() => new Promise((resolve) => (endLaunch = resolve)));
+  const backingUp = store.backups.automatic.chooseFolder();
+  await new Promise(setImmediate);
+  expect(store.state.getState().backup.isRunning).toBe(false);
+  expect(storedPaths(store, "folder/")).toEqual([]);
+  endLaunch();
+  await backingUp;
+  expect(storedPaths(store, "folder/")).toHaveLength(1);
+});
+
 describe("what a recovery leaves behind joins the list", () => {
   test("after Start empty, with the sets that were listed before", async () => {
     const store = await phoneWith("OLDER");

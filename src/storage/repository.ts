@@ -51,11 +51,9 @@ export function createRepository(device: Device): Repository {
     await store.commit({ ...next, earlier, hasLeftovers: present.hasLeftovers }, [next.folder]);
   }
 
-  /** Null if the data still does not open. It may by now, or another tab may have recovered it. */
-  async function loadIfRecovering(): Promise<Snapshot | null> {
-    if (!store.get()) await store.load();
-    return store.get();
-  }
+  /** Before a recovery replaces anything: the data may open by now, or another tab may have recovered it. */
+  const loadAgain = async (): ReturnType<typeof store.load> =>
+    store.get() ? "loaded" : store.load();
 
   async function removeUnsaved(
     paths: readonly string[],
@@ -100,7 +98,8 @@ export function createRepository(device: Device): Repository {
 
     restore: (staged) =>
       withLock(async () => {
-        const present = await loadIfRecovering();
+        await loadAgain();
+        const present = store.get();
         return present
           ? switchTo(staged, isWorthKeeping(device, present.household, [staged.household]))
           : store.commit({ ...staged, earlier: [], hasLeftovers: true }, [staged.folder]);
@@ -128,7 +127,11 @@ export function createRepository(device: Device): Repository {
 
     recoverWith: (spare) =>
       withLock(async () => {
-        if (await loadIfRecovering()) return;
+        const found = await loadAgain();
+        if (found === "loaded") return;
+        if (spare && found !== "fresh install" && found.cause === "newer") {
+          throw new UserFacingError("The records were saved by a newer version. Update the app.");
+        }
         await store.commit({ earlier: [], ...(spare ?? createBlank()), hasLeftovers: true });
       }),
 

@@ -8,6 +8,7 @@ import type { FolderBackup } from "@/storage/device-fields/backup";
 import { DiskFullError, mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 
 import { createArchive, recordBackup, type CreatedBackup } from "./backup-archive";
+import { selectLastFolderBackup, type LastBackup } from "./backup-status";
 import { selectHousehold, type StoreDeps } from "./state";
 
 interface FolderWriter {
@@ -39,11 +40,18 @@ export function createFolderWriter(deps: StoreDeps, folder: BackupFolder): Folde
       (error: unknown) => logError(`Deleting ${file.name}`, error),
     );
 
+  /** A retry may be no more complete than the last one, and another tab may have deleted the last vehicle. */
+  function isWorthCopying({ revision, leftOut }: LastBackup): boolean {
+    const last = selectLastFolderBackup(state.getState());
+    const isBetter =
+      last?.revision !== revision || (leftOut?.count ?? 0) < (last.leftOut?.count ?? 0);
+    return isBetter && selectHousehold(state.getState()).vehicles.length > 0;
+  }
+
   async function copyToFolder(backup: CreatedBackup): Promise<void> {
     const { name, size, record } = backup;
     const entry = { name, size, ...record, address: null };
-    // Another tab can have deleted the last vehicle while the archive was built.
-    if (selectHousehold(state.getState()).vehicles.length === 0) throw new CancelledError();
+    if (!isWorthCopying(record)) throw new CancelledError();
     // Filling the phone would make the owner's next save fail.
     if (folder.isOnAppDisk) await requireFreeSpace(device.disk, size);
     await replaceEntry(name, entry);
@@ -82,7 +90,10 @@ export function createFolderWriter(deps: StoreDeps, folder: BackupFolder): Folde
       await recordBackup(deps, backup.record);
     },
     async prune() {
-      const earlierFolders = state.getState().snapshot?.earlier.map((set) => set.folder) ?? [];
+      const { snapshot } = state.getState();
+      // Until a recovery has listed its leftovers, it is not known which sets there are.
+      if (!snapshot || snapshot.hasLeftovers) return;
+      const earlierFolders = snapshot.earlier.map((set) => set.folder);
       const files = listFiles().map((file) => ({
         ...file,
         day: wallTimeAt(Date.parse(file.at), device.clock.zone()).day,

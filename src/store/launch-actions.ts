@@ -45,7 +45,7 @@ export function createLaunchActions({
     async launch() {
       // Reading again is not safe: after a failed write, iOS answers with the value that failed.
       if (state.getState().snapshot) return;
-      await deviceState.load();
+      const hasDeviceState = await deviceState.load();
       const { local } = state.getState();
       try {
         const recovery = await repository.open();
@@ -55,6 +55,8 @@ export function createLaunchActions({
         state.setState({ launchFailure: getErrorMessage(error) });
         return;
       }
+      // Without the device state, a draft's files would look abandoned.
+      if (!hasDeviceState) return;
       await fileQueue(() => clearTemporaryFiles(local)).catch((error: unknown) =>
         logError("Clearing temporary files", error),
       );

@@ -1,4 +1,5 @@
 import { MS_PER_DAY } from "@/domain/calendar";
+import { RECORDS_KEY } from "@/storage/stored-value";
 import { selectAutomaticStatus, selectLastBackup } from "@/store/backup-status";
 import { fullDiskError, isAndroid, phone, saveDisk } from "@tests/stand-ins/native/phone";
 import { backUp, restore } from "@tests/support/backups";
@@ -256,27 +257,39 @@ if (isAndroid) {
     });
   });
 
-  test("a backup that lacks a file is made again at the next launch", async () => {
+  test("a backup that lacks a file is replaced at a launch, once a better one can be made", async () => {
     const store = await startWithFolder();
     const [uri, pdf] = [...phone.files].find(([address]) => address.endsWith(".pdf"));
     phone.files.delete(uri);
     await backUpVersion(store, 1);
+    const before = inFolder();
+    passDays(1);
+    await (await launchOnPhone()).backups.automatic.run();
+    expect(inFolder()).toEqual(before);
+    passDays(-1);
     phone.files.set(uri, pdf);
     const next = await launchOnPhone();
     await next.backups.automatic.run();
     expect([await versionsInFolder(), statusOf(next)]).toEqual([[1], "current"]);
   });
 
-  test("the backup of data that a restore replaced stays until that data is discarded", async () => {
+  test("the backups of data that a restore replaced stay, through a recovery, until it is discarded", async () => {
     const other = await launchStore();
     await addVehicleWithFiles(other, "WRONG1");
     await saveVersion(other, 7);
     const store = await startWithFolder();
+    phone.files.delete([...phone.files.keys()].find((uri) => uri.endsWith(".pdf")));
+    await backUpVersion(store, 1);
     await restore(store, await backUp(other));
     await backUpVersion(store, 8);
-    expect(await versionsInFolder()).toEqual([0, 8]);
-    await store.earlierData.discard(earlierSets(store)[0].folder);
-    await backUpVersion(store, 9);
+    const records = phone.index[RECORDS_KEY];
+    phone.index[RECORDS_KEY] = "{";
+    await (await launchOnPhone()).backups.automatic.run();
+    expect(await versionsInFolder()).toEqual([0, 1, 8]);
+    phone.index[RECORDS_KEY] = records;
+    const next = await launchOnPhone();
+    await next.earlierData.discard(earlierSets(next)[0].folder);
+    await backUpVersion(next, 9);
     expect(await versionsInFolder()).toEqual([9]);
   });
 

@@ -6,7 +6,7 @@ import { AppState } from "react-native";
 
 import { system } from "@tests/stand-ins/native/notifications";
 import { fullDiskError, isAndroid, phone } from "@tests/stand-ins/native/phone";
-import { familyHousehold } from "@tests/support/households";
+import { familyHousehold, generatedHousehold } from "@tests/support/households";
 import {
   choose,
   openApp,
@@ -156,6 +156,16 @@ if (isAndroid) {
     await choose("Chime");
     await leaveApp();
     expect(sounds()).toEqual(["bell"]);
+  });
+
+  test("an automatic backup that lacks a file shows on the dashboard", async () => {
+    phone.folders.add((phone.pickedFolder = "content://provider/tree/backups"));
+    // The files of a generated household are not on the disk.
+    const options = { seed: 1, vehicles: 1, deadlines: 1, completed: 0, attachments: 1 };
+    await openApp(generatedHousehold(options), "/settings");
+    await press("Choose folder");
+    await openTab("Dashboard");
+    expect(visibleText()).toContain("The last backup lacks a missing or damaged file");
   });
 } else {
   test("Settings says why backups cannot be automatic", async () => {

@@ -18,6 +18,7 @@ const INCOMPLETE: Notice = {
   tone: "warning",
   icon: Archive,
   title: "The last backup lacks a missing or damaged file",
+  detail: "Settings names it. Remove it from its deadline or vehicle, and add it again.",
   actions: [{ label: "See Settings", onPress: goTo.settings }],
 };
 
@@ -42,11 +43,14 @@ export function useBackupNotices(): Notice[] {
   });
 
   if (failure) return [failure];
-  if (isIncomplete) return [INCOMPLETE];
+  const incomplete = isIncomplete ? [INCOMPLETE] : [];
   if (isCopyDue) {
-    return [suggest("backup copy", "Keep a backup away from this device", dismissCopySuggestion)];
+    return [
+      ...incomplete,
+      suggest("backup copy", "Keep a backup away from this device", dismissCopySuggestion),
+    ];
   }
-  if (!isBackupDue) return [];
+  if (!isBackupDue) return incomplete;
   return [
     hasBackup
       ? suggest("backup due", "Your last backup is out of date", dismissNotice)

@@ -10,10 +10,10 @@ import { Callout } from "@/components/ui/callout";
 import { confirm, Dialog } from "@/components/ui/dialog";
 import { Field } from "@/components/ui/field";
 import { showOverlay, usePreventDismiss, type Close } from "@/components/ui/overlay-host";
-import { confirmOddReading } from "@/components/vehicles/prompt-for-mileage";
+import { confirmReading } from "@/components/vehicles/prompt-for-mileage";
 import { formatDay, type Day } from "@/domain/calendar";
 import { getYearsFromDue } from "@/domain/completion";
-import { formatDistance, watchesDistance } from "@/domain/distance";
+import { formatDistance } from "@/domain/distance";
 import { daySchema } from "@/domain/field-rules";
 import {
   createCompletionSchema,
@@ -21,7 +21,7 @@ import {
   type CompletionFormValues,
 } from "@/domain/forms";
 import { formatDistanceInput } from "@/domain/number-inputs";
-import { findConflictingKm } from "@/domain/readings";
+import { findConflictOn } from "@/domain/readings";
 import type { Deadline, Vehicle } from "@/format/current";
 import { useDraft } from "@/hooks/use-draft";
 import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
@@ -107,14 +107,15 @@ function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): 
     }),
     holds: LIMITS.filesPerRecord - attached.length + removedIds.length,
   });
-  usePreventDismiss(form.formState.isDirty || files.added.length > 0 || draft !== null);
+  const hasFileChanges = files.added.length + removedIds.length > 0;
+  usePreventDismiss(form.formState.isDirty || hasFileChanges || draft !== null);
 
   async function save({ completedAt: day, ...details }: CompletionFormData): Promise<void> {
     const km = details.completedKm;
     if (!(await confirmDate(deadline, day, today))) return;
     if (km !== null) {
-      const knownKm = findConflictingKm(vehicle, { day, km }, today);
-      if (knownKm !== null && !(await confirmOddReading(km, knownKm, unit))) return;
+      const conflict = findConflictOn(vehicle, { day, km }, today);
+      if (!(await confirmReading(km, conflict, unit))) return;
     }
     try {
       await records.completeDeadline(id, day, details, { added: files.added, removedIds });
@@ -124,7 +125,8 @@ function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): 
     }
   }
 
-  const purpose = watchesDistance(deadline) ? " The next threshold counts from here." : "";
+  const hasDistanceRule = deadline.repeat !== "never" && Boolean(deadline.repeat?.km);
+  const purpose = hasDistanceRule ? "Enter it to get the next threshold. " : "";
   return (
     <Dialog
       isAtTop
@@ -144,7 +146,7 @@ function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): 
         control={form.control}
         name="completedKm"
         label="Odometer"
-        hint={`Last reading: ${formatDistance(vehicle.mileageKm, unit)}.${purpose}`}
+        hint={`${purpose}Last reading: ${formatDistance(vehicle.mileageKm, unit)}.`}
         unit={unit}
         returnKeyType="done"
       />

@@ -21,8 +21,9 @@ export async function markCompleted(store: AppStore, open: Deadline): Promise<vo
   const vehicle = getVehicleFor(getHousehold(store).vehicles, open);
   if (!(await showCompletionDialog(open, vehicle))) return;
   const deadline = indexById(getHousehold(store).deadlines).get(open.id);
-  if (deadline && deadline.repeat !== "never" && !vehicle.soldOn) await offerNext(store, deadline);
-  else showToast("Marked completed");
+  if (!deadline || deadline.repeat === "never" || vehicle.soldOn)
+    return showToast("Marked completed");
+  await offerNext(store, open, deadline);
 }
 
 export async function reopen(store: AppStore, { id, title }: Deadline): Promise<void> {

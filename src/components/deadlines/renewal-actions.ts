@@ -2,7 +2,7 @@ import { runOrAlert, showDialog } from "@/components/ui/dialog";
 import { showOptionSheet } from "@/components/ui/option-sheet";
 import { showToast } from "@/components/ui/toast";
 import { formatDay } from "@/domain/calendar";
-import { getNextFields } from "@/domain/completion";
+import { getNextCorrection, getNextFields, type NextCorrection } from "@/domain/completion";
 import { formatDistance, watchesDistance } from "@/domain/distance";
 import { getVehicleFor } from "@/domain/household";
 import { formatRule, getRepeatRule } from "@/domain/repeat";
@@ -39,11 +39,15 @@ async function offerLikelyNext(
 }
 
 /** A link to another title can be a wrong tap under Already entered, so it can be taken back. */
-async function offerUnlink({ records }: AppStore, id: string, linked: Deadline): Promise<void> {
+async function offerUnlink(
+  { records }: AppStore,
+  { id, title }: Deadline,
+  linked: Deadline,
+): Promise<void> {
   const choice = await showDialog({
     title: "The next one is already there",
-    body: `It is ${describeDeadline(linked)}. If that is another job, it stays as it is and you prepare this one's next date.`,
-    buttons: [OPEN_IT, { value: "unlink", label: "That is another job", variant: "secondary" }],
+    body: `${describeDeadline(linked)}, is saved as the next ${title}. If it is a different job, separate the two. Both stay.`,
+    buttons: [OPEN_IT, { value: "unlink", label: "Separate them", variant: "secondary" }],
   });
   if (choice === "open") goTo.deadline(linked.id);
   if (choice !== "unlink") return;
@@ -57,7 +61,7 @@ export async function prepareNext(store: AppStore, deadline: Deadline): Promise<
   const { id } = deadline;
   const { deadlines } = getHousehold(store);
   const linked = getLinks(deadlines).next.get(id);
-  if (linked && !hasSameTitle(deadline, linked)) return offerUnlink(store, id, linked);
+  if (linked && !hasSameTitle(deadline, linked)) return offerUnlink(store, deadline, linked);
   const likely = getLikelySuccessors(deadlines).get(id);
   if (!likely) return goTo.nextDeadline(id);
   await offerLikelyNext(id, likely, {
@@ -75,7 +79,7 @@ function describeProposal(
   const rule = getRepeatRule(deadline, household.settings);
   const repeats = `It repeats ${formatRule(rule, unit)}.`;
   if (thresholdKm !== null) {
-    const source = deadline.completedKm === null ? ", counted from the nearest reading" : "";
+    const source = deadline.completedKm === null ? ", counted from another day's reading" : "";
     return `${repeats} The next threshold is ${formatDistance(thresholdKm, unit)}${source}.`;
   }
   if (!watchesDistance(deadline)) return repeats;
@@ -115,40 +119,39 @@ async function offerRenewal(store: AppStore, deadline: Deadline): Promise<void> 
 /** A job is completed again to correct its date or reading, which the next one was counted from. */
 async function offerCorrection(
   store: AppStore,
-  deadline: Deadline,
   linked: Deadline,
+  correction: NextCorrection,
 ): Promise<void> {
-  const household = getHousehold(store);
-  const proposal = getNextFields(household, deadline);
-  const { dueDate } = proposal;
-  const km = proposal.mileageThresholdKm ?? linked.mileageThresholdKm;
-  const differs = dueDate !== linked.dueDate || km !== linked.mileageThresholdKm;
-  const canMove = linked.status === "open" && differs && dueDate <= LIMITS.lastDay;
-  const unit = getVehicleFor(household.vehicles, deadline).distanceUnit;
-  const byRule = ` By the rule it would be due ${formatDay(dueDate)}${km === null ? "" : ` or at ${formatDistance(km, unit)}`}.`;
+  const unit = getVehicleFor(getHousehold(store).vehicles, linked).distanceUnit;
+  const { dueDate, mileageThresholdKm: km } = correction;
+  const moves = [
+    dueDate && `its date to ${formatDay(dueDate)}`,
+    km && `its threshold to ${formatDistance(km, unit)}`,
+  ].filter(Boolean);
+  const canMove = linked.status === "open" && moves.length > 0;
+  const offer = canMove ? ` Your correction would move ${moves.join(" and ")}.` : "";
+  const move = { value: "move", label: "Move it", variant: "secondary" } as const;
   const choice = await showDialog({
     ...AFTER_COMPLETION,
-    body: `The next one is already there: ${describeDeadline(linked)}.${canMove ? byRule : ""}`,
-    buttons: [
-      OPEN_IT,
-      ...(canMove
-        ? [{ value: "move", label: "Follow the rule", variant: "secondary" as const }]
-        : []),
-    ],
+    body: `The next one is already there: ${describeDeadline(linked)}.${offer}`,
+    buttons: canMove ? [OPEN_IT, move] : [OPEN_IT],
   });
   if (choice === "open") goTo.deadline(linked.id);
   if (choice !== "move") return;
   await runOrAlert("Not saved", async () => {
-    await store.records.editDeadline(linked.id, { dueDate, mileageThresholdKm: km });
-    showToast(`The next one is due ${formatDay(dueDate)}`);
+    await store.records.editDeadline(linked.id, correction);
+    showToast("The next one is moved");
   });
 }
 
-/** What follows the completion of a repeating job. */
-export function offerNext(store: AppStore, deadline: Deadline): Promise<void> {
-  const { deadlines } = getHousehold(store);
+/** What follows the completion of a repeating job. `open` is the deadline as it was before. */
+export function offerNext(store: AppStore, open: Deadline, deadline: Deadline): Promise<void> {
+  const household = getHousehold(store);
+  const { deadlines } = household;
   const linked = getLinks(deadlines).next.get(deadline.id);
-  if (linked) return offerCorrection(store, deadline, linked);
+  if (linked) {
+    return offerCorrection(store, linked, getNextCorrection(household, open, deadline, linked));
+  }
   const likely = getLikelySuccessors(deadlines).get(deadline.id);
   return likely
     ? offerLikelyNext(deadline.id, likely, { ...AFTER_COMPLETION, anotherLabel: "Prepare next" })

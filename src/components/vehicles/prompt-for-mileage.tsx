@@ -1,39 +1,31 @@
 import { promptForValue } from "@/components/forms/prompt-dialog";
 import { confirm } from "@/components/ui/dialog";
+import { formatDay } from "@/domain/calendar";
 import { formatDistance, type DistanceUnit } from "@/domain/distance";
 import { mileageSchema } from "@/domain/forms";
 import { formatDistanceInput, type TypedDistance } from "@/domain/number-inputs";
+import { findConflict, type Conflict } from "@/domain/readings";
 import type { Vehicle } from "@/format/current";
 import type { RecordActions } from "@/store/record-actions";
 
 import { MileageField } from "./mileage-field";
 
-/** Questions a reading that contradicts a known one, since a wrong digit puts thresholds out of sight. */
-export function confirmOddReading(
+/** Questions a doubtful reading, since one wrong digit puts thresholds out of sight. */
+export async function confirmReading(
   km: number,
-  knownKm: number,
+  conflict: Conflict | null,
   unit: DistanceUnit,
 ): Promise<boolean> {
-  const [entered, known] = [km, knownKm].map((one) => formatDistance(one, unit));
-  const isLower = km < knownKm;
+  if (!conflict) return true;
+  const entered = formatDistance(km, unit);
+  const when = conflict.day ? ` on ${formatDay(conflict.day)}` : "";
   return confirm({
-    title: isLower ? "Lower than the last reading" : "Higher than a later reading",
-    body: isLower
-      ? `You entered ${entered}, and the odometer already showed ${known}. Is a digit missing?`
-      : `You entered ${entered}, and later the odometer showed only ${known}. Is there a digit too many?`,
+    title: km < conflict.km ? "Lower than expected" : "Higher than expected",
+    body: `You entered ${entered}, and the odometer showed ${formatDistance(conflict.km, unit)}${when}. Check the digits.`,
     confirmLabel: `Use ${entered}`,
     variant: "secondary",
     cancelLabel: "Correct it",
   });
-}
-
-/** For today's reading, which is odd only if it is lower than the vehicle's mileage. */
-export async function confirmReading(
-  km: number,
-  storedKm: number,
-  unit: DistanceUnit,
-): Promise<boolean> {
-  return km >= storedKm || confirmOddReading(km, storedKm, unit);
 }
 
 export function promptForMileage(records: RecordActions, vehicle: Vehicle): void {
@@ -46,7 +38,7 @@ export function promptForMileage(records: RecordActions, vehicle: Vehicle): void
     initial,
     schema: mileageSchema,
     confirmValue: ({ mileageKm, distanceUnit }) =>
-      confirmReading(mileageKm, storedKm, distanceUnit),
+      confirmReading(mileageKm, findConflict(vehicle, mileageKm), distanceUnit),
     save: (reading) => records.recordMileage(vehicle.id, reading),
     Input: ({ value, onChange, error, submit }) => (
       <MileageField

@@ -17,6 +17,7 @@ import type { DistanceUnit } from "@/domain/distance";
 import { getChangedFields, removeVehicle, type VehicleFields } from "@/domain/edits";
 import { createVehicleSchema, type VehicleFormValues } from "@/domain/forms";
 import { formatDistanceInput } from "@/domain/number-inputs";
+import { findConflict } from "@/domain/readings";
 import type { Household, TableName, Vehicle } from "@/format/current";
 import { useDraft } from "@/hooks/use-draft";
 import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
@@ -103,9 +104,8 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
   async function save(entry: VehicleFields): Promise<NavigateAway | null> {
     const fields = { ...entry, photoPath };
     if (original) {
-      if (!(await confirmReading(fields.mileageKm, original.mileageKm, fields.distanceUnit))) {
-        return null;
-      }
+      const conflict = findConflict(original, fields.mileageKm);
+      if (!(await confirmReading(fields.mileageKm, conflict, fields.distanceUnit))) return null;
       await records.editVehicle(
         original.id,
         getChangedFields<VehicleFields>(original, fields),

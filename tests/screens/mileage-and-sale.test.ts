@@ -1,0 +1,64 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { system } from "@tests/stand-ins/native/notifications";
+import { phone } from "@tests/stand-ins/native/phone";
+import { dueIn, householdWith } from "@tests/support/households";
+import { sampleVehicle } from "@tests/support/samples";
+import { currentPath, fill, openApp, PANDA, press, visibleText } from "@tests/support/screens";
+import { household } from "@tests/support/store";
+
+const panda = sampleVehicle();
+const insurance = dueIn(panda, "insurance", 10);
+const oil = dueIn(panda, "maintenance", -30, { title: "Oil change", completedAt: "2026-12-07" });
+
+const stored = () => household(phone.store);
+
+test("a mileage with a digit too many is questioned", async () => {
+  await openApp(householdWith([panda]), `/vehicle?id=${panda.id}`);
+  await press("Update mileage");
+  fill({ Mileage: "452000" });
+  await press("Save");
+  expect(visibleText()).toContain("Higher than expected");
+  expect(stored().vehicles[0].mileageKm).toBe(45_000);
+});
+
+test("miles are chosen by typing, kept exact, questioned when lower, and the next default", async () => {
+  await openApp(undefined, "/vehicle/edit");
+  fill({ ...PANDA, Mileage: "28,001 mi" });
+  await press("Save");
+  expect(visibleText()).toContain("28,001 mi | Read today");
+  await press("Update mileage");
+  fill({ Mileage: "2900" });
+  await press("Save");
+  await press("Use 2,900 mi");
+  await press("Edit");
+  fill({ Mileage: "290" });
+  await press("Save");
+  await press("Correct it");
+  expect([currentPath(), stored().vehicles[0].mileageKm]).toEqual(["/vehicle/edit", 4_667]);
+  await openApp(undefined, "/vehicle/edit");
+  expect(screen.getByRole("radio", { name: "miles" })).toBeChecked();
+});
+
+test("a sale silences a vehicle and frees its plate, and is reversed once that is free", async () => {
+  phone.permission = "granted";
+  await openApp(householdWith([panda], [insurance, oil]), `/vehicle?id=${panda.id}`);
+  await press("Mark as sold");
+  await press("Mark as sold");
+  expect(system.upcoming()).toEqual([]);
+  await openApp(undefined, "/");
+  expect(visibleText()).not.toContain("AB123CD");
+  await openApp(undefined, `/deadline/edit?id=${insurance.id}`);
+  expect(visibleText()).toContain("No reminder will come | The vehicle is sold.");
+
+  await openApp(undefined, "/deadline/edit");
+  fill({ ...PANDA, Model: "Tipo" });
+  await press("Save");
+  await openApp(undefined, `/deadline?id=${insurance.id}`);
+  await press("Undo sale");
+  expect(visibleText()).toContain("Fiat Tipo now has the plate AB123CD.");
+  await press("OK");
+  await act(() => phone.store.records.removeVehicle(stored().vehicles[1].id));
+  await press("Undo sale");
+  expect(system.upcoming()).toHaveLength(3);
+});
