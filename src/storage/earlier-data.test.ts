@@ -1,7 +1,7 @@
 import { LIMITS } from "@/registry/limits";
 import { createMemoryDevice } from "@tests/stand-ins/memory-device";
-import { backUp, restore } from "@tests/support/backups";
-import { archiveOf, bringBack, listedPlates, phoneWith } from "@tests/support/earlier-sets";
+import { archiveOf, backUp, restore } from "@tests/support/backups";
+import { bringBack, listedPlates } from "@tests/support/earlier-sets";
 import { deadlineFields, pdfBytes } from "@tests/support/samples";
 import {
   addVehicleWithFiles,
@@ -10,6 +10,7 @@ import {
   household,
   importBytes,
   launchStore,
+  phoneWith,
   relaunch,
   settle,
   storedPaths,

@@ -1,6 +1,6 @@
 import { createMemoryDevice } from "@tests/stand-ins/memory-device";
-import { backUp, restore } from "@tests/support/backups";
-import { archiveOf, bringBack, listedPlates, phoneWith } from "@tests/support/earlier-sets";
+import { archiveOf, backUp, restore } from "@tests/support/backups";
+import { bringBack, listedPlates } from "@tests/support/earlier-sets";
 import { pdfBytes, vehicleFields } from "@tests/support/samples";
 import {
   contentsOf,
@@ -8,6 +8,7 @@ import {
   household,
   importBytes,
   launchStore,
+  phoneWith,
   relaunch,
   settle,
   storedPaths,

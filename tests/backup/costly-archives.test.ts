@@ -1,5 +1,5 @@
 import { execFileSync } from "node:child_process";
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { deflateRawSync } from "node:zlib";
@@ -8,13 +8,13 @@ import { Inflate, strToU8, unzipSync, zipSync } from "fflate";
 
 import { openZipEntry } from "@/services/backup/zip-entry";
 import { backUp, restore } from "@tests/support/backups";
+import { readArchive } from "@tests/support/fixture-files";
 import { createRandom } from "@tests/support/random";
 import { pdfBytes } from "@tests/support/samples";
 import { contentsOf, household, launchStore, relaunch, storedPaths } from "@tests/support/store";
 import { unzip } from "@tests/support/unzip";
 
-const fixture = (name: string) => readFileSync(`tests/fixtures/backups/${name}`);
-const plain = unzipSync(fixture("plain.zip"));
+const plain = unzipSync(readArchive("plain.zip"));
 const plainText = Buffer.from(plain["manifest.json"]).toString();
 
 /** The plain archive, with a field of its manifest replaced by raw JSON. */
@@ -35,8 +35,8 @@ const nested = (depth: number) => "[".repeat(depth) + "]".repeat(depth);
 
 test("small archives that are costly to read are answered without a JIT in a 256 MB heap", () => {
   const cases: [Uint8Array, RegExp][] = [
-    [fixture("many-empty-rows.zip"), /^Not valid: .*mistake in \w+ 1,/],
-    [fixture("one-entry-many-records.zip"), /^Restored without 4000 files/],
+    [readArchive("many-empty-rows.zip"), /^Not valid: .*mistake in \w+ 1,/],
+    [readArchive("one-entry-many-records.zip"), /^Restored without 4000 files/],
     [withField("vehicles", listOf("{}", 2_700_000)), /^Not valid: .*more records than/],
     [withField("files", listOf("0", 4_000_000)), /^Not valid: .*mistake in file 1/],
     [withField("extra", nested(4_000_000)), /^Not valid: .*more records than/],
@@ -74,7 +74,7 @@ test("small archives that are costly to read are answered without a JIT in a 256
 
 test("an entry that many records name is inflated once, and barely past its declared size", async () => {
   const push = jest.spyOn(Inflate.prototype, "push");
-  await restore(await launchStore(), fixture("one-entry-many-records.zip"));
+  await restore(await launchStore(), readArchive("one-entry-many-records.zip"));
   // The manifest has an inflater too.
   const inflaters = [...new Set(push.mock.contexts)];
   const fed = push.mock.calls.filter((_, index) => push.mock.contexts[index] === inflaters.at(-1));

@@ -1,26 +1,19 @@
 import { CancelledError } from "@/services/backup/job";
 import { selectIsBackupCurrent, selectLastBackup } from "@/store/backup-status";
-import { agreeingPrompts, backUp, restore } from "@tests/support/backups";
+import { agreeingPrompts, archiveOf, backUp, restore } from "@tests/support/backups";
 import { createRandom } from "@tests/support/random";
 import { pdfBytes } from "@tests/support/samples";
 import {
   addVehicleWithFiles,
   household,
   launchStore,
+  phoneWith,
   storedPaths,
   undoRestore,
 } from "@tests/support/store";
 import { unzip } from "@tests/support/unzip";
 
 const LARGE_PDF = Buffer.concat([pdfBytes(), createRandom(1).bytes(3_000_000)]);
-
-async function phoneWith(plate: string, pdf?: Buffer) {
-  const store = await launchStore();
-  await addVehicleWithFiles(store, plate, pdf);
-  return store;
-}
-
-const archiveOf = async (plate: string) => backUp(await phoneWith(plate));
 
 /** Cancels once a tenth is done, on a clock that makes every step slow. */
 function cancellingJob({ device }) {

@@ -1,10 +1,9 @@
-import { readFileSync } from "node:fs";
-
 import { strToU8, unzipSync, zipSync } from "fflate";
 
 import { InvalidBackupError } from "@/services/backup/job";
 import expected from "@tests/fixtures/backups/expected.json";
 import { restore } from "@tests/support/backups";
+import { readArchive } from "@tests/support/fixture-files";
 import { createRandom } from "@tests/support/random";
 import { pdfBytes } from "@tests/support/samples";
 import {
@@ -15,8 +14,7 @@ import {
   storedPaths,
 } from "@tests/support/store";
 
-const fixture = (name: string) => readFileSync(`tests/fixtures/backups/${name}`);
-const plain = unzipSync(fixture("plain.zip"));
+const plain = unzipSync(readArchive("plain.zip"));
 const plainManifest = () => JSON.parse(Buffer.from(plain["manifest.json"]).toString());
 const casesThat = (outcome: string) => expected.cases.filter((entry) => entry.outcome === outcome);
 
@@ -47,7 +45,7 @@ async function refusalOf(archive: Uint8Array) {
 
 test.each(casesThat("restores"))("$file restores: $why", async ({ file }) => {
   const store = await launchStore();
-  expect(await restore(store, fixture(file))).toEqual([]);
+  expect(await restore(store, readArchive(file))).toEqual([]);
   const { vehicles, deadlines, attachments, settings } = plainManifest();
   const base64 = (path: string) => path && Buffer.from(plain[path]).toString("base64");
   expect(contentsOf(store)).toMatchObject({
@@ -76,7 +74,7 @@ const PROBLEMS = {
 
 test.each(Object.keys(PROBLEMS))("%s restores but for one file", async (file) => {
   const store = await launchStore();
-  expect(await restore(store, fixture(file))).toEqual([PROBLEMS[file]]);
+  expect(await restore(store, readArchive(file))).toEqual([PROBLEMS[file]]);
   expect(household(store).attachments).toHaveLength(2);
   expect(storedPaths(store, "documents/data")).toHaveLength(3);
 });
@@ -97,7 +95,7 @@ const CAUSES = {
 };
 
 test.each(casesThat("Not a valid backup"))("$file is refused: $why", async ({ file }) => {
-  expect(await refusalOf(fixture(file))).toContain(CAUSES[file]);
+  expect(await refusalOf(readArchive(file))).toContain(CAUSES[file]);
 });
 
 test.each([
@@ -145,23 +143,23 @@ test.each([
   ["holds two backups", () => zipSync({ a: plain, b: plain }), "several backups"],
   [
     "has a manifest over 8 MB",
-    () => declaring(fixture("plain.zip"), "manifest.json", 8 * 2 ** 20 + 1),
+    () => declaring(readArchive("plain.zip"), "manifest.json", 8 * 2 ** 20 + 1),
     "larger than 8 MB",
   ],
   [
     "has a manifest that inflates past its size",
-    () => declaring(fixture("plain.zip"), "manifest.json", 100),
+    () => declaring(readArchive("plain.zip"), "manifest.json", 100),
     "manifest.json is damaged",
   ],
   [
     "has a file over 20 MB",
-    () => declaring(fixture("plain.zip"), "attachments/1.pdf", 20 * 2 ** 20 + 1),
+    () => declaring(readArchive("plain.zip"), "attachments/1.pdf", 20 * 2 ** 20 + 1),
     "scan.pdf (Insurance · AB123CD) is larger than 20 MB",
   ],
   [
     "has over 50,000 entries",
     () => {
-      const bytes = Buffer.from(fixture("plain.zip"));
+      const bytes = Buffer.from(readArchive("plain.zip"));
       bytes.writeUInt16LE(50_001, bytes.length - 12);
       return bytes;
     },

@@ -12,18 +12,13 @@ import {
   contentsOf,
   household,
   launchStore,
+  phoneWith,
   settle,
   storedPaths,
 } from "@tests/support/store";
 import { unzip } from "@tests/support/unzip";
 
 const DAY = 86_400_000;
-
-async function phoneWith(plate = "AB123CD") {
-  const store = await launchStore();
-  await addVehicleWithFiles(store, plate);
-  return store;
-}
 
 async function previewOf(store, archive: Buffer) {
   let preview: RestorePreview;

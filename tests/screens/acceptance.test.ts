@@ -7,6 +7,7 @@ import { phone } from "@tests/stand-ins/native/phone";
 import { webViewMessages } from "@tests/stand-ins/native/views";
 import { dueIn, householdWith } from "@tests/support/households";
 import { NOW } from "@tests/support/now";
+import { storedFiles } from "@tests/support/phone-files";
 import { createRandom } from "@tests/support/random";
 import { oracleReminders } from "@tests/support/reminder-oracle";
 import { jpegBytes, pdfBytes, sampleVehicle } from "@tests/support/samples";
@@ -28,10 +29,7 @@ const PDF = Buffer.concat([pdfBytes(), createRandom(1).bytes(2 * 2 ** 20)]);
 
 const shownImage = (label: string) =>
   phone.files.get(screen.getByLabelText(label).props.source[0].uri);
-const storedFiles = () =>
-  [...phone.files]
-    .filter(([uri]) => uri.includes("/documents/data-"))
-    .map(([, bytes]) => bytes.toString("base64"));
+const storedAsText = () => storedFiles().map((bytes) => bytes.toString("base64"));
 
 async function attachBoth() {
   await press(/^Insurance/);
@@ -168,7 +166,7 @@ test("check 9: the vehicle's PDF sheet goes to the share sheet", async () => {
 test("check 10: a backup brings back vehicles, deadlines, attachments and reminders", async () => {
   await openApp(householdWith([panda], [insurance]));
   await attachBoth();
-  const [files, reminders] = [storedFiles(), system.upcoming()];
+  const [files, reminders] = [storedAsText(), system.upcoming()];
   await openApp(undefined, "/settings");
   await press("Create backup");
   await press("Yes, it is saved");
@@ -179,7 +177,7 @@ test("check 10: a backup brings back vehicles, deadlines, attachments and remind
   await press("Delete");
   expect(visibleText()).toContain("Its 1 deadline and 2 attachments go too");
   await press("Delete vehicle");
-  expect([storedFiles(), system.upcoming()]).toEqual([[], []]);
+  expect([storedAsText(), system.upcoming()]).toEqual([[], []]);
 
   await pickFiles("Restore backup", { "backup.zip": phone.shared[0].bytes });
   await press("Restore");
@@ -188,7 +186,7 @@ test("check 10: a backup brings back vehicles, deadlines, attachments and remind
   );
   await press("Done");
   expect(files).toEqual([PDF, jpegBytes()].map((bytes) => bytes.toString("base64")));
-  expect([storedFiles(), system.upcoming()]).toEqual([files, reminders]);
+  expect([storedAsText(), system.upcoming()]).toEqual([files, reminders]);
   await openApp(undefined, `/deadline?id=${insurance.id}`);
   expect(visibleText()).toMatch(/412\.50.*policy\.pdf.*card\.jpg/);
 });

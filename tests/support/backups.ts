@@ -2,7 +2,7 @@ import type { FileProblem, Job } from "@/services/backup/job";
 import type { BackupPrompts } from "@/store/backup-actions";
 import type { RestorePrompts } from "@/store/backup-restore";
 
-import { settle, type TestStore } from "./store";
+import { phoneWith, settle, type TestStore } from "./store";
 
 const JOB: Job = { signal: { aborted: false }, onProgress() {} };
 
@@ -41,3 +41,5 @@ export async function restore(store: TestStore, archive: Uint8Array, job = JOB) 
     await settle(store);
   }
 }
+
+export const archiveOf = async (plate: string) => backUp(await phoneWith(plate));

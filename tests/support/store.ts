@@ -49,6 +49,13 @@ export async function addVehicleWithFiles(
   return { vehicleId, deadlineId };
 }
 
+/** A new installation with one vehicle and its files. */
+export async function phoneWith(plate?: string, pdf?: Uint8Array) {
+  const store = await launchStore();
+  await addVehicleWithFiles(store, plate, pdf);
+  return store;
+}
+
 /** All that the owner has, with each path replaced by its file's bytes, so that two phones compare. */
 export function contentsOf(store: TestStore) {
   const { vehicles, deadlines, attachments, documents, settings } = household(store);
