@@ -3,7 +3,7 @@ import { TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
 import { LIMITS } from "@/registry/limits";
 
 import { daysBetween, type Day } from "./calendar";
-import { addDistances } from "./distance";
+import { addDistances, getRepeatKm } from "./distance";
 import {
   patchDeadline,
   patchVehicle,
@@ -14,7 +14,7 @@ import {
 } from "./edits";
 import { getVehicleFor } from "./household";
 import { addOlderReading, addReading, getKmNear, isOlderReading } from "./readings";
-import { getNextDueDate, getRepeatRule } from "./repeat";
+import { getNextDueDate } from "./repeat";
 
 /** A wrong year is seldom exactly a year out, since jobs are done some weeks early or late. */
 const DAYS_NEARLY_A_YEAR = 320;
@@ -46,7 +46,7 @@ export function completeDeadline(
   const odometer = isOlderReading(vehicle, reading, today)
     ? { readings: addOlderReading(vehicle, reading, today) }
     : addReading(vehicle, reading);
-  return patchVehicle(completed, vehicle.id, odometer, { now, today });
+  return patchVehicle(completed, vehicle.id, odometer, now);
 }
 
 export function reopenDeadline(
@@ -91,7 +91,7 @@ export function getNextFields(
   { vehicles, settings }: Household,
   previous: Deadline,
 ): DeadlineFields {
-  const km = TYPES_WITH_MILEAGE.includes(previous.type) && getRepeatRule(previous, settings).km;
+  const km = TYPES_WITH_MILEAGE.includes(previous.type) && getRepeatKm(previous);
   return {
     vehicleId: previous.vehicleId,
     type: previous.type,

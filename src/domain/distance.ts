@@ -30,10 +30,15 @@ export function formatDistance(km: number, unit: DistanceUnit): string {
   return `${formatCount(fromKm(km, unit))} ${unit}`;
 }
 
+/** The distance in a deadline's own repeat rule, if it has one. */
+export function getRepeatKm({ repeat }: Deadline): number | undefined {
+  return repeat === "never" ? undefined : repeat?.km;
+}
+
 /** Whether a job has a threshold, or a rule that gives its next one a threshold. */
-export function watchesDistance({ type, mileageThresholdKm, repeat }: Deadline): boolean {
-  const hasRule = repeat !== "never" && Boolean(repeat?.km);
-  return TYPES_WITH_MILEAGE.includes(type) && (hasRule || mileageThresholdKm !== null);
+export function watchesDistance(deadline: Deadline): boolean {
+  const hasDistance = Boolean(getRepeatKm(deadline)) || deadline.mileageThresholdKm !== null;
+  return hasDistance && TYPES_WITH_MILEAGE.includes(deadline.type);
 }
 
 type WithThreshold = Pick<Deadline, "type" | "mileageThresholdKm">;

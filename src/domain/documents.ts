@@ -11,19 +11,21 @@ const groupByDeadline = memoizeByRef((attachments: readonly Attachment[]) =>
   groupByKey(attachments, ({ deadlineId }) => deadlineId),
 );
 
+export function selectAttachments({ attachments }: Household, deadlineId: string): Attachment[] {
+  return groupByDeadline(attachments).get(deadlineId) ?? [];
+}
+
 /**
  * The files of a vehicle's open deadlines, then those of each job's last completed one.
  * After an early renewal, that last one is the certificate that is still valid.
  */
 export function selectCurrentAttachments(
-  { deadlines, attachments }: Household,
+  household: Household,
   vehicleId: string,
 ): { attachment: Attachment; deadline: Deadline }[] {
+  const { deadlines } = household;
   const open = selectOpenDeadlines(deadlines, vehicleId);
   return [...open, ...selectLastCompleted(deadlines, vehicleId)].flatMap((deadline) =>
-    (groupByDeadline(attachments).get(deadline.id) ?? []).map((attachment) => ({
-      attachment,
-      deadline,
-    })),
+    selectAttachments(household, deadline.id).map((attachment) => ({ attachment, deadline })),
   );
 }

@@ -67,26 +67,29 @@ export function addVehicle(
   return { ...household, vehicles: [...household.vehicles, vehicle] };
 }
 
-/** A mileage that comes without readings is recorded as today's. */
 export function patchVehicle(
   household: Household,
   id: string,
-  changes: Partial<VehicleFields & Pick<Vehicle, "soldOn" | "readings">>,
-  { now, today }: EditTime,
+  changes: Partial<Vehicle>,
+  now: string,
 ): Household {
-  const { vehicles } = household;
-  const km = changes.mileageKm;
-  const odometer =
-    km === undefined || changes.readings
-      ? {}
-      : addReading(requireById(vehicles, id), { day: today, km });
-  return {
-    ...household,
-    vehicles: patchById<Vehicle>(vehicles, id, { ...changes, ...odometer }, now),
-  };
+  return { ...household, vehicles: patchById(household.vehicles, id, changes, now) };
 }
 
-export function undoSale(household: Household, id: string, time: EditTime): Household {
+/** A mileage among the changes is recorded as today's reading. */
+export function editVehicle(
+  household: Household,
+  id: string,
+  changes: Partial<VehicleFields>,
+  { now, today }: EditTime,
+): Household {
+  const km = changes.mileageKm;
+  const odometer =
+    km === undefined ? {} : addReading(requireById(household.vehicles, id), { day: today, km });
+  return patchVehicle(household, id, { ...changes, ...odometer }, now);
+}
+
+export function undoSale(household: Household, id: string, now: string): Household {
   const { plate } = requireById(household.vehicles, id);
   const holder = findPlateHolder(household.vehicles, plate, id);
   if (holder) {
@@ -94,7 +97,7 @@ export function undoSale(household: Household, id: string, time: EditTime): Hous
       `${getVehicleName(holder)} now has the plate ${plate}. Change the plate of one of the two, or mark that one as sold, and try again.`,
     );
   }
-  return patchVehicle(household, id, { soldOn: null }, time);
+  return patchVehicle(household, id, { soldOn: null }, now);
 }
 
 export function removeVehicle(household: Household, id: string): Household {

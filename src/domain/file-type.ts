@@ -1,3 +1,4 @@
+import { readAscii } from "@/lib/bytes";
 import { FILE_TYPES, type FileExtension } from "@/registry/file-types";
 
 /** A PDF's header may stand anywhere in its first kilobyte. */
@@ -7,7 +8,7 @@ const HEIC_BRANDS = /heic|heix|heim|heis|hevc|hevx/;
 
 /** Pickers misreport names and types, so only a file's first bytes say what it is. */
 export function detectFileExtension(start: Uint8Array): FileExtension | null {
-  const text = String.fromCharCode(...start.subarray(0, SIGNATURE_BYTES));
+  const text = readAscii(start, 0, SIGNATURE_BYTES);
   if (text.startsWith("\xff\xd8\xff")) return "jpg";
   if (text.startsWith("\x89PNG\r\n\x1a\n")) return "png";
   if (text.startsWith("ftyp", 4) && HEIC_BRANDS.test(text.slice(8, start[3]))) return "heic";
@@ -32,5 +33,5 @@ const SIGNED_DATA = "\x06\x09\x2a\x86\x48\x86\xf7\x0d\x01\x07\x02";
 
 /** Whether a PDF lies inside a signature's envelope, which may cut it into pieces. */
 export function isSignedEnvelope(start: Uint8Array): boolean {
-  return start[0] === 0x30 && String.fromCharCode(...start.subarray(0, 20)).includes(SIGNED_DATA);
+  return start[0] === 0x30 && readAscii(start, 0, 20).includes(SIGNED_DATA);
 }

@@ -8,6 +8,7 @@ import { LIMITS } from "@/registry/limits";
 import { findPlateHolder } from "./active";
 import type { Day } from "./calendar";
 import type { CompletionDetails } from "./completion";
+import { getRepeatKm } from "./distance";
 import type { DeadlineFields, VehicleFields } from "./edits";
 import {
   daySchema,
@@ -86,7 +87,7 @@ export function getTypedRepeat(
     values,
     unit: indexById(vehicles).get(values.vehicleId)?.distanceUnit ?? "km",
     defaultMonths: settings.defaultIntervalsMonths[values.type],
-    storedKm: basis?.repeat === "never" ? undefined : basis?.repeat?.km,
+    storedKm: basis && getRepeatKm(basis),
   };
 }
 

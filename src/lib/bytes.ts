@@ -1,5 +1,5 @@
-/** Reading past the end of a view throws, so a file that is cut short is never half cleaned. */
-export function viewOf(bytes: Uint8Array): DataView {
+/** Reading past the end of a view throws, so a file that is cut short cannot be misread. */
+export function toDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 

@@ -8,6 +8,7 @@ import {
 import {
   addDeadline,
   addVehicle,
+  editVehicle,
   linkDeadlines,
   patchAttachments,
   patchDeadline,
@@ -92,17 +93,17 @@ export function createRecordActions({ device, repository }: StoreDeps): RecordAc
       return id;
     },
     editVehicle: (id, changes, photo) =>
-      repository.edit((household) => patchVehicle(household, id, changes, getTime()), {
+      repository.edit((household) => editVehicle(household, id, changes, getTime()), {
         newFiles: photo && [photo],
         mayUseReserve: "mileageKm" in changes,
       }),
     recordMileage: (id, reading) =>
-      editWithReserve((household) => patchVehicle(household, id, reading, getTime())),
+      editWithReserve((household) => editVehicle(household, id, reading, getTime())),
     markSold: (id) =>
       editWithReserve((household) =>
-        patchVehicle(household, id, { soldOn: getTime().today }, getTime()),
+        patchVehicle(household, id, { soldOn: getTime().today }, now()),
       ),
-    undoSale: (id) => editWithReserve((household) => undoSale(household, id, getTime())),
+    undoSale: (id) => editWithReserve((household) => undoSale(household, id, now())),
     removeVehicle: (id) => repository.edit((household) => removeVehicle(household, id)),
 
     async addDeadline(fields, added = []) {

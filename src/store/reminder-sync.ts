@@ -5,6 +5,7 @@ import { createSerialQueue } from "@/lib/serial-queue";
 import { countDue } from "@/services/reminders/notification";
 import { syncReminders, type SyncOutcome } from "@/services/reminders/sync";
 import { tidyTray } from "@/services/reminders/tray";
+import type { DeviceState } from "@/storage/device-state";
 import type { Snapshot } from "@/storage/snapshot";
 
 import type { ReminderStatus } from "./reminder-status";
@@ -34,8 +35,7 @@ export function createReminderSync({ device, deviceState, state }: StoreDeps): R
   async function record({ skippedByZone, ...status }: SyncOutcome): Promise<void> {
     report(status);
     const { local } = state.getState();
-    const changes = getChangedFields(local, {
-      ...local,
+    const changes = getChangedFields<Partial<DeviceState>>(local, {
       scheduled: status.scheduled,
       skippedByZone: [...new Set([...local.skippedByZone, ...skippedByZone])],
     });

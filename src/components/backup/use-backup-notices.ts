@@ -43,17 +43,18 @@ export function useBackupNotices(): Notice[] {
   });
 
   if (failure) return [failure];
-  const incomplete = isIncomplete ? [INCOMPLETE] : [];
+  const notices: Notice[] = isIncomplete ? [INCOMPLETE] : [];
   if (isCopyDue) {
-    return [
-      ...incomplete,
+    notices.push(
       suggest("backup copy", "Keep a backup away from this device", dismissCopySuggestion),
-    ];
+    );
   }
-  if (!isBackupDue) return incomplete;
-  return [
-    hasBackup
-      ? suggest("backup due", "Your last backup is out of date", dismissNotice)
-      : suggest("first backup", "You have no backup yet", dismissNotice),
-  ];
+  if (isBackupDue) {
+    notices.push(
+      hasBackup
+        ? suggest("backup due", "Your last backup is out of date", dismissNotice)
+        : suggest("first backup", "You have no backup yet", dismissNotice),
+    );
+  }
+  return notices;
 }

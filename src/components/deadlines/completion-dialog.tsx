@@ -13,7 +13,8 @@ import { showOverlay, usePreventDismiss, type Close } from "@/components/ui/over
 import { confirmReading } from "@/components/vehicles/prompt-for-mileage";
 import { formatDay, type Day } from "@/domain/calendar";
 import { getYearsFromDue } from "@/domain/completion";
-import { formatDistance } from "@/domain/distance";
+import { formatDistance, getRepeatKm } from "@/domain/distance";
+import { selectAttachments } from "@/domain/documents";
 import { daySchema } from "@/domain/field-rules";
 import {
   createCompletionSchema,
@@ -85,7 +86,7 @@ function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): 
   const unit = vehicle.distanceUnit;
   const { records } = useAppStore();
   const today = useStoreState((state) => state.today);
-  const attached = useHousehold().attachments.filter(({ deadlineId }) => deadlineId === id);
+  const attached = selectAttachments(useHousehold(), id);
   const [failure, setFailure] = useState<string>();
   const draft = useDraft("/deadline");
   const form = useForm<CompletionFormValues, unknown, CompletionFormData>({
@@ -125,8 +126,7 @@ function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): 
     }
   }
 
-  const hasDistanceRule = deadline.repeat !== "never" && Boolean(deadline.repeat?.km);
-  const purpose = hasDistanceRule ? "Enter it to get the next threshold. " : "";
+  const purpose = getRepeatKm(deadline) ? "Enter it to get the next threshold. " : "";
   return (
     <Dialog
       isAtTop

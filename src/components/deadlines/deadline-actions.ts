@@ -1,5 +1,6 @@
 import { confirm, showDialog } from "@/components/ui/dialog";
 import { showToast } from "@/components/ui/toast";
+import { selectAttachments } from "@/domain/documents";
 import { getVehicleFor } from "@/domain/household";
 import { getLinks } from "@/domain/series";
 import type { Deadline, Household } from "@/format/current";
@@ -12,8 +13,8 @@ import { showCompletionDialog } from "./completion-dialog";
 import { describeDeadline, getHousehold, offerNext } from "./renewal-actions";
 
 /** " and 2 attachments", or nothing. */
-function describeAttachments({ attachments }: Household, id: string): string {
-  const count = attachments.filter(({ deadlineId }) => deadlineId === id).length;
+function describeAttachments(household: Household, id: string): string {
+  const count = selectAttachments(household, id).length;
   return count > 0 ? ` and ${pluralize(count, "attachment")}` : "";
 }
 

@@ -17,6 +17,7 @@ import {
   formatKmRemaining,
   getKmRemaining,
 } from "@/domain/distance";
+import { selectAttachments } from "@/domain/documents";
 import { formatRule, getRepeatRule } from "@/domain/repeat";
 import { getPredecessor, getSuccessor } from "@/domain/series";
 import type { Deadline, Vehicle } from "@/format/current";
@@ -104,10 +105,11 @@ export function DistanceCard({ deadline, vehicle }: Props): ReactElement | null 
 
 /** Leads to the deadline before this one, whose policy number and certificate are still wanted. */
 export function PreviousCard({ deadline }: { deadline: Deadline }): ReactElement | null {
-  const { deadlines, attachments, settings } = useHousehold();
+  const household = useHousehold();
+  const { deadlines, settings } = household;
   const previous = getPredecessor(deadlines, deadline.id);
   if (!previous) return null;
-  const files = attachments.filter(({ deadlineId }) => deadlineId === previous.id).length;
+  const files = selectAttachments(household, previous.id).length;
   const facts = [
     previous.completedAt ? `Done ${formatDay(previous.completedAt)}` : "Reopened",
     previous.amount !== null && formatAmount(previous.amount, settings.currency),

@@ -6,6 +6,7 @@ import { AttachmentEditor } from "@/components/attachments/attachment-editor";
 import { FormScreen, type NavigateAway } from "@/components/forms/form-screen";
 import { useFormFiles } from "@/components/forms/use-form-files";
 import { showToast } from "@/components/ui/toast";
+import { selectAttachments } from "@/domain/documents";
 import { getChangedFields } from "@/domain/edits";
 import {
   createDeadlineSchema,
@@ -41,7 +42,7 @@ export function DeadlineForm({ household, params }: DeadlineFormProps): ReactEle
     defaultValues: { ...getDefaultValues(household, params), ...draft?.values },
   });
   const removedIds = useWatch({ control: form.control, name: "removedAttachmentIds" });
-  const saved = household.attachments.filter(({ deadlineId }) => deadlineId === params.id);
+  const saved = selectAttachments(household, params.id);
   const files = useFormFiles({
     draft,
     describeForm: () => ({ pathname: "/deadline/edit", params, values: { ...form.getValues() } }),

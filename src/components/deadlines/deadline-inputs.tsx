@@ -86,7 +86,8 @@ function DueDateInput({ form, previous }: InputsProps): ReactElement {
 }
 
 function ThresholdInput({ form, previous }: InputsProps): ReactElement {
-  const { values, unit, rule } = useRepeatRule(form);
+  const { values, unit, readRule } = useRepeatRule(form);
+  const rule = readRule();
   const vehicle = useRecord("vehicles", values.vehicleId);
   const proposedKm =
     previous && vehicle && rule?.km ? getNextThreshold(previous, vehicle, rule.km) : null;

@@ -17,12 +17,12 @@ import {
   formatKmRemaining,
   getKmRemaining,
 } from "@/domain/distance";
+import { selectAttachments } from "@/domain/documents";
 import { getVehicleName } from "@/domain/household";
-import type { Attachment, Deadline, Vehicle } from "@/format/current";
+import type { Deadline, Vehicle } from "@/format/current";
 import { useCurrency } from "@/hooks/use-currency";
 import { useNextReminder } from "@/hooks/use-next-reminder";
 import { useRecord, useStoreState } from "@/hooks/use-store";
-import { memoizeByRef } from "@/lib/collections";
 import { formatAmount } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
 import { selectHousehold } from "@/store/state";
@@ -36,13 +36,9 @@ const LEFT_OPEN = { tone: "neutral", label: "Not completed" } as const;
 /** With less room than this for the plate and name, the amount goes under them. */
 const VEHICLE_WIDTH = 110;
 
-const getIdsWithFiles = memoizeByRef(
-  (attachments: readonly Attachment[]) => new Set(attachments.map(({ deadlineId }) => deadlineId)),
-);
-
 function AttachmentMark({ deadlineId }: { deadlineId: string }): ReactElement | null {
-  const hasFiles = useStoreState((state) =>
-    getIdsWithFiles(selectHousehold(state).attachments).has(deadlineId),
+  const hasFiles = useStoreState(
+    (state) => selectAttachments(selectHousehold(state), deadlineId).length > 0,
   );
   return hasFiles ? (
     <View role="img" aria-label="Has attachments">

@@ -22,20 +22,37 @@ export const describeDeadline = ({ title, dueDate }: Deadline): string =>
   `“${title}”, due ${formatDay(dueDate)}`;
 
 const AFTER_COMPLETION = { title: "Marked completed", cancelLabel: "Not now" };
-const OPEN_IT = { value: "open", label: "Open it" };
+
+interface Wording {
+  title: string;
+  cancelLabel?: string;
+}
+
+/** Offers to open the next deadline, beside one other choice if it has a label. True if that is chosen. */
+async function offerToOpen(
+  next: Deadline,
+  wording: Wording & { body: string },
+  otherLabel: string | null,
+): Promise<boolean> {
+  const open = { value: "open", label: "Open it" };
+  const choice = await showDialog({
+    ...wording,
+    buttons: otherLabel
+      ? [open, { value: "other", label: otherLabel, variant: "secondary" }]
+      : [open],
+  });
+  if (choice === "open") goTo.deadline(next.id);
+  return choice === "other";
+}
 
 async function offerLikelyNext(
   id: string,
   likely: Deadline,
-  wording: { title: string; anotherLabel: string; cancelLabel?: string },
+  wording: Wording,
+  anotherLabel: string,
 ): Promise<void> {
-  const choice = await showDialog({
-    ...wording,
-    body: `${describeDeadline(likely)}, looks like the next one${likely.status === "open" ? "" : ", and is completed"}. You can open it, or prepare another.`,
-    buttons: [OPEN_IT, { value: "another", label: wording.anotherLabel, variant: "secondary" }],
-  });
-  if (choice === "open") goTo.deadline(likely.id);
-  if (choice === "another") goTo.nextDeadline(id);
+  const body = `${describeDeadline(likely)}, looks like the next one${likely.status === "open" ? "" : ", and is completed"}. You can open it, or prepare another.`;
+  if (await offerToOpen(likely, { ...wording, body }, anotherLabel)) goTo.nextDeadline(id);
 }
 
 /** A link to another title can be a wrong tap under Already entered, so it can be taken back. */
@@ -44,13 +61,11 @@ async function offerUnlink(
   { id, title }: Deadline,
   linked: Deadline,
 ): Promise<void> {
-  const choice = await showDialog({
+  const wording = {
     title: "The next one is already there",
     body: `${describeDeadline(linked)}, is saved as the next ${title}. If it is a different job, separate the two. Both stay.`,
-    buttons: [OPEN_IT, { value: "unlink", label: "Separate them", variant: "secondary" }],
-  });
-  if (choice === "open") goTo.deadline(linked.id);
-  if (choice !== "unlink") return;
+  };
+  if (!(await offerToOpen(linked, wording, "Separate them"))) return;
   await runOrAlert("Not saved", async () => {
     await records.unlinkNextDeadline(linked.id);
     goTo.nextDeadline(id);
@@ -64,10 +79,7 @@ export async function prepareNext(store: AppStore, deadline: Deadline): Promise<
   if (linked && !hasSameTitle(deadline, linked)) return offerUnlink(store, deadline, linked);
   const likely = getLikelySuccessors(deadlines).get(id);
   if (!likely) return goTo.nextDeadline(id);
-  await offerLikelyNext(id, likely, {
-    title: "The next one may be there already",
-    anotherLabel: "Make another",
-  });
+  await offerLikelyNext(id, likely, { title: "The next one may be there already" }, "Make another");
 }
 
 function describeProposal(
@@ -130,14 +142,9 @@ async function offerCorrection(
   ].filter(Boolean);
   const canMove = linked.status === "open" && moves.length > 0;
   const offer = canMove ? ` Your correction would move ${moves.join(" and ")}.` : "";
-  const move = { value: "move", label: "Move it", variant: "secondary" } as const;
-  const choice = await showDialog({
-    ...AFTER_COMPLETION,
-    body: `The next one is already there: ${describeDeadline(linked)}.${offer}`,
-    buttons: canMove ? [OPEN_IT, move] : [OPEN_IT],
-  });
-  if (choice === "open") goTo.deadline(linked.id);
-  if (choice !== "move") return;
+  const body = `The next one is already there: ${describeDeadline(linked)}.${offer}`;
+  if (!(await offerToOpen(linked, { ...AFTER_COMPLETION, body }, canMove ? "Move it" : null)))
+    return;
   await runOrAlert("Not saved", async () => {
     await store.records.editDeadline(linked.id, correction);
     showToast("The next one is moved");
@@ -154,7 +161,7 @@ export function offerNext(store: AppStore, open: Deadline, deadline: Deadline): 
   }
   const likely = getLikelySuccessors(deadlines).get(deadline.id);
   return likely
-    ? offerLikelyNext(deadline.id, likely, { ...AFTER_COMPLETION, anotherLabel: "Prepare next" })
+    ? offerLikelyNext(deadline.id, likely, AFTER_COMPLETION, "Prepare next")
     : offerRenewal(store, deadline);
 }
 

@@ -26,7 +26,8 @@ interface RenewalHintProps {
 
 /** Says where the proposed date comes from, and offers to make the owner's own choice the rule. */
 export function RenewalHint({ form, previous }: RenewalHintProps): ReactElement | null {
-  const { values, proposalRule: rule } = useRepeatRule(form);
+  const { values, readRule } = useRepeatRule(form);
+  const rule = readRule("");
   useProposal(form, "dueDate", rule && applyRule(previous, rule));
   if (!rule) return null;
 

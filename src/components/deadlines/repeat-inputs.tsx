@@ -86,7 +86,8 @@ function RuleFields({ form }: Props): ReactElement {
 
 /** One line that says how the deadline repeats, and unfolds to its rule. */
 export function RepeatInputs({ form }: Props): ReactElement {
-  const { values, unit, rule } = useRepeatRule(form);
+  const { values, unit, readRule } = useRepeatRule(form);
+  const rule = readRule();
   const { errors } = useFormState({ control: form.control });
   const summary = !values.isRepeating
     ? "Does not repeat"

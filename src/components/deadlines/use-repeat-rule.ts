@@ -23,10 +23,11 @@ export function setFields(form: DeadlineFormState, changes: Partial<DeadlineForm
 interface FormRule {
   values: DeadlineFormValues;
   unit: DistanceUnit;
-  /** The rule as it is typed. Null while one of its numbers cannot be read. */
-  rule: RepeatRule | null;
-  /** The same without the owner's change of day, which is what a renewal's date is proposed from. */
-  proposalRule: RepeatRule | null;
+  /**
+   * The rule as it is typed, or null while one of its numbers cannot be read. With a blank due date
+   * it leaves out the owner's change of day, which is what a renewal's date is proposed from.
+   */
+  readRule(dueDate?: string): RepeatRule | null;
 }
 
 export function useRepeatRule({ control }: DeadlineFormState): FormRule {
@@ -34,14 +35,14 @@ export function useRepeatRule({ control }: DeadlineFormState): FormRule {
   const values = useWatch({ control, compute: (all: DeadlineFormValues) => all });
   const typed = getTypedRepeat(values, household);
 
-  function readRule(dueDate: string): RepeatRule | null {
+  function readRule(dueDate = values.dueDate): RepeatRule | null {
     // "Never" is about what comes after this deadline, so it must not move the proposals for it.
     const repeating = { ...values, dueDate, isRepeating: true };
     const { success, data: repeat } = parseRepeat({ ...typed, values: repeating });
     return success ? getRepeatRule({ type: values.type, repeat }, household.settings) : null;
   }
 
-  return { values, unit: typed.unit, rule: readRule(values.dueDate), proposalRule: readRule("") };
+  return { values, unit: typed.unit, readRule };
 }
 
 /** Keeps a field on its proposal as the rule changes, unless the owner has put their own value in. */

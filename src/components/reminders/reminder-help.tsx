@@ -1,11 +1,10 @@
-import ExternalLink from "lucide-react-native/icons/external-link";
 import { useState, type ReactElement } from "react";
 import { Platform, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { runOrAlert } from "@/components/ui/dialog";
-import { useAppStore } from "@/hooks/use-store";
+
+import { SystemPageButton } from "./system-page-button";
 
 type Tip = [title: string, advice: string];
 
@@ -57,7 +56,6 @@ const WRONG_CLOCK: Tip = [
 ];
 
 export function ReminderHelp(): ReactElement {
-  const { alarms } = useAppStore().reminders.systemPages;
   const [isShown, setShown] = useState(false);
   return (
     <>
@@ -74,13 +72,7 @@ export function ReminderHelp(): ReactElement {
             <AppText>{advice}</AppText>
           </View>
         ))}
-      {isShown && alarms && (
-        <Button
-          label="Open “Alarms & reminders”"
-          icon={ExternalLink}
-          onPress={() => runOrAlert("The settings did not open", alarms)}
-        />
-      )}
+      {isShown && <SystemPageButton page="alarms" />}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import BellRing from "lucide-react-native/icons/bell-ring";
-import ExternalLink from "lucide-react-native/icons/external-link";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -7,7 +6,6 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { DetailRow } from "@/components/ui/card";
-import { runOrAlert } from "@/components/ui/dialog";
 import { Tag } from "@/components/ui/tag";
 import { formatDay } from "@/domain/calendar";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
@@ -20,6 +18,8 @@ import {
   selectRemindersOffReason,
 } from "@/store/reminder-status";
 import { selectHousehold } from "@/store/state";
+
+import { SystemPageButton } from "./system-page-button";
 
 function Count(): ReactElement {
   const areOff = useStoreState((state) => selectRemindersOffReason(state) !== null);
@@ -75,19 +75,6 @@ function Obstacles(): ReactElement {
   );
 }
 
-function SystemSettingsButton(): ReactElement | null {
-  const open = useAppStore().reminders.systemPages.app;
-  return (
-    open && (
-      <Button
-        label="Open system settings"
-        icon={ExternalLink}
-        onPress={() => runOrAlert("The settings did not open", open)}
-      />
-    )
-  );
-}
-
 function PermissionRow(): ReactElement {
   const permission = useStoreState((state) => state.reminders.access?.permission);
   const areOff = useStoreState((state) => selectRemindersOffReason(state) !== null);
@@ -124,7 +111,7 @@ export function ReminderSummary(): ReactElement {
       )}
       <PermissionRow />
       <Obstacles />
-      <SystemSettingsButton />
+      <SystemPageButton page="app" />
     </>
   );
 }
@@ -136,7 +123,7 @@ export function RestoredReminders(): ReactElement {
     <>
       <Count />
       <Obstacles />
-      {isBlocked && <SystemSettingsButton />}
+      {isBlocked && <SystemPageButton page="app" />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { toDataView } from "@/lib/bytes";
 import { formatCount } from "@/lib/format";
 import type { FileSource } from "@/platform/disk.types";
 import { LIMITS } from "@/registry/limits";
@@ -29,9 +30,6 @@ const ZIP64_EXTRA_ID = 1;
 const IN_ZIP64_EXTRA = 0xffffffff;
 const LONGEST_COMMENT = 0xffff;
 const LARGEST_DIRECTORY = 16 * 2 ** 20;
-
-export const toDataView = (bytes: Uint8Array): DataView =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 const uint64 = (view: DataView, at: number): number =>
   view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32;

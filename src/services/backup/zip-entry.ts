@@ -1,9 +1,10 @@
 import { Inflate } from "fflate";
 
+import { toDataView } from "@/lib/bytes";
 import type { FileSource } from "@/platform/disk.types";
 
 import { InvalidBackupError } from "./job";
-import { LOCAL_HEADER, toDataView, type ZipEntry } from "./zip-directory";
+import { LOCAL_HEADER, type ZipEntry } from "./zip-directory";
 
 const STORED = 0;
 export const DEFLATED = 8;

@@ -1,4 +1,4 @@
-import { fromAscii, readAscii, viewOf } from "./bytes";
+import { fromAscii, readAscii, toDataView } from "@/lib/bytes";
 
 const ORIENTATION_TAG = 0x0112;
 const UPRIGHT = 1;
@@ -6,7 +6,7 @@ const ENTRY_BYTES = 12;
 
 function readOrientation(tiff: Uint8Array): number {
   if (tiff.length < 8) return UPRIGHT;
-  const view = viewOf(tiff);
+  const view = toDataView(tiff);
   const isLittleEndian = readAscii(tiff, 0, 2) === "II";
   const first = view.getUint32(4, isLittleEndian) + 2;
   const count = first <= tiff.length ? view.getUint16(first - 2, isLittleEndian) : 0;

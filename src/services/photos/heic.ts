@@ -1,4 +1,5 @@
-import { fromAscii, readAscii, viewOf } from "./bytes";
+import { fromAscii, readAscii, toDataView } from "@/lib/bytes";
+
 import { keepOnlyOrientation } from "./exif";
 
 // A HEIC file finds its parts by offset, so nothing can be cut out. The clean copy starts as zeros
@@ -24,7 +25,7 @@ const VERSION_BYTES = 4;
 
 /** Gives a function that reads the next big-endian number of so many bytes. */
 function createReader(bytes: Uint8Array, offset: number): (size: number) => number {
-  const view = viewOf(bytes);
+  const view = toDataView(bytes);
   return (size) => {
     let value = 0;
     for (let count = 0; count < size; count++) value = value * 256 + view.getUint8(offset++);
@@ -93,7 +94,7 @@ function readItemRanges(bytes: Uint8Array, meta: readonly Box[]): (Range & { id:
 
 /** A HEIC file's Exif item starts with the offset of its data. */
 function cleanExifItem(item: Uint8Array): Uint8Array {
-  const tiff = keepOnlyOrientation(item.subarray(4 + viewOf(item).getUint32(0)));
+  const tiff = keepOnlyOrientation(item.subarray(4 + toDataView(item).getUint32(0)));
   return Uint8Array.of(0, 0, 0, 0, ...tiff).subarray(0, item.length);
 }
 

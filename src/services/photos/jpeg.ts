@@ -1,4 +1,5 @@
-import { fromAscii, readAscii, viewOf } from "./bytes";
+import { fromAscii, readAscii, toDataView } from "@/lib/bytes";
+
 import { keepOnlyOrientation } from "./exif";
 
 const MARKER = { start: 0xd8, end: 0xd9, scan: 0xda, exif: 0xe1, firstApp: 0xe0 };
@@ -37,7 +38,7 @@ function cleanSegment(marker: number, segment: Uint8Array): Uint8Array[] {
  * An image with no end is refused, because its pixels cannot be told from what follows.
  */
 export function stripJpegMetadata(bytes: Uint8Array): Uint8Array[] {
-  const view = viewOf(bytes);
+  const view = toDataView(bytes);
   const parts = [bytes.subarray(0, 2)];
   let hasPixels = false;
   for (let at = findMarker(bytes, 2); bytes[at + 1] !== MARKER.end;) {

@@ -1,6 +1,7 @@
 import { buf as crc32 } from "crc-32";
 
-import { fromAscii, readAscii, viewOf } from "./bytes";
+import { fromAscii, readAscii, toDataView } from "@/lib/bytes";
+
 import { keepOnlyOrientation } from "./exif";
 
 const SIGNATURE_BYTES = 8;
@@ -14,14 +15,14 @@ const KEPT_CHUNKS = new Set(
 
 function createExifChunk(tiff: Uint8Array): Uint8Array {
   const chunk = new Uint8Array(FRAME_BYTES + tiff.length);
-  viewOf(chunk).setUint32(0, tiff.length);
+  toDataView(chunk).setUint32(0, tiff.length);
   chunk.set([...fromAscii("eXIf"), ...tiff], 4);
-  viewOf(chunk).setInt32(chunk.length - 4, crc32(chunk.subarray(4, -4)));
+  toDataView(chunk).setInt32(chunk.length - 4, crc32(chunk.subarray(4, -4)));
   return chunk;
 }
 
 export function stripPngMetadata(bytes: Uint8Array): Uint8Array[] {
-  const view = viewOf(bytes);
+  const view = toDataView(bytes);
   const parts = [bytes.subarray(0, SIGNATURE_BYTES)];
   for (let at = SIGNATURE_BYTES, type = ""; type !== "IEND";) {
     const chunk = bytes.subarray(at, at + FRAME_BYTES + view.getUint32(at));
