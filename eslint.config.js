@@ -8,13 +8,12 @@ const LAYERS = [
   "components",
   "navigation",
   "hooks",
-  "providers",
   "store",
   "services",
   "storage",
   "platform",
   "domain",
-  "format",
+  "schema",
   "registry",
   "theme",
   "lib",
@@ -30,10 +29,10 @@ const AREAS = [
   "attachments",
   "forms",
 ];
-const RUNS_IN_PLAIN_NODE = ["store", "services", "storage", "domain", "format", "registry", "lib"];
+const RUNS_IN_PLAIN_NODE = ["store", "services", "storage", "domain", "schema", "registry", "lib"];
 const TESTS = ["**/*.test.{ts,tsx}", "tests/**"];
 
-const barrels = ["lucide-react-native", "date-fns"].map((name) => ({
+const barrels = ["lucide-react-native", "date-fns", "es-toolkit"].map((name) => ({
   name,
   allowTypeImports: true,
   message: "Import the single module: the barrel adds megabytes of bytecode.",
@@ -109,6 +108,20 @@ const localDateFields = [
 module.exports = defineConfig([
   { ignores: ["dist/", ".expo/", "assets/", "test-results/", "android/", "ios/"] },
   expoConfig,
+  {
+    rules: {
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          pathGroups: [{ pattern: "@{,tests,assets}/**", group: "internal" }],
+          pathGroupsExcludedImportTypes: ["builtin"],
+          "newlines-between": "always",
+          alphabetize: { order: "asc" },
+        },
+      ],
+    },
+  },
   {
     files: ["*.js", "plugins/**", "scripts/**"],
     languageOptions: { globals: { __dirname: "readonly", Buffer: "readonly" } },

@@ -3,7 +3,7 @@ import { execSync } from "node:child_process";
 import { readdirSync, statSync } from "node:fs";
 
 const OUTPUT = "dist/native";
-const LARGEST_BYTECODE = 6_500_000;
+const LARGEST_BYTECODE = 7_000_000;
 
 // The Hermes compiler has no build for Linux on Arm.
 const hasCompiler = !(process.platform === "linux" && process.arch === "arm64");

@@ -1,14 +1,16 @@
-import type { Deadline, Household, Vehicle } from "@/format/current";
 import { indexById, memoizeByRef } from "@/lib/collections";
+import type { Deadline, Household, Vehicle } from "@/schema/current";
 
 // The dashboard, notices, reminders and pickers all ask here what is still in use.
 
+export const isSold = ({ soldOn }: Partial<Vehicle>): boolean => Boolean(soldOn);
+
 export const selectActiveVehicles = memoizeByRef((vehicles: readonly Vehicle[]) =>
-  vehicles.filter(({ soldOn }) => soldOn === null),
+  vehicles.filter((vehicle) => !isSold(vehicle)),
 );
 
 export function selectSoldVehicles(vehicles: readonly Vehicle[]): Vehicle[] {
-  return vehicles.filter(({ soldOn }) => soldOn !== null);
+  return vehicles.filter(isSold);
 }
 
 /** The deadlines, open and completed, of the vehicles that are not sold. */
@@ -22,13 +24,16 @@ export const selectActiveDeadlines = memoizeByRef(
   },
 );
 
-/** Another vehicle in use that has this plate. A sold one's plate is free. */
+const indexByPlate = memoizeByRef(
+  (vehicles: readonly Vehicle[]) =>
+    new Map(selectActiveVehicles(vehicles).map((vehicle) => [vehicle.plate, vehicle])),
+);
+
+/** Another vehicle that keeps this one from having its plate. Sold vehicles claim none. */
 export function findPlateHolder(
   vehicles: readonly Vehicle[],
-  plate: string,
-  exceptId?: string,
+  vehicle: Pick<Vehicle, "plate"> & Partial<Vehicle>,
 ): Vehicle | undefined {
-  return selectActiveVehicles(vehicles).find(
-    (other) => other.id !== exceptId && other.plate.normalize() === plate.normalize(),
-  );
+  const holder = indexByPlate(vehicles).get(vehicle.plate);
+  return isSold(vehicle) || holder?.id === vehicle.id ? undefined : holder;
 }

@@ -1,6 +1,8 @@
-import type { Deadline, Household } from "@/format/current";
-import { compareStrings, groupByKey, memoizeByRef } from "@/lib/collections";
+import { groupBy } from "es-toolkit/array/groupBy";
+
+import { compareStrings, memoizeByRef } from "@/lib/collections";
 import { pluralize } from "@/lib/format";
+import type { Deadline, Household } from "@/schema/current";
 
 import { selectActiveDeadlines } from "./active";
 import { daysBetween, formatDay, shiftDays, type Day } from "./calendar";
@@ -30,7 +32,7 @@ export const selectCompletedDeadlines = memoizeByRef((deadlines: readonly Deadli
 );
 
 const openByVehicle = memoizeByRef((deadlines: readonly Deadline[]) =>
-  groupByKey(sortOpenDeadlines(deadlines), ({ vehicleId }) => vehicleId),
+  groupBy(sortOpenDeadlines(deadlines), ({ vehicleId }) => vehicleId),
 );
 
 /** A null vehicle means all of them. */
@@ -38,7 +40,7 @@ export function selectOpenDeadlines(
   deadlines: readonly Deadline[],
   vehicleId: string | null,
 ): Deadline[] {
-  return vehicleId ? (openByVehicle(deadlines).get(vehicleId) ?? []) : sortOpenDeadlines(deadlines);
+  return vehicleId ? (openByVehicle(deadlines)[vehicleId] ?? []) : sortOpenDeadlines(deadlines);
 }
 
 /** How many of these, which are in date order, are due before a day. */

@@ -1,4 +1,4 @@
-import type { Household } from "@/format/current";
+import type { Household } from "@/schema/current";
 
 import { daysBetween, type Day } from "./calendar";
 

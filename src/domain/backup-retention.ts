@@ -1,4 +1,4 @@
-import { groupByKey } from "@/lib/collections";
+import { groupBy } from "es-toolkit/array/groupBy";
 
 import { daysBetween, type Day } from "./calendar";
 
@@ -28,7 +28,7 @@ export function selectBackupsToKeep<Backup extends DatedBackup>(
     // The oldest of the younger ones takes that place when it turns 30 days old.
     newestOfEachDay.findLast((backup) => !isOld(backup)),
     // Each set of data keeps its own, so that restoring a wrong file pushes out nothing of the real one.
-    ...[...groupByKey(backups, ({ earlierSet }) => earlierSet ?? "").values()].flatMap((ofSet) => [
+    ...Object.values(groupBy(backups, ({ earlierSet }) => earlierSet ?? "")).flatMap((ofSet) => [
       ofSet[0],
       // It may hold the only good copy of a file that has since been damaged.
       ofSet.find(({ isComplete }) => isComplete),

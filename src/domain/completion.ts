@@ -1,6 +1,6 @@
-import type { Deadline, Household, Vehicle } from "@/format/current";
 import { TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
 import { LIMITS } from "@/registry/limits";
+import type { Deadline, Household, Vehicle } from "@/schema/current";
 
 import { daysBetween, type Day } from "./calendar";
 import { addDistances, getRepeatKm } from "./distance";

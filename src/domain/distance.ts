@@ -1,6 +1,6 @@
-import type { Deadline, Vehicle } from "@/format/current";
 import { formatCount } from "@/lib/format";
 import { TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
+import type { Deadline, Vehicle } from "@/schema/current";
 
 import { DAYS_WITHOUT_YEAR, daysBetween, formatDay, shiftDays, type Day } from "./calendar";
 import { getPace } from "./readings";

@@ -1,5 +1,7 @@
-import type { Attachment, Deadline, Household, VehicleDocument } from "@/format/current";
-import { groupByKey, memoizeByRef } from "@/lib/collections";
+import { groupBy } from "es-toolkit/array/groupBy";
+
+import { memoizeByRef } from "@/lib/collections";
+import type { Attachment, Deadline, Household, VehicleDocument } from "@/schema/current";
 
 import { selectOpenDeadlines } from "./agenda";
 import { selectLastCompleted } from "./series";
@@ -8,11 +10,11 @@ import { selectLastCompleted } from "./series";
 export type AttachedFile = Attachment | VehicleDocument;
 
 const groupByDeadline = memoizeByRef((attachments: readonly Attachment[]) =>
-  groupByKey(attachments, ({ deadlineId }) => deadlineId),
+  groupBy(attachments, ({ deadlineId }) => deadlineId),
 );
 
 export function selectAttachments({ attachments }: Household, deadlineId: string): Attachment[] {
-  return groupByDeadline(attachments).get(deadlineId) ?? [];
+  return groupByDeadline(attachments)[deadlineId] ?? [];
 }
 
 /**

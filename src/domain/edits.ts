@@ -1,6 +1,15 @@
-import type { Attachment, Deadline, Household, StoredFile, Vehicle } from "@/format/current";
+import { isEqual } from "es-toolkit/predicate/isEqual";
+
 import { indexById } from "@/lib/collections";
 import { UserFacingError } from "@/lib/errors";
+import {
+  schemas,
+  type Attachment,
+  type Deadline,
+  type Household,
+  type StoredFile,
+  type Vehicle,
+} from "@/schema/current";
 
 import { findPlateHolder } from "./active";
 import type { Day } from "./calendar";
@@ -57,10 +66,10 @@ export function addVehicle(
   { now, today }: EditTime,
 ): Household {
   const vehicle: Vehicle = {
+    ...schemas.vehicle.defaults,
     id,
     ...fields,
     readings: [{ day: today, km: fields.mileageKm }],
-    soldOn: null,
     createdAt: now,
     updatedAt: now,
   };
@@ -91,7 +100,7 @@ export function editVehicle(
 
 export function undoSale(household: Household, id: string, now: string): Household {
   const { plate } = requireById(household.vehicles, id);
-  const holder = findPlateHolder(household.vehicles, plate, id);
+  const holder = findPlateHolder(household.vehicles, { id, plate });
   if (holder) {
     throw new UserFacingError(
       `${getVehicleName(holder)} now has the plate ${plate}. Change the plate of one of the two, or mark that one as sold, and try again.`,
@@ -117,16 +126,13 @@ export function addDeadline(
 ): Household {
   const previous = indexById(household.deadlines).get(fields.previousDeadlineId ?? "");
   const deadline: Deadline = {
+    ...schemas.deadline.defaults,
     id,
     ...fields,
     repeat: previous ? getNextRepeat(previous, fields, household.settings) : fields.repeat,
     previousDeadlineId: null,
     status: "open",
     completedAt: null,
-    nextNotNeeded: false,
-    completedKm: null,
-    snoozedUntil: null,
-    lastCompletedAt: null,
     createdAt: now,
     updatedAt: now,
   };
@@ -210,7 +216,7 @@ export function getChangedFields<Fields extends object>(
 ): Partial<Fields> {
   const changes: Partial<Fields> = {};
   for (const key of Object.keys(after) as (keyof Fields)[]) {
-    if (JSON.stringify(before[key]) !== JSON.stringify(after[key])) changes[key] = after[key];
+    if (!isEqual(before[key], after[key])) changes[key] = after[key];
   }
   return changes;
 }

@@ -1,12 +1,11 @@
 import { z } from "zod";
 
 import { formatCount } from "@/lib/format";
+import { normalizePlate } from "@/lib/plate";
 import { LIMITS } from "@/registry/limits";
 
-import { normalizePlate } from "./parse-input";
-
 // What the forms accept today. These may be tightened freely, since loading and restore do not use
-// them. They must never accept more than record-rules.ts does.
+// them. They must never accept more than the schema's limits do.
 
 export const daySchema = z.iso
   .date({ error: "Not a real date in the form YYYY-MM-DD.", abort: true })

@@ -1,8 +1,10 @@
-import type { Household, Row, StoredFile, TableName, Tables } from "@/format/current";
-import { indexById, isEqual } from "@/lib/collections";
-import type { FileKind } from "@/registry/file-types";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 
-import { getDeadlineName } from "./household";
+import { indexById } from "@/lib/collections";
+import type { FileKind } from "@/registry/file-types";
+import type { Household, Row, StoredFile, TableName, Tables } from "@/schema/current";
+
+import { getDeadlineName, getVehicleLabel } from "./household";
 
 /** One record's use of a file. */
 export interface FileRef {
@@ -48,17 +50,21 @@ const FILE_OWNERS: { [Table in RecordTable]: FileOwner<Row<Table>> | null } = {
     archiveFolder: "photos",
     getPath: ({ photoPath }) => photoPath,
     setPath: (vehicle, photoPath) => ({ ...vehicle, photoPath }),
-    describe: ({ plate }) => ({ kind: "image", label: `Photo of ${plate}`, size: null }),
+    describe: (vehicle) => ({
+      kind: "image",
+      label: `Photo of ${getVehicleLabel(vehicle)}`,
+      size: null,
+    }),
   },
   deadlines: null,
   attachments: attachedFiles("attachments", ({ deadlineId }, household) => {
     const deadline = indexById(household.deadlines).get(deadlineId);
     return deadline && getDeadlineName(household, deadline);
   }),
-  documents: attachedFiles(
-    "documents",
-    ({ vehicleId }, { vehicles }) => indexById(vehicles).get(vehicleId)?.plate,
-  ),
+  documents: attachedFiles("documents", ({ vehicleId }, { vehicles }) => {
+    const vehicle = indexById(vehicles).get(vehicleId);
+    return vehicle && getVehicleLabel(vehicle);
+  }),
 };
 
 type Visitor<Result> = <Item extends { id: string }>(

@@ -15,6 +15,8 @@ const mini = sampleVehicle({ plate: "MINI1", distanceUnit: "mi" });
 const readVehicle = (typed: object, vehicles = [], original = undefined) =>
   createVehicleSchema(vehicles, TODAY, original).safeParse({
     ...vehicleFields(),
+    nickname: "",
+    notes: "",
     year: "2019",
     mileageKm: "0",
     ...typed,

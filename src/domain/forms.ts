@@ -1,9 +1,9 @@
 import { z } from "zod";
 
-import { schemas, type Deadline, type Household, type Vehicle } from "@/format/current";
 import { indexById } from "@/lib/collections";
 import { DEADLINE_TYPE_LABELS, TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
 import { LIMITS } from "@/registry/limits";
+import { schemas, type Deadline, type Household, type Vehicle } from "@/schema/current";
 
 import { findPlateHolder } from "./active";
 import type { Day } from "./calendar";
@@ -32,17 +32,25 @@ import { parseRepeat, type RepeatValues, type TypedRepeat } from "./repeat-form"
 // The schemas of the forms. They turn typed text into the values that an action takes.
 // A saved draft holds the form values by name, so those names must stay.
 
+const { kind, fuel, photoPath, distanceUnit } = schemas.vehicle.fields;
+
+const optionalText = (length: number): z.ZodType<string | null, string> =>
+  textUpTo(length).transform((text) => text || null);
+
 export const offsetInput = integerInput(0, LIMITS.offsetDays, OFFSET_RULE);
 
 /** A reading, and the unit that it was given in. */
 export const mileageSchema = z
   .custom<TypedDistance>()
   .transform((typed) => ({ mileageKm: typed, distanceUnit: getTypedUnit(typed) }))
-  .pipe(schemas.vehicle.pick({ distanceUnit: true }).extend({ mileageKm: distanceInput }));
+  .pipe(z.object({ distanceUnit: distanceUnit.shape, mileageKm: distanceInput }));
 
 type WithText<Fields, Key extends keyof Fields> = Omit<Fields, Key> & Record<Key, string>;
 
-export type VehicleFormValues = WithText<VehicleFields, "year" | "mileageKm">;
+export type VehicleFormValues = WithText<
+  VehicleFields,
+  "year" | "mileageKm" | "nickname" | "notes"
+>;
 
 export function createVehicleSchema(
   vehicles: readonly Vehicle[],
@@ -58,15 +66,21 @@ export function createVehicleSchema(
       return { ...values, mileageKm: typed, distanceUnit: getTypedUnit(typed) };
     })
     .pipe(
-      schemas.vehicle.pick({ kind: true, fuel: true, photoPath: true, distanceUnit: true }).extend({
+      z.object({
+        kind: kind.shape,
+        fuel: fuel.shape,
+        photoPath: photoPath.shape,
+        distanceUnit: distanceUnit.shape,
         make: textUpTo(LIMITS.nameLength).min(1, "Enter the make."),
         model: textUpTo(LIMITS.nameLength).min(1, "Enter the model."),
         plate: plateSchema.superRefine((plate, context) => {
-          const holder = !original?.soldOn && findPlateHolder(vehicles, plate, original?.id);
+          const holder = findPlateHolder(vehicles, { ...original, plate });
           if (holder) context.addIssue(`${getVehicleName(holder)} already has the plate ${plate}.`);
         }),
         year: integerInput(LIMITS.firstYear, latestYear, yearRule),
         mileageKm: distanceInput,
+        nickname: optionalText(LIMITS.nameLength),
+        notes: optionalText(LIMITS.notesLength),
       }),
     );
 }
@@ -96,13 +110,15 @@ export function createDeadlineSchema(
   locale: string,
   basis?: Deadline,
 ): z.ZodType<DeadlineFormData, DeadlineFormValues> {
-  const fieldsSchema = schemas.deadline.pick({ type: true, reminderSound: true }).extend({
+  const fieldsSchema = z.object({
+    type: schemas.deadline.fields.type.shape,
+    reminderSound: schemas.deadline.fields.reminderSound.shape,
     vehicleId: z.string().min(1, "Choose a vehicle."),
     title: textUpTo(LIMITS.titleLength).min(1, "Enter a title for a custom deadline."),
     dueDate: z.string().min(1, "Choose the due date.").pipe(daySchema),
     mileageThresholdKm: optionalDistanceInput(),
     amount: optionalAmountInput(locale),
-    notes: textUpTo(LIMITS.notesLength).transform((text) => text || null),
+    notes: optionalText(LIMITS.notesLength),
     reminderOffsetsDays: offsetsSchema,
     reminderTime: timeSchema,
     removedAttachmentIds: z.array(z.string()),

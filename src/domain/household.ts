@@ -1,7 +1,9 @@
-import type { Deadline, Household, Vehicle } from "@/format/current";
-import { indexById, isEqual } from "@/lib/collections";
+import { isEqual } from "es-toolkit/predicate/isEqual";
+
+import { indexById } from "@/lib/collections";
 import { formatCount, pluralize } from "@/lib/format";
 import { FUEL_LABELS, VEHICLE_KIND_LABELS } from "@/registry/vehicle-options";
+import { schemas, type Deadline, type Household, type Vehicle } from "@/schema/current";
 
 import { formatDistance } from "./distance";
 
@@ -24,8 +26,7 @@ export const EMPTY_HOUSEHOLD: Household = {
       tyres: 6,
       custom: 12,
     },
-    remindWhenOverdue: false,
-    currency: null,
+    ...schemas.settings.defaults,
   },
 };
 
@@ -46,9 +47,14 @@ export function getVehicleName(vehicle: Vehicle): string {
   return `${vehicle.make} ${vehicle.model}`;
 }
 
+/** "AB123CD", or "AB123CD · Blue van" with a nickname. */
+export function getVehicleLabel({ plate, nickname }: Vehicle): string {
+  return nickname ? `${plate} · ${nickname}` : plate;
+}
+
 /** "Insurance · AB123CD" */
 export function getDeadlineName({ vehicles }: Household, deadline: Deadline): string {
-  return `${deadline.title} · ${getVehicleFor(vehicles, deadline).plate}`;
+  return `${deadline.title} · ${getVehicleLabel(getVehicleFor(vehicles, deadline))}`;
 }
 
 /** Every stored deadline has a vehicle, which is checked at each load and save. */
@@ -62,7 +68,7 @@ export function getVehicleDetails(vehicle: Vehicle): [label: string, value: stri
   return [
     ["Make", vehicle.make],
     ["Model", vehicle.model],
-    ["Plate", vehicle.plate],
+    ["Plate", getVehicleLabel(vehicle)],
     ["Kind", VEHICLE_KIND_LABELS[vehicle.kind]],
     ["Year", String(vehicle.year)],
     ["Fuel", FUEL_LABELS[vehicle.fuel]],

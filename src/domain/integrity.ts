@@ -1,8 +1,8 @@
-import type { Household } from "@/format/current";
-import { groupByKey, indexById } from "@/lib/collections";
+import { indexById } from "@/lib/collections";
 import { LIMITS } from "@/registry/limits";
+import type { Household } from "@/schema/current";
 
-import { selectActiveVehicles } from "./active";
+import { findPlateHolder } from "./active";
 
 function findFileError<File extends { fileName: string }>(
   files: readonly File[],
@@ -30,10 +30,8 @@ export function findIntegrityError(household: Household): string | null {
   for (const [name, rows] of Object.entries({ vehicles, deadlines, attachments, documents })) {
     if (indexById<{ id: string }>(rows).size < rows.length) return `Two ${name} share an id.`;
   }
-  // A sold vehicle's plate is free to be used again.
-  for (const [plate, holders] of groupByKey(selectActiveVehicles(vehicles), (one) => one.plate)) {
-    if (holders.length > 1) return `Two vehicles share the plate ${plate}.`;
-  }
+  const clash = vehicles.find((vehicle) => findPlateHolder(vehicles, vehicle));
+  if (clash) return `Two vehicles share the plate ${clash.plate}.`;
   const knownVehicles = indexById(vehicles);
   for (const { title, vehicleId, status, completedAt } of deadlines) {
     if (!knownVehicles.has(vehicleId)) return `The deadline “${title}” belongs to no vehicle.`;

@@ -19,17 +19,6 @@ function normalizeDigits(typed: string): string {
     .trim();
 }
 
-export function normalizePlate(typed: string): string {
-  return (
-    typed
-      .normalize("NFKC")
-      .replace(/[\s\p{Pd}\p{Cf}.·•・:_/]/gu, "")
-      .toUpperCase()
-      // Dropping a separator can leave a letter and its accent side by side.
-      .normalize()
-  );
-}
-
 /** "45000", "45,000", "45 000" or "1,45,000", with one kind of separator throughout. */
 const GROUPED_DIGITS = /^(?:\d+|[1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\1)*\d{3})$/;
 

@@ -1,6 +1,6 @@
-import type { Vehicle } from "@/format/current";
 import { compareStrings, memoizeByRef } from "@/lib/collections";
 import { pluralize } from "@/lib/format";
+import type { Vehicle } from "@/schema/current";
 
 import { daysBetween, formatDay, type Day } from "./calendar";
 

@@ -1,6 +1,6 @@
-import type { Deadline, Household } from "@/format/current";
 import { indexById, memoizeByRef } from "@/lib/collections";
 import { pluralize } from "@/lib/format";
+import type { Deadline, Household } from "@/schema/current";
 
 import { selectActiveDeadlines } from "./active";
 import { daysBetween, shiftDays, type Day } from "./calendar";

@@ -1,9 +1,9 @@
 import { z } from "zod";
 
-import type { Deadline, RepeatRule } from "@/format/current";
 import { TYPES_WITH_MILEAGE, type DeadlineType } from "@/registry/deadline-types";
 import { LIMITS } from "@/registry/limits";
 import type { Suggestion } from "@/registry/suggestions";
+import type { Deadline, RepeatRule } from "@/schema/current";
 
 import type { Day } from "./calendar";
 import type { DistanceUnit } from "./distance";

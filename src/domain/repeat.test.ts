@@ -1,4 +1,4 @@
-import type { Deadline } from "@/format/current";
+import type { Deadline } from "@/schema/current";
 import renewals from "@tests/fixtures/cases/renewals.json";
 import repeatRules from "@tests/fixtures/cases/repeat-rules.json";
 import { deadlineFields, sampleDeadline, vehicleFields } from "@tests/support/samples";

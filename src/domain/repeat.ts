@@ -1,6 +1,6 @@
-import type { Deadline, RepeatRule, Settings } from "@/format/current";
 import { pluralize } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
+import type { Deadline, RepeatRule, Settings } from "@/schema/current";
 
 import { dayOfMonth, monthsBetween, shiftMonths, type Day } from "./calendar";
 import { formatDistance, type DistanceUnit } from "./distance";

@@ -1,4 +1,5 @@
-import type { Deadline, Household } from "@/format/current";
+import type { Deadline, Household } from "@/schema/current";
+import { findLimitViolation } from "@/storage/check-edit";
 import { householdWith } from "@tests/support/households";
 import { nextId } from "@tests/support/ids";
 import { createRandom, type Random } from "@tests/support/random";
@@ -7,7 +8,6 @@ import { deadlineFields, sampleVehicle } from "@tests/support/samples";
 import { shiftDays } from "./calendar";
 import { completeDeadline, getNextFields, reopenDeadline } from "./completion";
 import { addDeadline, linkDeadlines, patchDeadline, removeDeadlines } from "./edits";
-import { findRuleViolation } from "./record-rules";
 import { getLinks, getSuccessor, selectLinkCandidates, selectWithoutNext } from "./series";
 
 const now = "2027-01-06T10:00:00.000Z";
@@ -99,7 +99,7 @@ test("no sequence of edits leaves a repeating job with neither a next date nor a
       household = takeStep(before, random);
       const { deadlines } = household;
       const problem =
-        findRuleViolation(before, household) ??
+        findLimitViolation(before, household) ??
         deadlines.map((deadline) => findLoss(deadlines, deadline)).find(Boolean);
       if (problem) throw new Error(`Seed ${seed}, step ${step}: ${problem}`);
       notices += selectWithoutNext(deadlines).length;

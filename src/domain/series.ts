@@ -1,5 +1,7 @@
-import type { Deadline } from "@/format/current";
-import { compareStrings, groupByKey, indexById, memoizeByRef } from "@/lib/collections";
+import { groupBy } from "es-toolkit/array/groupBy";
+
+import { compareStrings, indexById, memoizeByRef } from "@/lib/collections";
+import type { Deadline } from "@/schema/current";
 
 import { selectCompletedDeadlines } from "./agenda";
 
@@ -51,7 +53,7 @@ export const getLinks = memoizeByRef((deadlines: readonly Deadline[]): Links => 
 export const getLikelySuccessors = memoizeByRef((deadlines: readonly Deadline[]) => {
   const { next, last } = getLinks(deadlines);
   const likely = new Map<string, Deadline>();
-  for (const job of groupByKey(deadlines, getJobKey).values()) {
+  for (const job of Object.values(groupBy(deadlines, getJobKey))) {
     job.sort(byDueDate).forEach(({ id, status, dueDate }, index) => {
       if (status === "open" || next.has(id)) return;
       for (let other = job[++index]; other; other = job[++index]) {
@@ -102,7 +104,7 @@ export function selectLastCompleted(deadlines: readonly Deadline[], vehicleId: s
 
 const groupFirstsByType = memoizeByRef((deadlines: readonly Deadline[]) => {
   const { previous } = getLinks(deadlines);
-  return groupByKey(deadlines.filter(({ id }) => !previous.has(id)).sort(byDueDate), getTypeKey);
+  return groupBy(deadlines.filter(({ id }) => !previous.has(id)).sort(byDueDate), getTypeKey);
 });
 
 /** What the owner can point to as the next one: later, of the same type, and following no other. */
@@ -111,7 +113,7 @@ export function selectLinkCandidates(
   deadline: Deadline,
 ): Deadline[] {
   const { last } = getLinks(deadlines);
-  return (groupFirstsByType(deadlines).get(getTypeKey(deadline)) ?? []).filter(
+  return (groupFirstsByType(deadlines)[getTypeKey(deadline)] ?? []).filter(
     ({ id, dueDate }) => dueDate > deadline.dueDate && last.get(id)?.id !== deadline.id,
   );
 }

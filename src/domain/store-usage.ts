@@ -1,6 +1,6 @@
-import type { Household } from "@/format/current";
-import { getRecordBytes } from "@/format/tables";
 import { LIMITS } from "@/registry/limits";
+import type { Household } from "@/schema/current";
+import { getRecordBytes } from "@/schema/tables";
 
 const NEARLY_FULL = 0.8;
 

@@ -1,6 +1,7 @@
-import type { Deadline } from "@/format/current";
-import { groupByKey } from "@/lib/collections";
+import { groupBy } from "es-toolkit/array/groupBy";
+
 import { formatAmount, formatCount, pluralize } from "@/lib/format";
+import type { Deadline } from "@/schema/current";
 
 import { countDueBefore } from "./agenda";
 import { formatDay, shiftDays, shiftMonths, type Day } from "./calendar";
@@ -34,8 +35,8 @@ export function getTotalToPay(open: readonly Deadline[], today: Day): Total {
   return getTotal(open.slice(0, countDueBefore(open, shiftDays(today, PAYMENT_WINDOW_DAYS + 1))));
 }
 
-export function groupByDueMonth(deadlines: readonly Deadline[]): Map<Month, Deadline[]> {
-  return groupByKey(deadlines, ({ dueDate }) => dueDate.slice(0, 7));
+export function groupByDueMonth(deadlines: readonly Deadline[]): Record<Month, Deadline[]> {
+  return groupBy(deadlines, ({ dueDate }) => dueDate.slice(0, 7));
 }
 
 export interface MonthSummary extends Total {
@@ -51,7 +52,7 @@ export function getYearAhead(open: readonly Deadline[], today: Day): MonthSummar
   );
   return Array.from({ length: MONTHS_AHEAD }, (_, index) => {
     const month = firstDayAfter(index).slice(0, 7);
-    const deadlines = byMonth.get(month) ?? [];
+    const deadlines = byMonth[month] ?? [];
     return { month, deadlines, ...getTotal(deadlines) };
   });
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { FormDraft } from "@/storage/device-state";
+import type { FormDraft } from "@/schema/device-state";
 
 import { useAppStore } from "./use-store";
 

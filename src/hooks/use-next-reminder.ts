@@ -1,6 +1,6 @@
 import { getSchedule, listReminders } from "@/domain/reminder-schedule";
 import type { WallTime } from "@/domain/wall-clock";
-import type { Deadline } from "@/format/current";
+import type { Deadline } from "@/schema/current";
 import { selectDelivery } from "@/store/reminder-status";
 import { selectHousehold } from "@/store/state";
 

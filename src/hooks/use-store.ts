@@ -1,10 +1,11 @@
 import { useStore } from "zustand";
 
-import type { Household } from "@/format/current";
 import { indexById } from "@/lib/collections";
-import { appStore } from "@/providers/app-store";
+import type { Household } from "@/schema/current";
 import type { AppStore } from "@/store/create-store";
 import { selectHousehold, type StoreState } from "@/store/state";
+
+import { appStore } from "./app-store";
 
 export function useAppStore(): AppStore {
   return appStore;

@@ -1,17 +1,3 @@
-export function groupByKey<Item, Key>(
-  items: readonly Item[],
-  keyOf: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
 /** Orders by code unit, which is the same on every phone and right for ISO dates. */
 export function compareStrings(left: string, right: string): number {
   return left < right ? -1 : left > right ? 1 : 0;
@@ -37,12 +23,4 @@ export function indexById<Item extends { id: string }>(
   items: readonly Item[],
 ): ReadonlyMap<string, Item> {
   return indexOfList(items) as Map<string, Item>;
-}
-
-/** Compares plain data as JSON would store it, whatever the order of the keys. */
-export function isEqual(left: unknown, right: unknown): boolean {
-  if (left === right) return true;
-  if (!left || !right || typeof left !== "object" || typeof right !== "object") return false;
-  const keys = [...new Set([...Object.keys(left), ...Object.keys(right)])] as (keyof object)[];
-  return keys.every((key) => isEqual(left[key], right[key]));
 }

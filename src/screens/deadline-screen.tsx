@@ -17,10 +17,11 @@ import { runOrAlert } from "@/components/ui/dialog";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenScrollView } from "@/components/ui/screen-content";
 import { SoldNotice } from "@/components/vehicles/sale";
-import { getVehicleFor, getVehicleName } from "@/domain/household";
-import type { Deadline } from "@/format/current";
+import { isSold } from "@/domain/active";
+import { getVehicleFor, getVehicleLabel, getVehicleName } from "@/domain/household";
 import { useAppStore, useHousehold } from "@/hooks/use-store";
 import { goBack, goTo } from "@/navigation/routes";
+import type { Deadline } from "@/schema/current";
 
 interface DeadlineScreenProps {
   deadline: Deadline;
@@ -31,14 +32,14 @@ export function DeadlineScreen({ deadline, onComplete }: DeadlineScreenProps): R
   const store = useAppStore();
   const vehicle = getVehicleFor(useHousehold().vehicles, deadline);
   const isOpen = deadline.status === "open";
-  const isInUse = vehicle.soldOn === null;
+  const isInUse = !isSold(vehicle);
   return (
     <Screen
       header={
         <>
           <ScreenTitle
             title={deadline.title}
-            caption={`${vehicle.plate} · ${getVehicleName(vehicle)}`}
+            caption={`${getVehicleLabel(vehicle)} · ${getVehicleName(vehicle)}`}
             onBack={goBack}
           />
           {isOpen && (

@@ -1,3 +1,4 @@
+import { groupBy } from "es-toolkit/array/groupBy";
 import { router, useLocalSearchParams } from "expo-router";
 import History from "lucide-react-native/icons/history";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
@@ -14,11 +15,10 @@ import { ScreenSectionList, type ListSection } from "@/components/ui/screen-sect
 import { VehicleFilter } from "@/components/vehicles/vehicle-filter";
 import { selectCompletedDeadlines } from "@/domain/agenda";
 import { formatTotal, getTotal } from "@/domain/totals";
-import type { Deadline } from "@/format/current";
 import { useHousehold, useRecord } from "@/hooks/use-store";
-import { groupByKey } from "@/lib/collections";
 import { pluralize } from "@/lib/format";
 import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES, type DeadlineType } from "@/registry/deadline-types";
+import type { Deadline } from "@/schema/current";
 
 const ALL_TYPES = "All types";
 const FILTER_WIDTH = 155;
@@ -35,13 +35,16 @@ const TYPE_OPTIONS: SheetOption<DeadlineType | null>[] = [
 
 /** By the year of completion, which is when the money was spent. */
 function groupByYear(completed: Deadline[], currency: string | null): ListSection<Deadline>[] {
-  const years = groupByKey(completed, ({ completedAt }) => completedAt?.slice(0, 4) ?? "");
-  return [...years].map(([year, data]) => ({
-    key: year,
-    title: year,
-    summary: formatTotal(getTotal(data), currency),
-    data,
-  }));
+  const years = groupBy(completed, ({ completedAt }) => completedAt?.slice(0, 4) ?? "");
+  // An object lists keys that are numbers in rising order.
+  return Object.entries(years)
+    .reverse()
+    .map(([year, data]) => ({
+      key: year,
+      title: year,
+      summary: formatTotal(getTotal(data), currency),
+      data,
+    }));
 }
 
 function HistoryEmpty({ isFiltered }: { isFiltered: boolean }): ReactElement {

@@ -11,6 +11,7 @@ import { Button } from "@/components/ui/button";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenSectionList } from "@/components/ui/screen-section-list";
 import { getAgenda } from "@/domain/agenda";
+import { getVehicleLabel } from "@/domain/household";
 import {
   formatMonth,
   formatTotal,
@@ -70,7 +71,11 @@ export function MonthScreen(): ReactElement {
   return (
     <Screen
       header={
-        <ScreenTitle title="By month" caption={vehicle?.plate ?? "All vehicles"} onBack={goBack} />
+        <ScreenTitle
+          title="By month"
+          caption={vehicle ? getVehicleLabel(vehicle) : "All vehicles"}
+          onBack={goBack}
+        />
       }
     >
       <ScreenSectionList

@@ -2,22 +2,23 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText, PlateText } from "@/components/ui/app-text";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenSectionList } from "@/components/ui/screen-section-list";
 import { Tag } from "@/components/ui/tag";
 import { NoVehicles } from "@/components/vehicles/no-vehicles";
+import { VehicleLabel } from "@/components/vehicles/vehicle-label";
 import { VehicleThumbnail } from "@/components/vehicles/vehicle-thumbnail";
 import { selectActiveVehicles, selectSoldVehicles } from "@/domain/active";
 import { countDueBefore, getDeadlineStatus, selectOpenDeadlines } from "@/domain/agenda";
 import { formatDay } from "@/domain/calendar";
 import { getVehicleName } from "@/domain/household";
-import type { Vehicle } from "@/format/current";
 import { useHousehold, useStoreState } from "@/hooks/use-store";
 import { formatCount, pluralize } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
+import type { Vehicle } from "@/schema/current";
 
 function VehicleStatus({ vehicleId }: { vehicleId: string }): ReactElement {
   const today = useStoreState((state) => state.today);
@@ -48,7 +49,7 @@ function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
       onPress={() => goTo.vehicle(vehicle.id)}
     >
       <AppText>
-        <PlateText>{vehicle.plate}</PlateText> · {vehicle.year}
+        <VehicleLabel vehicle={vehicle} /> · {vehicle.year}
       </AppText>
       {vehicle.soldOn ? (
         <View className="items-start pt-0.5">

@@ -1,3 +1,4 @@
+import { groupBy } from "es-toolkit/array/groupBy";
 import History from "lucide-react-native/icons/history";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
@@ -16,14 +17,14 @@ import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenSectionList } from "@/components/ui/screen-section-list";
 import { Odometer } from "@/components/vehicles/odometer";
 import { MarkSoldButton, SoldNotice } from "@/components/vehicles/sale";
+import { isSold } from "@/domain/active";
 import { selectOpenDeadlines } from "@/domain/agenda";
-import { getVehicleName } from "@/domain/household";
-import type { Vehicle } from "@/format/current";
+import { getVehicleLabel, getVehicleName } from "@/domain/household";
 import { useHousehold } from "@/hooks/use-store";
-import { groupByKey } from "@/lib/collections";
 import { goBack, goTo } from "@/navigation/routes";
 import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES } from "@/registry/deadline-types";
 import { FUEL_LABELS, VEHICLE_KIND_LABELS } from "@/registry/vehicle-options";
+import type { Vehicle } from "@/schema/current";
 
 const DETAIL_WIDTH = 80;
 
@@ -55,22 +56,34 @@ function VehicleDetails({ vehicle }: { vehicle: Vehicle }): ReactElement {
         <AppText variant="caption">Mileage</AppText>
         <Odometer vehicle={vehicle} />
       </View>
+      {vehicle.notes ? (
+        <View className="border-t border-edge pt-3">
+          <AppText variant="caption">Notes</AppText>
+          <AppText color="ink" selectable>
+            {vehicle.notes}
+          </AppText>
+        </View>
+      ) : null}
     </Card>
   );
 }
 
 export function VehicleScreen({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const open = selectOpenDeadlines(useHousehold().deadlines, vehicle.id);
-  const byType = groupByKey(open, ({ type }) => type);
+  const byType = groupBy(open, ({ type }) => type);
   const sections = DEADLINE_TYPES.flatMap((type) => {
-    const data = byType.get(type);
+    const data = byType[type];
     return data ? { key: type, title: DEADLINE_TYPE_LABELS[type], data } : [];
   });
   return (
     <Screen
       header={
         <>
-          <ScreenTitle title={getVehicleName(vehicle)} caption={vehicle.plate} onBack={goBack} />
+          <ScreenTitle
+            title={getVehicleName(vehicle)}
+            caption={getVehicleLabel(vehicle)}
+            onBack={goBack}
+          />
           <Button label="Edit" shape="pill" onPress={() => goTo.vehicleForm(vehicle.id)} />
         </>
       }
@@ -79,7 +92,7 @@ export function VehicleScreen({ vehicle }: { vehicle: Vehicle }): ReactElement {
         header={
           <>
             <SoldNotice vehicle={vehicle} />
-            {!vehicle.soldOn && (
+            {!isSold(vehicle) && (
               <>
                 <StatusTiles vehicleId={vehicle.id} open={open} />
                 <Button

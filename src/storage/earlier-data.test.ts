@@ -117,7 +117,7 @@ test("a form that was open during a restore cannot save a file of the replaced s
 test("a full list refuses a restore, and drops no set to make room", async () => {
   const { device, state } = await phoneWith("MINE1");
   const earlier = Array.from({ length: LIMITS.earlierSets }, (_, index) => ({
-    folder: `data-${String(index).padStart(8, "0")}`,
+    dataSet: `data-${String(index).padStart(8, "0")}`,
     commit: null,
   }));
   device.values.set(RECORDS_KEY, encodeSnapshot({ ...state.getState().snapshot, earlier }));
@@ -129,7 +129,7 @@ test("a full list refuses a restore, and drops no set to make room", async () =>
 test("discarding one set frees its files and records, and no others", async () => {
   const store = await phoneWith("FIRST");
   for (const plate of ["SECOND", "THIRD"]) await restore(store, await archiveOf(plate));
-  await store.earlierData.discard(earlierSets(store)[1].folder);
+  await store.earlierData.discard(earlierSets(store)[1].dataSet);
   await settle(store);
   const onDisk = storedPaths(store, "documents/").map((path) =>
     store.device.disk.contents.get(path),

@@ -1,26 +1,26 @@
 import type { Volume } from "@/platform/disk.types";
 
-import { isDataFolder, type Snapshot } from "./snapshot";
+import { isDataSetName, type Snapshot } from "./snapshot";
 
-/** The data folders and files that a snapshot needs. */
-export function getPathsInUse({ folder, earlier, household }: Snapshot): Set<string> {
+/** The data sets and files that a snapshot needs. */
+export function getPathsInUse({ dataSet, earlier, household }: Snapshot): Set<string> {
   return new Set([
-    folder,
-    ...earlier.map((set) => set.folder),
+    dataSet,
+    ...earlier.map((set) => set.dataSet),
     ...household.files.map((file) => file.path),
   ]);
 }
 
-/** The data folders, and the files in the live one, that a snapshot does not name. */
+/** The data sets, and the files in the live one, that a snapshot does not name. */
 export async function listUnnamed(
   documents: Volume,
   snapshot: Snapshot,
-): Promise<{ folders: string[]; files: string[] }> {
+): Promise<{ dataSets: string[]; files: string[] }> {
   const inUse = getPathsInUse(snapshot);
-  const names = await documents.list(snapshot.folder);
+  const names = await documents.list(snapshot.dataSet);
   return {
-    folders: (await documents.list("")).filter((name) => isDataFolder(name) && !inUse.has(name)),
-    files: names.map((name) => `${snapshot.folder}/${name}`).filter((path) => !inUse.has(path)),
+    dataSets: (await documents.list("")).filter((name) => isDataSetName(name) && !inUse.has(name)),
+    files: names.map((name) => `${snapshot.dataSet}/${name}`).filter((path) => !inUse.has(path)),
   };
 }
 
@@ -40,11 +40,11 @@ export function createFileCleaner(documents: Volume): FileCleaner {
   return {
     noteDropped(before, after) {
       const inUse = getPathsInUse(after);
-      // A folder that is no longer live is kept or deleted as a whole.
-      const files = before.folder === after.folder ? before.household.files : [];
-      // Until the leftovers are listed, a folder may hold files that only lost records named.
-      const folders = after.hasLeftovers ? [] : [before, ...before.earlier];
-      const paths = [...files.map(({ path }) => path), ...folders.map(({ folder }) => folder)];
+      // A set that is no longer live is kept or deleted as a whole.
+      const files = before.dataSet === after.dataSet ? before.household.files : [];
+      // Until the leftovers are listed, a set may hold files that only lost records named.
+      const dataSets = after.hasLeftovers ? [] : [before, ...before.earlier];
+      const paths = [...files.map(({ path }) => path), ...dataSets.map(({ dataSet }) => dataSet)];
       dropped.push(...paths.filter((path) => !inUse.has(path)));
     },
     async flush() {

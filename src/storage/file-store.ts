@@ -8,13 +8,13 @@ import type { FileExtension } from "@/registry/file-types";
 /** On Hermes, the CRC of this many bytes takes about half a frame. */
 const CRC_CHUNK_BYTES = 256 * 2 ** 10;
 
-export function newDataFolder(id: string): string {
+export function newDataSetName(id: string): string {
   return `data-${id.slice(0, 8)}`;
 }
 
 /** Names are generated and never reused: a file is written once, and images are cached by name. */
-export function newFilePath(folder: string, id: string, extension: FileExtension): string {
-  return `${folder}/${id.replaceAll("-", "")}.${extension}`;
+export function newFilePath(dataSet: string, id: string, extension: FileExtension): string {
+  return `${dataSet}/${id.replaceAll("-", "")}.${extension}`;
 }
 
 export async function withSource<Result>(

@@ -1,6 +1,6 @@
-import { getRecordBytes } from "@/format/tables";
 import { createSerialQueue } from "@/lib/serial-queue";
 import { LIMITS } from "@/registry/limits";
+import { getRecordBytes } from "@/schema/tables";
 import { createMemoryDevice } from "@tests/stand-ins/memory-device";
 import { backUp, restore } from "@tests/support/backups";
 import { generatedHousehold, storedText } from "@tests/support/households";
@@ -289,7 +289,7 @@ test("a launch clears unsaved files and exports, but not a draft's files or what
   await backUp(store);
   const unsaved = await importBytes(store, "a.pdf", pdfBytes());
   const drafted = await importBytes(store, "b.pdf", pdfBytes());
-  await store.deviceState.update({
+  await store.deviceState.saveQuietly({
     draft: { pathname: "/deadline/edit", params: {}, values: {}, files: [drafted] },
   });
   store.device.disk.contents.set("documents/profileInstalled", Buffer.alloc(1));

@@ -7,7 +7,7 @@ import { LIMITS } from "@/registry/limits";
 import { checkEdit } from "./check-edit";
 import { isWorthKeeping, readEarlier } from "./earlier-data";
 import { getPathsInUse, listUnnamed } from "./file-cleaner";
-import { newDataFolder } from "./file-store";
+import { newDataSetName } from "./file-store";
 import type { Replacement, Repository } from "./repository.types";
 import type { Snapshot } from "./snapshot";
 import { createSnapshotStore } from "./snapshot-store";
@@ -17,7 +17,7 @@ export function createRepository(device: Device): Repository {
   const { documents } = device.disk;
   const store = createSnapshotStore(device);
   const { withLock } = store;
-  const newFolder = (): string => newDataFolder(device.newId());
+  const newDataSet = (): string => newDataSetName(device.newId());
 
   const stampChange = (): Pick<Snapshot, "revision" | "changedAt"> => ({
     revision: device.newId(),
@@ -25,7 +25,7 @@ export function createRepository(device: Device): Repository {
   });
 
   const createBlank = (): Replacement => ({
-    folder: newFolder(),
+    dataSet: newDataSet(),
     household: createBlankHousehold(device.getLocale().currency),
     ...stampChange(),
   });
@@ -39,16 +39,16 @@ export function createRepository(device: Device): Repository {
   /** Makes another set the live one, and keeps the present one unless dropping it loses nothing. */
   async function switchTo(next: Replacement, isKept: boolean): Promise<void> {
     const present = requireLoaded();
-    const others = present.earlier.filter(({ folder }) => folder !== next.folder);
+    const others = present.earlier.filter(({ dataSet }) => dataSet !== next.dataSet);
     const earlier = isKept
-      ? [{ folder: present.folder, commit: present.commit }, ...others]
+      ? [{ dataSet: present.dataSet, commit: present.commit }, ...others]
       : others;
     if (earlier.length > LIMITS.earlierSets) {
       throw new UserFacingError("Discard some of the earlier data in Settings first.");
     }
     // The spare copy is all that an earlier set has of its records.
     if (isKept) await store.requireSpare();
-    await store.commit({ ...next, earlier, hasLeftovers: present.hasLeftovers }, [next.folder]);
+    await store.commit({ ...next, earlier, hasLeftovers: present.hasLeftovers }, [next.dataSet]);
   }
 
   /** Before a recovery replaces anything: the data may open by now, or another tab may have recovered it. */
@@ -68,7 +68,7 @@ export function createRepository(device: Device): Repository {
   }
 
   return {
-    newFolder,
+    newDataSet,
     subscribe: store.subscribe,
     settled: () => withLock(async () => undefined),
 
@@ -76,7 +76,7 @@ export function createRepository(device: Device): Repository {
       withLock(async () => {
         const found = await store.load();
         if (typeof found === "object") {
-          // An older spare copy would take the folder, and so the place, of a newer version's records.
+          // An older spare copy would take the data set, and so the place, of a newer version's records.
           const spare = found.cause === "newer" ? null : await readNewestSpare(documents);
           return { ...found, spare: spare?.snapshot ?? null };
         }
@@ -89,7 +89,7 @@ export function createRepository(device: Device): Repository {
     edit: (change, { newFiles = [], mayUseReserve = false } = {}) =>
       withLock(async () => {
         const before = requireLoaded();
-        const usable = newFiles.filter((file) => file.path.startsWith(`${before.folder}/`));
+        const usable = newFiles.filter((file) => file.path.startsWith(`${before.dataSet}/`));
         const household = syncFileList(change(before.household), usable);
         checkEdit(before.household, household, mayUseReserve);
         const paths = usable.map((file) => file.path);
@@ -102,13 +102,13 @@ export function createRepository(device: Device): Repository {
         const present = store.get();
         return present
           ? switchTo(staged, isWorthKeeping(device, present.household, [staged.household]))
-          : store.commit({ ...staged, earlier: [], hasLeftovers: true }, [staged.folder]);
+          : store.commit({ ...staged, earlier: [], hasLeftovers: true }, [staged.dataSet]);
       }),
 
-    bringBack: (folder) =>
+    bringBack: (dataSet) =>
       withLock(async () => {
         const { earlier, household } = requireLoaded();
-        const entry = earlier.find((set) => set.folder === folder);
+        const entry = earlier.find((set) => set.dataSet === dataSet);
         const found = entry && (await readEarlier(documents, entry));
         if (!found) {
           throw new UserFacingError("The earlier data cannot be read. Nothing has changed.");
@@ -118,10 +118,10 @@ export function createRepository(device: Device): Repository {
         await switchTo(found, isWorthKeeping(device, household, staying));
       }),
 
-    discard: (folder) =>
+    discard: (dataSet) =>
       withLock(() => {
         const present = requireLoaded();
-        const earlier = present.earlier.filter((set) => set.folder !== folder);
+        const earlier = present.earlier.filter((set) => set.dataSet !== dataSet);
         return store.commit({ ...present, earlier });
       }),
 
@@ -151,8 +151,8 @@ export function createRepository(device: Device): Repository {
         const snapshot = requireLoaded();
         // Another tab may have a form or a restore open.
         if (snapshot.hasLeftovers || (await device.otherTabs?.anyOpen())) return;
-        const { folders, files } = await listUnnamed(documents, snapshot);
-        await removeUnsaved([...folders, ...files], keptPaths);
+        const { dataSets, files } = await listUnnamed(documents, snapshot);
+        await removeUnsaved([...dataSets, ...files], keptPaths);
       }),
   };
 }

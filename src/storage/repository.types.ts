@@ -1,4 +1,4 @@
-import type { Household, StoredFile } from "@/format/current";
+import type { Household, StoredFile } from "@/schema/current";
 
 import type { Snapshot, Unreadable } from "./snapshot";
 
@@ -14,8 +14,8 @@ interface EditOptions {
   mayUseReserve?: boolean;
 }
 
-/** A household whose files all lie in one folder. */
-export type Replacement = Pick<Snapshot, "folder" | "household" | "revision" | "changedAt">;
+/** A household whose files all lie in one data set. */
+export type Replacement = Pick<Snapshot, "dataSet" | "household" | "revision" | "changedAt">;
 
 /**
  * Every change runs in one queue, and listeners hear of it only once it is committed,
@@ -26,18 +26,18 @@ export interface Repository {
   open(): Promise<Recovery | null>;
   subscribe(listener: (snapshot: Snapshot) => void): void;
   edit(change: (household: Household) => Household, options?: EditOptions): Promise<void>;
-  /** A name for a folder in which to stage a restore. */
-  newFolder(): string;
+  /** A name for a data set in which to stage a restore. */
+  newDataSet(): string;
   /** Commits a staged restore, from the recovery screen too. What it replaces is kept. */
   restore(staged: Replacement): Promise<void>;
   /** Makes an earlier set the live one. What it replaces is kept. */
-  bringBack(folder: string): Promise<void>;
-  discard(folder: string): Promise<void>;
+  bringBack(dataSet: string): Promise<void>;
+  discard(dataSet: string): Promise<void>;
   /** Ends a recovery with a spare copy or with blank data, unless the stored records open after all. */
   recoverWith(spare: Snapshot | null): Promise<void>;
   /** Runs a task on the present data. Edits go on, but this process deletes no file until it ends. */
   withFilesHeld<Result>(task: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
-  /** Deletes files or a staged folder that were never saved, unless a failed commit may have named them. */
+  /** Deletes files or a staged data set that were never saved, unless a failed commit may have named them. */
   abandon(paths: readonly string[]): Promise<void>;
   /** Deletes what interrupted work left behind. Call it only while nothing is being staged. */
   sweep(keptPaths: readonly string[]): Promise<void>;

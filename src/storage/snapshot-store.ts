@@ -1,11 +1,11 @@
-import { STORE_VERSION } from "@/format/current";
 import { logError, UserFacingError } from "@/lib/errors";
 import { createSerialQueue, type SerialQueue } from "@/lib/serial-queue";
 import type { Device } from "@/platform/platform.types";
+import { STORE_VERSION } from "@/schema/current";
 
 import { collectLeftovers } from "./earlier-data";
 import { createFileCleaner } from "./file-cleaner";
-import { newDataFolder } from "./file-store";
+import { newDataSetName } from "./file-store";
 import { mapDiskFullError } from "./free-space";
 import { encodeSnapshot, type SavedSnapshot, type Snapshot, type Unreadable } from "./snapshot";
 import { ensureSpare, listSpares, readNewestSpare, removeOutdatedSpares } from "./spare-copies";
@@ -21,7 +21,7 @@ interface SnapshotStore {
   /** Null until the data is loaded. */
   get(): Snapshot | null;
   subscribe(listener: (snapshot: Snapshot) => void): void;
-  /** `newPaths` are the files or the folder that this commit begins to name. */
+  /** `newPaths` are the files or the data set that this commit begins to name. */
   commit(next: NextSnapshot, newPaths?: readonly string[]): Promise<void>;
   /** Rejects unless the present snapshot has a spare copy that reads back. */
   requireSpare(): Promise<void>;
@@ -93,7 +93,7 @@ export function createSnapshotStore(device: Device): SnapshotStore {
     await cleaner.flush();
     await requireSpare();
     if (snapshot.hasLeftovers) {
-      const earlier = await collectLeftovers(device, snapshot, newDataFolder(device.newId()));
+      const earlier = await collectLeftovers(device, snapshot, newDataSetName(device.newId()));
       await commit({ ...snapshot, earlier, hasLeftovers: false });
     } else if (isValueOutdated) await commit(snapshot);
     else await removeOutdatedSpares(documents, snapshot);

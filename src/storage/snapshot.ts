@@ -1,11 +1,11 @@
 import { z } from "zod";
 
-import { findIntegrityError } from "@/domain/integrity";
-import { assertShape } from "@/format/assert-shape";
-import { schemas, STORE_VERSION, type Household, type SnapshotHeader } from "@/format/current";
-import { migrateHeader, migrateHousehold } from "@/format/migrations";
-import { decodeTables, encodeHousehold } from "@/format/tables";
 import { logError } from "@/lib/errors";
+import { assertHouseholdShape, assertShape } from "@/schema/assert-shape";
+import { schemas, STORE_VERSION, type Household, type SnapshotHeader } from "@/schema/current";
+import { decodeTables, encodeHousehold } from "@/schema/tables";
+
+import { decodeHeader, decodeHousehold } from "./decode";
 
 /** iOS keeps values of up to 1,024 characters elsewhere, and can lose one while moving it there. */
 const PADDED_LENGTH = 1_100;
@@ -27,29 +27,27 @@ export interface Unreadable {
   cause: "missing" | "failed" | "damaged" | "newer";
 }
 
-export function isDataFolder(name: string): boolean {
-  return schemas.header.shape.folder.safeParse(name).success;
+export function isDataSetName(name: string): boolean {
+  return schemas.dataSetName.safeParse(name).success;
 }
 
 export function encodeSnapshot({ household, ...header }: Snapshot): string {
-  const { folder, ...rest } = assertShape(schemas.header, header);
-  // The live folder comes first, where findFolderName looks for it.
-  const head = JSON.stringify({ schemaVersion: STORE_VERSION, folder, ...rest }).slice(0, -1);
+  const { dataSet, ...rest } = assertShape(schemas.header, header);
+  // The live set's name comes first, where findDataSetName looks for it.
+  const head = JSON.stringify({ schemaVersion: STORE_VERSION, dataSet, ...rest }).slice(0, -1);
   return `${head},"household":${encodeHousehold(household)}}`.padEnd(PADDED_LENGTH);
 }
 
 const envelopeSchema = z.looseObject({ schemaVersion: z.int().min(1) });
 
 /** Reads a snapshot of any released version, from the stored value or from a spare copy. */
-export function decodeSnapshot(text: string): SavedSnapshot | Unreadable {
+export async function decodeSnapshot(text: string): Promise<SavedSnapshot | Unreadable> {
   try {
     const { schemaVersion, household: tables, ...header } = envelopeSchema.parse(JSON.parse(text));
     if (schemaVersion > STORE_VERSION) return { cause: "newer" };
     const rows = decodeTables(tables as Record<string, unknown>);
-    const household = migrateHousehold(rows, schemaVersion);
-    const integrityError = findIntegrityError(household);
-    if (integrityError) throw new Error(integrityError);
-    const snapshot = { ...migrateHeader(header, schemaVersion), household };
+    const household = await decodeHousehold(rows, schemaVersion, assertHouseholdShape);
+    const snapshot = { ...decodeHeader(header, schemaVersion), household };
     return { snapshot, text, version: schemaVersion };
   } catch (error) {
     logError("Decoding the records", error);
@@ -57,7 +55,7 @@ export function decodeSnapshot(text: string): SavedSnapshot | Unreadable {
   }
 }
 
-/** The data folder that a snapshot names, even if the rest is damaged or of a newer version. */
-export function findFolderName(text: string): string | undefined {
-  return /"folder":"(data-[0-9a-f]{8})"/.exec(text)?.[1];
+/** The data set that a snapshot names, even if the rest is damaged or of a newer version. */
+export function findDataSetName(text: string): string | undefined {
+  return /"(data-[0-9a-f]{8})"/.exec(text)?.[1];
 }

@@ -33,7 +33,7 @@ export function readSpareText(documents: Volume, commit: number): Promise<string
 /** Null if the copy is missing or cannot be read. */
 export async function readSpare(documents: Volume, commit: number): Promise<SavedSnapshot | null> {
   try {
-    const decoded = decodeSnapshot(await readSpareText(documents, commit));
+    const decoded = await decodeSnapshot(await readSpareText(documents, commit));
     return "cause" in decoded ? null : decoded;
   } catch (error) {
     logError(`Reading spare copy ${commit}`, error);

@@ -2,7 +2,7 @@ import { logError } from "@/lib/errors";
 import type { Device } from "@/platform/platform.types";
 
 import { mapDiskFullError } from "./free-space";
-import { decodeSnapshot, isDataFolder, type SavedSnapshot, type Unreadable } from "./snapshot";
+import { decodeSnapshot, isDataSetName, type SavedSnapshot, type Unreadable } from "./snapshot";
 import { SPARE_FOLDER } from "./spare-copies";
 
 export const RECORDS_KEY = "vehicle-deadlines/records";
@@ -34,7 +34,7 @@ export function createStoredValue({ keyValue, disk }: Device): StoredValue {
   async function wasUsedBefore(): Promise<boolean> {
     if ((await keyValue.read(MARKER_KEY)) !== null) return true;
     const names = await disk.documents.list("");
-    return names.some((name) => name === SPARE_FOLDER || isDataFolder(name));
+    return names.some((name) => name === SPARE_FOLDER || isDataSetName(name));
   }
 
   const hasChanged = async (): Promise<boolean> => (await keyValue.read(RECORDS_KEY)) !== knownText;
@@ -52,7 +52,7 @@ export function createStoredValue({ keyValue, disk }: Device): StoredValue {
     async read() {
       try {
         knownText = await keyValue.read(RECORDS_KEY);
-        if (knownText !== null) return decodeSnapshot(knownText);
+        if (knownText !== null) return await decodeSnapshot(knownText);
         return (await wasUsedBefore()) ? { cause: "missing" } : "fresh install";
       } catch (error) {
         logError("Reading the records", error);

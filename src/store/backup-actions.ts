@@ -1,6 +1,6 @@
-import type { Household } from "@/format/current";
 import { logError } from "@/lib/errors";
 import type { PickedFile } from "@/platform/disk.types";
+import type { Household } from "@/schema/current";
 import {
   removeBackupFile,
   withOutgoingFile,
@@ -89,7 +89,7 @@ export function createBackupActions(deps: StoreDeps): BackupActions {
       else await removeBackupFile(device, backup.path);
       if (answer === "not kept") return false;
       await recordBackup(deps, backup.record);
-      await deviceState.update({ copyElsewhereOn: state.getState().today });
+      await deviceState.saveQuietly({ copyElsewhereOn: state.getState().today });
       return true;
     },
     async pickAndRestore(prompts) {
@@ -104,7 +104,9 @@ export function createBackupActions(deps: StoreDeps): BackupActions {
       if (shared && clock.now() - shared.at >= SHARED_FILE_KEPT_MS) await removeSharedFile();
       await automatic.runIfIdle();
     },
-    dismissNotice: () => deviceState.update({ backupNoticeDismissedOn: state.getState().today }),
-    dismissCopySuggestion: () => deviceState.update({ copyElsewhereOn: state.getState().today }),
+    dismissNotice: () =>
+      deviceState.saveQuietly({ backupNoticeDismissedOn: state.getState().today }),
+    dismissCopySuggestion: () =>
+      deviceState.saveQuietly({ copyElsewhereOn: state.getState().today }),
   };
 }

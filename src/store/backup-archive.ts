@@ -38,14 +38,14 @@ export async function createArchive(
   }
 
   async function attempt(snapshot: Snapshot): Promise<CreatedBackup | null> {
-    const { household, folder, revision } = snapshot;
+    const { household, dataSet, revision } = snapshot;
     const leftOut: FileProblem[] = [];
     for (;;) {
       const result = await withProgress("Creating the backup", (job) =>
         writeBackup(device, household, { leftOut, nameSuffix }, job),
       );
       if (!("problems" in result)) {
-        const record = { folder, revision, at: result.createdAt, leftOut: summarize(leftOut) };
+        const record = { dataSet, revision, at: result.createdAt, leftOut: summarize(leftOut) };
         return { ...result, record };
       }
       if (await hasLostFiles(snapshot)) return null;
@@ -65,7 +65,7 @@ export function recordBackup({ deviceState, state }: StoreDeps, record: LastBack
   const { local, snapshot } = state.getState();
   const sets = snapshot ? [snapshot, ...snapshot.earlier] : [];
   const others = local.lastBackups.filter(
-    ({ folder }) => folder !== record.folder && sets.some((set) => set.folder === folder),
+    ({ dataSet }) => dataSet !== record.dataSet && sets.some((set) => set.dataSet === dataSet),
   );
-  return deviceState.update({ lastBackups: [record, ...others] });
+  return deviceState.saveQuietly({ lastBackups: [record, ...others] });
 }

@@ -90,11 +90,11 @@ export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
       const { local, today } = state.getState();
       const before = local.backupFolder;
       const files = before && before.id === picked?.id ? before.files : [];
-      setBackupState({ failure: null });
-      await deviceState.update({
+      await deviceState.save({
         backupFolder: picked && { ...picked, files },
         copyElsewhereOn: local.copyElsewhereOn ?? today,
       });
+      setBackupState({ failure: null });
     });
   }
 

@@ -1,6 +1,6 @@
-import type { Household } from "@/format/current";
 import { logError } from "@/lib/errors";
 import type { PickedFile } from "@/platform/disk.types";
+import { STORE_VERSION, type Household } from "@/schema/current";
 import { inspectBackup, type InspectedBackup } from "@/services/backup/inspect-backup";
 import { CancelledError } from "@/services/backup/job";
 import type { Manifest } from "@/services/backup/manifest";
@@ -49,22 +49,24 @@ function previewRestore({ device, state }: StoreDeps, manifest: Manifest): Resto
     manifest,
     present,
     hasNewerChanges: hasNewerChanges(),
-    isFromNewerApp: isNewerVersion(manifest.appVersion, device.appVersion),
+    isFromNewerApp:
+      manifest.recordsVersion > STORE_VERSION ||
+      isNewerVersion(manifest.appVersion, device.appVersion),
   };
 }
 
 async function commitRestore(
   deps: StoreDeps,
-  { folder, manifest: { createdAt } }: InspectedBackup,
+  { dataSet, manifest: { createdAt } }: InspectedBackup,
   { household, problems }: StagedBackup,
 ): Promise<void> {
   const { device, repository } = deps;
   const revision = device.newId();
   const changedAt = new Date(Math.min(Date.parse(createdAt), device.clock.now())).toISOString();
-  await repository.restore({ folder, household, revision, changedAt });
+  await repository.restore({ dataSet, household, revision, changedAt });
   // A damaged archive is no safety net, so it does not count as this data's backup.
   if (problems.length > 0) return;
-  await recordBackup(deps, { folder, revision, at: createdAt, leftOut: null });
+  await recordBackup(deps, { dataSet, revision, at: createdAt, leftOut: null });
 }
 
 /** Replaces the data in one commit, and gives it. Backing out rejects with CancelledError. */
@@ -74,14 +76,14 @@ export async function restoreBackup(
   { withProgress, confirmRestore, acceptProblems }: RestorePrompts,
 ): Promise<Household> {
   const { device, repository, fileQueue } = deps;
-  const folder = repository.newFolder();
+  const dataSet = repository.newDataSet();
   let closeFile = async (): Promise<void> => undefined;
   try {
     const backup = await withProgress("Reading the backup", (job) =>
       fileQueue(async () => {
         const { source, close } = await openPickedFile(device, picked);
         closeFile = close;
-        return inspectBackup(device, source, folder, job);
+        return inspectBackup(device, source, dataSet, job);
       }),
     );
     if (!(await confirmRestore(previewRestore(deps, backup.manifest)))) throw new CancelledError();
@@ -96,7 +98,7 @@ export async function restoreBackup(
   } finally {
     await closeFile();
     await repository
-      .abandon([folder])
+      .abandon([dataSet])
       .catch((error: unknown) => logError("Clearing up after a restore", error));
   }
 }

@@ -1,7 +1,6 @@
 import { isBackupDue, isCopyElsewhereDue } from "@/domain/backup-due";
 import { wallTimeAt } from "@/domain/wall-clock";
-import type { FolderBackup } from "@/storage/device-fields/backup";
-import type { DeviceState } from "@/storage/device-state";
+import type { DeviceState, FolderBackup } from "@/schema/device-state";
 
 import { selectHousehold, type StoreState } from "./state";
 
@@ -20,7 +19,7 @@ export type LastBackup = DeviceState["lastBackups"][number];
 
 /** The last backup of the present data, made by hand or automatically. */
 export function selectLastBackup({ local, snapshot }: StoreState): LastBackup | undefined {
-  return local.lastBackups.find(({ folder }) => folder === snapshot?.folder);
+  return local.lastBackups.find(({ dataSet }) => dataSet === snapshot?.dataSet);
 }
 
 export function selectIsBackupCurrent(state: StoreState): boolean {

@@ -2,9 +2,9 @@ import { selectBackupsToKeep } from "@/domain/backup-retention";
 import { wallTimeAt } from "@/domain/wall-clock";
 import { logError, UserFacingError } from "@/lib/errors";
 import type { BackupFolder } from "@/platform/backup-folders.types";
+import type { FolderBackup } from "@/schema/device-state";
 import { removeBackupFile, withOutgoingFile } from "@/services/backup/create-backup";
 import { CancelledError, type Job } from "@/services/backup/job";
-import type { FolderBackup } from "@/storage/device-fields/backup";
 import { DiskFullError, mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 
 import { createArchive, recordBackup, type CreatedBackup } from "./backup-archive";
@@ -30,15 +30,15 @@ export function createFolderWriter(deps: StoreDeps, folder: BackupFolder): Folde
     if (!backupFolder) return;
     const others = backupFolder.files.filter((file) => file.name !== name);
     const files = newest ? [newest, ...others] : others;
-    await deviceState.update({ backupFolder: { ...backupFolder, files } });
+    await deviceState.save({ backupFolder: { ...backupFolder, files } });
   }
 
   /** A file that cannot be deleted stays listed, and is tried again after the next backup. */
   const remove = (file: FolderBackup): Promise<void> =>
-    folder.remove(file).then(
-      () => replaceEntry(file.name),
-      (error: unknown) => logError(`Deleting ${file.name}`, error),
-    );
+    folder
+      .remove(file)
+      .then(() => replaceEntry(file.name))
+      .catch((error: unknown) => logError(`Deleting ${file.name}`, error));
 
   /** A retry may be no more complete than the last one, and another tab may have deleted the last vehicle. */
   function isWorthCopying({ revision, leftOut }: LastBackup): boolean {
@@ -93,12 +93,12 @@ export function createFolderWriter(deps: StoreDeps, folder: BackupFolder): Folde
       const { snapshot } = state.getState();
       // Until a recovery has listed its leftovers, it is not known which sets there are.
       if (!snapshot || snapshot.hasLeftovers) return;
-      const earlierFolders = snapshot.earlier.map((set) => set.folder);
+      const earlierSets = snapshot.earlier.map((set) => set.dataSet);
       const files = listFiles().map((file) => ({
         ...file,
         day: wallTimeAt(Date.parse(file.at), device.clock.zone()).day,
         isComplete: file.leftOut === null,
-        earlierSet: earlierFolders.includes(file.folder) ? file.folder : null,
+        earlierSet: earlierSets.includes(file.dataSet) ? file.dataSet : null,
       }));
       const [newest] = files;
       if (!newest?.address) return;

@@ -2,7 +2,8 @@ import { createStore } from "zustand/vanilla";
 
 import { createSerialQueue } from "@/lib/serial-queue";
 import type { Device } from "@/platform/platform.types";
-import { createDeviceStateStore, INITIAL_DEVICE_STATE } from "@/storage/device-state";
+import { INITIAL_DEVICE_STATE } from "@/schema/device-state";
+import { createDeviceStateStore } from "@/storage/device-state-store";
 import { createRepository } from "@/storage/repository";
 
 import { createBackupActions, type BackupActions } from "./backup-actions";
@@ -41,12 +42,13 @@ export function createAppStore(device: Device): AppStore & StoreDeps {
     backup: INITIAL_AUTOMATIC_BACKUP,
     locale: readLocale(device),
     local: INITIAL_DEVICE_STATE,
+    isLocalUnreadable: false,
     reminders: INITIAL_REMINDER_STATUS,
     ...readCalendar(device.clock),
   }));
   const repository = createRepository(device);
   repository.subscribe((snapshot) => state.setState({ snapshot, recovery: null }));
-  const deviceState = createDeviceStateStore(device, (local) => state.setState({ local }));
+  const deviceState = createDeviceStateStore(device, state.setState);
   const deps: StoreDeps = {
     device,
     repository,

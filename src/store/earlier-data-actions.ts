@@ -1,5 +1,6 @@
+import { isEqual } from "es-toolkit/predicate/isEqual";
+
 import { formatPlates } from "@/domain/household";
-import { isEqual } from "@/lib/collections";
 import { logError } from "@/lib/errors";
 import { formatBytes } from "@/lib/format";
 import { describeEarlier, type EarlierSet } from "@/storage/earlier-data";
@@ -10,8 +11,8 @@ import type { StoreDeps } from "./state";
 const MAX_SETS_NAMED = 3;
 
 export interface EarlierDataActions {
-  bringBack(folder: string): Promise<void>;
-  discard(folder: string): Promise<void>;
+  bringBack(dataSet: string): Promise<void>;
+  discard(dataSet: string): Promise<void>;
   /** Resolves once `earlierSets` is up to date. */
   settled(): Promise<void>;
 }
@@ -58,8 +59,8 @@ export function createEarlierDataActions({
   });
 
   return {
-    bringBack: (folder) => repository.bringBack(folder).then(() => refreshing),
-    discard: (folder) => repository.discard(folder).then(() => refreshing),
+    bringBack: (dataSet) => repository.bringBack(dataSet).then(() => refreshing),
+    discard: (dataSet) => repository.discard(dataSet).then(() => refreshing),
     settled: () => refreshing,
   };
 }

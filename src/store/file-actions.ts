@@ -1,13 +1,13 @@
 import type { AttachedFile } from "@/domain/documents";
-import type { Vehicle } from "@/format/current";
 import { getErrorMessage, logError } from "@/lib/errors";
 import type { PickedFile, Volume } from "@/platform/disk.types";
 import { LIMITS } from "@/registry/limits";
+import type { Vehicle } from "@/schema/current";
+import type { FormDraft } from "@/schema/device-state";
 import { toFileRecord } from "@/services/attachments/file-record";
 import { importFile, type ImportedFile } from "@/services/attachments/import-file";
 import { shareAttachment } from "@/services/share-file";
 import { exportSheet } from "@/services/sheet/export-sheet";
-import type { FormDraft } from "@/storage/device-state";
 
 import { requireSnapshot, selectHousehold, type StoreDeps } from "./state";
 
@@ -73,11 +73,11 @@ export function createFileActions({
 
   return {
     needsDrafts: pickers.mayCloseApp,
-    saveDraft: (draft) => deviceState.update({ draft }),
+    saveDraft: (draft) => deviceState.saveQuietly({ draft }),
     pickFiles: (source, limit) => sources[source](limit),
 
     async importFiles(picked, room, use = "attachment", onProgress) {
-      const { folder } = requireSnapshot(state.getState());
+      const { dataSet } = requireSnapshot(state.getState());
       const only = use === "photo" ? "image" : undefined;
       const result: ImportResult = { imported: [], errors: [] };
       for (const [index, file] of picked.entries()) {
@@ -91,7 +91,7 @@ export function createFileActions({
           continue;
         }
         try {
-          result.imported.push(await fileQueue(() => importFile(device, file, folder, only)));
+          result.imported.push(await fileQueue(() => importFile(device, file, dataSet, only)));
         } catch (error) {
           refuse(getErrorMessage(error));
         }

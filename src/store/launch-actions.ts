@@ -1,9 +1,10 @@
+import { isEqual } from "es-toolkit/predicate/isEqual";
+
 import { wallTimeAt } from "@/domain/wall-clock";
-import { isEqual } from "@/lib/collections";
 import { getErrorMessage, logError } from "@/lib/errors";
 import type { Clock } from "@/platform/clock.types";
 import { CACHE_FOLDERS } from "@/registry/cache-folders";
-import type { DeviceState } from "@/storage/device-state";
+import type { DeviceState } from "@/schema/device-state";
 
 import { readLocale } from "./read-locale";
 import type { StoreDeps, StoreState } from "./state";
@@ -14,6 +15,9 @@ export interface LaunchActions {
   launch(): Promise<void>;
   recoverFromSpare(): Promise<void>;
   startEmpty(): Promise<void>;
+  /** Tries again to read the device state, and gives whether that worked. */
+  reloadDeviceState(): Promise<boolean>;
+  resetDeviceState(): Promise<void>;
   /** Notices midnight, and a change of zone or locale. */
   readClock(): void;
   /** Milliseconds since 1970. */
@@ -66,6 +70,8 @@ export function createLaunchActions({
       if (spare) await repository.recoverWith(spare);
     },
     startEmpty: () => repository.recoverWith(null),
+    reloadDeviceState: deviceState.load,
+    resetDeviceState: deviceState.reset,
     now: () => device.clock.now(),
     readClock() {
       const { today, zone } = readCalendar(device.clock);

@@ -21,7 +21,7 @@ import {
   type EditTime,
   type VehicleFields,
 } from "@/domain/edits";
-import type { Household, StoredFile, Vehicle } from "@/format/current";
+import type { Household, StoredFile, Vehicle } from "@/schema/current";
 import { toFileRecord } from "@/services/attachments/file-record";
 import type { ImportedFile } from "@/services/attachments/import-file";
 

@@ -44,7 +44,7 @@ export function createReminderActions(deps: StoreDeps): ReminderActions {
     await notifications
       .requestPermission()
       .catch((error: unknown) => logError("Asking for permission", error));
-    await deviceState.update({ permissionAsked: true });
+    await deviceState.saveQuietly({ permissionAsked: true });
     await sync.refresh();
   }
 
@@ -79,7 +79,7 @@ export function createReminderActions(deps: StoreDeps): ReminderActions {
     // A notification can wake the app before it has noticed the new day.
     const tomorrow = shiftDays(wallTimeAt(at, clock.zone()).day, 1);
     const save = (): Promise<void> =>
-      snooze(deadlineId, tomorrow).then(() => deviceState.update({ lastSnoozed: key }));
+      snooze(deadlineId, tomorrow).then(() => deviceState.saveQuietly({ lastSnoozed: key }));
     return { action, deadlineId, save };
   }
 
@@ -96,7 +96,7 @@ export function createReminderActions(deps: StoreDeps): ReminderActions {
     },
     snooze,
     dismissSkipped: (deadlineId) =>
-      deviceState.update({
+      deviceState.saveQuietly({
         skippedByZone: state.getState().local.skippedByZone.filter((id) => id !== deadlineId),
       }),
     sendTest: () =>

@@ -1,6 +1,6 @@
 import { getSchedule, selectSchedules } from "@/domain/reminder-schedule";
-import type { Deadline } from "@/format/current";
 import type { NotificationAccess } from "@/platform/notifications.types";
+import type { Deadline } from "@/schema/current";
 import { getReminderId } from "@/services/reminders/reminder-data";
 import type { SyncOutcome } from "@/services/reminders/sync";
 

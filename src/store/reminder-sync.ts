@@ -2,10 +2,10 @@ import { getChangedFields } from "@/domain/edits";
 import { getSchedule } from "@/domain/reminder-schedule";
 import { logError } from "@/lib/errors";
 import { createSerialQueue } from "@/lib/serial-queue";
+import type { DeviceState } from "@/schema/device-state";
 import { countDue } from "@/services/reminders/notification";
 import { syncReminders, type SyncOutcome } from "@/services/reminders/sync";
 import { tidyTray } from "@/services/reminders/tray";
-import type { DeviceState } from "@/storage/device-state";
 import type { Snapshot } from "@/storage/snapshot";
 
 import type { ReminderStatus } from "./reminder-status";
@@ -27,7 +27,7 @@ export function createReminderSync({ device, deviceState, state }: StoreDeps): R
   let queued: Promise<void> | null = null;
   let wantsEverything = false;
   let lastSeenTime = 0;
-  let lastFolder: string | null = null;
+  let lastDataSet: string | null = null;
 
   const report = (changes: Partial<ReminderStatus>): void =>
     state.setState(({ reminders }) => ({ reminders: { ...reminders, ...changes } }));
@@ -39,7 +39,7 @@ export function createReminderSync({ device, deviceState, state }: StoreDeps): R
       scheduled: status.scheduled,
       skippedByZone: [...new Set([...local.skippedByZone, ...skippedByZone])],
     });
-    if (Object.keys(changes).length > 0) await deviceState.update(changes);
+    if (Object.keys(changes).length > 0) await deviceState.saveQuietly(changes);
   }
 
   function markFailed(error: unknown): void {
@@ -48,14 +48,14 @@ export function createReminderSync({ device, deviceState, state }: StoreDeps): R
   }
 
   /** The icon's badge, and the reminders that are already showing. A restore clears those. */
-  async function updateMarks({ folder, household }: Snapshot): Promise<void> {
+  async function updateMarks({ dataSet, household }: Snapshot): Promise<void> {
     await notifications.setBadge?.(countDue(household, state.getState().today));
-    const isSameData = folder === (lastFolder ?? folder);
+    const isSameData = dataSet === (lastDataSet ?? dataSet);
     await tidyTray(notifications, ({ deadlineId, due }) => {
       const schedule = getSchedule(household, deadlineId);
       return isSameData && schedule !== undefined && due.startsWith(schedule.dueDate);
     });
-    lastFolder = folder;
+    lastDataSet = dataSet;
   }
 
   async function syncNow(): Promise<void> {
@@ -93,7 +93,7 @@ export function createReminderSync({ device, deviceState, state }: StoreDeps): R
 
   state.subscribe((next, previous) => {
     if (next.snapshot && !previous.snapshot) report({ scheduled: next.local.scheduled });
-    const isNewStart = next.snapshot?.folder !== previous.snapshot?.folder;
+    const isNewStart = next.snapshot?.dataSet !== previous.snapshot?.dataSet;
     if (isNewStart || next.zone !== previous.zone) void sync(true);
     else if (selectHousehold(next) !== selectHousehold(previous) || next.today !== previous.today) {
       void sync(false);

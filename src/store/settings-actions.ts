@@ -1,4 +1,4 @@
-import type { Settings } from "@/format/current";
+import type { Settings } from "@/schema/current";
 
 import type { StoreDeps } from "./state";
 

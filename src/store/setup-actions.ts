@@ -7,7 +7,7 @@ export interface SetupActions {
 
 export function createSetupActions({ deviceState }: StoreDeps): SetupActions {
   return {
-    closeChecklist: () => deviceState.update({ isSetupClosed: true }),
-    markPageOpened: (page) => deviceState.update({ [page]: true }),
+    closeChecklist: () => deviceState.saveQuietly({ isSetupClosed: true }),
+    markPageOpened: (page) => deviceState.saveQuietly({ [page]: true }),
   };
 }

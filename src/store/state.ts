@@ -2,11 +2,12 @@ import type { StoreApi } from "zustand/vanilla";
 
 import type { Day } from "@/domain/calendar";
 import { EMPTY_HOUSEHOLD } from "@/domain/household";
-import type { Household } from "@/format/current";
 import type { SerialQueue } from "@/lib/serial-queue";
 import type { DeviceLocale } from "@/platform/locale.types";
 import type { Device } from "@/platform/platform.types";
-import type { DeviceState, DeviceStateStore } from "@/storage/device-state";
+import type { Household } from "@/schema/current";
+import type { DeviceState } from "@/schema/device-state";
+import type { DeviceStateStore } from "@/storage/device-state-store";
 import type { EarlierSet } from "@/storage/earlier-data";
 import type { Recovery, Repository } from "@/storage/repository.types";
 import type { Snapshot } from "@/storage/snapshot";
@@ -23,6 +24,8 @@ export interface StoreState {
   earlierSets: readonly EarlierSet[];
   /** What belongs to this device and to no backup. */
   local: DeviceState;
+  /** While true, `local` may lack what is stored, such as the backup folder. */
+  isLocalUnreadable: boolean;
   backup: AutomaticBackupState;
   locale: DeviceLocale;
   reminders: ReminderStatus;

@@ -7,9 +7,9 @@ import {
   createVehicleSchema,
   mileageSchema,
 } from "@/domain/forms";
-import { getRecordBytes } from "@/format/tables";
 import { DEADLINE_TYPES } from "@/registry/deadline-types";
 import { LIMITS } from "@/registry/limits";
+import { getRecordBytes } from "@/schema/tables";
 import { RECORDS_KEY } from "@/storage/stored-value";
 import { createMemoryDevice } from "@tests/stand-ins/memory-device";
 import { backUp, restore } from "@tests/support/backups";
@@ -72,6 +72,8 @@ const entries = fc.record({
   vehicle: fc.record({
     make: text,
     model: text,
+    nickname: text,
+    notes: text,
     plate: fc.oneof(
       fc.constant("ab 12"),
       pieces,

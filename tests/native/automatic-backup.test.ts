@@ -288,7 +288,7 @@ if (isAndroid) {
     expect(await versionsInFolder()).toEqual([0, 1, 8]);
     phone.index[RECORDS_KEY] = records;
     const next = await launchOnPhone();
-    await next.earlierData.discard(earlierSets(next)[0].folder);
+    await next.earlierData.discard(earlierSets(next)[0].dataSet);
     await backUpVersion(next, 9);
     expect(await versionsInFolder()).toEqual([9]);
   });

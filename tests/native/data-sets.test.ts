@@ -52,20 +52,20 @@ async function readAllSets() {
   await settle(store);
   const live = fingerprint(store);
   const earlier = new Map<string, string>();
-  for (const { folder } of earlierSets(store).filter(({ records }) => records)) {
-    await store.earlierData.bringBack(folder);
+  for (const { dataSet } of earlierSets(store).filter(({ records }) => records)) {
+    await store.earlierData.bringBack(dataSet);
     await settle(store);
-    earlier.set(folder, fingerprint(store));
+    earlier.set(dataSet, fingerprint(store));
   }
   rewind();
   return { live, earlier };
 }
 
-function createOperations(random: Random, archives: Buffer[], folders: string[], turn: number) {
-  const [archive, folder] = [random.pick(archives), random.pick(folders)];
-  const withFolder: Operation[] = [
-    { name: "bring back", run: (store) => store.earlierData.bringBack(folder) },
-    { name: "discard", discards: folder, run: (store) => store.earlierData.discard(folder) },
+function createOperations(random: Random, archives: Buffer[], dataSets: string[], turn: number) {
+  const [archive, dataSet] = [random.pick(archives), random.pick(dataSets)];
+  const withDataSet: Operation[] = [
+    { name: "bring back", run: (store) => store.earlierData.bringBack(dataSet) },
+    { name: "discard", discards: dataSet, run: (store) => store.earlierData.discard(dataSet) },
   ];
   return [
     {
@@ -82,7 +82,7 @@ function createOperations(random: Random, archives: Buffer[], folders: string[],
     { name: "start empty", losesRecords: true, run: (store) => store.startup.startEmpty() },
     { name: "use the spare", losesRecords: true, run: (store) => store.startup.recoverFromSpare() },
     { name: "recover by restoring", losesRecords: true, run: (store) => restore(store, archive) },
-    ...(folder ? withFolder : []),
+    ...(dataSet ? withDataSet : []),
   ] as Operation[];
 }
 
@@ -131,7 +131,7 @@ test.each([1, 2])(
         const { succeeded, steps } = await runWithFault(operation, fault, step);
         const after = await readAllSets();
         const owed = [...before.earlier]
-          .filter(([folder]) => !(succeeded && folder === operation.discards))
+          .filter(([dataSet]) => !(succeeded && dataSet === operation.discards))
           .map(([, contents]) => contents);
         if (!operation.isEdit) owed.push(before.live);
         const found = ["blank", after.live, ...after.earlier.values()];

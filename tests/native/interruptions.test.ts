@@ -37,7 +37,7 @@ const OPERATIONS = {
   "back up": backUp,
   restore: (store) => restore(store, otherArchive),
   "undo a restore": (store) => undoRestore(store),
-  "discard the undo": (store) => store.earlierData.discard(earlierSets(store)[0].folder),
+  "discard the undo": (store) => store.earlierData.discard(earlierSets(store)[0].dataSet),
 };
 
 /** The data and each earlier set, without the ids that differ between runs. */
@@ -49,8 +49,8 @@ async function reopenedState() {
   const live = withoutIds();
   let fileCount = household(store).files.length;
   const earlier = [];
-  for (const { folder } of earlierSets(store)) {
-    await store.earlierData.bringBack(folder);
+  for (const { dataSet } of earlierSets(store)) {
+    await store.earlierData.bringBack(dataSet);
     await settle(store);
     fileCount += household(store).files.length;
     earlier.push(withoutIds());

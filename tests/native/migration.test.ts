@@ -1,3 +1,4 @@
+import { STORE_VERSION } from "@/schema/current";
 import { RECORDS_KEY } from "@/storage/stored-value";
 import { system } from "@tests/stand-ins/native/notifications";
 import { phone, resetPhone } from "@tests/stand-ins/native/phone";
@@ -25,7 +26,7 @@ describe.each(["in-use", "after-start-empty"])("what 1.0.0 left, %s", (name) => 
   async function expectWhole() {
     const store = await launchOnPhone();
     expect(contentsOf(store)).toMatchObject(saved.live);
-    expect(JSON.parse(storedText()).schemaVersion).toBe(2);
+    expect(JSON.parse(storedText()).schemaVersion).toBe(STORE_VERSION);
     expect(earlierSets(store)).toHaveLength(1);
     await undoRestore(store);
     expect(contentsOf(store)).toMatchObject(saved.earlier[0]);
@@ -89,7 +90,7 @@ describe("a spare copy that was cut inside a character", () => {
   test("does not stop the migration", async () => {
     installWithCutSpare();
     await launchOnPhone();
-    expect(JSON.parse(storedText()).schemaVersion).toBe(2);
+    expect(JSON.parse(storedText()).schemaVersion).toBe(STORE_VERSION);
   });
 
   test("does not keep a recovery's leftovers off the list", async () => {

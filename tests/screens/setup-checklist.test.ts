@@ -39,7 +39,7 @@ test("each step does its job, and a finished checklist never comes back", async 
 
 test("someone who declined to be kept reminded in version 1.0.0 is not asked again", async () => {
   await openApp(familyHousehold());
-  await act(() => phone.store.deviceState.update({ overdueOfferAnswered: true }));
+  await act(() => phone.store.deviceState.saveQuietly({ overdueOfferAnswered: true }));
   await press(/^Finish setting up/);
   expect(visibleText()).toContain(`0 of ${STEPS - 1} done`);
   expect(visibleText()).not.toContain("Keep reminding me");

@@ -4,6 +4,6 @@ export const listedPlates = (store) =>
   earlierSets(store).map(({ records }) => records?.plates.join());
 
 export async function bringBack(store, index: number) {
-  await store.earlierData.bringBack(earlierSets(store)[index].folder);
+  await store.earlierData.bringBack(earlierSets(store)[index].dataSet);
   await settle(store);
 }

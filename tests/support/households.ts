@@ -1,7 +1,7 @@
 import { shiftDays } from "@/domain/calendar";
 import { EMPTY_HOUSEHOLD } from "@/domain/household";
-import type { Attachment, Deadline, Household, Vehicle } from "@/format/current";
 import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES, type DeadlineType } from "@/registry/deadline-types";
+import type { Attachment, Deadline, Household, Vehicle } from "@/schema/current";
 import { newFilePath } from "@/storage/file-store";
 import { encodeSnapshot } from "@/storage/snapshot";
 import { nextId } from "@tests/support/ids";
@@ -10,7 +10,7 @@ import { NOW, TODAY } from "./now";
 import { createRandom } from "./random";
 import { sampleDeadline, sampleVehicle } from "./samples";
 
-export const FOLDER = "data-0000feed";
+export const DATA_SET = "data-0000feed";
 
 export const householdWith = (vehicles: Vehicle[], deadlines: Deadline[] = []): Household => ({
   ...EMPTY_HOUSEHOLD,
@@ -21,7 +21,7 @@ export const householdWith = (vehicles: Vehicle[], deadlines: Deadline[] = []): 
 /** The stored value of a household, as the app would have written it. */
 export const storedText = (household: Household): string =>
   encodeSnapshot({
-    folder: FOLDER,
+    dataSet: DATA_SET,
     household,
     revision: nextId(),
     changedAt: NOW,
@@ -138,7 +138,7 @@ export function generatedHousehold({
     deadlineId: deadlines[index % deadlines.length].id,
     kind: "pdf",
     fileName: `Invoice 2026-${index}.pdf`,
-    filePath: newFilePath(FOLDER, nextId(), "pdf"),
+    filePath: newFilePath(DATA_SET, nextId(), "pdf"),
     sizeBytes: random.between(50_000, 3_000_000),
     addedAt: NOW,
   }));

@@ -62,7 +62,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 }));
 
 // A test can start several processes, and modules load only once.
-jest.mock("@/providers/app-store", () => ({
+jest.mock("@/hooks/app-store", () => ({
   get appStore() {
     const { device } = require("@/platform/device");
     return (require("@tests/stand-ins/native/phone").phone.store ??=

@@ -1,4 +1,4 @@
-import type { Deadline } from "@/format/current";
+import type { Deadline } from "@/schema/current";
 
 // A slow and simple statement of which reminders are due, sharing no code with the app.
 

@@ -1,5 +1,5 @@
 import type { DeadlineFields, VehicleFields } from "@/domain/edits";
-import type { Deadline, Vehicle } from "@/format/current";
+import { schemas, type Deadline, type Vehicle } from "@/schema/current";
 
 import { nextId } from "./ids";
 
@@ -15,6 +15,8 @@ export const vehicleFields = (changes: Partial<VehicleFields> = {}): VehicleFiel
   mileageKm: 45_000,
   distanceUnit: "km",
   photoPath: null,
+  nickname: null,
+  notes: null,
   ...changes,
 });
 
@@ -39,8 +41,7 @@ export const deadlineFields = (
 
 export const sampleVehicle = (changes: Partial<Vehicle> = {}): Vehicle => ({
   id: nextId(),
-  readings: [],
-  soldOn: null,
+  ...schemas.vehicle.defaults,
   ...vehicleFields(),
   ...STAMPS,
   ...changes,
@@ -48,13 +49,10 @@ export const sampleVehicle = (changes: Partial<Vehicle> = {}): Vehicle => ({
 
 export const sampleDeadline = (vehicleId: string, changes: Partial<Deadline> = {}): Deadline => ({
   id: nextId(),
+  ...schemas.deadline.defaults,
   ...deadlineFields(vehicleId),
   status: changes.completedAt ? "completed" : "open",
   completedAt: null,
-  nextNotNeeded: false,
-  completedKm: null,
-  snoozedUntil: null,
-  lastCompletedAt: null,
   ...STAMPS,
   ...changes,
 });

@@ -5,7 +5,7 @@ import { renderRouter } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
 import { areTapsBlocked, TAP_GUARD_MS } from "@/components/ui/tap-guard";
-import type { Household } from "@/format/current";
+import type { Household } from "@/schema/current";
 import { RECORDS_KEY } from "@/storage/stored-value";
 import { endProcess, isAndroid, phone, pickedFile } from "@tests/stand-ins/native/phone";
 import { androidPicker } from "@tests/stand-ins/native/views";

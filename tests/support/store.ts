@@ -81,6 +81,6 @@ export const earlierSets = (store: TestStore) => store.state.getState().earlierS
 
 /** Brings back the newest earlier set, as Undo restore does. */
 export async function undoRestore(store: TestStore) {
-  await store.earlierData.bringBack(earlierSets(store)[0].folder);
+  await store.earlierData.bringBack(earlierSets(store)[0].dataSet);
   await settle(store);
 }

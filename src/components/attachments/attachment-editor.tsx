@@ -5,8 +5,8 @@ import { View } from "react-native";
 import type { FormFiles } from "@/components/forms/use-form-files";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import type { Attachment } from "@/format/current";
 import { LIMITS } from "@/registry/limits";
+import type { Attachment } from "@/schema/current";
 
 import { AddFiles } from "./add-files";
 import { AttachmentRow, type AttachmentRowProps } from "./attachment-row";

@@ -5,9 +5,9 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { IconTile } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
-import type { Attachment } from "@/format/current";
 import { formatBytes } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
+import type { Attachment } from "@/schema/current";
 
 import { StoredImage } from "./stored-image";
 

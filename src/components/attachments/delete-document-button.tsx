@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { confirm, runOrAlert } from "@/components/ui/dialog";
 import { showToast } from "@/components/ui/toast";
-import type { VehicleDocument } from "@/format/current";
 import { useAppStore } from "@/hooks/use-store";
 import { goBack } from "@/navigation/routes";
+import type { VehicleDocument } from "@/schema/current";
 
 export function DeleteDocumentButton({ document }: { document: VehicleDocument }): ReactElement {
   const { files } = useAppStore();

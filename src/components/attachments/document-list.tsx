@@ -6,10 +6,10 @@ import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { formatDay } from "@/domain/calendar";
 import { selectCurrentAttachments } from "@/domain/documents";
-import type { Deadline } from "@/format/current";
 import { useDraft } from "@/hooks/use-draft";
 import { useAppStore, useHousehold } from "@/hooks/use-store";
 import { LIMITS } from "@/registry/limits";
+import type { Deadline } from "@/schema/current";
 
 import { AddFiles } from "./add-files";
 import { AttachmentLink } from "./attachment-row";

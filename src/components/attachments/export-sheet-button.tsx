@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { runOrAlert, showAlert } from "@/components/ui/dialog";
-import type { Vehicle } from "@/format/current";
 import { useAppStore } from "@/hooks/use-store";
+import type { Vehicle } from "@/schema/current";
 
 export function ExportSheetButton({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { files } = useAppStore();

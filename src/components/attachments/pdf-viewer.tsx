@@ -3,9 +3,9 @@ import { File } from "expo-file-system";
 import { useEffect, useRef, type ReactElement } from "react";
 import { WebView } from "react-native-webview";
 
-import pdfPage from "@assets/generated/pdf-page.html";
 import { logError } from "@/lib/errors";
 import type { PageCommand, PageReport } from "@/pdf-page/messages";
+import pdfPage from "@assets/generated/pdf-page.html";
 
 import type { ViewerProps } from "./viewer.types";
 

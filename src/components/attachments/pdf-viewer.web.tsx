@@ -1,9 +1,9 @@
 import { Asset } from "expo-asset";
 import { useEffect, useRef, type ReactElement } from "react";
 
-import pdfPage from "@assets/generated/pdf-page.html";
 import type { PageCommand, PageReport } from "@/pdf-page/messages";
 import { fetchBlob } from "@/platform/browser-blob";
+import pdfPage from "@assets/generated/pdf-page.html";
 
 import type { ViewerProps } from "./viewer.types";
 

@@ -41,7 +41,7 @@ function FolderStatus({ name }: { name: string }): ReactElement {
       body: `The backups in “${name}” stay there, and no new ones are made.`,
       confirmLabel: "Turn it off",
     });
-    if (isConfirmed) await automatic.turnOff();
+    if (isConfirmed) await runOrAlert("Automatic backup is still on", automatic.turnOff);
   }
 
   return (
@@ -72,6 +72,8 @@ function FolderStatus({ name }: { name: string }): ReactElement {
 
 function ChooseFolder(): ReactElement {
   const { automatic } = useAppStore().backups;
+  const failure = useBackupFailure();
+  if (failure) return <Callout {...failure} />;
   if (!automatic.isSupported) {
     const cause =
       Platform.OS === "ios"

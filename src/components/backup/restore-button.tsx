@@ -8,10 +8,10 @@ import { Callout } from "@/components/ui/callout";
 import { confirm, showAlert, showDialog } from "@/components/ui/dialog";
 import { withProgress } from "@/components/ui/progress-dialog";
 import { formatRecordCounts } from "@/domain/household";
-import type { Household } from "@/format/current";
 import { useAppStore } from "@/hooks/use-store";
 import { getErrorMessage } from "@/lib/errors";
 import { pluralize } from "@/lib/format";
+import type { Household } from "@/schema/current";
 import { CancelledError, InvalidBackupError } from "@/services/backup/job";
 import type { RestorePrompts } from "@/store/backup-restore";
 

@@ -3,11 +3,11 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Callout } from "@/components/ui/callout";
-import { EMPTY_HOUSEHOLD } from "@/domain/household";
+import { EMPTY_HOUSEHOLD, getVehicleLabel } from "@/domain/household";
 import { formatInstant } from "@/domain/wall-clock";
-import type { Household } from "@/format/current";
 import { useStoreState } from "@/hooks/use-store";
 import { formatCount } from "@/lib/format";
+import type { Household } from "@/schema/current";
 import type { RestorePreview } from "@/store/backup-restore";
 
 import { LeftOutFiles } from "./left-out-files";
@@ -65,7 +65,7 @@ function Losses({ manifest, present, hasNewerChanges }: RestorePreview): ReactEl
         <Callout
           tone="danger"
           title="These vehicles are not in the backup and will go"
-          detail={going.map(({ plate }) => plate).join(", ")}
+          detail={going.map(getVehicleLabel).join(", ")}
         />
       )}
       {hasNewerChanges === true && (
@@ -86,6 +86,11 @@ function Losses({ manifest, present, hasNewerChanges }: RestorePreview): ReactEl
   );
 }
 
+const describeUnknown = (fields: readonly string[]): string =>
+  fields.length > 0
+    ? `These would be left out: ${fields.join(", ")}.`
+    : "Some details may be left out.";
+
 export function RestoreSummary({ preview }: { preview: RestorePreview }): ReactElement {
   const { manifest, isFromNewerApp } = preview;
   const zone = useStoreState((state) => state.zone);
@@ -103,7 +108,7 @@ export function RestoreSummary({ preview }: { preview: RestorePreview }): ReactE
         <Callout
           tone="warning"
           title="It was made by a newer version of the app"
-          detail="Some details may be left out. To keep them all, update the app first."
+          detail={`${describeUnknown(manifest.unknownFields)} To keep everything, update the app first.`}
         />
       )}
       {replaces && (

@@ -2,6 +2,8 @@ import { runOrAlert } from "@/components/ui/dialog";
 import type { Notice } from "@/components/ui/notice";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
 
+import { useDeviceStateNotice } from "./use-device-state-notice";
+
 export const CHOOSE_FAILED = "The folder was not chosen";
 
 /** Why automatic backups have stopped, with the one action that mends it. */
@@ -9,6 +11,8 @@ export function useBackupFailure(): Notice | null {
   const { automatic } = useAppStore().backups;
   const failure = useStoreState((state) => state.backup.failure);
   const folder = useStoreState((state) => state.local.backupFolder?.name);
+  const unreadable = useDeviceStateNotice();
+  if (unreadable) return unreadable;
   if (!failure || folder === undefined) return null;
 
   const notice = (detail: string, label: string, onPress: () => Promise<void>): Notice => ({

@@ -1,8 +1,8 @@
 import type { ListSection } from "@/components/ui/screen-section-list";
 import type { Agenda } from "@/domain/agenda";
 import { formatMonth, formatTotal, getTotal, groupByDueMonth } from "@/domain/totals";
-import type { Deadline, Household } from "@/format/current";
 import { pluralize } from "@/lib/format";
+import type { Deadline, Household } from "@/schema/current";
 
 type Section = ListSection<Deadline>;
 type Settings = Household["settings"];
@@ -36,7 +36,7 @@ export function getLaterSections(
   if (later.length === 0) return [];
   const section = toSection("Later", later, currency);
   if (!isByMonth) return [{ ...section, data: later.slice(0, LATER_ALWAYS_SHOWN) }];
-  const months = [...groupByDueMonth(later)].map(([month, data]) => ({
+  const months = Object.entries(groupByDueMonth(later)).map(([month, data]) => ({
     key: month,
     title: formatMonth(month),
     summary: formatTotal(getTotal(data), currency),

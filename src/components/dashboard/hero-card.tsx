@@ -3,20 +3,21 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText, PlateText } from "@/components/ui/app-text";
+import { AppText } from "@/components/ui/app-text";
 import { CARD_CLASSES } from "@/components/ui/card";
 import { IconNote } from "@/components/ui/icon-note";
 import { ProgressRing } from "@/components/ui/progress-ring";
 import type { TextColor } from "@/components/ui/tone";
 import { Touchable } from "@/components/ui/touchable";
+import { VehicleLabel } from "@/components/vehicles/vehicle-label";
 import { getDeadlineStatus } from "@/domain/agenda";
 import { daysBetween, formatDay } from "@/domain/calendar";
 import { formatWallTime } from "@/domain/wall-clock";
-import type { Deadline } from "@/format/current";
 import { useNextReminder } from "@/hooks/use-next-reminder";
 import { useRecord, useStoreState } from "@/hooks/use-store";
 import { formatCount } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
+import type { Deadline } from "@/schema/current";
 import { mergeClasses } from "@/theme/merge-classes";
 import { useTextScale } from "@/theme/use-text-scale";
 
@@ -102,7 +103,7 @@ export function HeroCard({ first, overdue }: { first: Deadline; overdue: number 
         <View className="flex-1 gap-0.5">
           {!isStacked && heading}
           <AppText>
-            {formatDay(first.dueDate)} · <PlateText>{vehicle?.plate ?? ""}</PlateText>
+            {formatDay(first.dueDate)} · {vehicle && <VehicleLabel vehicle={vehicle} />}
           </AppText>
           {!isStacked && reminder}
         </View>

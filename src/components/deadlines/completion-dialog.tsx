@@ -23,12 +23,12 @@ import {
 } from "@/domain/forms";
 import { formatDistanceInput } from "@/domain/number-inputs";
 import { findConflictOn } from "@/domain/readings";
-import type { Deadline, Vehicle } from "@/format/current";
 import { useDraft } from "@/hooks/use-draft";
 import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
 import { getErrorMessage } from "@/lib/errors";
 import { DEVICE_LOCALE, formatAmountInput, pluralize } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
+import type { Deadline, Vehicle } from "@/schema/current";
 
 import { AmountField, DistanceField } from "./number-fields";
 

@@ -1,12 +1,13 @@
 import { confirm, showDialog } from "@/components/ui/dialog";
 import { showToast } from "@/components/ui/toast";
+import { isSold } from "@/domain/active";
 import { selectAttachments } from "@/domain/documents";
 import { getVehicleFor } from "@/domain/household";
 import { getLinks } from "@/domain/series";
-import type { Deadline, Household } from "@/format/current";
 import { indexById } from "@/lib/collections";
 import { pluralize } from "@/lib/format";
 import { goBack } from "@/navigation/routes";
+import type { Deadline, Household } from "@/schema/current";
 import type { AppStore } from "@/store/create-store";
 
 import { showCompletionDialog } from "./completion-dialog";
@@ -22,7 +23,7 @@ export async function markCompleted(store: AppStore, open: Deadline): Promise<vo
   const vehicle = getVehicleFor(getHousehold(store).vehicles, open);
   if (!(await showCompletionDialog(open, vehicle))) return;
   const deadline = indexById(getHousehold(store).deadlines).get(open.id);
-  if (!deadline || deadline.repeat === "never" || vehicle.soldOn)
+  if (!deadline || deadline.repeat === "never" || isSold(vehicle))
     return showToast("Marked completed");
   await offerNext(store, open, deadline);
 }

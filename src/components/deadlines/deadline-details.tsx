@@ -8,6 +8,7 @@ import { Icon, IconTile } from "@/components/ui/icon";
 import { Tag } from "@/components/ui/tag";
 import { Touchable } from "@/components/ui/touchable";
 import { Odometer } from "@/components/vehicles/odometer";
+import { isSold } from "@/domain/active";
 import { getDeadlineStatus } from "@/domain/agenda";
 import { formatDay } from "@/domain/calendar";
 import {
@@ -18,13 +19,14 @@ import {
   getKmRemaining,
 } from "@/domain/distance";
 import { selectAttachments } from "@/domain/documents";
+import { getVehicleLabel } from "@/domain/household";
 import { formatRule, getRepeatRule } from "@/domain/repeat";
 import { getPredecessor, getSuccessor } from "@/domain/series";
-import type { Deadline, Vehicle } from "@/format/current";
 import { useHousehold, useStoreState } from "@/hooks/use-store";
 import { formatAmount, pluralize } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
 import { DEADLINE_TYPE_LABELS } from "@/registry/deadline-types";
+import type { Deadline, Vehicle } from "@/schema/current";
 
 import { DEADLINE_HUES, DEADLINE_ICONS } from "./deadline-icons";
 
@@ -39,7 +41,7 @@ export function DeadlineDetails({ deadline, vehicle }: Props): ReactElement {
   const { id, type, title, amount, notes, completedKm, mileageThresholdKm } = deadline;
   const isOpen = deadline.status === "open";
   const { tone, label } =
-    isOpen && vehicle.soldOn
+    isOpen && isSold(vehicle)
       ? { tone: "neutral" as const, label: "Vehicle sold" }
       : getDeadlineStatus(deadline, today);
   const unit = vehicle.distanceUnit;
@@ -55,7 +57,7 @@ export function DeadlineDetails({ deadline, vehicle }: Props): ReactElement {
         <IconTile icon={DEADLINE_ICONS[type]} hue={DEADLINE_HUES[type]} />
       </View>
       {title !== DEADLINE_TYPE_LABELS[type] && <DetailRow label="Title">{title}</DetailRow>}
-      <DetailRow label="Vehicle">{vehicle.plate}</DetailRow>
+      <DetailRow label="Vehicle">{getVehicleLabel(vehicle)}</DetailRow>
       <DetailRow label="Type">{DEADLINE_TYPE_LABELS[type]}</DetailRow>
       <DetailRow label="Repeats">
         {deadline.repeat === "never"

@@ -14,13 +14,13 @@ import {
   type DeadlineFormValues,
 } from "@/domain/forms";
 import { getDeadlineName } from "@/domain/household";
-import type { Household } from "@/format/current";
 import { useDraft } from "@/hooks/use-draft";
 import { useAppStore } from "@/hooks/use-store";
 import { indexById } from "@/lib/collections";
 import { DEVICE_LOCALE } from "@/lib/format";
 import { goBack, returnToTabs } from "@/navigation/routes";
 import { LIMITS } from "@/registry/limits";
+import type { Household } from "@/schema/current";
 
 import { DeadlineInputs } from "./deadline-inputs";
 import { getDefaultValues, type DeadlineFormParams } from "./default-values";

@@ -14,15 +14,15 @@ import { selectActiveVehicles } from "@/domain/active";
 import { getNextThreshold } from "@/domain/completion";
 import { formatDistance } from "@/domain/distance";
 import { daySchema } from "@/domain/field-rules";
-import { getVehicleName } from "@/domain/household";
+import { getVehicleLabel, getVehicleName } from "@/domain/household";
 import { formatDistanceInput } from "@/domain/number-inputs";
-import type { Deadline } from "@/format/current";
 import { useHousehold, useRecord, useStoreState } from "@/hooks/use-store";
 import {
   DEADLINE_TYPE_LABELS,
   DEADLINE_TYPES,
   TYPES_WITH_MILEAGE,
 } from "@/registry/deadline-types";
+import type { Deadline } from "@/schema/current";
 
 import { DEADLINE_ICONS } from "./deadline-icons";
 import { AmountField, DistanceField } from "./number-fields";
@@ -45,7 +45,7 @@ function VehicleInput({ form }: InputsProps): ReactElement {
       label="Vehicle"
       icon={ChevronDown}
       placeholder="Choose a vehicle"
-      value={vehicle ? `${vehicle.plate} · ${getVehicleName(vehicle)}` : ""}
+      value={vehicle ? `${getVehicleLabel(vehicle)} · ${getVehicleName(vehicle)}` : ""}
       error={fieldState.error?.message}
       onPress={() =>
         showOptionSheet(

@@ -4,11 +4,13 @@ import Paperclip from "lucide-react-native/icons/paperclip";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText, PlateText } from "@/components/ui/app-text";
+import { AppText } from "@/components/ui/app-text";
 import { Icon, IconTile } from "@/components/ui/icon";
 import { IconNote } from "@/components/ui/icon-note";
 import { ListRow } from "@/components/ui/list-row";
 import { TONES } from "@/components/ui/tone";
+import { VehicleLabel } from "@/components/vehicles/vehicle-label";
+import { isSold } from "@/domain/active";
 import { getDeadlineStatus } from "@/domain/agenda";
 import { formatDay } from "@/domain/calendar";
 import {
@@ -19,12 +21,12 @@ import {
 } from "@/domain/distance";
 import { selectAttachments } from "@/domain/documents";
 import { getVehicleName } from "@/domain/household";
-import type { Deadline, Vehicle } from "@/format/current";
 import { useCurrency } from "@/hooks/use-currency";
 import { useNextReminder } from "@/hooks/use-next-reminder";
 import { useRecord, useStoreState } from "@/hooks/use-store";
 import { formatAmount } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
+import type { Deadline, Vehicle } from "@/schema/current";
 import { selectHousehold } from "@/store/state";
 import { useTextScale } from "@/theme/use-text-scale";
 
@@ -88,8 +90,8 @@ const DeadlineRow = memo(function DeadlineRow({
   if (!vehicle) return null;
   const { id, type, title, amount, dueDate } = deadline;
   const isOpen = deadline.status === "open";
-  const isSold = vehicle.soldOn !== null;
-  const { tone, label } = isOpen && isSold ? LEFT_OPEN : getDeadlineStatus(deadline, today);
+  const { tone, label } =
+    isOpen && isSold(vehicle) ? LEFT_OPEN : getDeadlineStatus(deadline, today);
 
   return (
     <ListRow
@@ -106,12 +108,13 @@ const DeadlineRow = memo(function DeadlineRow({
         <AppText
           variant="caption"
           color="ink-soft"
-          numberOfLines={1}
+          numberOfLines={vehicle.nickname ? undefined : 1}
           className="shrink grow"
           style={{ flexBasis: VEHICLE_WIDTH * textScale }}
         >
-          <PlateText>{vehicle.plate}</PlateText> · {isSold && "Sold · "}
-          {getVehicleName(vehicle)}
+          <VehicleLabel vehicle={vehicle} />
+          {isSold(vehicle) && " · Sold"}
+          {!vehicle.nickname && ` · ${getVehicleName(vehicle)}`}
         </AppText>
         {amount !== null && (
           <AppText variant="tag" color="ink" className="max-w-full">
@@ -124,7 +127,7 @@ const DeadlineRow = memo(function DeadlineRow({
           {isOpen ? formatDay(dueDate) : `Due ${formatDay(dueDate)}`}
         </AppText>
         <AttachmentMark deadlineId={id} />
-        {isOpen && !isSold && (
+        {isOpen && !isSold(vehicle) && (
           <>
             <DistanceNote deadline={deadline} vehicle={vehicle} />
             <ReminderNote deadline={deadline} />

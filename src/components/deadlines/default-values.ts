@@ -4,10 +4,10 @@ import type { DeadlineFields } from "@/domain/edits";
 import type { DeadlineFormValues } from "@/domain/forms";
 import { formatDistanceInput } from "@/domain/number-inputs";
 import { toRepeatValues } from "@/domain/repeat-form";
-import type { Household } from "@/format/current";
 import { indexById } from "@/lib/collections";
 import { formatAmountInput } from "@/lib/format";
 import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES } from "@/registry/deadline-types";
+import type { Household } from "@/schema/current";
 
 /** The deadline to edit, the one to renew, or a new one's vehicle and type. Those unused are empty. */
 export type DeadlineFormParams = Record<"id" | "after" | "vehicle" | "type", string>;

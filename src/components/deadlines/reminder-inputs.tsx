@@ -6,6 +6,7 @@ import { useWatch } from "react-hook-form";
 import { ReminderFields } from "@/components/reminders/reminder-fields";
 import { Card } from "@/components/ui/card";
 import { Disclosure } from "@/components/ui/disclosure";
+import { isSold } from "@/domain/active";
 import { formatDay, type Day } from "@/domain/calendar";
 import { daySchema } from "@/domain/field-rules";
 import { createTiming, listReminders, type ReminderTiming } from "@/domain/reminder-schedule";
@@ -56,10 +57,10 @@ export function ReminderInputs({ form }: { form: DeadlineFormState }): ReactElem
       (state.local.permissionAsked || state.reminders.access?.permission !== "askable") &&
       selectIsSilenced(state, { reminderSound: sound }),
   );
-  const isSold = Boolean(useRecord("vehicles", vehicleId)?.soldOn);
+  const isVehicleSold = isSold(useRecord("vehicles", vehicleId) ?? {});
   const timing = createTiming(dueDate, time, offsets, remindWhenOverdue);
-  const days = isSold ? null : describeDays(timing, moment);
-  const reason = isSold
+  const days = isVehicleSold ? null : describeDays(timing, moment);
+  const reason = isVehicleSold
     ? "The vehicle is sold."
     : offsets.length > 0
       ? "Their times have all passed."

@@ -7,9 +7,9 @@ import { formatDistance, watchesDistance } from "@/domain/distance";
 import { getVehicleFor } from "@/domain/household";
 import { formatRule, getRepeatRule } from "@/domain/repeat";
 import { getLikelySuccessors, getLinks, hasSameTitle, selectLinkCandidates } from "@/domain/series";
-import type { Deadline, Household } from "@/format/current";
 import { goTo, returnToTabs } from "@/navigation/routes";
 import { LIMITS } from "@/registry/limits";
+import type { Deadline, Household } from "@/schema/current";
 import type { AppStore } from "@/store/create-store";
 import { selectHousehold } from "@/store/state";
 

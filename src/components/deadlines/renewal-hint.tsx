@@ -12,8 +12,8 @@ import {
   getStartDay,
 } from "@/domain/repeat";
 import { changeStart } from "@/domain/repeat-form";
-import type { Deadline } from "@/format/current";
 import { pluralize } from "@/lib/format";
+import type { Deadline } from "@/schema/current";
 
 import { setFields, useProposal, useRepeatRule, type DeadlineFormState } from "./use-repeat-rule";
 

@@ -9,10 +9,10 @@ import { TONES } from "@/components/ui/tone";
 import { Touchable } from "@/components/ui/touchable";
 import { getDeadlineStatus } from "@/domain/agenda";
 import { formatDay } from "@/domain/calendar";
-import type { Deadline } from "@/format/current";
 import { useStoreState } from "@/hooks/use-store";
 import { goTo } from "@/navigation/routes";
 import { DEADLINE_TYPE_LABELS, type DeadlineType } from "@/registry/deadline-types";
+import type { Deadline } from "@/schema/current";
 import { mergeClasses } from "@/theme/merge-classes";
 
 import { DEADLINE_HUES, DEADLINE_ICONS } from "./deadline-icons";

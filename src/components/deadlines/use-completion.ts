@@ -1,7 +1,7 @@
 import { useRef } from "react";
 
-import type { Deadline } from "@/format/current";
 import { useAppStore } from "@/hooks/use-store";
+import type { Deadline } from "@/schema/current";
 
 import { markCompleted } from "./deadline-actions";
 

@@ -11,9 +11,9 @@ import type { Day } from "@/domain/calendar";
 import { estimateThresholdDay, getKmRemaining } from "@/domain/distance";
 import { getDeadlineName, getVehicleFor } from "@/domain/household";
 import { selectLinkCandidates, selectWithoutNext } from "@/domain/series";
-import type { Household } from "@/format/current";
 import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
 import { goTo } from "@/navigation/routes";
+import type { Household } from "@/schema/current";
 import type { AppStore } from "@/store/create-store";
 
 import { chooseNext } from "./renewal-actions";

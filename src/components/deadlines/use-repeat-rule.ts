@@ -5,8 +5,8 @@ import type { DistanceUnit } from "@/domain/distance";
 import { getTypedRepeat, type DeadlineFormData, type DeadlineFormValues } from "@/domain/forms";
 import { getRepeatRule } from "@/domain/repeat";
 import { parseRepeat } from "@/domain/repeat-form";
-import type { RepeatRule } from "@/format/current";
 import { useHousehold } from "@/hooks/use-store";
+import type { RepeatRule } from "@/schema/current";
 
 export type DeadlineFormState = UseFormReturn<DeadlineFormValues, unknown, DeadlineFormData>;
 

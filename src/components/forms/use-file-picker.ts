@@ -6,8 +6,8 @@ import { withProgress } from "@/components/ui/progress-dialog";
 import { useAppStore } from "@/hooks/use-store";
 import { getErrorMessage } from "@/lib/errors";
 import { pluralize } from "@/lib/format";
+import type { FormDraft } from "@/schema/device-state";
 import type { ImportedFile } from "@/services/attachments/import-file";
-import type { FormDraft } from "@/storage/device-state";
 import type { FileUse, PickSource } from "@/store/file-actions";
 
 export interface FilePicker {

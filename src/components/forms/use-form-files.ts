@@ -1,8 +1,8 @@
 import { useRef, useState } from "react";
 
 import { useAppStore } from "@/hooks/use-store";
+import type { FormDraft } from "@/schema/device-state";
 import type { ImportedFile } from "@/services/attachments/import-file";
-import type { FormDraft } from "@/storage/device-state";
 
 import { useFilePicker, type FilePicker } from "./use-file-picker";
 

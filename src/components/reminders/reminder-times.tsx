@@ -16,11 +16,11 @@ import {
   type ReminderSchedule,
 } from "@/domain/reminder-schedule";
 import { formatWallTime, wallMinute, wallTimeAt } from "@/domain/wall-clock";
-import type { Deadline } from "@/format/current";
 import { useClockReading } from "@/hooks/use-clock-reading";
 import { useNextReminder } from "@/hooks/use-next-reminder";
 import { useHousehold, useStoreState } from "@/hooks/use-store";
 import { SOUND_LABELS } from "@/registry/sounds";
+import type { Deadline } from "@/schema/current";
 import { selectDelivery, selectIsSilenced } from "@/store/reminder-status";
 
 import { ReminderBanner, useReminderWarning } from "./reminder-banner";

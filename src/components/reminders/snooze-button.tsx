@@ -8,9 +8,9 @@ import { runOrAlert, showDialog } from "@/components/ui/dialog";
 import { showToast } from "@/components/ui/toast";
 import { formatDay, shiftDays, type Day } from "@/domain/calendar";
 import { daySchema } from "@/domain/field-rules";
-import type { Deadline } from "@/format/current";
 import { useAppStore } from "@/hooks/use-store";
 import { formatTime } from "@/lib/format";
+import type { Deadline } from "@/schema/current";
 
 type Choice = number | "choose" | "remove";
 

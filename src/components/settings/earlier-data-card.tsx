@@ -44,7 +44,7 @@ export function EarlierDataCard(): ReactElement | null {
       const title = "Bring this data back?";
       if (!(await confirm({ title, body, confirmLabel: "Bring it back", variant: "primary" })))
         return;
-      await earlierData.bringBack(set.folder);
+      await earlierData.bringBack(set.dataSet);
       showToast("Earlier data is back");
     });
 
@@ -52,7 +52,7 @@ export function EarlierDataCard(): ReactElement | null {
     runOrAlert("Not discarded", async () => {
       const body = `${getEarlierSetName(set)}. ${formatContents(set, zone)} It will be deleted for good.`;
       if (await confirm({ title: "Discard this data?", body, confirmLabel: "Discard for good" })) {
-        await earlierData.discard(set.folder);
+        await earlierData.discard(set.dataSet);
       }
     });
 
@@ -63,7 +63,7 @@ export function EarlierDataCard(): ReactElement | null {
         <Button label="Undo restore" icon={Undo2} onPress={() => bringBack(newest)} />
       )}
       {sets.map((set) => (
-        <View key={set.folder} className="gap-1 border-t border-edge pt-3">
+        <View key={set.dataSet} className="gap-1 border-t border-edge pt-3">
           <AppText variant="control">{getEarlierSetName(set)}</AppText>
           <AppText>{formatContents(set, zone)}</AppText>
           <View className="flex-row flex-wrap gap-2.5 pt-1.5">

@@ -48,8 +48,3 @@ export function HeaderText(
   const style = { fontSize: size * scale, lineHeight: lineHeight * scale };
   return <AppText {...props} allowFontScaling={false} style={style} />;
 }
-
-/** A run of a licence plate inside other text. */
-export function PlateText({ children }: { children: string }): ReactElement {
-  return <Text className="font-plate">{children}</Text>;
-}

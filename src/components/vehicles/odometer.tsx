@@ -4,10 +4,11 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { isSold } from "@/domain/active";
 import { formatDistance } from "@/domain/distance";
 import { formatReadingAge } from "@/domain/readings";
-import type { Vehicle } from "@/format/current";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
+import type { Vehicle } from "@/schema/current";
 
 import { promptForMileage } from "./prompt-for-mileage";
 
@@ -22,7 +23,7 @@ export function Odometer({ vehicle }: { vehicle: Vehicle }): ReactElement {
         </AppText>
         <AppText variant="caption">{formatReadingAge(vehicle, today)}</AppText>
       </View>
-      {!vehicle.soldOn && (
+      {!isSold(vehicle) && (
         <Button
           label="Update mileage"
           icon={Gauge}

@@ -3,9 +3,10 @@ import { confirm } from "@/components/ui/dialog";
 import { formatDay } from "@/domain/calendar";
 import { formatDistance, type DistanceUnit } from "@/domain/distance";
 import { mileageSchema } from "@/domain/forms";
+import { getVehicleLabel } from "@/domain/household";
 import { formatDistanceInput, type TypedDistance } from "@/domain/number-inputs";
 import { findConflict, type Conflict } from "@/domain/readings";
-import type { Vehicle } from "@/format/current";
+import type { Vehicle } from "@/schema/current";
 import type { RecordActions } from "@/store/record-actions";
 
 import { MileageField } from "./mileage-field";
@@ -32,7 +33,7 @@ export function promptForMileage(records: RecordActions, vehicle: Vehicle): void
   const { mileageKm: storedKm, distanceUnit: unit } = vehicle;
   const initial: TypedDistance = { text: formatDistanceInput(storedKm, unit), unit, storedKm };
   void promptForValue({
-    title: `Update mileage of ${vehicle.plate}`,
+    title: `Update mileage of ${getVehicleLabel(vehicle)}`,
     confirmLabel: "Save",
     usesKeyboard: true,
     initial,

@@ -5,17 +5,19 @@ import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { confirm, runOrAlert } from "@/components/ui/dialog";
 import { showToast } from "@/components/ui/toast";
+import { isSold } from "@/domain/active";
 import { formatDay } from "@/domain/calendar";
-import type { Vehicle } from "@/format/current";
+import { getVehicleLabel } from "@/domain/household";
 import { useAppStore } from "@/hooks/use-store";
+import type { Vehicle } from "@/schema/current";
 
 export function MarkSoldButton({ vehicle }: { vehicle: Vehicle }): ReactElement | null {
   const { records } = useAppStore();
-  if (vehicle.soldOn) return null;
+  if (isSold(vehicle)) return null;
 
   async function markSold(): Promise<void> {
     const confirmed = await confirm({
-      title: `Mark ${vehicle.plate} as sold?`,
+      title: `Mark ${getVehicleLabel(vehicle)} as sold?`,
       body: "Its reminders stop and it leaves the dashboard. Its history and files stay, and you can undo this.",
       confirmLabel: "Mark as sold",
       variant: "primary",
@@ -39,7 +41,7 @@ export function SoldNotice({ vehicle }: { vehicle: Vehicle }): ReactElement | nu
       tone="neutral"
       icon={Archive}
       title={`Marked as sold on ${formatDay(vehicle.soldOn)}`}
-      detail={`No reminders come for ${vehicle.plate}, and it is not on the dashboard.`}
+      detail={`No reminders come for ${getVehicleLabel(vehicle)}, and it is not on the dashboard.`}
       actions={[
         {
           label: "Undo sale",

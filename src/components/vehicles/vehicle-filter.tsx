@@ -3,12 +3,17 @@ import type { ReactElement } from "react";
 
 import { FilterPill } from "@/components/ui/filter-pill";
 import { showOptionSheet, type SheetOption } from "@/components/ui/option-sheet";
-import { selectActiveDeadlines, selectActiveVehicles, selectSoldVehicles } from "@/domain/active";
+import {
+  isSold,
+  selectActiveDeadlines,
+  selectActiveVehicles,
+  selectSoldVehicles,
+} from "@/domain/active";
 import { countDueBefore, selectOpenDeadlines } from "@/domain/agenda";
-import { getVehicleName } from "@/domain/household";
-import type { Vehicle } from "@/format/current";
+import { getVehicleLabel, getVehicleName } from "@/domain/household";
 import { useHousehold, useStoreState } from "@/hooks/use-store";
 import { formatCount } from "@/lib/format";
+import type { Vehicle } from "@/schema/current";
 
 import { VEHICLE_ICONS } from "./vehicle-thumbnail";
 
@@ -17,10 +22,10 @@ const ALL_VEHICLES: SheetOption<null> = { value: null, label: "All vehicles", ic
 export function toVehicleOption(vehicle: Vehicle): SheetOption<string> {
   return {
     value: vehicle.id,
-    label: vehicle.plate,
+    label: getVehicleLabel(vehicle),
     detail: getVehicleName(vehicle),
     icon: VEHICLE_ICONS[vehicle.kind],
-    tag: vehicle.soldOn ? { label: "Sold", tone: "neutral" } : undefined,
+    tag: isSold(vehicle) ? { label: "Sold", tone: "neutral" } : undefined,
   };
 }
 
@@ -58,7 +63,11 @@ export function VehicleFilter({
   return (
     <FilterPill
       purpose="Filter by vehicle"
-      value={vehicle ? `${vehicle.plate}${vehicle.soldOn ? " (sold)" : ""}` : ALL_VEHICLES.label}
+      value={
+        vehicle
+          ? `${getVehicleLabel(vehicle)}${isSold(vehicle) ? " (sold)" : ""}`
+          : ALL_VEHICLES.label
+      }
       isActive={vehicle !== undefined}
       onPress={openSheet}
     />

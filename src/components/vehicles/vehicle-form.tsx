@@ -16,14 +16,15 @@ import { showToast } from "@/components/ui/toast";
 import type { DistanceUnit } from "@/domain/distance";
 import { getChangedFields, removeVehicle, type VehicleFields } from "@/domain/edits";
 import { createVehicleSchema, type VehicleFormValues } from "@/domain/forms";
+import { getVehicleLabel } from "@/domain/household";
 import { formatDistanceInput } from "@/domain/number-inputs";
 import { findConflict } from "@/domain/readings";
-import type { Household, TableName, Vehicle } from "@/format/current";
 import { useDraft } from "@/hooks/use-draft";
 import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
 import { pluralize } from "@/lib/format";
 import { goBack, returnToTabs } from "@/navigation/routes";
 import { FUEL_LABELS, FUELS, VEHICLE_KIND_LABELS, VEHICLE_KINDS } from "@/registry/vehicle-options";
+import type { Household, TableName, Vehicle } from "@/schema/current";
 
 import { MileageField } from "./mileage-field";
 import { confirmReading } from "./prompt-for-mileage";
@@ -39,16 +40,18 @@ const getDefaultValues = (vehicle: Vehicle | undefined, unit: DistanceUnit): Veh
   mileageKm: formatDistanceInput(vehicle?.mileageKm, unit),
   distanceUnit: unit,
   photoPath: vehicle?.photoPath ?? null,
+  nickname: vehicle?.nickname ?? "",
+  notes: vehicle?.notes ?? "",
 });
 
-function confirmRemoval(household: Household, { id, plate }: Vehicle): Promise<boolean> {
-  const rest = removeVehicle(household, id);
+function confirmRemoval(household: Household, vehicle: Vehicle): Promise<boolean> {
+  const rest = removeVehicle(household, vehicle.id);
   const countGone = (table: TableName): number => household[table].length - rest[table].length;
   const deadlines = pluralize(countGone("deadlines"), "deadline");
   const attachments = pluralize(countGone("attachments"), "attachment");
   const documents = countGone("documents");
   return confirm({
-    title: `Delete ${plate}?`,
+    title: `Delete ${getVehicleLabel(vehicle)}?`,
     body: `Its ${deadlines} and ${attachments} go too, with its ${documents > 0 ? `${pluralize(documents, "document")}, ` : ""}history and reminders. This cannot be undone.`,
     confirmLabel: "Delete vehicle",
   });
@@ -132,7 +135,7 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
   return (
     <FormScreen
       title={original ? "Edit vehicle" : "New vehicle"}
-      caption={original?.plate}
+      caption={original && getVehicleLabel(original)}
       form={form}
       hasUnsavedWork={newPhoto !== undefined || draft !== null}
       save={save}
@@ -189,6 +192,17 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
               onChange={field.onChange}
             />
           )}
+        />
+      </Card>
+      <Card>
+        <FormTextField control={control} name="nickname" label="Nickname" placeholder="Optional" />
+        <FormTextField
+          control={control}
+          name="notes"
+          label="Notes"
+          placeholder="Optional, such as the VIN or tyre size"
+          multiline
+          className="min-h-24"
         />
       </Card>
       <Card title="Photo">

@@ -5,8 +5,9 @@ import type { ReactElement } from "react";
 
 import { StoredImage } from "@/components/attachments/stored-image";
 import { IconTile } from "@/components/ui/icon";
-import type { Vehicle } from "@/format/current";
+import { isSold } from "@/domain/active";
 import type { VehicleKind } from "@/registry/vehicle-options";
+import type { Vehicle } from "@/schema/current";
 
 export const VEHICLE_ICONS: Record<VehicleKind, LucideIcon> = { car: Car, motorcycle: Motorbike };
 
@@ -20,7 +21,7 @@ export function VehicleThumbnail({ vehicle }: { vehicle: Vehicle }): ReactElemen
   ) : (
     <IconTile
       icon={VEHICLE_ICONS[vehicle.kind]}
-      tone={vehicle.soldOn ? "neutral" : "accent"}
+      tone={isSold(vehicle) ? "neutral" : "accent"}
       isLarge
     />
   );

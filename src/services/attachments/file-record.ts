@@ -1,5 +1,5 @@
-import type { Attachment } from "@/format/current";
 import type { Device } from "@/platform/platform.types";
+import type { Attachment } from "@/schema/current";
 
 import type { ImportedFile } from "./import-file";
 

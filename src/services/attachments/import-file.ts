@@ -1,5 +1,4 @@
 import { detectFileExtension, SIGNATURE_BYTES } from "@/domain/file-type";
-import type { Attachment, StoredFile } from "@/format/current";
 import { UserFacingError } from "@/lib/errors";
 import { formatBytes } from "@/lib/format";
 import { createPacer } from "@/lib/pacer";
@@ -7,6 +6,7 @@ import type { PickedFile } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import { FILE_TYPES, type FileExtension, type FileKind } from "@/registry/file-types";
 import { LIMITS } from "@/registry/limits";
+import type { Attachment, StoredFile } from "@/schema/current";
 import { computeCrc32, newFilePath } from "@/storage/file-store";
 import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 import { openPickedFile } from "@/storage/picked-file";
@@ -31,11 +31,11 @@ function checkType(start: Uint8Array, only?: FileKind): FileExtension {
   );
 }
 
-/** Copies a picked file into a data folder under a name that tells its real type, and measures it. */
+/** Copies a picked file into a data set under a name that tells its real type, and measures it. */
 export async function importFile(
   device: Device,
   picked: PickedFile,
-  folder: string,
+  dataSet: string,
   only?: FileKind,
 ): Promise<ImportedFile> {
   const { disk, clock, newId } = device;
@@ -48,7 +48,7 @@ export async function importFile(
     const extension = checkType(await read(0, SIGNATURE_BYTES), only);
     await requireFreeSpace(disk, size);
     const crc32 = await computeCrc32(opened.source, createPacer(clock));
-    const target = (path = newFilePath(folder, newId(), extension));
+    const target = (path = newFilePath(dataSet, newId(), extension));
     await mapDiskFullError(disk, async () => {
       await opened.withUri((uri) => disk.documents.copyIn(uri, target));
       if ((await disk.documents.getSize(target)) !== size) {

@@ -1,8 +1,8 @@
 import { buf as crc32 } from "crc-32";
 
-import type { StoredFile } from "@/format/current";
 import { logError } from "@/lib/errors";
 import type { FileSource, ReadableBytes, Volume } from "@/platform/disk.types";
+import type { StoredFile } from "@/schema/current";
 
 import type { FileProblem } from "./job";
 

@@ -1,19 +1,20 @@
 import { getFileRefs, relocateFiles } from "@/domain/file-owners";
 import { getFileExtension } from "@/domain/file-type";
 import { wallTimeAt } from "@/domain/wall-clock";
-import type { Household, StoredFile } from "@/format/current";
 import { logError, UserFacingError } from "@/lib/errors";
 import type { FileSink, ReadableBytes, Volume } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import type { OutgoingFile } from "@/platform/sharing.types";
 import { CACHE_FOLDERS } from "@/registry/cache-folders";
+import { STORE_VERSION, type Household, type StoredFile } from "@/schema/current";
 import { computeCrc32, totalSize, withFileUri, withSink, withSource } from "@/storage/file-store";
 import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 
 import { mapInBatches, splitIntoBatches } from "./batches";
 import { readChecked } from "./checked-read";
 import { trackProgress, type FileProblem, type Job, type ReportProgress } from "./job";
-import { FORMAT_VERSION, MANIFEST_FILE } from "./manifest";
+import { FORMAT_VERSION } from "./manifest";
+import { MANIFEST_FILE } from "./manifest-records";
 import { openArchive } from "./open-archive";
 import { createZipWriter, READ_BYTES, type ZipWriter } from "./zip-writer";
 
@@ -139,6 +140,7 @@ export async function writeBackup(
   const createdAt = new Date(now).toISOString();
   const manifest = JSON.stringify({
     formatVersion: FORMAT_VERSION,
+    recordsVersion: STORE_VERSION,
     createdAt,
     appVersion,
     ...archived,

@@ -1,10 +1,10 @@
 import { getFileRefs, relocateFiles, type FileRef } from "@/domain/file-owners";
-import type { StoredFile } from "@/format/current";
-import { getRecordBytes } from "@/format/tables";
 import { formatBytes } from "@/lib/format";
 import type { FileSource } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import { LIMITS } from "@/registry/limits";
+import type { StoredFile } from "@/schema/current";
+import { getRecordBytes } from "@/schema/tables";
 import { newFilePath, totalSize } from "@/storage/file-store";
 import { requireFreeSpace } from "@/storage/free-space";
 
@@ -23,8 +23,8 @@ export interface ArchivedFile extends FileRef {
 /** A backup whose manifest has passed every check. */
 export interface InspectedBackup {
   source: FileSource;
-  /** The data folder that it would be unpacked into. */
-  folder: string;
+  /** The data set that it would be unpacked into. */
+  dataSet: string;
   manifest: Manifest;
   files: ArchivedFile[];
   bytes: number;
@@ -61,13 +61,13 @@ function checkRecordsFit(manifest: Manifest, files: ArchivedFile[], samplePath: 
 export async function inspectBackup(
   { disk, clock, newId }: Device,
   source: FileSource,
-  folder: string,
+  dataSet: string,
   job: Job,
 ): Promise<InspectedBackup> {
   const archive = await openArchive(source, trackProgress(clock, job, 0));
   const files = listFiles(archive);
-  checkRecordsFit(archive.manifest, files, newFilePath(folder, newId(), "jpg"));
+  checkRecordsFit(archive.manifest, files, newFilePath(dataSet, newId(), "jpg"));
   const bytes = totalSize([...new Set(files.flatMap(({ entry }) => entry ?? []))]);
   await requireFreeSpace(disk, bytes);
-  return { source, folder, manifest: archive.manifest, files, bytes };
+  return { source, dataSet, manifest: archive.manifest, files, bytes };
 }

@@ -1,39 +1,31 @@
 import { z } from "zod";
 
 import { getFilePaths } from "@/domain/file-owners";
-import { findIntegrityError } from "@/domain/integrity";
-import { instantRule, ROW_RULES, settingsRule } from "@/domain/record-rules";
-import { TABLE_NAMES, type Household } from "@/format/current";
-import { migrateHousehold } from "@/format/migrations";
 import { indexById } from "@/lib/collections";
 import type { Pacer } from "@/lib/pacer";
+import type { Household } from "@/schema/current";
+import { instant } from "@/schema/fields";
+import { decodeHousehold, IntegrityError } from "@/storage/decode";
 
 import { InvalidBackupError } from "./job";
+import { check, findUnknownFields, MANIFEST_FILE, readWithinLimits } from "./manifest-records";
 
-export const MANIFEST_FILE = "manifest.json";
 export const FORMAT_VERSION = 1;
 
-/** The store version whose records a manifest of this format holds. */
-const RECORDS_VERSION = 1;
+/** A manifest that names no version holds records of this one, whose additions are all optional. */
+const UNNAMED_RECORDS_VERSION = 2;
 
 /** Several times what the fullest store needs. Each one costs memory, however few bytes it takes. */
 const MAX_OBJECTS_AND_LISTS = 500_000;
 
-const ROWS_PER_STEP = 50;
-
-// Rows are checked one by one, since a schema for the whole list would collect every mistake in it.
-const rows = z.custom<unknown[]>(Array.isArray, "Not a list.");
-
 const manifestSchema = z.object({
-  createdAt: instantRule,
+  formatVersion: z.int(),
+  recordsVersion: z
+    .int("Not a whole number.")
+    .min(UNNAMED_RECORDS_VERSION, "Not a known version.")
+    .nullish(),
+  createdAt: instant.limits,
   appVersion: z.string(),
-  vehicles: rows,
-  deadlines: rows,
-  attachments: rows,
-  documents: rows.nullish(),
-  settings: settingsRule,
-  /** Sizes and checksums by archive path. Without them, the zip's own CRCs are used. */
-  files: rows.optional(),
   leftOut: z
     .custom<string[]>(
       (labels) => Array.isArray(labels) && labels.every((label) => typeof label === "string"),
@@ -48,6 +40,9 @@ export interface Manifest {
   /** Names the files that were missing or damaged when the backup was made. */
   leftOut: string[];
   household: Household;
+  recordsVersion: number;
+  /** Names what it holds that a restore leaves out. */
+  unknownFields: string[];
 }
 
 const [QUOTE, BACKSLASH, OPEN_LIST, OPEN_OBJECT] = new TextEncoder().encode('"\\[{');
@@ -78,7 +73,7 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
-function checkVersion(json: unknown): void {
+function checkVersion(json: unknown): asserts json is Record<string, unknown> {
   const version = (json as { formatVersion?: unknown } | null)?.formatVersion;
   if (version === FORMAT_VERSION) return;
   if (version === undefined) throw new InvalidBackupError("The archive was not made by this app.");
@@ -91,41 +86,31 @@ function checkVersion(json: unknown): void {
   throw new InvalidBackupError(`Its format version${shown} is unknown.`);
 }
 
-/** Refuses with the first mistake, as in "deadline 3, dueDate: Not a real date." */
-function check<Value>(rule: z.ZodType<Value>, value: unknown, ...place: string[]): Value {
-  const result = rule.safeParse(value);
-  if (result.success) return result.data;
-  const { path = [], message } = result.error.issues[0] ?? {};
-  const found = path.reduce(
-    (inner, key) => (inner as Record<PropertyKey, unknown> | null)?.[key],
-    value,
-  );
-  const steps = path.map((key) => (typeof key === "number" ? `item ${key + 1}` : key));
-  throw new InvalidBackupError(
-    `Its ${MANIFEST_FILE} has a mistake in ${[...place, ...steps].join(", ")}: ${found === undefined ? "It is missing." : message}`,
-  );
-}
-
 const leavesArchive = (path: string): boolean =>
   /^([/\\]|\w:|\w+:\/)|(^|[/\\])\.\.([/\\]|$)/.test(path);
+
+async function readHousehold(
+  json: Record<string, unknown>,
+  version: number,
+  pace: Pacer,
+): Promise<Household> {
+  // These two tables are the app's additions. Without `files`, the zip's own CRCs are used.
+  const tables = { ...json, documents: json.documents ?? [], files: json.files ?? [] };
+  try {
+    return await decodeHousehold(tables, version, (schema, value) =>
+      readWithinLimits(schema, value as typeof json, pace),
+    );
+  } catch (error) {
+    throw error instanceof IntegrityError ? new InvalidBackupError(error.message) : error;
+  }
+}
 
 export async function parseManifest(bytes: Uint8Array, pace: Pacer): Promise<Manifest> {
   const json = parseJson(bytes);
   checkVersion(json);
-  const { createdAt, appVersion, leftOut, settings, ...unchecked } = check(manifestSchema, json);
-  const tables: Record<string, object[]> = {};
-  for (const table of TABLE_NAMES) {
-    const checked: object[] = (tables[table] = []);
-    for (const row of unchecked[table] ?? []) {
-      const place = `${table.slice(0, -1)} ${checked.length + 1}`;
-      if (checked.push(check<object>(ROW_RULES[table], row, place)) % ROWS_PER_STEP === 0) {
-        await pace();
-      }
-    }
-  }
-  const household = migrateHousehold({ ...tables, settings }, RECORDS_VERSION);
-  const integrityError = findIntegrityError(household);
-  if (integrityError) throw new InvalidBackupError(integrityError);
+  const { createdAt, appVersion, leftOut, ...versions } = check(manifestSchema, json);
+  const recordsVersion = versions.recordsVersion ?? UNNAMED_RECORDS_VERSION;
+  const household = await readHousehold(json, recordsVersion, pace);
   if (getFilePaths(household).some(leavesArchive)) {
     throw new InvalidBackupError("It names a file outside the archive.");
   }
@@ -136,5 +121,12 @@ export async function parseManifest(bytes: Uint8Array, pace: Pacer): Promise<Man
     const isDangling = previous !== null && (previous === id || !known.has(previous));
     return isDangling ? { ...deadline, previousDeadlineId: null } : deadline;
   });
-  return { createdAt, appVersion, leftOut, household: { ...household, deadlines } };
+  return {
+    createdAt,
+    appVersion,
+    leftOut,
+    recordsVersion,
+    household: { ...household, deadlines },
+    unknownFields: findUnknownFields(json, manifestSchema.shape),
+  };
 }

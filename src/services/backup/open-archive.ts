@@ -5,7 +5,8 @@ import type { FileSource } from "@/platform/disk.types";
 import { LIMITS } from "@/registry/limits";
 
 import { InvalidBackupError, type ReportProgress } from "./job";
-import { MANIFEST_FILE, parseManifest, type Manifest } from "./manifest";
+import { parseManifest, type Manifest } from "./manifest";
+import { MANIFEST_FILE } from "./manifest-records";
 import { readZipDirectory, type ZipEntry } from "./zip-directory";
 import { checkReadable, DamagedEntryError, openZipEntry } from "./zip-entry";
 

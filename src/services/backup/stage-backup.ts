@@ -2,10 +2,10 @@ import { buf as crc32 } from "crc-32";
 
 import { relocateFiles } from "@/domain/file-owners";
 import { detectFileExtension, getFileExtension, SIGNATURE_BYTES } from "@/domain/file-type";
-import type { Household, StoredFile } from "@/format/current";
 import type { FileSink } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import { FILE_TYPES, type FileExtension } from "@/registry/file-types";
+import type { Household, StoredFile } from "@/schema/current";
 import { newFilePath, withSink } from "@/storage/file-store";
 import { mapDiskFullError } from "@/storage/free-space";
 
@@ -38,7 +38,7 @@ async function readStart(nextChunk: NextChunk): Promise<Uint8Array> {
 /** Writes one entry under a generated name and verifies it. Null if it is damaged. */
 async function unpack(
   { disk: { documents }, newId }: Device,
-  { source, folder }: InspectedBackup,
+  { source, dataSet }: InspectedBackup,
   entry: ZipEntry,
   recorded: StoredFile | undefined,
   advance: ReportProgress,
@@ -50,7 +50,7 @@ async function unpack(
     const extension = detectFileExtension(start);
     if (!extension) return null;
 
-    path = newFilePath(folder, newId(), extension);
+    path = newFilePath(dataSet, newId(), extension);
     // The native MD5 is far quicker than a CRC in JavaScript, where both sides have one.
     const expectedMd5 = documents.md5 ? recorded?.md5 : null;
     let crc = 0;
@@ -81,7 +81,7 @@ function isAsRecorded({ kind, size }: ArchivedFile, stored: StoredFile): boolean
   return FILE_TYPES[extension].kind === kind && stored.size === (size ?? stored.size);
 }
 
-/** Unpacks every file into the backup's own new folder. The present data is not touched. */
+/** Unpacks every file into the backup's own new data set. The present data is not touched. */
 export async function stageBackup(
   device: Device,
   backup: InspectedBackup,

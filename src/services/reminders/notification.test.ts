@@ -1,7 +1,7 @@
 import { shiftDays } from "@/domain/calendar";
 import { planReminders } from "@/domain/reminder-plan";
 import { selectSchedules } from "@/domain/reminder-schedule";
-import type { Household } from "@/format/current";
+import type { Household } from "@/schema/current";
 import { dueIn, householdWith } from "@tests/support/households";
 import { NOW, TODAY } from "@tests/support/now";
 import { sampleVehicle } from "@tests/support/samples";

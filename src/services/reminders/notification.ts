@@ -2,8 +2,8 @@ import { MS_PER_DAY, shiftDays, type Day } from "@/domain/calendar";
 import { getVehicleFor } from "@/domain/household";
 import type { PlannedReminder, ReminderPlan } from "@/domain/reminder-plan";
 import { selectSchedules } from "@/domain/reminder-schedule";
-import type { Household } from "@/format/current";
 import type { DatedNotification } from "@/platform/notifications.types";
+import type { Household } from "@/schema/current";
 
 import { getDueKey, getReminderId, STANDBY_ID } from "./reminder-data";
 import { writeReminder } from "./text";

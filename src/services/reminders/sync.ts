@@ -12,12 +12,12 @@ import {
   wallTimeAt,
   type ClockReading,
 } from "@/domain/wall-clock";
-import type { Household } from "@/format/current";
 import { indexById } from "@/lib/collections";
 import { logError } from "@/lib/errors";
 import type { Clock } from "@/platform/clock.types";
 import type { DatedNotification, NotificationScheduler } from "@/platform/notifications.types";
-import type { ScheduledNotification } from "@/storage/device-fields/reminders";
+import type { Household } from "@/schema/current";
+import type { ScheduledNotification } from "@/schema/device-state";
 
 import { buildNotifications, buildStandby } from "./notification";
 import { getDueKey, parseFingerprint, parseReminderData, type ReminderData } from "./reminder-data";

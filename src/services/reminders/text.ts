@@ -1,10 +1,10 @@
 import { DAYS_WITHOUT_YEAR, formatDay, formatWeekday } from "@/domain/calendar";
 import { formatDistance } from "@/domain/distance";
-import { getVehicleName } from "@/domain/household";
+import { getVehicleLabel, getVehicleName } from "@/domain/household";
 import type { PlannedReminder } from "@/domain/reminder-plan";
 import { asksForOdometer } from "@/domain/reminder-schedule";
-import type { Vehicle } from "@/format/current";
 import { formatCount, pluralize } from "@/lib/format";
+import type { Vehicle } from "@/schema/current";
 
 // The text shows on the lock screen, so it has no amount and no notes.
 
@@ -63,5 +63,5 @@ export function writeReminder(
     ...(isLast ? ["This is the last reminder."] : []),
     ...(asksToOpen ? ["Open the app to keep your later reminders coming."] : []),
   ];
-  return { title: `${headline} · ${vehicle.plate}`, body: sentences.join(" ") };
+  return { title: `${headline} · ${getVehicleLabel(vehicle)}`, body: sentences.join(" ") };
 }

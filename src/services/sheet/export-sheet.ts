@@ -1,9 +1,9 @@
 import type { Day } from "@/domain/calendar";
 import { getFileExtension } from "@/domain/file-type";
-import type { Household, Vehicle } from "@/format/current";
 import { logError } from "@/lib/errors";
 import type { Device } from "@/platform/platform.types";
 import { FILE_TYPES } from "@/registry/file-types";
+import type { Household, Vehicle } from "@/schema/current";
 import { shareCopy } from "@/services/share-file";
 import { withFileUri } from "@/storage/file-store";
 import { mapDiskFullError } from "@/storage/free-space";

@@ -2,11 +2,11 @@ import { getDeadlineStatus, selectCompletedDeadlines, selectOpenDeadlines } from
 import { formatDay, type Day } from "@/domain/calendar";
 import { formatDistance } from "@/domain/distance";
 import { getVehicleDetails, getVehicleName } from "@/domain/household";
-import type { Deadline, Household, Vehicle } from "@/format/current";
 import { formatAmount, formatCount } from "@/lib/format";
 import { html, type Markup } from "@/lib/html";
 import { DEADLINE_TYPE_LABELS } from "@/registry/deadline-types";
 import { DISCLAIMER } from "@/registry/disclaimer";
+import type { Deadline, Household, Vehicle } from "@/schema/current";
 
 export const SHEET_MARGIN_POINTS = 42;
 const COMPLETED_SHOWN = 20;

@@ -5,7 +5,7 @@ import type { AddressInfo } from "node:net";
 import type { Page } from "@playwright/test";
 import sirv from "sirv";
 
-import type { Household } from "@/format/current";
+import type { Household } from "@/schema/current";
 import { RECORDS_KEY } from "@/storage/stored-value";
 import { storedText } from "@tests/support/households";
 

@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-import type { Household } from "@/format/current";
+import type { Household } from "@/schema/current";
 import { RECORDS_KEY } from "@/storage/stored-value";
 
 import { seed } from "./site";

@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 
-import { ROW_RULES } from "./record-rules";
+import * as field from "./fields";
 
-const { plate } = ROW_RULES.vehicles.shape;
+const plate = field.plate.limits;
 
 /** As the form of release 1.0.0 stored a plate. */
 const plateOf100 = (typed: string) =>

@@ -17,7 +17,7 @@ function toJson(value: object): Json {
 
 // Most edits leave most tables as they are, so a table is encoded only when it is replaced.
 const ENCODERS = TABLE_NAMES.map((name): [TableName, (rows: readonly object[]) => Json] => {
-  const fields = Object.keys(schemas.household.shape[name].element.shape) as (keyof object)[];
+  const fields = Object.keys(schemas.household.tables[name].fields) as (keyof object)[];
   return [
     name,
     memoizeByRef((rows: readonly object[]) =>

@@ -1,0 +1,39 @@
+import { z } from "zod";
+
+import * as field from "./fields";
+import { record, type HouseholdOf } from "./record";
+import * as v1 from "./v1";
+import * as v2 from "./v2";
+
+// Version 3, the current one.
+
+export { attachment, dataSetName, file } from "./v1";
+export { document, repeatRule } from "./v2";
+
+export const vehicle = record({
+  ...v2.vehicle.fields,
+  nickname: field.optional(field.text(0, 40)),
+  notes: field.optional(field.text(0, 2_000)),
+});
+
+export const deadline = record({ ...v2.deadline.fields });
+
+export const settings = record({ ...v2.settings.fields });
+
+export const household = {
+  tables: { ...v2.household.tables, vehicles: vehicle, deadlines: deadline },
+  settings,
+};
+
+export const header = v2.header.omit({ folder: true }).extend({
+  /** Names this set of data, and the directory that holds its files. */
+  dataSet: v1.dataSetName,
+  /**
+   * The sets of data that were replaced, newest first. A set's records are in the spare copy of
+   * `commit`, which is null if only the files survive.
+   */
+  earlier: z.array(z.object({ dataSet: v1.dataSetName, commit: z.int().nullable() })),
+});
+
+export type Household = HouseholdOf<typeof household>;
+export type Header = z.infer<typeof header>;
