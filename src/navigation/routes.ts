@@ -18,6 +18,9 @@ export function returnToTabs(): void {
 const open = (pathname: string, params: Record<string, string | undefined> = {}): void =>
   router.push({ pathname, params });
 
+/** The files of `app/settings`. */
+type SettingsPage = "earlier-data" | "intervals" | "privacy" | "reminder-help";
+
 export const goTo = {
   dashboard: (): void => router.dismissTo("/"),
   vehicle: (id: string): void => open("/vehicle", { id }),
@@ -33,6 +36,7 @@ export const goTo = {
     open("/month", { month, ...(vehicle && { vehicle }) }),
   attachment: (id: string): void => open("/attachment", { id }),
   settings: (): void => router.navigate("/settings"),
+  settingsPage: (page: SettingsPage): void => open(`/settings/${page}`),
   reminders: (): void => open("/reminders"),
   historyOf: (vehicle: string): void =>
     router.dismissTo({ pathname: "/history", params: { vehicle, type: "" } }),

@@ -2,7 +2,6 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import type { ReactElement } from "react";
 
 import { DEADLINE_HUES, DEADLINE_ICONS } from "@/components/deadlines/deadline-icons";
-import { ReminderHelp } from "@/components/reminders/reminder-help";
 import { ReminderSummary } from "@/components/reminders/reminder-summary";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
@@ -38,7 +37,11 @@ function StatusCard(): ReactElement {
     <Card className="gap-3">
       <ReminderSummary />
       {isAllowed && <Button label="Send a test reminder" icon={BellRing} onPress={sendTest} />}
-      <ReminderHelp />
+      <Button
+        variant="link"
+        label="Not getting reminders?"
+        onPress={() => goTo.settingsPage("reminder-help")}
+      />
     </Card>
   );
 }

@@ -40,6 +40,7 @@ test("a second tap confirms no dialog", async ({ page }) => {
   await pickFiles(page, "Restore backup", "tests/fixtures/backups/plain.zip");
   await press(page, "Replace my data");
   await press(page, "Done");
+  await press(page, /^Earlier data/);
   await doubleTap(page, button(page, "Discard AB123CD"), button(page, "Discard for good"));
   await expect(dialog(page)).toContainText("Discard this data?");
 });

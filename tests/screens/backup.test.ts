@@ -93,6 +93,7 @@ test("a restore compares, names damaged files, asks for permission and can be un
   await press("Done");
 
   await openApp(undefined, "/settings");
+  await press(/^Earlier data/);
   await press("Undo restore");
   await press("Bring it back");
   expect(system.upcomingTimes()).toEqual(reminders);

@@ -146,6 +146,7 @@ test("the banner leads to the system's settings, and goes once permission is giv
     isAndroid ? /Pause app activity.*Exact alarms.*Battery savers/ : /Focus/,
   );
   await press("Back");
+  await press("Back");
   expect(visibleText()).not.toContain("Reminders are off");
 });
 

@@ -279,6 +279,7 @@ describe("the form", () => {
 
   test("an interval changed in Settings is proposed for a deadline with no rule", async () => {
     await openApp(householdWith([panda], [paid]), "/settings");
+    await press("Renewal intervals");
     await press(/^Insurance/);
     fill({ Months: "3" });
     await press("Save");

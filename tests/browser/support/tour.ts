@@ -47,8 +47,10 @@ export async function tour(
   await choose(page, vehicle.plate);
   await at("dashboard-filtered", vehicle.plate);
   await press(page, "Reminders");
-  await press(page, "Not getting reminders?");
   await at("reminders", /reminders? scheduled|No reminders will come/);
+  await press(page, "Not getting reminders?");
+  await at("reminder-help", "A wrong clock");
+  await press(page, "Back");
   await press(page, "Back");
   await openTab(page, "Vehicles");
   await at("vehicles", "Your cars and motorcycles");
@@ -102,8 +104,15 @@ export async function tour(
   await at("restored", "Backup restored");
   await press(page, "Done");
   await expect(dialog(page)).toBeHidden();
-  await button(page, "Undo restore").scrollIntoViewIfNeeded();
-  await at("settings-undo", "Undo restore");
+  await press(page, /^Earlier data/);
+  await at("earlier-data", "Undo restore");
+  await press(page, "Back");
+  await press(page, "Renewal intervals");
+  await at("intervals", /^For deadlines with no repeat rule/);
+  await press(page, "Back");
+  await press(page, "Privacy");
+  await at("privacy", "What leaves the device");
+  await press(page, "Back");
   await text(page, /^Version/).scrollIntoViewIfNeeded();
   await at("settings-end", /^Version/);
 

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { z } from "zod";
 
 import { promptForValue } from "@/components/forms/prompt-dialog";
-import { Card } from "@/components/ui/card";
 import { runOrAlert } from "@/components/ui/dialog";
-import { PickerField, TextField } from "@/components/ui/field";
+import { TextField } from "@/components/ui/field";
+import { MenuRow } from "@/components/ui/menu";
 import { showOptionSheet, type SheetOption } from "@/components/ui/option-sheet";
 import { useCurrency } from "@/hooks/use-currency";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
@@ -49,7 +49,7 @@ function promptForCurrency(save: (code: string) => Promise<void>): void {
   });
 }
 
-export function CurrencyCard(): ReactElement {
+export function CurrencyRow(): ReactElement {
   const { settings } = useAppStore();
   const currency = useCurrency();
   const deviceCurrency = useStoreState((state) => state.locale.currency);
@@ -69,15 +69,6 @@ export function CurrencyCard(): ReactElement {
   }
 
   return (
-    <Card title="Amounts">
-      <PickerField
-        label="Currency"
-        hint="It labels every amount, and converts nothing."
-        value={getCurrencyLabel(currency)}
-        placeholder=""
-        icon={Coins}
-        onPress={openSheet}
-      />
-    </Card>
+    <MenuRow icon={Coins} label="Currency" value={getCurrencyLabel(currency)} onPress={openSheet} />
   );
 }

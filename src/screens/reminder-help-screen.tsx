@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Platform, View } from "react-native";
 
+import { SystemPageButton } from "@/components/reminders/system-page-button";
+import { SettingsSubScreen } from "@/components/settings/settings-sub-screen";
 import { AppText } from "@/components/ui/app-text";
-import { Button } from "@/components/ui/button";
-
-import { SystemPageButton } from "./system-page-button";
+import { Card } from "@/components/ui/card";
 
 type Tip = [title: string, advice: string];
 
@@ -55,24 +55,18 @@ const WRONG_CLOCK: Tip = [
   "Reminders follow this device's date and time. Let it set them automatically, then open the app once.",
 ];
 
-export function ReminderHelp(): ReactElement {
-  const [isShown, setShown] = useState(false);
+export function ReminderHelpScreen(): ReactElement {
   return (
-    <>
-      <Button
-        variant="link"
-        label="Not getting reminders?"
-        isExpanded={isShown}
-        onPress={() => setShown(!isShown)}
-      />
-      {isShown &&
-        [...TIPS, WRONG_CLOCK].map(([title, advice]) => (
+    <SettingsSubScreen title="Not getting reminders?">
+      <Card>
+        {[...TIPS, WRONG_CLOCK].map(([title, advice]) => (
           <View key={title}>
             <AppText variant="control">{title}</AppText>
             <AppText>{advice}</AppText>
           </View>
         ))}
-      {isShown && <SystemPageButton page="alarms" />}
-    </>
+        <SystemPageButton page="alarms" />
+      </Card>
+    </SettingsSubScreen>
   );
 }

@@ -1,0 +1,1 @@
+export { EarlierDataScreen as default } from "@/screens/earlier-data-screen";

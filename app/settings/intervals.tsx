@@ -1,0 +1,1 @@
+export { IntervalsScreen as default } from "@/screens/intervals-screen";

@@ -1,0 +1,1 @@
+export { ReminderHelpScreen as default } from "@/screens/reminder-help-screen";
