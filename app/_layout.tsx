@@ -10,6 +10,7 @@ import { OverlayHost } from "@/components/ui/overlay-host";
 import { ToastHost } from "@/components/ui/toast";
 import { LaunchGate } from "@/shell/launch-gate";
 import { RootErrorBoundary } from "@/shell/root-error-boundary";
+import { UndoHost, UndoUnderDialog } from "@/shell/undo-bar";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -23,8 +24,9 @@ export default function Root(): ReactElement {
         <StatusBar style="auto" />
         <RootErrorBoundary>
           <LaunchGate />
+          <UndoHost />
           <ToastHost />
-          <OverlayHost />
+          <OverlayHost footer={<UndoUnderDialog />} />
         </RootErrorBoundary>
       </KeyboardProvider>
     </GestureHandlerRootView>

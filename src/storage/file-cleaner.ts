@@ -25,17 +25,21 @@ export async function listUnnamed(
 }
 
 interface FileCleaner {
-  /** Notes what a commit stopped naming. */
+  /** Notes what a commit stopped naming, and forgets what it names again. */
   noteDropped(before: Snapshot, after: Snapshot): void;
-  /** Deletes what was noted, unless a hold is open. */
-  flush(): Promise<void>;
-  /** Delays deleting until the function that it gives is called. */
-  hold(): () => void;
+  /** Deletes what was noted, but for what is held or among `keptPaths`. */
+  flush(keptPaths: readonly string[]): Promise<void>;
+  /** Delays deleting these paths, or all if none are given, until the function that it gives is called. */
+  hold(paths?: ReadonlySet<string>): () => void;
+  /** The paths that were given to an open hold. */
+  getHeldPaths(): string[];
 }
 
 export function createFileCleaner(documents: Volume): FileCleaner {
-  const dropped: string[] = [];
-  let holds = 0;
+  const dropped = new Set<string>();
+  const holds = new Set<{ paths?: ReadonlySet<string> }>();
+  const isHeld = (path: string): boolean =>
+    [...holds].some(({ paths }) => paths?.has(path) ?? true);
 
   return {
     noteDropped(before, after) {
@@ -45,14 +49,20 @@ export function createFileCleaner(documents: Volume): FileCleaner {
       // Until the leftovers are listed, a set may hold files that only lost records named.
       const dataSets = after.hasLeftovers ? [] : [before, ...before.earlier];
       const paths = [...files.map(({ path }) => path), ...dataSets.map(({ dataSet }) => dataSet)];
-      dropped.push(...paths.filter((path) => !inUse.has(path)));
+      for (const path of dropped) if (inUse.has(path)) dropped.delete(path);
+      for (const path of paths) if (!inUse.has(path)) dropped.add(path);
     },
-    async flush() {
-      for (const path of holds > 0 ? [] : dropped.splice(0)) await documents.remove(path);
+    async flush(keptPaths) {
+      const due = [...dropped].filter((path) => !isHeld(path) && !keptPaths.includes(path));
+      // What cannot be deleted is left to the next launch, so that it does not fail every cleanup.
+      for (const path of due) dropped.delete(path);
+      for (const path of due) await documents.remove(path);
     },
-    hold() {
-      holds++;
-      return () => void holds--;
+    hold(paths) {
+      const hold = { paths };
+      holds.add(hold);
+      return () => void holds.delete(hold);
     },
+    getHeldPaths: () => [...holds].flatMap(({ paths = [] }) => [...paths]),
   };
 }

@@ -1,14 +1,18 @@
+import { difference } from "es-toolkit/array/difference";
+
 import { syncFileList } from "@/domain/edits";
 import { createBlankHousehold } from "@/domain/household";
+import { revertChange, type Change } from "@/domain/revert";
 import { UserFacingError } from "@/lib/errors";
 import type { Device } from "@/platform/platform.types";
 import { LIMITS } from "@/registry/limits";
+import type { Household } from "@/schema/current";
 
 import { checkEdit } from "./check-edit";
 import { isWorthKeeping, readEarlier } from "./earlier-data";
 import { getPathsInUse, listUnnamed } from "./file-cleaner";
 import { newDataSetName } from "./file-store";
-import type { Replacement, Repository } from "./repository.types";
+import type { EditOptions, Replacement, Repository, UndoableEdit } from "./repository.types";
 import type { Snapshot } from "./snapshot";
 import { createSnapshotStore } from "./snapshot-store";
 import { readNewestSpare } from "./spare-copies";
@@ -18,6 +22,7 @@ export function createRepository(device: Device): Repository {
   const store = createSnapshotStore(device);
   const { withLock } = store;
   const newDataSet = (): string => newDataSetName(device.newId());
+  let onNextEdit: ((edit: UndoableEdit) => void) | null = null;
 
   const stampChange = (): Pick<Snapshot, "revision" | "changedAt"> => ({
     revision: device.newId(),
@@ -34,6 +39,36 @@ export function createRepository(device: Device): Repository {
     const snapshot = store.get();
     if (!snapshot) throw new Error("The data is not loaded.");
     return snapshot;
+  }
+
+  async function commitEdit(
+    change: (household: Household) => Household,
+    { newFiles = [], mayUseReserve = false }: EditOptions = {},
+  ): Promise<Change> {
+    const before = requireLoaded();
+    const usable = newFiles.filter((file) => file.path.startsWith(`${before.dataSet}/`));
+    const household = syncFileList(change(before.household), usable);
+    checkEdit(before.household, household, mayUseReserve);
+    const paths = usable.map((file) => file.path);
+    await store.commit({ ...before, household, ...stampChange() }, paths);
+    return { before: before.household, after: household };
+  }
+
+  /** Called under the edit's own lock, before the cleanup can delete the files that it dropped. */
+  function makeUndoable(change: Change): UndoableEdit {
+    const dropped = difference(change.before.files, change.after.files);
+    const { dataSet } = requireLoaded();
+    return {
+      release: store.holdFiles(new Set(dropped.map(({ path }) => path))),
+      revert: () =>
+        withLock(async () => {
+          const present = requireLoaded();
+          if (present.dataSet !== dataSet) throw new UserFacingError("The data has been replaced.");
+          const { household, isWhole } = revertChange(present.household, change);
+          await commitEdit(() => household, { newFiles: dropped, mayUseReserve: true });
+          return isWhole;
+        }),
+    };
   }
 
   /** Makes another set the live one, and keeps the present one unless dropping it loses nothing. */
@@ -61,7 +96,7 @@ export function createRepository(device: Device): Repository {
   ): Promise<void> {
     const snapshot = store.get();
     const inUse = snapshot ? getPathsInUse(snapshot) : [];
-    const kept = new Set([...inUse, ...keptPaths, ...(await store.getPathsInDoubt())]);
+    const kept = new Set([...inUse, ...keptPaths, ...(await store.getProtectedPaths())]);
     for (const path of paths) {
       if (!kept.has(path)) await documents.remove(path);
     }
@@ -86,15 +121,23 @@ export function createRepository(device: Device): Repository {
         return null;
       }),
 
-    edit: (change, { newFiles = [], mayUseReserve = false } = {}) =>
-      withLock(async () => {
-        const before = requireLoaded();
-        const usable = newFiles.filter((file) => file.path.startsWith(`${before.dataSet}/`));
-        const household = syncFileList(change(before.household), usable);
-        checkEdit(before.household, household, mayUseReserve);
-        const paths = usable.map((file) => file.path);
-        await store.commit({ ...before, household, ...stampChange() }, paths);
-      }),
+    edit(change, options) {
+      const onCommitted = onNextEdit;
+      onNextEdit = null;
+      return withLock(async () => {
+        const made = await commitEdit(change, options);
+        onCommitted?.(makeUndoable(made));
+      });
+    },
+
+    async withUndo(action, onCommitted) {
+      onNextEdit = onCommitted;
+      try {
+        return await action();
+      } finally {
+        if (onNextEdit === onCommitted) onNextEdit = null;
+      }
+    },
 
     restore: (staged) =>
       withLock(async () => {

@@ -7,11 +7,18 @@ export interface Recovery extends Unreadable {
   spare: Snapshot | null;
 }
 
-interface EditOptions {
+export interface EditOptions {
   /** The files, already written, that the edit begins to name. */
   newFiles?: readonly StoredFile[];
   /** True for what a full store must still allow: completing, renewing, snoozing and settings. */
   mayUseReserve?: boolean;
+}
+
+/** A committed edit that can be taken back. The files that it dropped stay until it is released. */
+export interface UndoableEdit {
+  /** Gives false if part of the edit had to stay, because a later one builds on it. */
+  revert(): Promise<boolean>;
+  release(): void;
 }
 
 /** A household whose files all lie in one data set. */
@@ -26,6 +33,11 @@ export interface Repository {
   open(): Promise<Recovery | null>;
   subscribe(listener: (snapshot: Snapshot) => void): void;
   edit(change: (household: Household) => Household, options?: EditOptions): Promise<void>;
+  /** Runs an action that makes one edit, and hands that edit over once it is committed. */
+  withUndo<Result>(
+    action: () => Promise<Result>,
+    onCommitted: (edit: UndoableEdit) => void,
+  ): Promise<Result>;
   /** A name for a data set in which to stage a restore. */
   newDataSet(): string;
   /** Commits a staged restore, from the recovery screen too. What it replaces is kept. */

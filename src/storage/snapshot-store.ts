@@ -25,10 +25,10 @@ interface SnapshotStore {
   commit(next: NextSnapshot, newPaths?: readonly string[]): Promise<void>;
   /** Rejects unless the present snapshot has a spare copy that reads back. */
   requireSpare(): Promise<void>;
-  /** The paths that a failed commit named, if it may have taken effect after all. */
-  getPathsInDoubt(): Promise<string[]>;
-  /** Delays the deletion of dropped files until the function that it gives is called. */
-  holdFiles(): () => void;
+  /** The paths held by name, and those of a failed commit that may have taken effect after all. */
+  getProtectedPaths(): Promise<string[]>;
+  /** Delays deleting these dropped files, or all, until the function that it gives is called. */
+  holdFiles(paths?: ReadonlySet<string>): () => void;
 }
 
 export function createSnapshotStore(device: Device): SnapshotStore {
@@ -90,7 +90,7 @@ export function createSnapshotStore(device: Device): SnapshotStore {
   async function cleanUp(snapshot: Snapshot): Promise<void> {
     await clock.pause();
     // Deleting comes first, since on a full disk it makes the room for the spare copy.
-    await cleaner.flush();
+    await cleaner.flush(inDoubt);
     await requireSpare();
     if (snapshot.hasLeftovers) {
       const earlier = await collectLeftovers(device, snapshot, newDataSetName(device.newId()));
@@ -135,12 +135,12 @@ export function createSnapshotStore(device: Device): SnapshotStore {
       publish(newer ?? found);
       return "loaded";
     },
-    async getPathsInDoubt() {
+    async getProtectedPaths() {
       if (inDoubt.length > 0 && (await storedValue.rollBack())) inDoubt = [];
-      return inDoubt;
+      return [...inDoubt, ...cleaner.getHeldPaths()];
     },
-    holdFiles() {
-      const release = cleaner.hold();
+    holdFiles(paths) {
+      const release = cleaner.hold(paths);
       return () => {
         release();
         needsCleanup = true;

@@ -18,12 +18,14 @@ import { INITIAL_REMINDER_STATUS } from "./reminder-status";
 import { createSettingsActions, type SettingsActions } from "./settings-actions";
 import { createSetupActions, type SetupActions } from "./setup-actions";
 import type { StoreDeps, StoreState } from "./state";
+import { createUndoActions, type UndoActions } from "./undo-actions";
 
 /** All that the screens can reach: state to read, and actions. */
 export interface AppStore {
   state: Omit<StoreDeps["state"], "setState">;
   startup: LaunchActions;
   records: RecordActions;
+  undo: UndoActions;
   files: FileActions;
   reminders: ReminderActions;
   backups: BackupActions;
@@ -39,6 +41,7 @@ export function createAppStore(device: Device): AppStore & StoreDeps {
     recovery: null,
     launchFailure: null,
     earlierSets: [],
+    undoOffer: null,
     backup: INITIAL_AUTOMATIC_BACKUP,
     locale: readLocale(device),
     local: INITIAL_DEVICE_STATE,
@@ -64,6 +67,7 @@ export function createAppStore(device: Device): AppStore & StoreDeps {
     earlierData: createEarlierDataActions(deps),
     startup: createLaunchActions(deps),
     records: createRecordActions(deps),
+    undo: createUndoActions(deps),
     files: createFileActions(deps),
     reminders: createReminderActions(deps),
     backups: createBackupActions(deps),

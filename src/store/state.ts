@@ -22,6 +22,8 @@ export interface StoreState {
   /** Why the app could not start at all. */
   launchFailure: string | null;
   earlierSets: readonly EarlierSet[];
+  /** What Undo would take back, as in "Deadline deleted". */
+  undoOffer: { message: string } | null;
   /** What belongs to this device and to no backup. */
   local: DeviceState;
   /** While true, `local` may lack what is stored, such as the backup folder. */

@@ -57,6 +57,15 @@ export function showOverlay<Result>(
   });
 }
 
+/** Closes each dialog that a tap outside it would close. */
+export function dismissOverlays(): void {
+  for (const overlay of useOverlays.getState().stack) overlay.dismiss();
+}
+
+export function useHasOverlay(): boolean {
+  return useOverlays(({ stack }) => stack.length > 0);
+}
+
 /** For a task that opens a system picker. On iOS an overlay would stay in front of it. */
 export async function withOverlaysHidden<Result>(task: () => Promise<Result>): Promise<Result> {
   useOverlays.setState({ isHidden: Platform.OS === "ios" });
@@ -109,7 +118,8 @@ function Layer({ overlay, isCovered }: { overlay: Overlay; isCovered: boolean })
   );
 }
 
-export function OverlayHost(): ReactElement | null {
+/** `footer` stands under every dialog, and is reached with it. */
+export function OverlayHost({ footer }: { footer: ReactNode }): ReactElement | null {
   const { stack, isHidden } = useOverlays();
   const top = stack.at(-1);
   useBrowserBack(top !== undefined, () => top?.dismiss());
@@ -122,9 +132,12 @@ export function OverlayHost(): ReactElement | null {
       pointerEvents={isHidden ? "none" : "auto"}
       onAccessibilityEscape={top.dismiss}
     >
-      {stack.map((overlay) => (
-        <Layer key={overlay.key} overlay={overlay} isCovered={isHidden || overlay !== top} />
-      ))}
+      <View className="flex-1">
+        {stack.map((overlay) => (
+          <Layer key={overlay.key} overlay={overlay} isCovered={isHidden || overlay !== top} />
+        ))}
+      </View>
+      {!isHidden && footer}
     </GestureHandlerRootView>
   );
   // iOS cannot present a picker or the share sheet while a Modal is closing.

@@ -3,11 +3,12 @@ import type { ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
+import { create } from "zustand";
 
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
 
-const ABOVE_TABS = 92;
+export const ABOVE_TABS = 92;
 const SHOWN_MS = 2_500;
 
 const TOAST_CONFIG: ToastConfig = {
@@ -25,14 +26,22 @@ const TOAST_CONFIG: ToastConfig = {
     ),
 };
 
+const useLift = create(() => 0);
+
+/** Keeps toasts clear of something of this height that stands in their place. */
+export function liftToasts(height: number): void {
+  useLift.setState(height);
+}
+
 export function ToastHost(): ReactElement {
+  const lift = useLift();
   const { bottom } = useSafeAreaInsets();
   return (
     <View pointerEvents="none" className="absolute inset-0 overflow-hidden">
       <Toast
         config={TOAST_CONFIG}
         position="bottom"
-        bottomOffset={bottom + ABOVE_TABS}
+        bottomOffset={bottom + ABOVE_TABS + lift}
         swipeable={false}
       />
     </View>
