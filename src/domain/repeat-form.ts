@@ -2,14 +2,13 @@ import { z } from "zod";
 
 import { TYPES_WITH_MILEAGE, type DeadlineType } from "@/registry/deadline-types";
 import { LIMITS } from "@/registry/limits";
-import type { Suggestion } from "@/registry/suggestions";
 import type { Deadline, RepeatRule } from "@/schema/current";
 
 import type { Day } from "./calendar";
 import type { DistanceUnit } from "./distance";
 import { daySchema } from "./field-rules";
 import { formatDistanceInput, integerInput, optionalDistanceInput } from "./number-inputs";
-import { keepsDay, MONTH_END } from "./repeat";
+import { countOtherWay, isOnDay, keepsDay } from "./repeat";
 
 /** A repeat rule as the deadline form holds it. */
 export interface RepeatValues {
@@ -18,7 +17,12 @@ export interface RepeatValues {
   repeatMonths: string;
   repeatFrom: RepeatRule["from"];
   /** The day of the month aimed for, with the due date that the form opened with, if any. */
-  repeatDay: { day: number; dueDate: Day | null } | null;
+  repeatDay: {
+    day: number;
+    dueDate: Day | null;
+    /** A suggestion's day applies only if the due date falls on it. */
+    isSuggested?: true;
+  } | null;
   repeatDistance: string;
 }
 
@@ -43,23 +47,13 @@ export function toRepeatValues(
   };
 }
 
-export function toSuggestedValues(suggestion: Suggestion, unit: DistanceUnit): RepeatValues {
-  return {
-    isRepeating: true,
-    repeatMonths: String(suggestion.months),
-    repeatFrom: suggestion.from ?? "due",
-    repeatDay: suggestion.isToMonthEnd ? { day: MONTH_END, dueDate: null } : null,
-    repeatDistance: String(suggestion.distance?.[unit] ?? ""),
-  };
-}
-
-/** Counted the other way, a rule keeps its day only if that is the month's end. */
 export function changeStart(
   { repeatFrom, repeatDay }: RepeatValues,
   from: RepeatRule["from"],
 ): Partial<RepeatValues> {
-  const keeps = from === repeatFrom || repeatDay?.day === MONTH_END;
-  return { repeatFrom: from, repeatDay: keeps ? repeatDay : null };
+  if (from === repeatFrom) return {};
+  const { day } = countOtherWay({ from: repeatFrom, day: repeatDay?.day });
+  return { repeatFrom: from, repeatDay: day ? repeatDay : null };
 }
 
 /** A day that the owner changes becomes the new aim, so the rule's own no longer applies. */
@@ -68,10 +62,12 @@ export function getAimedDay({
   repeatFrom,
   dueDate,
 }: RepeatValues & { dueDate: string }): number | undefined {
-  if (!repeatDay?.dueDate || repeatFrom === "done" || !daySchema.safeParse(dueDate).success) {
-    return repeatDay?.day;
-  }
-  return keepsDay(repeatDay.day, repeatDay.dueDate, dueDate) ? repeatDay.day : undefined;
+  if (!repeatDay) return undefined;
+  const { day, dueDate: opened, isSuggested } = repeatDay;
+  const isDated = daySchema.safeParse(dueDate).success;
+  if (isSuggested) return isDated && isOnDay(dueDate, day) ? day : undefined;
+  if (!opened || repeatFrom === "done" || !isDated) return day;
+  return keepsDay(day, opened, dueDate) ? day : undefined;
 }
 
 export interface TypedRepeat {

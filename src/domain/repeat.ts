@@ -8,7 +8,7 @@ import { formatDistance, type DistanceUnit } from "./distance";
 /** As a rule's day. Every shorter month gives its last day. */
 export const MONTH_END = 31;
 
-const isOnDay = (date: Day, aim: number): boolean => shiftMonths(date, 0, aim) === date;
+export const isOnDay = (date: Day, aim: number): boolean => shiftMonths(date, 0, aim) === date;
 
 type Dates = Pick<Deadline, "dueDate" | "completedAt">;
 
@@ -35,9 +35,22 @@ export function getNextDueDate(deadline: Deadline, settings: Settings): Day {
   return applyRule(deadline, getRepeatRule(deadline, settings));
 }
 
+/** The first date of the series after `previous` that is not before a day. */
+export function getFirstDateFrom(previous: Dates, rule: RepeatRule, day: Day): Day {
+  const after = (times: number): Day =>
+    applyRule(previous, { ...rule, months: rule.months * times });
+  const elapsed = monthsBetween(getStartDay(previous, rule), day);
+  const times = Math.max(1, Math.ceil(elapsed / rule.months));
+  return after(times) < day ? after(times + 1) : after(times);
+}
+
 /** The same rule counted the other way. Of its day, only the month's end still makes sense. */
-export function countOtherWay({ day, ...rule }: RepeatRule): RepeatRule {
-  return { ...rule, from: rule.from === "due" ? "done" : "due", ...(day === MONTH_END && { day }) };
+export function countOtherWay<Rule extends Pick<RepeatRule, "from" | "day">>(rule: Rule): Rule {
+  return {
+    ...rule,
+    from: rule.from === "due" ? "done" : "due",
+    day: rule.day === MONTH_END ? MONTH_END : undefined,
+  };
 }
 
 /** The rule to save with a renewal. It notes the day of the month when a short month would lose it. */

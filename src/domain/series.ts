@@ -1,17 +1,30 @@
 import { groupBy } from "es-toolkit/array/groupBy";
 
 import { compareStrings, indexById, memoizeByRef } from "@/lib/collections";
+import { normalizeTitle } from "@/lib/title";
 import type { Deadline } from "@/schema/current";
 
 import { selectCompletedDeadlines } from "./agenda";
+import type { Day } from "./calendar";
 
-const byDueDate = (left: Deadline, right: Deadline): number =>
+export const byDueDate = (left: Deadline, right: Deadline): number =>
   compareStrings(left.dueDate, right.dueDate);
 
-const getTypeKey = ({ vehicleId, type }: Deadline): string => `${vehicleId} ${type}`;
+/** Where the first that is due on or after a day stands, or would stand. */
+export function indexOfDay(inDateOrder: readonly Deadline[], day: Day): number {
+  let [low, high] = [0, inDateOrder.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((inDateOrder[middle] as Deadline).dueDate < day) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
 
-const getJobKey = (deadline: Deadline): string =>
-  `${getTypeKey(deadline)} ${deadline.title.normalize().toLowerCase().replace(/\s+/g, " ")}`;
+export const getTypeKey = ({ vehicleId, type }: Deadline): string => `${vehicleId} ${type}`;
+
+export const getJobKey = (deadline: Deadline): string =>
+  `${getTypeKey(deadline)} ${normalizeTitle(deadline.title)}`;
 
 export const hasSameTitle = (left: Deadline, right: Deadline): boolean =>
   getJobKey(left) === getJobKey(right);

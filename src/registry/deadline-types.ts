@@ -19,3 +19,6 @@ export const DEADLINE_TYPE_LABELS: Record<DeadlineType, string> = {
 };
 
 export const TYPES_WITH_MILEAGE: readonly DeadlineType[] = ["maintenance", "tyres"];
+
+/** A vehicle needs one of each to be on the road, and each covers a period that ends on its due date. */
+export const COMPULSORY_TYPES: readonly DeadlineType[] = ["insurance", "road_tax", "inspection"];

@@ -59,6 +59,8 @@ const BY_REGION: Record<string, readonly Suggestion[]> = {
   DE: [{ type: "inspection", title: "HU", months: 24, from: "done", isToMonthEnd: true }],
 };
 
+export const ALL_SUGGESTIONS = [...Object.values(BY_REGION).flat(), ...EVERYWHERE];
+
 export function getSuggestions(type: DeadlineType, region: string | null): Suggestion[] {
   return [...(BY_REGION[region ?? ""] ?? []), ...EVERYWHERE].filter((one) => one.type === type);
 }

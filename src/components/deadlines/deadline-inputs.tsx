@@ -27,7 +27,8 @@ import type { Deadline } from "@/schema/current";
 import { DEADLINE_ICONS } from "./deadline-icons";
 import { AmountField, DistanceField } from "./number-fields";
 import { RenewalHint } from "./renewal-hint";
-import { RepeatInputs, Suggestions } from "./repeat-inputs";
+import { RepeatInputs } from "./repeat-inputs";
+import { Suggestions } from "./suggestions";
 import { useProposal, useRepeatRule, type DeadlineFormState } from "./use-repeat-rule";
 
 interface InputsProps {
@@ -139,7 +140,7 @@ export function DeadlineInputs({ form, previous }: InputsProps): ReactElement {
         label="Title"
         placeholder={type === "custom" ? "Such as Parking permit" : DEADLINE_TYPE_LABELS[type]}
       />
-      {!previous && <Suggestions form={form} />}
+      <Suggestions form={form} hasChips={!previous} />
       <DueDateInput form={form} previous={previous} />
       {TYPES_WITH_MILEAGE.includes(type) && <ThresholdInput form={form} previous={previous} />}
       <AmountField control={control} name="amount" label="Amount" />

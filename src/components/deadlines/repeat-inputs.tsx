@@ -4,14 +4,13 @@ import { useFormState } from "react-hook-form";
 import { View } from "react-native";
 
 import { FormTextField } from "@/components/forms/form-text-field";
-import { Chip, ChipGroup } from "@/components/ui/chips";
+import { ChipGroup } from "@/components/ui/chips";
 import { Disclosure } from "@/components/ui/disclosure";
 import { Toggle } from "@/components/ui/toggle";
 import { formatRule, MONTH_END } from "@/domain/repeat";
-import { changeStart, getAimedDay, toSuggestedValues } from "@/domain/repeat-form";
-import { useHousehold, useStoreState } from "@/hooks/use-store";
+import { changeStart, getAimedDay } from "@/domain/repeat-form";
+import { useHousehold } from "@/hooks/use-store";
 import { TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
-import { getSuggestions } from "@/registry/suggestions";
 
 import { DistanceField } from "./number-fields";
 import { setFields, useRepeatRule, type DeadlineFormState } from "./use-repeat-rule";
@@ -22,27 +21,6 @@ interface Props {
 
 const REPEAT_LABELS = { months: "At an interval", never: "Never" };
 const START_LABELS = { due: "The due date", done: "The day done" };
-
-export function Suggestions({ form }: Props): ReactElement | null {
-  const { values, unit } = useRepeatRule(form);
-  const region = useStoreState((state) => state.locale.region);
-  const suggestions = getSuggestions(values.type, region);
-  if (suggestions.length === 0) return null;
-  return (
-    <View role="group" aria-label="Suggestions" className="-mt-2 flex-row flex-wrap gap-2">
-      {suggestions.map((suggestion) => (
-        <Chip
-          key={suggestion.label ?? suggestion.title}
-          role="button"
-          label={suggestion.label ?? suggestion.title}
-          onPress={() =>
-            setFields(form, { title: suggestion.title, ...toSuggestedValues(suggestion, unit) })
-          }
-        />
-      ))}
-    </View>
-  );
-}
 
 function RuleFields({ form }: Props): ReactElement {
   const { values, unit } = useRepeatRule(form);
