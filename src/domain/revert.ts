@@ -13,7 +13,7 @@ export interface Change {
   after: Household;
 }
 
-export interface Reverted {
+interface Reverted {
   household: Household;
   /** False if part of the change had to stay, because a later edit builds on it. */
   isWhole: boolean;
@@ -75,8 +75,7 @@ function removeAdded(present: Household, { before, after }: Change): Household {
   };
 }
 
-/** Takes any one change back, and keeps the edits that were made after it. */
-export function revertChange(present: Household, change: Change): Reverted {
+function revertChange(present: Household, change: Change): Reverted {
   const { before, after } = change;
   if (present === after) return { household: before, isWhole: true };
 
@@ -110,4 +109,14 @@ export function revertChange(present: Household, change: Change): Reverted {
     (key) => had.has(key) === left.has(key) || had.has(key) === has.has(key),
   );
   return { household, isWhole: areFieldsBack && areRecordsBack };
+}
+
+/** Takes any changes back, newest first, and keeps the other edits that were made since. */
+export function revertChanges(present: Household, changes: readonly Change[]): Reverted {
+  let result: Reverted = { household: present, isWhole: true };
+  for (const change of changes) {
+    const { household, isWhole } = revertChange(result.household, change);
+    result = { household, isWhole: isWhole && result.isWhole };
+  }
+  return result;
 }

@@ -2,7 +2,7 @@ import { difference } from "es-toolkit/array/difference";
 
 import { syncFileList } from "@/domain/edits";
 import { createBlankHousehold } from "@/domain/household";
-import { revertChange, type Change } from "@/domain/revert";
+import { revertChanges, type Change } from "@/domain/revert";
 import { UserFacingError } from "@/lib/errors";
 import type { Device } from "@/platform/platform.types";
 import { LIMITS } from "@/registry/limits";
@@ -56,19 +56,9 @@ export function createRepository(device: Device): Repository {
 
   /** Called under the edit's own lock, before the cleanup can delete the files that it dropped. */
   function makeUndoable(change: Change): UndoableEdit {
-    const dropped = difference(change.before.files, change.after.files);
-    const { dataSet } = requireLoaded();
-    return {
-      release: store.holdFiles(new Set(dropped.map(({ path }) => path))),
-      revert: () =>
-        withLock(async () => {
-          const present = requireLoaded();
-          if (present.dataSet !== dataSet) throw new UserFacingError("The data has been replaced.");
-          const { household, isWhole } = revertChange(present.household, change);
-          await commitEdit(() => household, { newFiles: dropped, mayUseReserve: true });
-          return isWhole;
-        }),
-    };
+    const droppedFiles = difference(change.before.files, change.after.files);
+    const release = store.holdFiles(new Set(droppedFiles.map(({ path }) => path)));
+    return { ...change, dataSet: requireLoaded().dataSet, droppedFiles, release };
   }
 
   /** Makes another set the live one, and keeps the present one unless dropping it loses nothing. */
@@ -138,6 +128,18 @@ export function createRepository(device: Device): Repository {
         if (onNextEdit === onCommitted) onNextEdit = null;
       }
     },
+
+    revert: (edits) =>
+      withLock(async () => {
+        const present = requireLoaded();
+        if (edits.some(({ dataSet }) => dataSet !== present.dataSet)) {
+          throw new UserFacingError("The data has been replaced since.");
+        }
+        const { household, isWhole } = revertChanges(present.household, edits);
+        const newFiles = edits.flatMap(({ droppedFiles }) => droppedFiles);
+        await commitEdit(() => household, { newFiles, mayUseReserve: true });
+        return isWhole;
+      }),
 
     restore: (staged) =>
       withLock(async () => {

@@ -1,3 +1,4 @@
+import type { Change } from "@/domain/revert";
 import type { Household, StoredFile } from "@/schema/current";
 
 import type { Snapshot, Unreadable } from "./snapshot";
@@ -15,9 +16,9 @@ export interface EditOptions {
 }
 
 /** A committed edit that can be taken back. The files that it dropped stay until it is released. */
-export interface UndoableEdit {
-  /** Gives false if part of the edit had to stay, because a later one builds on it. */
-  revert(): Promise<boolean>;
+export interface UndoableEdit extends Change {
+  dataSet: string;
+  droppedFiles: readonly StoredFile[];
   release(): void;
 }
 
@@ -38,6 +39,8 @@ export interface Repository {
     action: () => Promise<Result>,
     onCommitted: (edit: UndoableEdit) => void,
   ): Promise<Result>;
+  /** Takes edits back in one commit, newest first. Gives false if a later edit made part of them stay. */
+  revert(edits: readonly UndoableEdit[]): Promise<boolean>;
   /** A name for a data set in which to stage a restore. */
   newDataSet(): string;
   /** Commits a staged restore, from the recovery screen too. What it replaces is kept. */

@@ -1,10 +1,29 @@
+import { difference } from "es-toolkit/array/difference";
+
 import type { UndoableEdit } from "@/storage/repository.types";
 
 import type { StoreDeps } from "./state";
 
+interface Offer {
+  message: string;
+  /** Newest first. */
+  edits: readonly UndoableEdit[];
+}
+
+const getEdits = ({ edits }: Offer): Offer["edits"] => edits;
+
+interface OfferOptions {
+  /** For the second step of one task: its Undo also takes back what is on offer now. */
+  joinsPrevious?: boolean;
+}
+
 export interface UndoActions {
   /** Runs an action that makes one commit, and then offers to take that commit back. */
-  offer<Result>(message: string, action: () => Promise<Result>): Promise<Result>;
+  offer<Result>(
+    message: string,
+    action: () => Promise<Result>,
+    options?: OfferOptions,
+  ): Promise<Result>;
   /**
    * Takes the newest offer, after which the one that it covered shows again.
    * Gives false if part of the commit had to stay, because a later edit builds on it.
@@ -15,10 +34,11 @@ export interface UndoActions {
 }
 
 export function createUndoActions({ repository, state }: StoreDeps): UndoActions {
-  let offers: readonly (UndoableEdit & { message: string })[] = [];
+  let offers: readonly Offer[] = [];
 
-  function setOffers(next: typeof offers): void {
-    for (const ended of offers.filter((offer) => !next.includes(offer))) ended.release();
+  function setOffers(next: readonly Offer[]): void {
+    const ended = difference(offers.flatMap(getEdits), next.flatMap(getEdits));
+    for (const { release } of ended) release();
     offers = next;
     state.setState({ undoOffer: next.at(-1) ?? null });
   }
@@ -28,12 +48,16 @@ export function createUndoActions({ repository, state }: StoreDeps): UndoActions
   });
 
   return {
-    offer: (message, action) =>
-      repository.withUndo(action, (edit) => setOffers([...offers, { ...edit, message }])),
+    offer: (message, action, { joinsPrevious = false } = {}) =>
+      repository.withUndo(action, (edit) => {
+        const joined = joinsPrevious ? offers.slice(-1) : [];
+        const edits = [edit, ...joined.flatMap(getEdits)];
+        setOffers([...difference(offers, joined), { message, edits }]);
+      }),
     async takeBack() {
       const newest = offers.at(-1);
       if (!newest) return false;
-      const isWhole = await newest.revert();
+      const isWhole = await repository.revert(newest.edits);
       setOffers(offers.filter((offer) => offer !== newest));
       return isWhole;
     },

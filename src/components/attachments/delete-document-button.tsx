@@ -3,22 +3,20 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { confirm, runOrAlert } from "@/components/ui/dialog";
-import { showToast } from "@/components/ui/toast";
 import { useAppStore } from "@/hooks/use-store";
 import { goBack } from "@/navigation/routes";
 import type { VehicleDocument } from "@/schema/current";
 
 export function DeleteDocumentButton({ document }: { document: VehicleDocument }): ReactElement {
-  const { files } = useAppStore();
+  const { files, undo } = useAppStore();
   async function remove(): Promise<void> {
     const isConfirmed = await confirm({
       title: "Delete this document?",
-      body: `“${document.fileName}” is removed from this device. This cannot be undone.`,
+      body: `“${document.fileName}” is removed from this device.`,
       confirmLabel: "Delete document",
     });
     if (!isConfirmed) return;
-    await files.removeDocument(document.id);
-    showToast("Document deleted");
+    await undo.offer("Document deleted", () => files.removeDocument(document.id));
     goBack();
   }
   return (

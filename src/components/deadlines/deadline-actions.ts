@@ -51,11 +51,10 @@ export async function reopen(store: AppStore, { id, title }: Deadline): Promise<
 export async function confirmAndDelete(store: AppStore, { id, title }: Deadline): Promise<void> {
   const confirmed = await confirm({
     title: `Delete ${title}?`,
-    body: `Its reminders${describeAttachments(getHousehold(store), id)} go too. This cannot be undone.`,
+    body: `Its reminders${describeAttachments(getHousehold(store), id)} go too.`,
     confirmLabel: "Delete deadline",
   });
   if (!confirmed) return;
-  await store.records.removeDeadline(id);
-  showToast("Deadline deleted");
+  await store.undo.offer("Deadline deleted", () => store.records.removeDeadline(id));
   goBack();
 }

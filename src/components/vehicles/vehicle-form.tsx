@@ -12,7 +12,6 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ChipGroup } from "@/components/ui/chips";
 import { confirm } from "@/components/ui/dialog";
-import { showToast } from "@/components/ui/toast";
 import type { DistanceUnit } from "@/domain/distance";
 import { getChangedFields, removeVehicle, type VehicleFields } from "@/domain/edits";
 import { createVehicleSchema, type VehicleFormValues } from "@/domain/forms";
@@ -52,7 +51,7 @@ function confirmRemoval(household: Household, vehicle: Vehicle): Promise<boolean
   const documents = countGone("documents");
   return confirm({
     title: `Delete ${getVehicleLabel(vehicle)}?`,
-    body: `Its ${deadlines} and ${attachments} go too, with its ${documents > 0 ? `${pluralize(documents, "document")}, ` : ""}history and reminders. This cannot be undone.`,
+    body: `Its ${deadlines} and ${attachments} go too, with its ${documents > 0 ? `${pluralize(documents, "document")}, ` : ""}history and reminders.`,
     confirmLabel: "Delete vehicle",
   });
 }
@@ -81,7 +80,7 @@ function MileageInput({ control, storedKm }: MileageInputProps): ReactElement {
 }
 
 export function VehicleForm({ original }: { original: Vehicle | undefined }): ReactElement {
-  const { records } = useAppStore();
+  const { records, undo } = useAppStore();
   const household = useHousehold();
   const today = useStoreState((state) => state.today);
   const draft = useDraft("/vehicle/edit");
@@ -122,8 +121,7 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
 
   async function remove(vehicle: Vehicle): Promise<NavigateAway | null> {
     if (!(await confirmRemoval(household, vehicle))) return null;
-    await records.removeVehicle(vehicle.id);
-    showToast("Vehicle deleted");
+    await undo.offer("Vehicle deleted", () => records.removeVehicle(vehicle.id));
     return returnToTabs;
   }
 
