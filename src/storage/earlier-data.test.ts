@@ -2,7 +2,7 @@ import { LIMITS } from "@/registry/limits";
 import { createMemoryDevice } from "@tests/stand-ins/memory-device";
 import { archiveOf, backUp, restore } from "@tests/support/backups";
 import { bringBack, listedPlates } from "@tests/support/earlier-sets";
-import { deadlineFields, pdfBytes } from "@tests/support/samples";
+import { deadlineFields, jpegBytes, pdfBytes } from "@tests/support/samples";
 import {
   addVehicleWithFiles,
   contentsOf,
@@ -68,11 +68,7 @@ describe("a restore keeps what it replaces", () => {
     await restore(store, archive);
     expect([earlierSets(store), storedPaths(store, "documents/data").length]).toEqual([[], 2]);
 
-    const { file } = await importBytes(
-      store,
-      "p.jpg",
-      Buffer.from("\xff\xd8\xff\xe0EMAS", "latin1"),
-    );
+    const { file } = await importBytes(store, "p.jpg", jpegBytes("EMAS"));
     const [vehicle] = household(store).vehicles;
     await store.repository.edit(
       (latest) => ({ ...latest, vehicles: [{ ...vehicle, photoPath: file.path }] }),

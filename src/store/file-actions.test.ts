@@ -10,13 +10,13 @@ const pdfOfSize = (size: number) => Buffer.concat([pdfBytes()], size);
 const boxOf = (brands: string) => Buffer.from(`\0\0\0\x18ftyp${brands}`, "latin1");
 
 test.each([
-  ["a HEIC named as a JPEG", "photo.jpeg", boxOf("mif1\0\0\0\0mif1heic"), "heic", "image"],
+  ["a HEIC named as a JPEG", "photo.jpeg", readFixture("tagged.heic"), "heic", "image"],
   ["a JPEG named as a PDF", "scan.pdf", jpegBytes(), "jpg", "image"],
-  ["a PNG", "x", Buffer.from("89504e470d0a1a0a00", "hex"), "png", "image"],
+  ["a PNG", "x", readFixture("transparent.png"), "png", "image"],
   [
     "a PDF after a mail header",
     "x.bin",
-    Buffer.from("Content-Type: x\r\n\r\n%PDF-1.7"),
+    Buffer.from(`Content-Type: x\r\n\r\n${pdfBytes()}`),
     "pdf",
     "pdf",
   ],
@@ -47,6 +47,7 @@ test("a mixed pick keeps the good files and names each refusal", async () => {
     pickedFile("large.pdf", pdfOfSize(LIMIT + 1)),
     { ...pickedFile("unmeasured.pdf", pdfOfSize(LIMIT + 1)), size: null },
     pickedFile("film.mp4", boxOf("isom\0\0\0\0isommp42")),
+    pickedFile("cut.jpg", readFixture("tagged.jpg").subarray(0, -40)),
     pickedFile("empty.pdf", Buffer.alloc(0)),
     { ...pickedFile("", jpegBytes()), name: null },
     pickedFile("eleventh.pdf", pdfBytes()),
@@ -57,6 +58,7 @@ test("a mixed pick keeps the good files and names each refusal", async () => {
     "“large.pdf” was not added. It is larger than 20 MB.",
     "“unmeasured.pdf” was not added. It is larger than 20 MB.",
     "“film.mp4” was not added. It is not a JPEG, PNG, HEIC or PDF file.",
+    "“cut.jpg” was not added. It is cut off or damaged. Download, scan or photograph it again.",
     "“empty.pdf” was not added. It is empty, or could not be read.",
     "“eleventh.pdf” was not added. A deadline holds at most 10 attachments.",
   ]);

@@ -57,6 +57,7 @@ export const sampleDeadline = (vehicleId: string, changes: Partial<Deadline> = {
   ...changes,
 });
 
-/** Bytes that start as a PDF or a JPEG does, which is all that import looks at. */
-export const pdfBytes = (body = "policy") => Buffer.from(`%PDF-1.4\n${body}`);
-export const jpegBytes = (body = "photo") => Buffer.from(`\xff\xd8\xff\xe0${body}`, "latin1");
+/** Bytes that start and end as a PDF or a JPEG does, which is all that import looks at. */
+export const pdfBytes = (body = "policy") => Buffer.from(`%PDF-1.4\n1 0 obj ${body}\n%%EOF`);
+export const jpegBytes = (body = "photo") =>
+  Buffer.from(`\xff\xd8\xff\xda\0\x02${body}\xff\xd9`, "latin1");

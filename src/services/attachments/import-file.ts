@@ -11,6 +11,8 @@ import { computeCrc32, newFilePath } from "@/storage/file-store";
 import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 import { openPickedFile } from "@/storage/picked-file";
 
+import { isWholeFile } from "./whole-file";
+
 /** A file copied into app storage that no saved record names yet. */
 export interface ImportedFile extends Pick<Attachment, "kind" | "fileName"> {
   file: StoredFile;
@@ -46,6 +48,9 @@ export async function importFile(
     const { size, read } = opened.source;
     checkSize(size);
     const extension = checkType(await read(0, SIGNATURE_BYTES), only);
+    if (!isWholeFile(await read(0, size), extension)) {
+      throw new UserFacingError("It is cut off or damaged. Download, scan or photograph it again.");
+    }
     await requireFreeSpace(disk, size);
     const crc32 = await computeCrc32(opened.source, createPacer(clock));
     const target = (path = newFilePath(dataSet, newId(), extension));

@@ -56,6 +56,17 @@ test("a HEIC keeps its structure, so that every offset still holds", () => {
   expect(strip(photo)).toHaveLength(photo.length);
 });
 
+test("a HEIC loses its description and its names, and keeps its turn and colours", () => {
+  const photo = readFixture("described.heic");
+  const findAll = (bytes: Buffer) =>
+    bytes.toString("latin1").match(/Hometown|udes|hvcC|colr|ispe|irot/g);
+  expect(findAll(photo)).toEqual([PLACE, PLACE, "hvcC", "ispe", "udes", PLACE, "colr", "irot"]);
+  const clean = strip(photo);
+  expect(findAll(clean)).toEqual(["hvcC", "ispe", "colr", "irot"]);
+  const links = clean.indexOf("ipma") + 15;
+  expect([...clean.subarray(links, links + 6)]).toEqual([0x81, 2, 0x83, 0, 5, 0x86]);
+});
+
 test.each(TAGGED)("what a phone appends to %s does not leave", (name) => {
   for (const trailer of [readFixture("tagged.jpg"), box("mpvd", PLACE), box("mdat", PLACE)]) {
     expect(strip(Buffer.concat([readFixture(name), trailer])).includes(PLACE)).toBe(false);
