@@ -97,6 +97,17 @@ export function getFileRefs(household: Household): FileRef[] {
   ).flat();
 }
 
+/** Each file under the key of every record that uses it. */
+export function getFilesByKey(household: Household): Map<string, StoredFile> {
+  const byPath = new Map(household.files.map((file) => [file.path, file]));
+  return new Map(
+    getFileRefs(household).flatMap(({ key, path }) => {
+      const file = byPath.get(path);
+      return file ? [[key, file]] : [];
+    }),
+  );
+}
+
 /** The same records with their files in new places. A file without a place is dropped. */
 export function relocateFiles(
   household: Household,
@@ -115,11 +126,9 @@ export function relocateFiles(
 /** Whether two households hold the same records and files, wherever those files are stored. */
 export function haveSameContents(left: Household, right: Household): boolean {
   const withoutPlaces = (household: Household): Household => {
-    const byPath = new Map(household.files.map((file) => [file.path, file]));
-    const places = getFileRefs(household).flatMap(({ key, path }): [string, StoredFile][] => {
-      const file = byPath.get(path);
-      return file ? [[key, { ...file, path: key, md5: null }]] : [];
-    });
+    const places = [...getFilesByKey(household)].map(
+      ([key, file]) => [key, { ...file, path: key, md5: null }] as const,
+    );
     return relocateFiles(household, new Map(places));
   };
   return isEqual(withoutPlaces(left), withoutPlaces(right));

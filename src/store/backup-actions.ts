@@ -1,6 +1,5 @@
 import { logError } from "@/lib/errors";
 import type { PickedFile } from "@/platform/disk.types";
-import type { Household } from "@/schema/current";
 import {
   removeBackupFile,
   withOutgoingFile,
@@ -10,7 +9,7 @@ import { mapDiskFullError } from "@/storage/free-space";
 
 import { createArchive, recordBackup, type ArchivePrompts } from "./backup-archive";
 import { createAutomaticBackup, type AutomaticBackupActions } from "./backup-automatic";
-import { restoreBackup, type RestorePrompts } from "./backup-restore";
+import { restoreBackup, type RestorePrompts, type RestoreResult } from "./backup-restore";
 import type { StoreDeps } from "./state";
 
 /** A receiver may go on reading a shared file after the share sheet has closed. */
@@ -27,9 +26,9 @@ export interface BackupPrompts extends ArchivePrompts {
 export interface BackupActions {
   /** Makes a backup and hands it over. Gives whether the owner has it. */
   create(prompts: BackupPrompts): Promise<boolean>;
-  /** Lets the owner pick a backup, and gives the restored data. Null if none was picked. */
-  pickAndRestore(prompts: RestorePrompts): Promise<Household | null>;
-  restore(picked: PickedFile, prompts: RestorePrompts): Promise<Household>;
+  /** Lets the owner pick a backup. Null if none was picked. */
+  pickAndRestore(prompts: RestorePrompts): Promise<RestoreResult | null>;
+  restore(picked: PickedFile, prompts: RestorePrompts): Promise<RestoreResult>;
   automatic: AutomaticBackupActions;
   /** Upkeep, to be called a few times a minute. Never rejects. */
   tick(): Promise<void>;
@@ -72,7 +71,7 @@ export function createBackupActions(deps: StoreDeps): BackupActions {
     return answer;
   }
 
-  async function restore(picked: PickedFile, prompts: RestorePrompts): Promise<Household> {
+  async function restore(picked: PickedFile, prompts: RestorePrompts): Promise<RestoreResult> {
     await removeSharedFile();
     return restoreBackup(deps, picked, prompts);
   }

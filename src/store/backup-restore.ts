@@ -1,13 +1,17 @@
+import type { MissingItem } from "@/domain/find-missing";
 import { logError } from "@/lib/errors";
 import type { PickedFile } from "@/platform/disk.types";
 import { STORE_VERSION, type Household } from "@/schema/current";
-import { inspectBackup, type InspectedBackup } from "@/services/backup/inspect-backup";
+import { inspectBackup } from "@/services/backup/inspect-backup";
 import { CancelledError } from "@/services/backup/job";
 import type { Manifest } from "@/services/backup/manifest";
-import { stageBackup, type StagedBackup } from "@/services/backup/stage-backup";
+import { createBackupSource } from "@/services/backup/record-source";
+import { stageBackup, type NewPath, type StagedBackup } from "@/services/backup/stage-backup";
+import { newFilePath } from "@/storage/file-store";
 import { openPickedFile } from "@/storage/picked-file";
 
-import { recordBackup, type ArchivePrompts } from "./backup-archive";
+import { addMissingFrom, type AddMissingPrompts } from "./add-missing";
+import { recordBackup } from "./backup-archive";
 import { selectLastBackup } from "./backup-status";
 import type { StoreDeps } from "./state";
 
@@ -19,11 +23,16 @@ export interface RestorePreview {
   /** "unknown" if the backup is dated in the future, so that dates say nothing. */
   hasNewerChanges: boolean | "unknown";
   isFromNewerApp: boolean;
+  /** False on the recovery screen, where there is no data to add to. */
+  canAdd: boolean;
 }
 
-export interface RestorePrompts extends ArchivePrompts {
-  confirmRestore(preview: RestorePreview): Promise<boolean>;
+export interface RestorePrompts extends AddMissingPrompts {
+  /** Whether to replace the data, or "add" to keep it and add what is missing. */
+  confirmRestore(preview: RestorePreview): Promise<boolean | "add">;
 }
+
+export type RestoreResult = { restored: Household } | { added: MissingItem[] };
 
 function isNewerVersion(version: string, than: string): boolean {
   const toNumbers = (text: string): number[] =>
@@ -48,6 +57,7 @@ function previewRestore({ device, state }: StoreDeps, manifest: Manifest): Resto
   return {
     manifest,
     present,
+    canAdd: snapshot !== null,
     hasNewerChanges: hasNewerChanges(),
     isFromNewerApp:
       manifest.recordsVersion > STORE_VERSION ||
@@ -57,7 +67,8 @@ function previewRestore({ device, state }: StoreDeps, manifest: Manifest): Resto
 
 async function commitRestore(
   deps: StoreDeps,
-  { dataSet, manifest: { createdAt } }: InspectedBackup,
+  dataSet: string,
+  { createdAt }: Manifest,
   { household, problems }: StagedBackup,
 ): Promise<void> {
   const { device, repository } = deps;
@@ -69,14 +80,16 @@ async function commitRestore(
   await recordBackup(deps, { dataSet, revision, at: createdAt, leftOut: null });
 }
 
-/** Replaces the data in one commit, and gives it. Backing out rejects with CancelledError. */
+/** Replaces the data, or adds to it, in one commit. Backing out rejects with CancelledError. */
 export async function restoreBackup(
   deps: StoreDeps,
   picked: PickedFile,
-  { withProgress, confirmRestore, acceptProblems }: RestorePrompts,
-): Promise<Household> {
+  prompts: RestorePrompts,
+): Promise<RestoreResult> {
+  const { withProgress, confirmRestore, acceptProblems } = prompts;
   const { device, repository, fileQueue } = deps;
   const dataSet = repository.newDataSet();
+  const newPath: NewPath = (extension) => newFilePath(dataSet, device.newId(), extension);
   let closeFile = async (): Promise<void> => undefined;
   try {
     const backup = await withProgress("Reading the backup", (job) =>
@@ -86,15 +99,23 @@ export async function restoreBackup(
         return inspectBackup(device, source, dataSet, job);
       }),
     );
-    if (!(await confirmRestore(previewRestore(deps, backup.manifest)))) throw new CancelledError();
+    const answer = await confirmRestore(previewRestore(deps, backup.manifest));
+    if (!answer) throw new CancelledError();
+    if (answer === "add") {
+      return { added: await addMissingFrom(deps, createBackupSource(device, backup), prompts) };
+    }
     const staged = await withProgress("Unpacking the backup", (job) =>
-      fileQueue(() => stageBackup(device, backup, job)),
+      fileQueue(() => stageBackup(device, backup, newPath, job)),
     );
     if (staged.problems.length > 0 && !(await acceptProblems(staged.problems))) {
       throw new CancelledError();
     }
-    await withProgress("Restoring", () => commitRestore(deps, backup, staged), false);
-    return staged.household;
+    await withProgress(
+      "Restoring",
+      () => commitRestore(deps, dataSet, backup.manifest, staged),
+      false,
+    );
+    return { restored: staged.household };
   } finally {
     await closeFile();
     await repository

@@ -1,17 +1,21 @@
 import { isEqual } from "es-toolkit/predicate/isEqual";
 
+import type { MissingItem } from "@/domain/find-missing";
 import { formatPlates } from "@/domain/household";
-import { logError } from "@/lib/errors";
+import { logError, UserFacingError } from "@/lib/errors";
 import { formatBytes } from "@/lib/format";
-import { describeEarlier, type EarlierSet } from "@/storage/earlier-data";
+import { createEarlierSource } from "@/services/backup/record-source";
+import { describeEarlier, readEarlier, type EarlierSet } from "@/storage/earlier-data";
 import { setSpaceAdvice } from "@/storage/free-space";
 
+import { addMissingFrom, type AddMissingPrompts } from "./add-missing";
 import type { StoreDeps } from "./state";
 
 const MAX_SETS_NAMED = 3;
 
 export interface EarlierDataActions {
   bringBack(dataSet: string): Promise<void>;
+  addMissing(dataSet: string, prompts: AddMissingPrompts): Promise<MissingItem[]>;
   discard(dataSet: string): Promise<void>;
   /** Resolves once `earlierSets` is up to date. */
   settled(): Promise<void>;
@@ -34,11 +38,9 @@ function describeReclaimable(sets: readonly EarlierSet[]): string {
     : "";
 }
 
-export function createEarlierDataActions({
-  device: { disk, clock },
-  repository,
-  state,
-}: StoreDeps): EarlierDataActions {
+export function createEarlierDataActions(deps: StoreDeps): EarlierDataActions {
+  const { device, repository, state } = deps;
+  const { disk, clock } = device;
   let refreshing = Promise.resolve();
 
   async function refresh(): Promise<void> {
@@ -60,6 +62,12 @@ export function createEarlierDataActions({
 
   return {
     bringBack: (dataSet) => repository.bringBack(dataSet).then(() => refreshing),
+    async addMissing(dataSet, prompts) {
+      const entry = state.getState().snapshot?.earlier.find((set) => set.dataSet === dataSet);
+      const found = entry && (await readEarlier(disk.documents, entry));
+      if (!found) throw new UserFacingError("The earlier data cannot be read.");
+      return addMissingFrom(deps, createEarlierSource(device, found.household), prompts);
+    },
     discard: (dataSet) => repository.discard(dataSet).then(() => refreshing),
     settled: () => refreshing,
   };

@@ -1,4 +1,4 @@
-import type { FileProblem, Job } from "@/services/backup/job";
+import { CancelledError, type FileProblem, type Job } from "@/services/backup/job";
 import type { BackupPrompts } from "@/store/backup-actions";
 import type { RestorePrompts } from "@/store/backup-restore";
 
@@ -11,6 +11,10 @@ export const agreeingPrompts = (job = JOB): BackupPrompts & RestorePrompts => ({
   withProgress: (_title, task) => task(job),
   acceptProblems: async () => true,
   confirmRestore: async () => true,
+  chooseMissing: async ({ groups, findDamaged }) => [
+    ...groups.flatMap(({ items }) => items),
+    ...(await findDamaged(job.signal)),
+  ],
   askIfKept: async () => "kept",
   showHandOverError: (error) => Promise.reject(error),
 });
@@ -37,6 +41,27 @@ export async function restore(store: TestStore, archive: Uint8Array, job = JOB) 
       acceptProblems: async (found) => Boolean((problems = found)),
     });
     return problems;
+  } finally {
+    await settle(store);
+  }
+}
+
+/** Takes all that Add what is missing offers, unless `prompts` choose otherwise. Gives what was added. */
+export async function addMissing(
+  store: TestStore,
+  archive: Uint8Array,
+  prompts: Partial<RestorePrompts> = {},
+) {
+  try {
+    const result = await store.backups.restore(store.device.pickedFile("backup.zip", archive), {
+      ...agreeingPrompts(),
+      confirmRestore: async () => "add" as const,
+      ...prompts,
+    });
+    return "added" in result ? result.added : [];
+  } catch (error) {
+    if (error instanceof CancelledError) return [];
+    throw error;
   } finally {
     await settle(store);
   }

@@ -64,7 +64,7 @@ function Losses({ manifest, present, hasNewerChanges }: RestorePreview): ReactEl
       {going.length > 0 && (
         <Callout
           tone="danger"
-          title="These vehicles are not in the backup and will go"
+          title="These vehicles are not in the backup and will go if you replace"
           detail={going.map(getVehicleLabel).join(", ")}
         />
       )}
@@ -113,8 +113,8 @@ export function RestoreSummary({ preview }: { preview: RestorePreview }): ReactE
       )}
       {replaces && (
         <AppText>
-          Everything here is replaced, and nothing is merged. It is kept under Earlier data in
-          Settings, where you can bring it back.
+          {preview.canAdd && "Adding keeps everything that you have now. "}
+          Replacing moves your data to Earlier data in Settings, where you can bring it back.
         </AppText>
       )}
     </>

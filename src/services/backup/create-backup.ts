@@ -11,7 +11,7 @@ import { computeCrc32, totalSize, withFileUri, withSink, withSource } from "@/st
 import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 
 import { mapInBatches, splitIntoBatches } from "./batches";
-import { readChecked } from "./checked-read";
+import { readChecked, readThrough } from "./checked-read";
 import { trackProgress, type FileProblem, type Job, type ReportProgress } from "./job";
 import { FORMAT_VERSION } from "./manifest";
 import { MANIFEST_FILE } from "./manifest-records";
@@ -45,12 +45,6 @@ function sourceOfBytes(bytes: Uint8Array): ReadableBytes {
     size: bytes.length,
     read: async (offset, length) => bytes.subarray(offset, offset + length),
   };
-}
-
-async function readThrough({ size, read }: ReadableBytes, advance: ReportProgress): Promise<void> {
-  for (let offset = 0; offset < size; offset += READ_BYTES) {
-    await advance((await read(offset, READ_BYTES)).length);
-  }
 }
 
 async function checkWritten(

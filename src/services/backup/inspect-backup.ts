@@ -5,8 +5,7 @@ import type { Device } from "@/platform/platform.types";
 import { LIMITS } from "@/registry/limits";
 import type { StoredFile } from "@/schema/current";
 import { getRecordBytes } from "@/schema/tables";
-import { newFilePath, totalSize } from "@/storage/file-store";
-import { requireFreeSpace } from "@/storage/free-space";
+import { newFilePath } from "@/storage/file-store";
 
 import { InvalidBackupError, trackProgress, type Job } from "./job";
 import type { Manifest } from "./manifest";
@@ -23,11 +22,8 @@ export interface ArchivedFile extends FileRef {
 /** A backup whose manifest has passed every check. */
 export interface InspectedBackup {
   source: FileSource;
-  /** The data set that it would be unpacked into. */
-  dataSet: string;
   manifest: Manifest;
   files: ArchivedFile[];
-  bytes: number;
 }
 
 function listFiles({ manifest, entryAt }: Archive): ArchivedFile[] {
@@ -59,7 +55,7 @@ function checkRecordsFit(manifest: Manifest, files: ArchivedFile[], samplePath: 
 }
 
 export async function inspectBackup(
-  { disk, clock, newId }: Device,
+  { clock, newId }: Device,
   source: FileSource,
   dataSet: string,
   job: Job,
@@ -67,7 +63,5 @@ export async function inspectBackup(
   const archive = await openArchive(source, trackProgress(clock, job, 0));
   const files = listFiles(archive);
   checkRecordsFit(archive.manifest, files, newFilePath(dataSet, newId(), "jpg"));
-  const bytes = totalSize([...new Set(files.flatMap(({ entry }) => entry ?? []))]);
-  await requireFreeSpace(disk, bytes);
-  return { source, dataSet, manifest: archive.manifest, files, bytes };
+  return { source, manifest: archive.manifest, files };
 }

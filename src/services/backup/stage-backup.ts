@@ -2,12 +2,12 @@ import { buf as crc32 } from "crc-32";
 
 import { relocateFiles } from "@/domain/file-owners";
 import { detectFileExtension, getFileExtension, SIGNATURE_BYTES } from "@/domain/file-type";
-import type { FileSink } from "@/platform/disk.types";
+import type { FileSink, FileSource, Volume } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import { FILE_TYPES, type FileExtension } from "@/registry/file-types";
 import type { Household, StoredFile } from "@/schema/current";
-import { newFilePath, withSink } from "@/storage/file-store";
-import { mapDiskFullError } from "@/storage/free-space";
+import { totalSize, withSink } from "@/storage/file-store";
+import { mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 
 import { mapInBatches } from "./batches";
 import type { ArchivedFile, InspectedBackup } from "./inspect-backup";
@@ -16,10 +16,13 @@ import type { ZipEntry } from "./zip-directory";
 import { DamagedEntryError, openZipEntry, type NextChunk } from "./zip-entry";
 
 export interface StagedBackup {
-  /** The backup's records, without the files in `problems`. */
+  /** The backup's records, with only the files that were unpacked. */
   household: Household;
   problems: FileProblem[];
 }
+
+/** Gives an unused path for a file that is about to be written. */
+export type NewPath = (extension: FileExtension) => string;
 
 /** Enough of an entry to tell its type, as one chunk. */
 async function readStart(nextChunk: NextChunk): Promise<Uint8Array> {
@@ -37,8 +40,7 @@ async function readStart(nextChunk: NextChunk): Promise<Uint8Array> {
 
 /** Writes one entry under a generated name and verifies it. Null if it is damaged. */
 async function unpack(
-  { disk: { documents }, newId }: Device,
-  { source, dataSet }: InspectedBackup,
+  { documents, source, newPath }: { documents: Volume; source: FileSource; newPath: NewPath },
   entry: ZipEntry,
   recorded: StoredFile | undefined,
   advance: ReportProgress,
@@ -50,7 +52,7 @@ async function unpack(
     const extension = detectFileExtension(start);
     if (!extension) return null;
 
-    path = newFilePath(dataSet, newId(), extension);
+    path = newPath(extension);
     // The native MD5 is far quicker than a CRC in JavaScript, where both sides have one.
     const expectedMd5 = documents.md5 ? recorded?.md5 : null;
     let crc = 0;
@@ -81,22 +83,25 @@ function isAsRecorded({ kind, size }: ArchivedFile, stored: StoredFile): boolean
   return FILE_TYPES[extension].kind === kind && stored.size === (size ?? stored.size);
 }
 
-/** Unpacks every file into the backup's own new data set. The present data is not touched. */
+/** Unpacks `backup.files` under new names. The present data is not touched. */
 export async function stageBackup(
-  device: Device,
+  { disk, clock }: Device,
   backup: InspectedBackup,
+  newPath: NewPath,
   job: Job,
 ): Promise<StagedBackup> {
-  const { disk, clock } = device;
-  const advance = trackProgress(clock, job, backup.bytes);
   // Each entry is unpacked once, however many records name it.
   const records = new Map<ZipEntry, StoredFile | undefined>();
   for (const { entry, recorded } of backup.files) if (entry) records.set(entry, recorded);
+  const bytes = totalSize([...records.keys()]);
+  await requireFreeSpace(disk, bytes);
+  const advance = trackProgress(clock, job, bytes);
+  const ends = { documents: disk.documents, source: backup.source, newPath };
   const unpacked = new Map(
     await mapDiskFullError(disk, () =>
       mapInBatches([...records.keys()], async (entry) => {
         await advance();
-        return [entry, await unpack(device, backup, entry, records.get(entry), advance)] as const;
+        return [entry, await unpack(ends, entry, records.get(entry), advance)] as const;
       }),
     ),
   );
