@@ -8,6 +8,9 @@ import { COLORS } from "./src/theme/tokens.ts";
 
 const APP_ID = "org.vehicledeadlines.tracker";
 
+/** Google Play accepts USE_EXACT_ALARM from calendar and alarm apps only, so there the owner is asked. */
+const needsAlarmConsent = process.env.APP_STORE === "google-play";
+
 const config: ExpoConfig = {
   name: "Vehicle Deadline Tracker",
   slug: "vehicle-deadline-tracker",
@@ -24,8 +27,6 @@ const config: ExpoConfig = {
     package: APP_ID,
     // Otherwise Android uploads the app's data to Google Drive.
     allowBackup: false,
-    // Optional: without the owner's consent, reminders come a little late.
-    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
       monochromeImage: "./assets/images/adaptive-icon.png",
@@ -33,11 +34,13 @@ const config: ExpoConfig = {
     },
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/images/icon.png" },
+  extra: { needsAlarmConsent },
   plugins: [
     // A plugin's changes run after those of the plugins below it, so this one must stay first.
     "./plugins/without-push.ts",
     "./plugins/without-network-in-release.ts",
     "./plugins/without-icloud-backup.ts",
+    ["./plugins/with-exact-alarms.ts", { needsAlarmConsent }],
     // The sitemap screen reads `window.location`, which a release build on a phone lacks.
     ["expo-router", { sitemap: false }],
     // Built for iOS 27, an app without the scene life cycle stops at launch.

@@ -163,7 +163,11 @@ export function patchDeadline(
   changes: Partial<Deadline>,
   now: string,
 ): Household {
-  return { ...household, deadlines: patchById(household.deadlines, id, changes, now) };
+  // A snooze answers the reminders of one due date.
+  const isMoved =
+    changes.dueDate && changes.dueDate !== requireById(household.deadlines, id).dueDate;
+  const patch = isMoved ? { snoozedUntil: null, ...changes } : changes;
+  return { ...household, deadlines: patchById(household.deadlines, id, patch, now) };
 }
 
 export function removeDeadlines(

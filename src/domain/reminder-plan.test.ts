@@ -8,7 +8,8 @@ import { sampleDeadline, sampleVehicle } from "@tests/support/samples";
 
 import { shiftDays } from "./calendar";
 import { planReminders } from "./reminder-plan";
-import { listReminders, selectSchedules } from "./reminder-schedule";
+import { selectSchedules } from "./reminder-schedule";
+import { listReminders } from "./reminder-timing";
 
 const panda = sampleVehicle();
 const MOMENT = { now: Date.parse(NOW), zone: "Europe/Rome" };
@@ -96,22 +97,55 @@ test("the plan equals the oracle's earliest reminders around clock changes", () 
         expected,
         limit,
       );
+      const beyond = expected.slice(limit).filter(({ isFollowUp }) => !isFollowUp);
+      expect(waiting).toBe(beyond.length);
       expect(nextWaiting).toHaveLength(
-        expected.slice(limit).filter(({ fireAt }) => fireAt === expected[limit].fireAt).length,
-      );
-      const listed = schedules.flatMap((schedule) => listReminders(schedule, { now, zone }));
-      expect(waiting + planned.filter(({ isLaterFollowUp }) => !isLaterFollowUp).length).toBe(
-        listed.filter(({ hasPassed }) => !hasPassed).length,
+        beyond.filter(({ fireAt }) => fireAt === beyond[0].fireAt).length,
       );
     }),
     { seed: 2, numRuns: 250 },
   );
 });
 
-test("follow-ups go on every 30 days, also for a deadline entered long overdue", () => {
+test("switching Keep reminding me on takes no reminder off the schedule", () => {
+  const job = fc.record({
+    // Equal dates put the limit among ties.
+    days: fc.oneof(fc.integer({ min: -400, max: 400 }), fc.constantFrom(-20, 40)),
+    snoozeDays: fc.option(fc.integer({ min: -5, max: 70 }), { freq: 2 }),
+    reminderOffsetsDays: fc.subarray([60, 30, 7, 1, 0]),
+    mileageThresholdKm: fc.constantFrom(null, 40_000, 60_000),
+    completedAt: fc.constantFrom(null, null, TODAY),
+  });
+  const car = { ...panda, readings: [{ day: TODAY, km: 45_000 }] };
+  fc.assert(
+    fc.property(fc.array(job, { maxLength: 80, size: "max" }), (jobs) => {
+      const deadlines = jobs.map(({ days, snoozeDays, ...rest }, index) =>
+        dueIn(car, "tyres", days, {
+          ...rest,
+          title: `Job ${index}`,
+          snoozedUntil: snoozeDays === null ? null : shiftDays(TODAY, snoozeDays),
+        }),
+      );
+      const [off, on] = [false, true].map((isOn) => {
+        const { planned, waiting } = planReminders(schedulesOf(deadlines, isOn, car), MOMENT);
+        return { waiting, keys: planned.map(({ schedule, fireAt }) => `${schedule.id} ${fireAt}`) };
+      });
+      expect(off.keys.filter((key) => !on.keys.includes(key))).toEqual([]);
+      expect([on.waiting, new Set(on.keys).size]).toEqual([off.waiting, on.keys.length]);
+      const added = on.keys.filter((key) => !off.keys.includes(key));
+      expect(added).toHaveLength(Math.min(60 - off.keys.length, 3 * jobs.length));
+      const countOf = ({ id }) => added.filter((key) => key.startsWith(id)).length;
+      expect(deadlines.filter((deadline) => countOf(deadline) > 3)).toEqual([]);
+    }),
+    { seed: 3, numRuns: 150 },
+  );
+});
+
+test("three follow-ups are planned at a time, also for a deadline entered long overdue", () => {
   const [soon, old] = [3, -400].map((days) => dueIn(panda, "insurance", days));
-  expect(offsetsOf(schedulesOf([soon], true), 7)).toEqual([1, 0, -1, -7, -30, -60, -90]);
-  expect(offsetsOf(schedulesOf([old], true), 3)).toEqual([-420, -450, -480]);
+  expect(offsetsOf(schedulesOf([soon], true))).toEqual([1, 0, -1, -7, -30]);
+  expect(offsetsOf(schedulesOf([old], true))).toEqual([-420, -450, -480]);
+  expect(planReminders(schedulesOf([soon], true), MOMENT).firstLeftOut.offsetDays).toBe(-60);
   expect(offsetsOf(schedulesOf([old]))).toEqual([]);
   expect(planReminders(schedulesOf([soon, old], true), MOMENT).waiting).toBe(0);
 });
@@ -126,6 +160,15 @@ test("a snooze is one more reminder, and never a second one on the same day", ()
   expect(offsetsOf(schedulesOf(snoozed(-59, 1), true), 2)).toEqual([-60, -90]);
 });
 
+test("a snooze holds back the follow-ups until its day", () => {
+  const snoozedFor = (days: number) =>
+    offsetsOf(
+      schedulesOf([dueIn(panda, "insurance", 1, { snoozedUntil: shiftDays(TODAY, days) })], true),
+    );
+  expect(snoozedFor(4)).toEqual([0, -3, -7, -30, -60]);
+  expect(snoozedFor(101)).toEqual([0, -100, -120, -150, -180]);
+});
+
 test("a sold vehicle has no reminders", () => {
   const deadlines = [
     dueIn(panda, "insurance", 10),
@@ -138,12 +181,31 @@ test("a sold vehicle has no reminders", () => {
 test("a repeating job with no next date is asked about before its proposed date", () => {
   const done = (changes = {}) => [dueIn(panda, "insurance", 0, { completedAt: TODAY, ...changes })];
   expect(schedulesOf(done(), true)[0].dueDate).toBe("2028-01-06");
-  expect(offsetsOf(schedulesOf(done(), true), 3)).toEqual([30, 7, 1]);
-  expect(offsetsOf(schedulesOf(done({ reminderOffsetsDays: [] }), true), 1)).toEqual([7]);
-  expect(schedulesOf(done())).toEqual([]);
+  expect(offsetsOf(schedulesOf(done()))).toEqual([30]);
+  expect(offsetsOf(schedulesOf(done(), true))).toEqual([30, 7, 1, 0]);
+  expect(offsetsOf(schedulesOf(done({ reminderOffsetsDays: [] }), true))).toEqual([
+    30, -1, -7, -30,
+  ]);
   expect(schedulesOf(done({ repeat: "never" }), true)).toEqual([]);
   expect(schedulesOf(done({ nextNotNeeded: true }), true)).toEqual([]);
 });
+
+test.each([
+  ["2027-01-06", "2027-01-07"],
+  ["2027-01-05", "2027-01-29"],
+  ["2026-12-12", "2027-01-11"],
+  ["2026-12-07", "2027-01-07"],
+  ["2026-12-06", "2027-01-13"],
+  ["2020-01-01", "2027-01-13"],
+])(
+  "a monthly job due %s, and left today with no next date, is asked about on %s",
+  (dueDate, day) => {
+    const repeat = { months: 1, from: "done" } as const;
+    const job = sampleDeadline(panda.id, { dueDate, repeat, completedAt: dueDate, updatedAt: NOW });
+    const { planned } = planReminders(schedulesOf([job]), MOMENT);
+    expect(planned.map(({ fireAt }) => fireAt)).toEqual([Date.parse(`${day}T08:00Z`)]);
+  },
+);
 
 test("the odometer is asked about on the estimated day, only if that is before the due date", () => {
   const readings = [

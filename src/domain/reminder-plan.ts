@@ -1,18 +1,19 @@
-import { compareStrings } from "@/lib/collections";
+import { minBy } from "es-toolkit/array/minBy";
+
+import { compareStrings, memoizeByRef } from "@/lib/collections";
 import { LIMITS } from "@/registry/limits";
 
+import type { ReminderSchedule } from "./reminder-schedule";
 import {
-  findNextFollowUp,
-  FOLLOW_UP_DAYS,
-  getDueMinute,
-  type ReminderSchedule,
-} from "./reminder-schedule";
-import {
-  createFutureCheck,
-  createInstantResolver,
-  MINUTES_PER_DAY,
-  type ClockReading,
-} from "./wall-clock";
+  createOutlook,
+  CYCLE_DAYS,
+  FOLLOW_UPS_AT_ONCE,
+  getNextFollowUps,
+  getReminderMinute,
+  type Outlook,
+  type ReminderMoment,
+} from "./reminder-timing";
+import { createInstantResolver, MINUTES_PER_DAY } from "./wall-clock";
 
 /** Around a clock change, wall times this close together can be in the other order as instants. */
 const CLOCK_CHANGE_MINUTES = 180;
@@ -22,8 +23,6 @@ interface Candidate {
   /** Days before the due date; negative after it. */
   offsetDays: number;
   minute: number;
-  /** True for a follow-up after a deadline's next one. Those never end, so they are not counted. */
-  isLaterFollowUp: boolean;
 }
 
 export interface PlannedReminder extends Candidate {
@@ -31,12 +30,14 @@ export interface PlannedReminder extends Candidate {
 }
 
 export interface ReminderPlan {
-  /** The earliest reminders, in order. */
+  /** What is to be scheduled, in order of time. */
   planned: PlannedReminder[];
-  /** The first of those beyond the limit, with all that share its instant. */
+  /** The first of the deadlines' own reminders beyond the limit, with all that share its instant. */
   nextWaiting: PlannedReminder[];
-  /** How many lie beyond the limit. */
+  /** How many of their own lie beyond the limit. */
   waiting: number;
+  /** The earliest of all that are not planned, follow-ups included. */
+  firstLeftOut: PlannedReminder | undefined;
 }
 
 /** The earliest candidates, one more than the limit, and those that could tie with the last. */
@@ -66,31 +67,24 @@ function createShortlist(limit: number): {
 
 function gather(
   schedules: readonly ReminderSchedule[],
-  moment: ClockReading,
+  getOffsets: (schedule: ReminderSchedule) => readonly number[],
+  { isAhead }: Outlook,
   limit: number,
 ): { candidates: Candidate[]; total: number } {
-  const isFuture = createFutureCheck(moment);
   const shortlist = createShortlist(limit);
   let total = 0;
   for (const schedule of schedules) {
-    const dueMinute = getDueMinute(schedule);
+    const dueMinute = getReminderMinute(schedule, 0);
+    const offsets = getOffsets(schedule);
     // Without a JIT, an iterator would be much of the cost.
-    for (let index = 0; index < schedule.offsets.length; index++) {
-      const offsetDays = schedule.offsets[index] as number;
+    for (let index = 0; index < offsets.length; index++) {
+      const offsetDays = offsets[index] as number;
       const minute = dueMinute - offsetDays * MINUTES_PER_DAY;
       if (minute <= shortlist.horizon) {
-        if (!isFuture(minute)) continue;
-        shortlist.add({ schedule, offsetDays, minute, isLaterFollowUp: false });
+        if (!isAhead(schedule, minute)) continue;
+        shortlist.add({ schedule, offsetDays, minute });
       }
       total++;
-    }
-    if (!schedule.hasFollowUps) continue;
-    total++;
-    const first = findNextFollowUp(dueMinute, moment.now, isFuture);
-    for (let offsetDays = first; ; offsetDays -= FOLLOW_UP_DAYS) {
-      const minute = dueMinute - offsetDays * MINUTES_PER_DAY;
-      if (minute > shortlist.horizon) break;
-      shortlist.add({ schedule, offsetDays, minute, isLaterFollowUp: offsetDays !== first });
     }
   }
   return { candidates: shortlist.prune(), total };
@@ -105,10 +99,11 @@ function byTimeAndUrgency(left: PlannedReminder, right: PlannedReminder): number
   );
 }
 
-/** How many of its deadline's reminders come before this one. */
-function countEarlier({ schedule, offsetDays }: PlannedReminder): number {
-  const followUps = Math.max(0, Math.ceil(-offsetDays / FOLLOW_UP_DAYS) - 1);
-  return followUps + schedule.offsets.filter((offset) => offset > offsetDays).length;
+/** How many of its deadline's reminders of the same kind, own or follow-up, come before this one. */
+function countEarlier({ schedule: { offsets, followUps }, offsetDays }: PlannedReminder): number {
+  const isEarlier = (offset: number): boolean => offset > offsetDays;
+  if (!followUps || offsets.includes(offsetDays)) return offsets.filter(isEarlier).length;
+  return followUps.filter(isEarlier).length + Math.max(0, Math.ceil(-offsetDays / CYCLE_DAYS) - 1);
 }
 
 /** When the limit cuts through equal reminders, each round starts where the one before had to stop. */
@@ -123,25 +118,56 @@ function rotateTies(sorted: PlannedReminder[], limit: number): PlannedReminder[]
     .concat(tied.slice(start), tied.slice(0, start), sorted.slice(from + tied.length));
 }
 
-/** The earliest reminders that are still to come. Only those near the top become instants. */
-export function planReminders(
-  schedules: readonly ReminderSchedule[],
-  moment: ClockReading,
-  limit: number = LIMITS.scheduledReminders,
-): ReminderPlan {
-  const toInstant = createInstantResolver(moment.zone);
-  const { candidates, total } = gather(schedules, moment, limit);
+/** Only the shortlisted become instants. */
+function putInOrder(candidates: Candidate[], zone: string, limit: number): PlannedReminder[] {
+  const toInstant = createInstantResolver(zone);
   const sorted = candidates
     .map((candidate) => ({ ...candidate, fireAt: toInstant(candidate.minute) }))
     .sort(
       (left, right) =>
         byTimeAndUrgency(left, right) || compareStrings(left.schedule.id, right.schedule.id),
     );
-  const ordered = rotateTies(sorted, limit);
-  const planned = ordered.slice(0, limit);
+  return rotateTies(sorted, limit);
+}
+
+/** The earliest follow-ups that fit, and the earliest of those that do not. */
+function planFollowUps(
+  schedules: readonly ReminderSchedule[],
+  outlook: Outlook,
+  zone: string,
+  room: number,
+): { planned: PlannedReminder[]; leftOut: PlannedReminder[] } {
+  const followed = schedules.filter(({ followUps }) => followUps);
+  const getNext = memoizeByRef((schedule: ReminderSchedule) =>
+    getNextFollowUps(schedule, outlook, FOLLOW_UPS_AT_ONCE + 1),
+  );
+  const next = gather(followed, (schedule) => getNext(schedule).slice(0, -1), outlook, room);
+  const later = gather(followed, (schedule) => getNext(schedule).slice(-1), outlook, 0);
+  const ordered = putInOrder(next.candidates, zone, room);
   return {
-    planned,
-    nextWaiting: ordered.slice(limit).filter(({ fireAt }) => fireAt === ordered[limit]?.fireAt),
-    waiting: total - planned.filter(({ isLaterFollowUp }) => !isLaterFollowUp).length,
+    planned: ordered.slice(0, room),
+    leftOut: [...ordered.slice(room), ...putInOrder(later.candidates, zone, 0)],
+  };
+}
+
+/** The deadlines' own reminders take the places first, earliest first. Follow-ups take what is left. */
+export function planReminders(
+  schedules: readonly ReminderSchedule[],
+  moment: ReminderMoment,
+  limit: number = LIMITS.scheduledReminders,
+): ReminderPlan {
+  const outlook = createOutlook(moment);
+  const { candidates, total } = gather(schedules, ({ offsets }) => offsets, outlook, limit);
+  const ordered = putInOrder(candidates, moment.zone, limit);
+  const own = ordered.slice(0, limit);
+  const nextWaiting = ordered
+    .slice(limit)
+    .filter(({ fireAt }) => fireAt === ordered[limit]?.fireAt);
+  const followUps = planFollowUps(schedules, outlook, moment.zone, limit - own.length);
+  return {
+    planned: [...own, ...followUps.planned].sort(byTimeAndUrgency),
+    nextWaiting,
+    waiting: total - own.length,
+    firstLeftOut: minBy([...nextWaiting, ...followUps.leftOut], ({ fireAt }) => fireAt),
   };
 }

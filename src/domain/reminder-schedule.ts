@@ -3,63 +3,24 @@ import { pluralize } from "@/lib/format";
 import type { Deadline, Household } from "@/schema/current";
 
 import { selectActiveDeadlines } from "./active";
-import { daysBetween, shiftDays, type Day } from "./calendar";
+import { daysBetween, type Day } from "./calendar";
 import { estimateThresholdDay } from "./distance";
 import { getVehicleFor } from "./household";
+import { FIRST_FOLLOW_UPS, getReminderMinute, type ReminderTiming } from "./reminder-timing";
 import { getNextDueDate } from "./repeat";
 import { selectWithoutNext } from "./series";
-import {
-  createFutureCheck,
-  MINUTES_PER_DAY,
-  MS_PER_MINUTE,
-  wallMinute,
-  type ClockReading,
-  type WallTime,
-} from "./wall-clock";
+import { MAX_OFFSET_MINUTES, MINUTES_PER_DAY, MS_PER_MINUTE } from "./wall-clock";
 
-// Every reminder is an offset in days before a due date, negative after it. A deadline therefore
-// has at most one reminder on any day, whatever the reasons for it.
-
-/** "Keep reminding me" follows up 1 and 7 days after the due date, and then at this interval. */
-export const FOLLOW_UP_DAYS = 30;
-const FIRST_FOLLOW_UPS = [-1, -7];
-
-/** For a job with no next date whose own reminders would not come before its proposed date. */
-const NEXT_DATE_NOTICE_DAYS = 7;
-
-export interface ReminderTiming {
-  dueDate: Day;
-  /** HH:mm */
-  time: string;
-  /** Without the endless follow-ups. */
-  offsets: readonly number[];
-  hasFollowUps: boolean;
-}
+/** A job with no next date is asked about on the first of these that its completion left ahead. */
+const NEXT_DATE_OFFSETS = [30, 7, 1, 0];
+/** With none of them left, it is asked about this long after its completion was entered. */
+const NEXT_DATE_GRACE_DAYS = 7;
 
 /** When one deadline's reminders come. For a completed one, `dueDate` is the proposed next date. */
 export interface ReminderSchedule extends ReminderTiming {
   id: string;
   deadline: Deadline;
-  snoozeOffset: number | null;
   odometerOffset: number | null;
-}
-
-export function createTiming(
-  dueDate: Day,
-  time: string,
-  offsets: readonly number[],
-  hasFollowUps: boolean,
-): ReminderTiming {
-  return {
-    dueDate,
-    time,
-    hasFollowUps,
-    offsets: hasFollowUps ? offsets.concat(FIRST_FOLLOW_UPS) : offsets,
-  };
-}
-
-export function hasReminderAt({ offsets, hasFollowUps }: ReminderTiming, offset: number): boolean {
-  return offsets.includes(offset) || (hasFollowUps && offset < 0 && offset % FOLLOW_UP_DAYS === 0);
 }
 
 function getOdometerOffset({ vehicles }: Household, deadline: Deadline): number | null {
@@ -68,82 +29,57 @@ function getOdometerOffset({ vehicles }: Household, deadline: Deadline): number 
   return day && day < deadline.dueDate ? daysBetween(day, deadline.dueDate) : null;
 }
 
-function addOffset(timing: ReminderTiming, offset: number): void {
-  if (!hasReminderAt(timing, offset)) timing.offsets = [...timing.offsets, offset];
+function withOffset(offsets: readonly number[], offset: number | null): readonly number[] {
+  return offset === null || offsets.includes(offset) ? offsets : [...offsets, offset];
 }
 
 function scheduleOpen(household: Household, deadline: Deadline): ReminderSchedule {
-  const { id, dueDate, reminderTime, reminderOffsetsDays, snoozedUntil } = deadline;
-  const { remindWhenOverdue } = household.settings;
-  const timing = createTiming(dueDate, reminderTime, reminderOffsetsDays, remindWhenOverdue);
+  const { id, dueDate, reminderTime: time, reminderOffsetsDays, snoozedUntil } = deadline;
   const snoozeOffset = snoozedUntil === null ? null : daysBetween(snoozedUntil, dueDate);
   const odometerOffset = getOdometerOffset(household, deadline);
-  if (snoozeOffset !== null) addOffset(timing, snoozeOffset);
-  if (odometerOffset !== null) addOffset(timing, odometerOffset);
-  const { time, offsets, hasFollowUps } = timing;
-  return { id, deadline, dueDate, time, offsets, hasFollowUps, snoozeOffset, odometerOffset };
+  const offsets = withOffset(withOffset(reminderOffsetsDays, snoozeOffset), odometerOffset);
+  const followUps = household.settings.remindWhenOverdue ? FIRST_FOLLOW_UPS : null;
+  return { id, deadline, dueDate, time, offsets, followUps, snoozeOffset, odometerOffset };
 }
 
+function getNextDateOffset({ reminderTime: time, updatedAt }: Deadline, dueDate: Day): number {
+  // The zone of that moment is not stored, so this is the latest time that any clock showed.
+  const enteredMinute = Date.parse(updatedAt) / MS_PER_MINUTE + MAX_OFFSET_MINUTES;
+  const daysLeft = (getReminderMinute({ dueDate, time }, 0) - enteredMinute) / MINUTES_PER_DAY;
+  return (
+    NEXT_DATE_OFFSETS.find((offset) => offset <= daysLeft) ??
+    Math.ceil(daysLeft) - NEXT_DATE_GRACE_DAYS
+  );
+}
+
+/** What "Keep reminding me" adds is all follow-ups, so that it takes no other reminder's place. */
 function scheduleNextDate({ settings }: Household, deadline: Deadline): ReminderSchedule {
-  const own = deadline.reminderOffsetsDays;
-  const offsets = own.some((offset) => offset > 0) ? own : [NEXT_DATE_NOTICE_DAYS, ...own];
+  const dueDate = getNextDueDate(deadline, settings);
   return {
     id: deadline.id,
     deadline,
+    dueDate,
+    time: deadline.reminderTime,
+    offsets: [getNextDateOffset(deadline, dueDate)],
+    followUps: settings.remindWhenOverdue
+      ? [...deadline.reminderOffsetsDays, ...FIRST_FOLLOW_UPS].sort((left, right) => right - left)
+      : null,
     snoozeOffset: null,
     odometerOffset: null,
-    ...createTiming(getNextDueDate(deadline, settings), deadline.reminderTime, offsets, true),
   };
 }
 
-/** The open deadlines and, with "Keep reminding me", the repeating jobs that have no next date. */
+/** The open deadlines, and the repeating jobs that have no next date. */
 export const selectSchedules = memoizeByRef((household: Household): ReminderSchedule[] => {
   const deadlines = selectActiveDeadlines(household);
-  const withoutNext = household.settings.remindWhenOverdue ? selectWithoutNext(deadlines) : [];
   return deadlines
     .filter(({ status }) => status === "open")
     .map((deadline) => scheduleOpen(household, deadline))
-    .concat(withoutNext.map((deadline) => scheduleNextDate(household, deadline)));
+    .concat(selectWithoutNext(deadlines).map((deadline) => scheduleNextDate(household, deadline)));
 });
 
 export function getSchedule(household: Household, id: string): ReminderSchedule | undefined {
   return indexById(selectSchedules(household)).get(id);
-}
-
-export function getDueMinute({ dueDate, time }: ReminderTiming): number {
-  return wallMinute({ day: dueDate, time });
-}
-
-/** The offset of the first of the endless follow-ups that is still to come. */
-export function findNextFollowUp(
-  dueMinute: number,
-  now: number,
-  isFuture: (minute: number) => boolean,
-): number {
-  const daysOverdue = (now / MS_PER_MINUTE - dueMinute) / MINUTES_PER_DAY;
-  let days = Math.max(1, Math.floor(daysOverdue / FOLLOW_UP_DAYS)) * FOLLOW_UP_DAYS;
-  while (!isFuture(dueMinute + days * MINUTES_PER_DAY)) days += FOLLOW_UP_DAYS;
-  return -days;
-}
-
-export interface ListedReminder extends WallTime {
-  offsetDays: number;
-  hasPassed: boolean;
-}
-
-/** One deadline's reminders, earliest first. Of the endless follow-ups it gives the next one. */
-export function listReminders(timing: ReminderTiming, moment: ClockReading): ListedReminder[] {
-  const isFuture = createFutureCheck(moment);
-  const dueMinute = getDueMinute(timing);
-  const followUp = timing.hasFollowUps ? [findNextFollowUp(dueMinute, moment.now, isFuture)] : [];
-  return [...timing.offsets, ...followUp]
-    .sort((left, right) => right - left)
-    .map((offsetDays) => ({
-      offsetDays,
-      day: shiftDays(timing.dueDate, -offsetDays),
-      time: timing.time,
-      hasPassed: !isFuture(dueMinute - offsetDays * MINUTES_PER_DAY),
-    }));
 }
 
 /** True on the estimated day, and for a snooze from then until the due date. */

@@ -1,4 +1,5 @@
-import { getSchedule, listReminders } from "@/domain/reminder-schedule";
+import { getSchedule } from "@/domain/reminder-schedule";
+import { listReminders } from "@/domain/reminder-timing";
 import type { WallTime } from "@/domain/wall-clock";
 import type { Deadline } from "@/schema/current";
 import { selectDelivery } from "@/store/reminder-status";

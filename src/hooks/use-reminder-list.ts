@@ -27,7 +27,7 @@ export function useReminderList(): { entries: ReminderEntry[]; unlisted: number 
   const state = useStoreState((current) => current);
   return useMemo(() => {
     const household = selectHousehold(state);
-    const moment = { now: startup.now(), zone: state.zone };
+    const moment = { now: startup.now(), zone: state.zone, delivered: state.local.passedReminders };
     const { planned, waiting } = planReminders(selectSchedules(household), moment, MAX_LISTED);
     const entries = new Map<string, ReminderEntry>();
     function add(
@@ -48,8 +48,7 @@ export function useReminderList(): { entries: ReminderEntry[]; unlisted: number 
       const schedule = getSchedule(household, deadlineId);
       if (schedule) add({ schedule, offsetDays, fireAt: Date.parse(fireAt) }, "coming");
     }
-    const counted = planned.filter(({ isLaterFollowUp }) => !isLaterFollowUp);
-    for (const reminder of counted) add(reminder, "waiting");
+    for (const reminder of planned) add(reminder, "waiting");
     // Of several hundred in one minute, the system can hold some that this plan leaves out.
     const listedBeyondPlan = Math.max(0, entries.size - planned.length);
     return { entries: [...entries.values()], unlisted: Math.max(0, waiting - listedBeyondPlan) };

@@ -1,3 +1,4 @@
+import Constants from "expo-constants";
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
 
@@ -127,10 +128,11 @@ export const notifications: NotificationScheduler = {
   // Both of Android's switches came with version 12.
   get systemPages() {
     const hasSwitches = isAndroid && Number(Platform.Version) >= 31;
+    const asksForAlarms = hasSwitches && Constants.expoConfig?.extra?.needsAlarmConsent === true;
     const app = (): Promise<void> => Linking.openSettings();
     const alarms = (): Promise<void> =>
       Linking.sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM");
-    return { app, alarms: hasSwitches ? alarms : null, unusedApp: hasSwitches ? app : null };
+    return { app, alarms: asksForAlarms ? alarms : null, unusedApp: hasSwitches ? app : null };
   },
   listPending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(toPending),
   async schedule(notification) {

@@ -39,7 +39,7 @@ export type ResponseAction = "open" | "complete" | "snooze";
 /** Opens pages of the system's settings. Each is null where there is no such page. */
 export interface SystemPages {
   app: (() => Promise<void>) | null;
-  /** Android's "Alarms & reminders". */
+  /** Android's "Alarms & reminders", in a build that needs the owner to allow them. */
   alarms: (() => Promise<void>) | null;
   /** The page with Android's "Pause app activity if unused". */
   unusedApp: (() => Promise<void>) | null;

@@ -7,6 +7,8 @@ const scheduledNotification = z.object({
   offsetDays: z.int(),
   fireAt: z.string(),
   systemId: z.string(),
+  /** Its wall-clock minute, which is the same in every zone. Release 1.1.0 stored none. */
+  minute: z.int().catch(0),
 });
 
 const backup = z.object({
@@ -51,6 +53,8 @@ export const deviceStateSchema = z.object({
   permissionAsked: z.boolean().catch(false),
   /** The saved copy of `reminders.scheduled`, which starts from it at the next launch. */
   scheduled: z.array(scheduledNotification).catch([]),
+  /** Those whose time has come lately, so that none comes again in a zone further west. */
+  passedReminders: z.array(scheduledNotification).catch([]),
   /** Deadlines that lost a reminder to a change of zone, until the owner has seen that. */
   skippedByZone: z.array(z.string()).catch([]),
   /** The last notification whose snooze button was handled. Android can report it again days later. */

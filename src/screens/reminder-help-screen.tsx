@@ -5,6 +5,7 @@ import { SystemPageButton } from "@/components/reminders/system-page-button";
 import { SettingsSubScreen } from "@/components/settings/settings-sub-screen";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
+import { useAppStore } from "@/hooks/use-store";
 
 type Tip = [title: string, advice: string];
 
@@ -13,10 +14,6 @@ const TIPS = Platform.select<Tip[]>({
     [
       "Unused apps are paused",
       "After a few months Android pauses an app and drops its reminders. In this app's system settings, switch off “Pause app activity if unused”.",
-    ],
-    [
-      "Exact alarms",
-      "Allow “Alarms & reminders” there too. Without it, a reminder can come a day or more late.",
     ],
     [
       "Battery savers",
@@ -45,10 +42,15 @@ const TIPS = Platform.select<Tip[]>({
     ],
     [
       "On an Android phone",
-      "In the phone app's system settings, switch off “Pause app activity if unused”, allow exact alarms, and keep battery savers from restricting it.",
+      "In the phone app's system settings, switch off “Pause app activity if unused”, and keep battery savers from restricting it.",
     ],
   ],
 });
+
+const EXACT_ALARMS: Tip = [
+  "Exact alarms",
+  "Allow “Alarms & reminders” in the system's settings. Without it, a reminder can come a day or more late.",
+];
 
 const WRONG_CLOCK: Tip = [
   "A wrong clock",
@@ -56,10 +58,11 @@ const WRONG_CLOCK: Tip = [
 ];
 
 export function ReminderHelpScreen(): ReactElement {
+  const { alarms } = useAppStore().reminders.systemPages;
   return (
     <SettingsSubScreen title="Not getting reminders?">
       <Card>
-        {[...TIPS, WRONG_CLOCK].map(([title, advice]) => (
+        {[...TIPS, WRONG_CLOCK, ...(alarms ? [EXACT_ALARMS] : [])].map(([title, advice]) => (
           <View key={title}>
             <AppText variant="control">{title}</AppText>
             <AppText>{advice}</AppText>

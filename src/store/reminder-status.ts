@@ -1,5 +1,6 @@
 import { getSchedule, selectSchedules } from "@/domain/reminder-schedule";
 import type { NotificationAccess } from "@/platform/notifications.types";
+import { LIMITS } from "@/registry/limits";
 import type { Deadline } from "@/schema/current";
 import { getReminderId } from "@/services/reminders/reminder-data";
 import type { SyncOutcome } from "@/services/reminders/sync";
@@ -7,7 +8,7 @@ import type { SyncOutcome } from "@/services/reminders/sync";
 import { selectHousehold, type StoreState } from "./state";
 
 /** All that the screens know about the system's side of reminders. */
-export interface ReminderStatus extends Omit<SyncOutcome, "skippedByZone"> {
+export interface ReminderStatus extends Omit<SyncOutcome, "skippedByZone" | "passed"> {
   /** Null until the system has been asked. */
   access: NotificationAccess | null;
 }
@@ -54,8 +55,9 @@ export function selectDelivery(
 ): Delivery {
   if (selectIsSilenced(state, deadline)) return "off";
   const { scheduled, openBy, hasFailed } = state.reminders;
+  const hasRoom = openBy === null && scheduled.length < LIMITS.scheduledReminders;
   // With room under the cap and no failure, one that is not listed yet is being scheduled right now.
-  if (openBy === null && !hasFailed) return "coming";
+  if (hasRoom && !hasFailed) return "coming";
   const id = getReminderId(deadline.id, offsetDays);
   return scheduled.some(({ systemId }) => systemId === id) ? "coming" : "waiting";
 }

@@ -32,11 +32,12 @@ export function createReminderSync({ device, deviceState, state }: StoreDeps): R
   const report = (changes: Partial<ReminderStatus>): void =>
     state.setState(({ reminders }) => ({ reminders: { ...reminders, ...changes } }));
 
-  async function record({ skippedByZone, ...status }: SyncOutcome): Promise<void> {
+  async function record({ skippedByZone, passed, ...status }: SyncOutcome): Promise<void> {
     report(status);
     const { local } = state.getState();
     const changes = getChangedFields<Partial<DeviceState>>(local, {
       scheduled: status.scheduled,
+      passedReminders: passed,
       skippedByZone: [...new Set([...local.skippedByZone, ...skippedByZone])],
     });
     if (Object.keys(changes).length > 0) await deviceState.saveQuietly(changes);
@@ -74,7 +75,9 @@ export function createReminderSync({ device, deviceState, state }: StoreDeps): R
       const isNew = access.value.permission !== state.getState().reminders.access?.permission;
       report({ access: access.value, ...(isNew && { hasFailed: false }) });
     }
-    await syncReminders(notifications, clock, snapshot.household, everything).then(
+    const { scheduled, passedReminders } = state.getState().local;
+    const known = [...passedReminders, ...scheduled];
+    await syncReminders(notifications, clock, snapshot.household, known, everything).then(
       record,
       markFailed,
     );

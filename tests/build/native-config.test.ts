@@ -8,11 +8,18 @@ const project = mkdtempSync(join(tmpdir(), "prebuild-"));
 const read = (path: string) => readFileSync(join(project, path), "utf8");
 const ANDROID = "android/app/src";
 const IOS = "ios/VehicleDeadlineTracker";
+const PREBUILD = [
+  "prebuild",
+  "--no-install",
+  "--template",
+  resolve("node_modules/expo/template.tgz"),
+];
+const CONFIG = ["config", "--type", "public", "--json"];
 
-const expo = (...command: string[]) =>
+const expo = (command: string[], APP_STORE = "") =>
   execFileSync(process.execPath, [resolve("node_modules/expo/bin/cli"), ...command], {
     cwd: project,
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    env: { ...process.env, APP_STORE, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     stdio: "pipe",
   }).toString();
 
@@ -28,7 +35,7 @@ beforeAll(() => {
     cpSync(path, join(project, path), { recursive: true });
   }
   symlinkSync(resolve("node_modules"), join(project, "node_modules"), "junction");
-  expo("prebuild", "--no-install", "--template", resolve("node_modules/expo/template.tgz"));
+  expo(PREBUILD);
 });
 
 afterAll(() => rmSync(project, { recursive: true }));
@@ -52,7 +59,13 @@ test("an Android release has no internet, microphone or overlay permission, and 
     permissionsIn("main", false)
       .filter((name) => !removed.includes(name))
       .sort(),
-  ).toEqual(["READ_EXTERNAL_STORAGE", "SCHEDULE_EXACT_ALARM", "VIBRATE", "WRITE_EXTERNAL_STORAGE"]);
+  ).toEqual([
+    "READ_EXTERNAL_STORAGE",
+    "SCHEDULE_EXACT_ALARM",
+    "USE_EXACT_ALARM",
+    "VIBRATE",
+    "WRITE_EXTERNAL_STORAGE",
+  ]);
 });
 
 test("the systems' cloud backups are off", () => {
@@ -87,7 +100,7 @@ test("neither system mirrors the screens", () => {
 });
 
 test("the router gets no sitemap route", () => {
-  expect(JSON.parse(expo("config", "--type", "public", "--json")).extra.router.sitemap).toBe(false);
+  expect(JSON.parse(expo(CONFIG)).extra.router.sitemap).toBe(false);
 });
 
 test("Reanimated's build keeps finished animations, through a flag that it still knows", () => {
@@ -95,4 +108,17 @@ test("Reanimated's build keeps finished animations, through a flag that it still
   const defaults = read("node_modules/react-native-reanimated/src/featureFlags/staticFlags.json");
   expect(JSON.parse(defaults)).toHaveProperty(flag);
   expect(JSON.parse(read("package.json")).reanimated.staticFeatureFlags[flag]).toBe(false);
+});
+
+// It generates the Android project again, so it comes last.
+test("exact alarms are granted at install, except in a build for Google Play, which asks", () => {
+  const alarms = () => read(`${ANDROID}/main/AndroidManifest.xml`).match(/\w+_EXACT_ALARM[^/]*/g);
+  const asks = (store?: string) => JSON.parse(expo(CONFIG, store)).extra.needsAlarmConsent;
+  expect(alarms().sort()).toEqual([
+    'SCHEDULE_EXACT_ALARM" android:maxSdkVersion="32"',
+    'USE_EXACT_ALARM"',
+  ]);
+  expo([...PREBUILD, "--platform", "android"], "google-play");
+  expect(alarms()).toEqual(['SCHEDULE_EXACT_ALARM"']);
+  expect([asks(), asks("google-play")]).toEqual([false, true]);
 });

@@ -121,13 +121,17 @@ describe("the repeating reminder to open the app", () => {
     await keepReminding(store, true);
     expect([phone.pending.size, status(store).scheduled.length]).toEqual([61, 60]);
     const { date, repeats } = standby();
-    const runsOut = Date.parse(status(store).scheduled.at(-1).fireAt);
-    expect([repeats, Math.abs(runsOut - date) <= DAY]).toEqual([true, true]);
+    // The first deadline's first follow-up has no place.
+    const firstLeftOut = Date.parse("2027-02-16T08:00Z");
+    expect([repeats, Math.floor((firstLeftOut - date) / DAY)]).toEqual([true, 0]);
+    expect(phone.pending.get("open-the-app").content.body).toBe(
+      "More reminders are waiting. The first is for Insurance · AB123CD, due 15 Feb 2027.",
+    );
 
-    jest.setSystemTime(date - 2 * DAY);
+    jest.setSystemTime(date + DAY);
     system.deliver();
     await store.reminders.refresh();
-    expect(standby().date).toBeGreaterThan(date + 7 * DAY);
+    expect(standby().date).toBe(date + 6 * DAY);
     await keepReminding(store, false);
     expect(standby()).toBeUndefined();
   });
@@ -152,16 +156,16 @@ describe("the repeating reminder to open the app", () => {
     expect(standby().seconds * 1_000).toBe(90 * DAY);
   });
 
-  test("stays quiet for years while only endless follow-ups wait", async () => {
+  test("stays quiet until the scheduled follow-ups have run out", async () => {
     const store = await withDeadlines({});
     await keepReminding(store, true);
-    expect(standby().seconds * 1_000).toBeGreaterThan(4 * 365 * DAY);
+    expect(standby().date).toBe(Date.parse("2027-05-13T10:00Z"));
     expect(status(store).openBy).toBeNull();
   });
 });
 
 test("a snooze survives a restart, never moves the due date, and goes with completion", async () => {
-  const first = await withDeadlines({ dueDate: "2027-01-02" });
+  const first = await withDeadlines({ dueDate: "2027-01-02", repeat: "never" });
   const [id] = first.ids;
   await first.reminders.snooze(id, "2027-01-13");
   const store = await launchOnPhone();
@@ -173,14 +177,33 @@ test("a snooze survives a restart, never moves the due date, and goes with compl
   expect(phone.pending.size).toBe(0);
 });
 
+test("follow-ups that do not fit cost no reminder, and raise no note", async () => {
+  const store = await withDeadlines(...many(15));
+  const before = status(store).scheduled;
+  await callsDuring(store, () => store.settings.edit({ remindWhenOverdue: true }));
+  expect(status(store)).toMatchObject({ scheduled: before, openBy: null });
+  expect([before.length, phone.pending.has("open-the-app")]).toEqual([60, true]);
+});
+
+test("a new due date clears a snooze, and another edit keeps it", async () => {
+  const store = await withDeadlines({ dueDate: TODAY, reminderOffsetsDays: [0] });
+  const edit = (changes) =>
+    callsDuring(store, () => store.records.editDeadline(store.ids[0], changes));
+  await store.reminders.snooze(store.ids[0], "2027-01-07");
+  await edit({ dueDate: TODAY, notes: "Call the broker" });
+  expect(system.upcomingTimes()).toEqual(["2027-01-07T08:00:00.000Z"]);
+  await edit({ dueDate: "2028-01-07" });
+  expect(system.upcomingTimes()).toEqual(["2028-01-07T08:00:00.000Z"]);
+});
+
 test("a job with no next date is asked about, without buttons, until it gets one", async () => {
   const store = await withDeadlines({ dueDate: TODAY });
-  await store.settings.edit({ remindWhenOverdue: true });
   await callsDuring(store, () => store.records.completeDeadline(store.ids[0], TODAY));
+  expect(system.upcomingTimes()).toEqual(["2027-12-07T08:00:00.000Z"]);
   const { title, body, categoryIdentifier } = system.upcoming()[0].content;
   expect([title, body, categoryIdentifier]).toEqual([
     "Insurance has no next date · AB123CD",
-    "Fiat Panda. The next one would be due Thu 6 Jan. Tap to add it.",
+    "Fiat Panda. The next one would be due Thu 6 Jan. Tap to add it. This is the last reminder.",
     undefined,
   ]);
   await callsDuring(store, () => store.records.declineNextDeadline(store.ids[0]));

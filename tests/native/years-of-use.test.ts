@@ -18,6 +18,9 @@ const ruleFrom = (random: Random, today: string) => ({
   reminderTime: random.pick(["00:00", "02:30", "09:00", "09:00", "23:45"]),
 });
 
+/** When each reminder came, by its id, due date and time. */
+const cameAt = new Map<string, number>();
+
 /** What happens to the app. Edits are not awaited, so that their syncs overlap. */
 function eventsFor(world: RunningApp, random: Random, vehicleId: string) {
   const today = () => world.store.state.getState().today;
@@ -35,7 +38,15 @@ function eventsFor(world: RunningApp, random: Random, vehicleId: string) {
   async function moveClock(milliseconds: number, then: () => void) {
     await settle(world.store);
     jest.setSystemTime(Date.now() + milliseconds);
+    const held = [...phone.pending.values()];
     system.deliver(isAndroid ? random.between(0, 90) * MINUTE : 0);
+    for (const { identifier, content, trigger } of held) {
+      if (!phone.pending.has(identifier))
+        cameAt.set(`${identifier} ${content.data.due}`, trigger.date);
+    }
+    // The app remembers two days. A clock that is set back was wrong, so what came by it is due again.
+    for (const [key, at] of cameAt)
+      if (at > Date.now() || at <= Date.now() - 2 * DAY) cameAt.delete(key);
     then();
   }
   const add = () =>
@@ -106,6 +117,8 @@ test.each([1, 2])(
         settings.remindWhenOverdue,
         Date.now(),
         phone.zone,
+        ({ id, dueDate, reminderTime }, offset) =>
+          cameAt.has(`${id}:${offset} ${dueDate} ${reminderTime}`),
       );
       const held = system
         .upcoming()

@@ -55,6 +55,22 @@ test("defaults from Settings fill a new deadline, and a sixth reminder is refuse
   expect(visibleText()).toContain("No reminder will come");
 });
 
+test("changed defaults are offered once to the open deadlines that had the old ones", async () => {
+  const own = dueIn(panda, "road_tax", 20, { reminderOffsetsDays: [0] });
+  const done = dueIn(panda, "tyres", -9, { completedAt: "2027-01-01", repeat: "never" });
+  await openApp(householdWith([panda], [insurance, own, done]), "/settings");
+  for (const label of ["7 days", "1 day"]) await tick(label);
+  await pickDateTime("Time of day", "18:30");
+  expect(visibleText()).toContain("Apply to 1 open deadline with the old defaults?");
+  await press("Apply");
+  const times = ["2027-01-16T17:30:00.000Z", "2027-01-26T08:00:00.000Z"];
+  expect(system.upcomingTimes()).toEqual(times);
+  await tick("3 days");
+  await press("Only new ones");
+  expect(visibleText()).not.toContain("old defaults");
+  expect(system.upcomingTimes()).toEqual(times);
+});
+
 test("a deadline marks each reminder as passed, scheduled or waiting", async () => {
   const crowd = Array.from({ length: 59 }, () =>
     dueIn(panda, "custom", 5, { reminderOffsetsDays: [0] }),
@@ -142,9 +158,7 @@ test("the banner leads to the system's settings, and goes once permission is giv
     /3 reminders scheduled.*Insurance · AB123CD \| 9 Jan 2027, 09:00 · 7 days before/,
   );
   await press("Not getting reminders?");
-  expect(visibleText()).toMatch(
-    isAndroid ? /Pause app activity.*Exact alarms.*Battery savers/ : /Focus/,
-  );
+  expect(visibleText()).toMatch(isAndroid ? /Pause app activity.*Battery savers/ : /Focus/);
   await press("Back");
   await press("Back");
   expect(visibleText()).not.toContain("Reminders are off");

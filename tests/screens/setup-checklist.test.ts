@@ -1,11 +1,28 @@
 import { act } from "@testing-library/react-native";
+import Constants from "expo-constants";
 import { Linking } from "react-native";
 
 import { isAndroid, phone } from "@tests/stand-ins/native/phone";
 import { familyHousehold } from "@tests/support/households";
 import { openApp, openTab, press, toggle, visibleText } from "@tests/support/screens";
 
+jest.mock("expo-constants", () => {
+  const actual = jest.requireActual("expo-constants");
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: {} } };
+});
+
 const STEPS = isAndroid ? 5 : 3;
+
+// A build for Google Play has the most steps.
+beforeEach(() => (Constants.expoConfig.extra = { needsAlarmConsent: true }));
+
+test("the usual build has exact alarms already, and no step for them", async () => {
+  Constants.expoConfig.extra.needsAlarmConsent = false;
+  await openApp(familyHousehold());
+  await press(/^Finish setting up/);
+  expect(visibleText()).toContain(`0 of ${isAndroid ? 4 : 3} done`);
+  expect(visibleText()).not.toContain("Alarms");
+});
 
 test("each step does its job, and a finished checklist never comes back", async () => {
   const sendIntent = jest.spyOn(Linking, "sendIntent").mockResolvedValue();

@@ -33,42 +33,45 @@ function toInstant(wall: number, zone: string) {
   return instants.get(key);
 }
 
-/** A deadline's offsets, with more follow-ups than any plan can hold. */
-function offsetsOf(deadline: Deadline, remindWhenOverdue: boolean, now: number) {
-  const { dueDate, snoozedUntil, reminderOffsetsDays } = deadline;
-  const rounds = Math.max(0, (now - Date.parse(dueDate)) / (30 * DAY)) + 64;
-  const followUps = [-1, -7, ...Array.from({ length: rounds }, (_, index) => -30 * (index + 1))];
-  return new Set([
-    ...reminderOffsetsDays,
-    ...(snoozedUntil ? [(Date.parse(dueDate) - Date.parse(snoozedUntil)) / DAY] : []),
-    ...(remindWhenOverdue ? followUps : []),
-  ]);
+const daysBefore = (dueDate: string, day: string) => (Date.parse(dueDate) - Date.parse(day)) / DAY;
+
+function ownOffsets({ dueDate, snoozedUntil, reminderOffsetsDays }: Deadline) {
+  const snooze = snoozedUntil ? [daysBefore(dueDate, snoozedUntil)] : [];
+  return [...new Set([...reminderOffsetsDays, ...snooze])];
 }
 
-/** The coming reminders of open deadlines, earliest first: at least 61 if there are so many. */
+function followUpOffsets({ dueDate, snoozedUntil }: Deadline) {
+  return [-1, -7, ...Array.from({ length: 80 }, (_, index) => -30 * (index + 1))].filter(
+    (offset) => !snoozedUntil || offset < daysBefore(dueDate, snoozedUntil),
+  );
+}
+
+/** The coming reminders of open deadlines in the order of their claim: their own, then follow-ups. */
 export function oracleReminders(
   deadlines: readonly Deadline[],
   remindWhenOverdue: boolean,
   now: number,
   zone: string,
+  hasCome = (_deadline: Deadline, _offset: number) => false,
 ) {
-  const all = deadlines
+  const coming = (deadline: Deadline, offsets: number[], isFollowUp: boolean) =>
+    offsets.flatMap((offset) => {
+      const wall = Date.parse(`${deadline.dueDate}T${deadline.reminderTime}Z`) - offset * DAY;
+      const isAhead = wall > now + DAY || (wall > now - DAY && toInstant(wall, zone) > now);
+      return isAhead && !hasCome(deadline, offset)
+        ? { id: deadline.id, offset, wall, isFollowUp }
+        : [];
+    });
+  return deadlines
     .filter(({ status }) => status === "open")
-    .flatMap((deadline) =>
-      [...offsetsOf(deadline, remindWhenOverdue, now)].map((offset) => ({
-        id: deadline.id,
-        offset,
-        wall: Date.parse(`${deadline.dueDate}T${deadline.reminderTime}Z`) - offset * DAY,
-      })),
-    )
-    .sort((left, right) => left.wall - right.wall);
-  const lastWall = all.filter(({ wall }) => wall > now + DAY)[60]?.wall ?? Infinity;
-  return all
-    .filter(({ wall }) => wall > now - DAY && wall < lastWall + DAY)
-    .map(({ id, offset, wall }) => ({ id, offset, fireAt: toInstant(wall, zone) }))
-    .filter(({ fireAt }) => fireAt > now)
+    .flatMap((deadline) => [
+      ...coming(deadline, ownOffsets(deadline), false),
+      ...(remindWhenOverdue ? coming(deadline, followUpOffsets(deadline), true).slice(0, 3) : []),
+    ])
+    .map(({ wall, ...reminder }) => ({ ...reminder, fireAt: toInstant(wall, zone) }))
     .sort(
       (left, right) =>
+        Number(left.isFollowUp) - Number(right.isFollowUp) ||
         left.fireAt - right.fireAt ||
         Math.abs(left.offset) - Math.abs(right.offset) ||
         left.offset - right.offset ||
@@ -76,7 +79,7 @@ export function oracleReminders(
     );
 }
 
-type Reminder = ReturnType<typeof oracleReminders>[number];
+type Reminder = { id: string; offset: number; fireAt: number };
 
 /** The oracle does not say which deadlines are left out where the cap falls among equal reminders. */
 export function expectEarliest(actual: Reminder[], expected: Reminder[], limit = 60) {

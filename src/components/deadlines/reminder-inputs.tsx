@@ -9,7 +9,7 @@ import { Disclosure } from "@/components/ui/disclosure";
 import { isSold } from "@/domain/active";
 import { formatDay, type Day } from "@/domain/calendar";
 import { daySchema } from "@/domain/field-rules";
-import { createTiming, listReminders, type ReminderTiming } from "@/domain/reminder-schedule";
+import { createTiming, listReminders, type ReminderTiming } from "@/domain/reminder-timing";
 import type { ClockReading } from "@/domain/wall-clock";
 import { useClockReading } from "@/hooks/use-clock-reading";
 import { useHousehold, useRecord, useStoreState } from "@/hooks/use-store";
@@ -30,12 +30,11 @@ function formatDays(days: readonly Day[]): string {
 
 /** On which days the reminders will come, or null if none will. */
 function describeDays(timing: ReminderTiming, moment: ClockReading): string | null {
-  const { dueDate, offsets, hasFollowUps } = timing;
-  const after = hasFollowUps ? ", then until it is done" : "";
+  const { dueDate, offsets, followUps } = timing;
+  const after = followUps ? ", then until it is done" : "";
   if (!daySchema.safeParse(dueDate).success) {
-    const notices = offsets.filter((offset) => offset >= 0);
-    if (notices.length > 0) return `Days before the due date: ${notices.join(", ")}${after}`;
-    return hasFollowUps ? "Only after the due date" : null;
+    if (offsets.length > 0) return `Days before the due date: ${offsets.join(", ")}${after}`;
+    return followUps ? "Only after the due date" : null;
   }
   const days = listReminders(timing, moment)
     .filter(({ hasPassed }) => !hasPassed)

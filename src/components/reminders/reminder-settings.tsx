@@ -1,14 +1,19 @@
 import BellOff from "lucide-react-native/icons/bell-off";
-import type { ReactElement } from "react";
+import BellRing from "lucide-react-native/icons/bell-ring";
+import { useState, type ReactElement } from "react";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { Card } from "@/components/ui/card";
 import { runOrAlert } from "@/components/ui/dialog";
+import { showToast } from "@/components/ui/toast";
 import { Toggle } from "@/components/ui/toggle";
-import { useAppStore, useStoreState } from "@/hooks/use-store";
+import { selectOnOldDefaults } from "@/domain/reminder-defaults";
+import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
+import { pluralize } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
+import type { Settings } from "@/schema/current";
 import { selectHousehold } from "@/store/state";
 
 import { ReminderFields } from "./reminder-fields";
@@ -23,25 +28,56 @@ export function NotificationsCard(): ReactElement {
   );
 }
 
+function ApplyOffer({ old, onClose }: { old: Settings; onClose(): void }): ReactElement | null {
+  const { applyDefaultReminders } = useAppStore().settings;
+  const count = selectOnOldDefaults(useHousehold(), old).length;
+  if (count === 0) return null;
+  const apply = async (): Promise<void> => {
+    await applyDefaultReminders(old);
+    onClose();
+    showToast(`Reminders changed for ${pluralize(count, "deadline")}`);
+  };
+  return (
+    <Callout
+      isAlert
+      tone="accent"
+      icon={BellRing}
+      title={`Apply to ${pluralize(count, "open deadline")} with the old defaults?`}
+      actions={[
+        { label: "Apply", onPress: () => runOrAlert("Not saved", apply) },
+        { label: "Only new ones", onPress: onClose },
+      ]}
+    />
+  );
+}
+
 export function ReminderDefaultsCard(): ReactElement {
   const { edit } = useAppStore().settings;
   const settings = useStoreState((state) => selectHousehold(state).settings);
   const save = (change: Parameters<typeof edit>[0]): void =>
     void runOrAlert("Not saved", () => edit(change));
+  // Each tap is saved, so the offer goes by the settings from before the first.
+  const [old, setOld] = useState<Settings | null>(null);
+  const saveDefaults: typeof save = (change) => {
+    setOld((first) => first ?? settings);
+    save(change);
+  };
+  const hasNotice = settings.defaultOffsetsDays.length > 0;
   return (
     <Card title="Default reminders">
-      <AppText>New deadlines start with these. Existing ones keep their own.</AppText>
+      <AppText>New deadlines start with these.</AppText>
       <ReminderFields
         offsets={settings.defaultOffsetsDays}
         time={settings.defaultTime}
         sound={settings.defaultSound}
         onOffsets={(change) =>
-          save((latest) => ({ defaultOffsetsDays: change(latest.defaultOffsetsDays) }))
+          saveDefaults((latest) => ({ defaultOffsetsDays: change(latest.defaultOffsetsDays) }))
         }
-        onTime={(defaultTime) => save({ defaultTime })}
-        onSound={(defaultSound) => save({ defaultSound })}
+        onTime={(defaultTime) => saveDefaults({ defaultTime })}
+        onSound={(defaultSound) => saveDefaults({ defaultSound })}
       />
-      {settings.defaultOffsetsDays.length === 0 && (
+      {old && hasNotice && <ApplyOffer old={old} onClose={() => setOld(null)} />}
+      {!hasNotice && (
         <Callout
           isAlert
           tone="warning"

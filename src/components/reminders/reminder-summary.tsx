@@ -32,7 +32,7 @@ function Count(): ReactElement {
       </AppText>
       {hasFollowUps && coming > 0 && (
         <AppText variant="caption">
-          That counts the follow-ups, which stop when a job is done.
+          Follow-ups take the places that are left, and stop when a job is done.
         </AppText>
       )}
     </View>

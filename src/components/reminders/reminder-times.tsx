@@ -7,14 +7,8 @@ import { Card, DetailRow } from "@/components/ui/card";
 import { Disclosure } from "@/components/ui/disclosure";
 import { Tag } from "@/components/ui/tag";
 import { formatDay } from "@/domain/calendar";
-import {
-  describeReminder,
-  FOLLOW_UP_DAYS,
-  getSchedule,
-  listReminders,
-  type ListedReminder,
-  type ReminderSchedule,
-} from "@/domain/reminder-schedule";
+import { describeReminder, getSchedule, type ReminderSchedule } from "@/domain/reminder-schedule";
+import { CYCLE_DAYS, listReminders, type ListedReminder } from "@/domain/reminder-timing";
 import { formatWallTime, wallMinute, wallTimeAt } from "@/domain/wall-clock";
 import { useClockReading } from "@/hooks/use-clock-reading";
 import { useNextReminder } from "@/hooks/use-next-reminder";
@@ -55,7 +49,7 @@ function ReminderRow({ schedule, reminder }: ReminderRowProps): ReactElement {
 }
 
 function ScheduleDetails({ schedule }: { schedule: ReminderSchedule }): ReactElement {
-  const { deadline, hasFollowUps, snoozeOffset } = schedule;
+  const { deadline, followUps, snoozeOffset } = schedule;
   const moment = useClockReading();
   const next = useNextReminder(deadline);
   const warning = useReminderWarning();
@@ -82,7 +76,7 @@ function ScheduleDetails({ schedule }: { schedule: ReminderSchedule }): ReactEle
         {reminders.map((reminder) => (
           <ReminderRow key={reminder.offsetDays} schedule={schedule} reminder={reminder} />
         ))}
-        {hasFollowUps && <AppText>{`Then every ${FOLLOW_UP_DAYS} days until it is done.`}</AppText>}
+        {followUps && <AppText>{`Then every ${CYCLE_DAYS} days until it is done.`}</AppText>}
         <DetailRow label="Sound">{SOUND_LABELS[deadline.reminderSound]}</DetailRow>
       </Disclosure>
       <SnoozeButton deadline={deadline} snoozedUntil={snooze?.day} />

@@ -1,5 +1,5 @@
-import { MS_PER_DAY, shiftDays, type Day } from "@/domain/calendar";
-import { getVehicleFor } from "@/domain/household";
+import { formatDay, MS_PER_DAY, shiftDays, type Day } from "@/domain/calendar";
+import { getDeadlineName, getVehicleFor } from "@/domain/household";
 import type { PlannedReminder, ReminderPlan } from "@/domain/reminder-plan";
 import { selectSchedules } from "@/domain/reminder-schedule";
 import type { DatedNotification } from "@/platform/notifications.types";
@@ -49,7 +49,7 @@ export function buildNotifications(
     const { deadline } = schedule;
     const day = shiftDays(schedule.dueDate, -offsetDays);
     const isOpen = deadline.status === "open";
-    const isLast = !schedule.hasFollowUps && offsetDays === Math.min(...schedule.offsets);
+    const isLast = !schedule.followUps && offsetDays === Math.min(...schedule.offsets);
     return withFingerprint({
       id: getReminderId(deadline.id, offsetDays),
       fireAt,
@@ -74,16 +74,19 @@ export function buildNotifications(
 }
 
 /**
- * With "Keep reminding me", a repeating notification that first comes just before the scheduled
- * ones run out. Each sync pushes it back. Whole days keep it at an hour when the app was in use.
+ * With "Keep reminding me", a repeating notification that first comes just before the first reminder
+ * that is not scheduled. Each sync pushes it back. Whole days keep it at an hour when the app was in use.
  */
 export function buildStandby(
-  { nextWaiting: [firstWaiting], waiting }: ReminderPlan,
-  { settings }: Household,
+  { firstLeftOut, waiting }: ReminderPlan,
+  household: Household,
   now: number,
 ): DatedNotification[] {
-  if (!firstWaiting || !settings.remindWhenOverdue) return [];
-  const daysLeft = Math.max(1, Math.floor((firstWaiting.fireAt - now) / MS_PER_DAY));
+  const { settings } = household;
+  if (!firstLeftOut || !settings.remindWhenOverdue) return [];
+  const { deadline, dueDate } = firstLeftOut.schedule;
+  const when = deadline.status === "open" ? `due ${formatDay(dueDate)}` : "which has no next date";
+  const daysLeft = Math.max(1, Math.floor((firstLeftOut.fireAt - now) / MS_PER_DAY));
   // The first delay is also the repeat interval, so it is kept short while advance notices wait.
   const days = waiting > 0 ? Math.min(daysLeft, STANDBY_MAX_DAYS) : daysLeft;
   return [
@@ -92,7 +95,8 @@ export function buildStandby(
       fireAt: now + days * MS_PER_DAY,
       repeatMs: days * MS_PER_DAY,
       title: "Open the app to keep your reminders coming",
-      body: "More reminders are waiting than this device can schedule at once.",
+      // A follow-up may never get a place, so this names its deadline.
+      body: `More reminders are waiting. The first is for ${getDeadlineName(household, deadline)}, ${when}.`,
       sound: settings.defaultSound,
       data: {},
     }),

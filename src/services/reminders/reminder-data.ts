@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { ReminderTiming } from "@/domain/reminder-schedule";
+import type { ReminderTiming } from "@/domain/reminder-timing";
 
 // Reminders that 1.0.0 scheduled are recognised by these fields and this id, so neither may change.
 
@@ -26,6 +26,10 @@ export function parseFingerprint(data: unknown): string | undefined {
 
 export function getDueKey({ dueDate, time }: ReminderTiming): string {
   return `${dueDate} ${time}`;
+}
+
+export function parseDueKey(due: string): Pick<ReminderTiming, "dueDate" | "time"> {
+  return { dueDate: due.slice(0, 10), time: due.slice(11) };
 }
 
 export function getReminderId(deadlineId: string, offsetDays: number): string {

@@ -1,17 +1,11 @@
-import { shiftDays, type Day } from "@/domain/calendar";
+import { differenceBy } from "es-toolkit/array/differenceBy";
+import { inRange } from "es-toolkit/math/inRange";
+
+import { MS_PER_DAY, shiftDays, type Day } from "@/domain/calendar";
 import { planReminders, type ReminderPlan } from "@/domain/reminder-plan";
-import {
-  getDueMinute,
-  getSchedule,
-  hasReminderAt,
-  selectSchedules,
-} from "@/domain/reminder-schedule";
-import {
-  createFutureCheck,
-  MINUTES_PER_DAY,
-  wallTimeAt,
-  type ClockReading,
-} from "@/domain/wall-clock";
+import { getSchedule, selectSchedules } from "@/domain/reminder-schedule";
+import { getReminderMinute, hasReminderAt } from "@/domain/reminder-timing";
+import { createFutureCheck, wallTimeAt, type ClockReading } from "@/domain/wall-clock";
 import { indexById } from "@/lib/collections";
 import { logError } from "@/lib/errors";
 import type { Clock } from "@/platform/clock.types";
@@ -20,14 +14,25 @@ import type { Household } from "@/schema/current";
 import type { ScheduledNotification } from "@/schema/device-state";
 
 import { buildNotifications, buildStandby } from "./notification";
-import { getDueKey, parseFingerprint, parseReminderData, type ReminderData } from "./reminder-data";
+import {
+  getDueKey,
+  parseDueKey,
+  parseFingerprint,
+  parseReminderData,
+  type ReminderData,
+} from "./reminder-data";
 
 /** iOS refuses a time that passes while it is being scheduled. */
 const TOO_CLOSE_MS = 5_000;
 
+/** Longer than any two zones are apart. */
+const PASSED_KEPT_MS = 2 * MS_PER_DAY;
+
 export interface SyncOutcome {
   /** The future reminders that the system holds, earliest first. */
   scheduled: ScheduledNotification[];
+  /** Those that it held, whose time has come lately. */
+  passed: ScheduledNotification[];
   /** When reminders wait beyond the cap, the day by which the app must be opened to schedule them. */
   openBy: Day | null;
   /** Whether the system's list could not be made to match the plan. */
@@ -56,7 +61,7 @@ async function readPending(scheduler: NotificationScheduler): Promise<Pending[]>
 function isWantedButPast(data: ReminderData, household: Household, moment: ClockReading): boolean {
   const schedule = getSchedule(household, data.deadlineId);
   if (!schedule || getDueKey(schedule) !== data.due) return false;
-  const minute = getDueMinute(schedule) - data.offsetDays * MINUTES_PER_DAY;
+  const minute = getReminderMinute(schedule, data.offsetDays);
   return hasReminderAt(schedule, data.offsetDays) && !createFutureCheck(moment)(minute);
 }
 
@@ -131,26 +136,35 @@ function listScheduled(pending: readonly Pending[], now: number): ScheduledNotif
   return pending
     .flatMap(({ id, data }) => (data && data.fireAt > now ? [{ id, ...data }] : []))
     .sort((left, right) => left.fireAt - right.fireAt || left.offsetDays - right.offsetDays)
-    .map(({ id, deadlineId, offsetDays, fireAt }) => ({
+    .map(({ id, deadlineId, offsetDays, fireAt, due }) => ({
       deadlineId,
       offsetDays,
       fireAt: new Date(fireAt).toISOString(),
       systemId: id,
+      minute: getReminderMinute(parseDueKey(due), offsetDays),
     }));
+}
+
+function keepLatelyPassed(held: ScheduledNotification[], now: number): ScheduledNotification[] {
+  return held.filter(({ fireAt }) => inRange(now - Date.parse(fireAt), PASSED_KEPT_MS));
 }
 
 /**
  * Makes the system's pending list match the plan. `everything` schedules unchanged reminders
- * again too, because Android's list can outlive the real alarms. Run one sync at a time.
+ * again too, because Android's list can outlive the real alarms. `known` is what the last sync
+ * found scheduled or passed. Run one sync at a time.
  */
 export async function syncReminders(
   scheduler: NotificationScheduler,
   clock: Clock,
   household: Household,
+  known: readonly ScheduledNotification[],
   everything: boolean,
 ): Promise<SyncOutcome> {
   let pending = await readPending(scheduler);
-  const moment = { now: clock.now(), zone: clock.zone() };
+  const now = clock.now();
+  const gone = known.filter(({ systemId }) => !indexById(pending).has(systemId));
+  const moment = { now, zone: clock.zone(), delivered: keepLatelyPassed(gone, now) };
   const plan = planReminders(selectSchedules(household), moment);
   const wanted = [
     ...buildNotifications(plan, household, scheduler.setBadge !== null),
@@ -175,8 +189,11 @@ export async function syncReminders(
   // The systems can drop a reminder without an error, so the outcome is read back.
   if (stale.length + outdated.length > 0) pending = await readPending(scheduler);
   const checkedAt = clock.now();
+  const scheduled = listScheduled(pending, checkedAt);
+  const notScheduled = differenceBy(known, scheduled, ({ systemId }) => systemId);
   return {
-    scheduled: listScheduled(pending, checkedAt),
+    scheduled,
+    passed: keepLatelyPassed(notScheduled, checkedAt),
     openBy: getOpenBy(plan, moment.zone),
     hasFailed: hasFailed || expected.some((one) => one.fireAt > checkedAt && !isHeld(one)),
     staleAt: Math.min(plan.planned[0]?.fireAt ?? Infinity, ...lateUntil),
