@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { formatCount } from "@/lib/format";
 import { normalizePlate } from "@/lib/plate";
+import { trimText } from "@/lib/text";
 import { LIMITS } from "@/registry/limits";
 
 // What the forms accept today. These may be tightened freely, since loading and restore do not use
@@ -19,7 +20,7 @@ export const timeSchema = z.iso.time({ precision: -1, error: "Choose a time of d
 export const textUpTo = (length: number): z.ZodString =>
   z
     .string()
-    .trim()
+    .overwrite(trimText)
     .max(length, `Use at most ${formatCount(length)} characters.`);
 
 const plateLengthRule = `A plate has ${LIMITS.plateLength.min} to ${LIMITS.plateLength.max} letters and digits.`;
@@ -31,7 +32,8 @@ export const plateSchema = z
   .pipe(
     z
       .string()
-      .overwrite(normalizePlate)
+      // Some invisible characters count as letters.
+      .overwrite((typed) => normalizePlate([...typed].map(trimText).join("")))
       .regex(/^[\p{L}\p{M}\p{N}]*$/u, "A plate has letters and digits only.")
       .min(LIMITS.plateLength.min, plateLengthRule)
       .max(LIMITS.plateLength.max, plateLengthRule),

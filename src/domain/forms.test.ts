@@ -42,6 +42,21 @@ const MORE_CASES = [
   { field: "amount", typed: "₹1,23,456.50", locale: "en-IN", value: 123456.5 },
   { field: "amount", typed: "٤١٢٫٥", locale: "ar-EG", value: 412.5 },
   { field: "amount", typed: ",5", locale: "it-IT", value: 0.5 },
+  ...["5 MIO", "5 TSD", "MAX 500", "5 K€", "5M$"].map((typed) => ({
+    field: "amount",
+    typed,
+    value: null,
+  })),
+  ...["5 AED", "KES 5", "5 RMB", "5 US$", "GH₵5"].map((typed) => ({
+    field: "amount",
+    typed,
+    value: 5,
+  })),
+  { field: "plate", typed: "\u3164\u3164\u115f", value: null },
+  { field: "plate", typed: "AB\u3164123", value: "AB123" },
+  { field: "make", typed: "\u200b \u2060\u00ad", value: null },
+  { field: "model", typed: "\u3164\u2800\ufe0f", value: null },
+  { field: "make", typed: "ایران\u200cخودرو", value: "ایران\u200cخودرو" },
   { field: "amount", typed: "5k", locale: "en-US", value: null },
   { field: "amount", typed: "0,125", locale: "en-US", value: null },
   { field: "amount", typed: "1.234.56", locale: "en-US", value: null },
@@ -107,6 +122,8 @@ test.each([
 
 test.each([
   [{ type: "custom" }, "title: Enter a title for a custom deadline."],
+  [{ type: "custom", title: "\u200b" }, "title: Enter a title for a custom deadline."],
+  [{ title: "\u200b", amount: "\u200b" }, undefined],
   [{ dueDate: "" }, "dueDate: Choose the due date."],
   [{ dueDate: "2027-02-30" }, "dueDate: Not a real date in the form YYYY-MM-DD."],
   [{ dueDate: "0027-02-03" }, "dueDate: Choose a year from 1900 to 2199."],

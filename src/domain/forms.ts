@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { indexById } from "@/lib/collections";
+import { trimText } from "@/lib/text";
 import { DEADLINE_TYPE_LABELS, TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
 import { LIMITS } from "@/registry/limits";
 import { schemas, type Deadline, type Household, type Vehicle } from "@/schema/current";
@@ -129,7 +130,7 @@ export function createDeadlineSchema(
     const repeat = parseRepeat(typedRepeat);
     const fields = fieldsSchema.safeParse({
       ...values,
-      title: title.trim() || (type === "custom" ? "" : DEADLINE_TYPE_LABELS[type]),
+      title: trimText(title) || (type === "custom" ? "" : DEADLINE_TYPE_LABELS[type]),
       mileageThresholdKm: {
         text: TYPES_WITH_MILEAGE.includes(type) ? values.mileageThresholdKm : "",
         unit: typedRepeat.unit,

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { formatCount } from "@/lib/format";
+import { trimText } from "@/lib/text";
 import { LIMITS } from "@/registry/limits";
 import { DISTANCE_UNIT_NAMES } from "@/registry/vehicle-options";
 
@@ -16,7 +17,7 @@ function readText(
   parse: (text: string) => ParseResult,
   context: z.RefinementCtx,
 ): number {
-  const trimmed = text.trim();
+  const trimmed = trimText(text);
   const result =
     trimmed.length > LIMITS.typedLength
       ? { problem: "That is too long for a number." }
@@ -44,7 +45,7 @@ export function optionalAmountInput(locale: string): TextSchema<number | null> {
   }
   return z
     .string()
-    .transform((text, context) => (text.trim() ? readText(text, parse, context) : null));
+    .transform((text, context) => (trimText(text) ? readText(text, parse, context) : null));
 }
 
 export interface TypedDistance {
@@ -93,5 +94,7 @@ export const distanceInput = z
 export function optionalDistanceInput(min = 0): z.ZodType<number | null, TypedDistance> {
   return z
     .custom<TypedDistance>()
-    .transform((typed, context) => (typed.text.trim() ? readDistance(typed, min, context) : null));
+    .transform((typed, context) =>
+      trimText(typed.text) ? readDistance(typed, min, context) : null,
+    );
 }

@@ -1,3 +1,5 @@
+import { CURRENCY_CODES } from "@/registry/currencies";
+
 /** A number read from typed text, or why it could not be read. */
 export type ParseResult = { value: number } | { problem: string };
 
@@ -38,11 +40,15 @@ export function splitUnit(typed: string): [number: string, unit: "km" | "mi" | n
   return match ? [text.slice(0, match.index).trim(), match[1] ? "km" : "mi"] : [text, null];
 }
 
-// Any other word is refused, since "5k" or "2 lakh" would otherwise be read as 5 or 2.
+// Any other word is refused, since "5 MIO" or "2 lakh" would otherwise be read as 5 or 2.
 const CURRENCY_WORDS =
-  "[Ee]ur(?:os?)?|usd|gbp|chf|[Kk]r|Fr|zł|Kč|Ft|[Ll]ei|TL|tl|[Rr]s|Rp|RM|R|S/|din|K[Ss]h|Tk|Dhs?|[KBJ]D|D[AHT]|лв|руб|грн|円|元|원";
-const CURRENCY = String.raw`(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3}|(?:${CURRENCY_WORDS})\.?)`;
-const CURRENCY_AT_EITHER_END = new RegExp(`^${CURRENCY}|${CURRENCY}$`, "gu");
+  "[Ee]ur(?:os?)?|usd|gbp|chf|[Kk]r|Fr|zł|Kč|Ft|[Ll]ei|TL|tl|[Rr]s|Rp|RM|R|S/|din|K[Ss]h|Tk|Dhs?|[KBJ]D|D[AHT]|RMB|NIS|NTD|CFA|KSH|DHS|LEI|DIN|SFR|[DNS]KR|лв|руб|грн|円|元|원";
+const CURRENCY = String.raw`${CURRENCY_CODES.join("|")}|(?:${CURRENCY_WORDS})\.?`;
+// After the number, only a country's letters may go with a symbol, since "5 K€" is five thousand.
+const CURRENCY_AT_EITHER_END = new RegExp(
+  String.raw`^(?:[A-Z]{0,2}\p{Sc}|${CURRENCY})|(?:(?:US|AU?|CA?|NZ|HK|SG?|MX|NT|RD?)\$|\p{Sc}|${CURRENCY})$`,
+  "gu",
+);
 
 /** "12.500" is twelve and a half in dinars, and twelve thousand to someone from abroad. */
 function describeThreeDecimals(text: string, mark: string): string {

@@ -10,7 +10,7 @@ import { showOptionSheet, type SheetOption } from "@/components/ui/option-sheet"
 import { useCurrency } from "@/hooks/use-currency";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
 import { formatAmount } from "@/lib/format";
-import { CURRENCY_NAMES } from "@/registry/currencies";
+import { CURRENCY_CODES, CURRENCY_NAMES } from "@/registry/currencies";
 
 const OTHER: SheetOption<string> = { value: "other", label: "Another currency…" };
 const SAMPLE_AMOUNT = 1_250;
@@ -19,7 +19,7 @@ const currencyInput = z
   .string()
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{3}$/, "Enter its three-letter code, such as AED.");
+  .refine((code) => CURRENCY_CODES.includes(code), "Enter its three-letter code, such as AED.");
 
 function getCurrencyLabel(code: string | null): string {
   if (!code) return "None";

@@ -2,6 +2,7 @@ import { detectFileExtension, SIGNATURE_BYTES } from "@/domain/file-type";
 import { UserFacingError } from "@/lib/errors";
 import { formatBytes } from "@/lib/format";
 import { createPacer } from "@/lib/pacer";
+import { trimText } from "@/lib/text";
 import type { PickedFile } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
 import { FILE_TYPES, type FileExtension, type FileKind } from "@/registry/file-types";
@@ -62,7 +63,7 @@ export async function importFile(
     });
     return {
       kind: FILE_TYPES[extension].kind,
-      fileName: picked.name?.trim().slice(0, LIMITS.fileNameLength) || `Photo.${extension}`,
+      fileName: trimText(picked.name ?? "").slice(0, LIMITS.fileNameLength) || `Photo.${extension}`,
       file: { path, size, crc32, md5: (await disk.documents.md5?.(path)) ?? null },
     };
   } catch (error) {
