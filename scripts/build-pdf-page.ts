@@ -32,6 +32,8 @@ const LICENCES = [
   "wasm/LICENSE_PDFJS_OPENJPEG",
   "standard_fonts/LICENSE_FOXIT",
   "cmaps/LICENSE",
+  "../asn1js/LICENSE",
+  "../@peculiar/utils/LICENSE",
 ]
   .map((path) => readFileSync(`${PDFJS}/${path}`, "utf8"))
   .join("\n");
@@ -65,7 +67,7 @@ writeFileSync(
   canvas { display: block; width: 100%; }
 </style>
 <body>
-<!-- pdf.js, Copyright Mozilla Foundation, and its decoders, fonts and character maps:
+<!-- pdf.js, Copyright Mozilla Foundation, and its decoders, fonts and character maps; then ASN1.js:
 ${LICENCES}
 -->
 <script>${outputFiles[0]?.text}</script>

@@ -1,19 +1,20 @@
 import { dueIn, householdWith } from "@tests/support/households";
+import { TODAY } from "@tests/support/now";
 import { sampleVehicle } from "@tests/support/samples";
 
 import { selectCurrentAttachments } from "./documents";
 
-test("open deadlines' files come first, then those of each job's last completed one", () => {
+test("open deadlines' files come first, and a completed one's stay until its successor's due date", () => {
   const [panda, other] = [sampleVehicle(), sampleVehicle({ plate: "ZZ999ZZ" })];
-  const expired = dueIn(panda, "insurance", -345, { completedAt: "2026-01-20" });
-  const stillValid = dueIn(panda, "insurance", 20, {
+  const first = dueIn(panda, "insurance", -345, { completedAt: "2026-01-20" });
+  const doneEarly = dueIn(panda, "insurance", 20, {
     completedAt: "2027-01-05",
-    previousDeadlineId: expired.id,
+    previousDeadlineId: first.id,
   });
   const deadlines = {
-    expired,
-    stillValid,
-    renewed: dueIn(panda, "insurance", 385, { previousDeadlineId: stillValid.id }),
+    first,
+    doneEarly,
+    renewed: dueIn(panda, "insurance", 385, { previousDeadlineId: doneEarly.id }),
     tax: dueIn(panda, "road_tax", 3),
     ofOtherVehicle: dueIn(other, "insurance", 3),
   };
@@ -24,7 +25,10 @@ test("open deadlines' files come first, then those of each job's last completed 
       deadlineId: id,
     })),
   };
-  expect(
-    selectCurrentAttachments(household, panda.id).map(({ attachment }) => attachment.fileName),
-  ).toEqual(["tax", "renewed", "stillValid"]);
+  const listOn = (day: string) =>
+    selectCurrentAttachments(household, panda.id, day).map(({ attachment }) => attachment.fileName);
+  expect(listOn(TODAY)).toEqual(["tax", "renewed", "doneEarly", "first"]);
+  expect(listOn(doneEarly.dueDate)).toEqual(listOn(TODAY));
+  expect(listOn("2027-01-27")).toEqual(["tax", "renewed", "doneEarly"]);
+  expect(listOn("2030-01-01")).toEqual(["tax", "renewed", "doneEarly"]);
 });

@@ -1,10 +1,12 @@
 import { groupBy } from "es-toolkit/array/groupBy";
 
-import { memoizeByRef } from "@/lib/collections";
+import { indexById, memoizeByRef } from "@/lib/collections";
+import { UserFacingError } from "@/lib/errors";
 import type { Attachment, Deadline, Household, VehicleDocument } from "@/schema/current";
 
-import { selectOpenDeadlines } from "./agenda";
-import { selectLastCompleted } from "./series";
+import { selectCompletedDeadlines, selectOpenDeadlines } from "./agenda";
+import type { Day } from "./calendar";
+import { getLinks } from "./series";
 
 /** A file that the viewer can show. */
 export type AttachedFile = Attachment | VehicleDocument;
@@ -18,16 +20,32 @@ export function selectAttachments({ attachments }: Household, deadlineId: string
 }
 
 /**
- * The files of a vehicle's open deadlines, then those of each job's last completed one.
- * After an early renewal, that last one is the certificate that is still valid.
+ * The files of a vehicle's open deadlines, then those of completed ones that may still be valid.
+ * A certificate runs until the next due date, however early that job is done.
  */
 export function selectCurrentAttachments(
   household: Household,
   vehicleId: string,
+  today: Day,
 ): { attachment: Attachment; deadline: Deadline }[] {
   const { deadlines } = household;
-  const open = selectOpenDeadlines(deadlines, vehicleId);
-  return [...open, ...selectLastCompleted(deadlines, vehicleId)].flatMap((deadline) =>
+  const completed = selectCompletedDeadlines(deadlines).filter((deadline) => {
+    const next = getLinks(deadlines).next.get(deadline.id);
+    const hasRunOut = next?.status === "completed" && next.dueDate < today;
+    return deadline.vehicleId === vehicleId && !hasRunOut;
+  });
+  return [...selectOpenDeadlines(deadlines, vehicleId), ...completed].flatMap((deadline) =>
     selectAttachments(household, deadline.id).map((attachment) => ({ attachment, deadline })),
   );
+}
+
+export function renameFile(household: Household, id: string, fileName: string): Household {
+  const table = (["attachments", "documents"] as const).find((name) =>
+    indexById<AttachedFile>(household[name]).has(id),
+  );
+  if (!table) throw new UserFacingError("This file has been deleted.");
+  return {
+    ...household,
+    [table]: household[table].map((file) => (file.id === id ? { ...file, fileName } : file)),
+  };
 }

@@ -4,8 +4,7 @@ import "pdfjs-dist/legacy/build/pdf.worker.mjs";
 
 import { getDocument, type PDFDocumentProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 
-import { isSignedEnvelope } from "@/domain/file-type";
-
+import { unwrapEnvelopes } from "./envelope";
 import type { PageCommand, PageReport } from "./messages";
 import { enableZoom } from "./zoom";
 
@@ -62,8 +61,7 @@ async function draw(pdf: PDFDocumentProxy, slot: HTMLElement): Promise<void> {
 
 /** Only the pages near the screen hold a drawing. */
 async function open(): Promise<void> {
-  const data = await new Blob(pieces.splice(0)).arrayBuffer();
-  if (isSignedEnvelope(new Uint8Array(data))) report({ signed: true });
+  const data = await unwrapEnvelopes(await new Blob(pieces.splice(0)).arrayBuffer());
   const pdf = await getDocument({
     data,
     isEvalSupported: false,

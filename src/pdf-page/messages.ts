@@ -12,8 +12,6 @@ export type PdfError = "locked" | "damaged";
 export interface PageReport {
   ready?: true;
   error?: PdfError;
-  /** The PDF lies inside a signature's envelope. */
-  signed?: true;
   /** Where a pinch ended. */
   zoom?: number;
 }

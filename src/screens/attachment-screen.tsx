@@ -1,6 +1,5 @@
 import FileX from "lucide-react-native/icons/file-x";
 import Share2 from "lucide-react-native/icons/share-2";
-import Signature from "lucide-react-native/icons/signature";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { useReducer, type ReactElement } from "react";
@@ -10,9 +9,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DeleteDocumentButton } from "@/components/attachments/delete-document-button";
 import { ImageViewer } from "@/components/attachments/image-viewer";
 import { PdfViewer } from "@/components/attachments/pdf-viewer";
+import { RenameFileButton } from "@/components/attachments/rename-file-button";
 import type { ViewerError, ViewerReport } from "@/components/attachments/viewer.types";
 import { Button } from "@/components/ui/button";
-import { Callout } from "@/components/ui/callout";
 import { runOrAlert } from "@/components/ui/dialog";
 import { EmptyView } from "@/components/ui/empty-view";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
@@ -54,23 +53,13 @@ export function AttachmentScreen({ attachment }: { attachment: AttachedFile }): 
   const { files } = useAppStore();
   const { bottom } = useSafeAreaInsets();
   const uri = useFileUri(attachment.filePath);
-  const [{ zoom = 1, signed, error: viewerError }, report] = useReducer(mergeReports, {});
+  const [{ zoom = 1, error: viewerError }, report] = useReducer(mergeReports, {});
   const error = uri === null ? "missing" : viewerError;
   const Viewer = attachment.kind === "pdf" ? PdfViewer : ImageViewer;
 
   return (
     <Screen
       isWide
-      pinned={
-        signed && (
-          <Callout
-            tone="warning"
-            icon={Signature}
-            title="A signed file may not show whole"
-            detail="Share it to an app that opens .p7m files."
-          />
-        )
-      }
       header={
         <>
           <ScreenTitle
@@ -78,7 +67,6 @@ export function AttachmentScreen({ attachment }: { attachment: AttachedFile }): 
             caption={formatBytes(attachment.sizeBytes)}
             onBack={goBack}
           />
-          {"vehicleId" in attachment && <DeleteDocumentButton document={attachment} />}
           {error !== "missing" && (
             <Button
               label="Share"
@@ -95,11 +83,18 @@ export function AttachmentScreen({ attachment }: { attachment: AttachedFile }): 
           <EmptyView icon={FileX} tone="danger" {...ERROR_TEXTS[error]} />
         </ScreenScrollView>
       ) : (
-        <View className="flex-1" style={{ paddingBottom: bottom }}>
-          <View className="flex-1">
-            {uri && <Viewer uri={uri} label={attachment.fileName} zoom={zoom} onReport={report} />}
-          </View>
-          <View className="flex-row justify-center gap-2.5 p-2.5">
+        <View className="flex-1">
+          {uri && <Viewer uri={uri} label={attachment.fileName} zoom={zoom} onReport={report} />}
+        </View>
+      )}
+      <View
+        className="w-full max-w-column flex-row flex-wrap items-center gap-2 self-center px-4 py-2.5"
+        style={{ marginBottom: bottom }}
+      >
+        <RenameFileButton file={attachment} />
+        {"vehicleId" in attachment && <DeleteDocumentButton document={attachment} />}
+        {!error && (
+          <View className="ml-auto flex-row gap-2">
             <Button
               label="Zoom out"
               icon={ZoomOut}
@@ -117,8 +112,8 @@ export function AttachmentScreen({ attachment }: { attachment: AttachedFile }): 
               onPress={() => report({ zoom: clampZoom(zoom * ZOOM_STEP) })}
             />
           </View>
-        </View>
-      )}
+        )}
+      </View>
     </Screen>
   );
 }

@@ -3,7 +3,14 @@ import { crc32 } from "node:zlib";
 
 import { readFixture } from "@tests/support/fixture-files";
 import { jpegBytes, pdfBytes, sampleVehicle } from "@tests/support/samples";
-import { importBytes, launchStore, storedPaths } from "@tests/support/store";
+import {
+  addVehicleWithFiles,
+  household,
+  importBytes,
+  launchStore,
+  relaunch,
+  storedPaths,
+} from "@tests/support/store";
 
 const LIMIT = 20_971_520;
 const pdfOfSize = (size: number) => Buffer.concat([pdfBytes()], size);
@@ -83,6 +90,17 @@ test.each([
   const uri = `cache/outgoing/${name}`;
   expect(store.device.shared).toEqual([{ uri, name, mimeType }]);
   expect(store.device.disk.contents.get(uri)).toEqual(bytes);
+});
+
+test("a renamed attachment keeps its file, and a deleted one cannot be renamed", async () => {
+  const store = await launchStore();
+  await addVehicleWithFiles(store);
+  const [before] = household(store).attachments;
+  await store.files.renameFile(before.id, "Policy 2027.pdf");
+  expect(household(await relaunch(store)).attachments).toEqual([
+    { ...before, fileName: "Policy 2027.pdf" },
+  ]);
+  await expect(store.files.renameFile("gone", "a.pdf")).rejects.toThrow("has been deleted");
 });
 
 test("a document for a vehicle that is gone is refused, and its file deleted", async () => {

@@ -1,4 +1,4 @@
-import type { AttachedFile } from "@/domain/documents";
+import { renameFile, type AttachedFile } from "@/domain/documents";
 import { getErrorMessage, logError } from "@/lib/errors";
 import type { PickedFile, Volume } from "@/platform/disk.types";
 import { LIMITS } from "@/registry/limits";
@@ -47,6 +47,8 @@ export interface FileActions {
   /** If the save fails, the imported files are deleted again. */
   addDocuments(vehicleId: string, imported: readonly ImportedFile[]): Promise<void>;
   removeDocument(id: string): Promise<void>;
+  /** For an attachment or a document. The stored file stays as it is. */
+  renameFile(id: string, fileName: string): Promise<void>;
   /** Null if the file is missing or cannot be reached. */
   getFileUri: Volume["getUri"];
   shareFile(file: AttachedFile): Promise<void>;
@@ -118,6 +120,8 @@ export function createFileActions({
         ...household,
         documents: household.documents.filter((document) => document.id !== id),
       })),
+    renameFile: (id, fileName) =>
+      repository.edit((household) => renameFile(household, id, fileName)),
 
     getFileUri: (path) =>
       device.disk.documents.getUri(path).catch((error: unknown) => {

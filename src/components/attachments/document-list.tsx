@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/card";
 import { formatDay } from "@/domain/calendar";
 import { selectCurrentAttachments } from "@/domain/documents";
 import { useDraft } from "@/hooks/use-draft";
-import { useAppStore, useHousehold } from "@/hooks/use-store";
+import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
 import { LIMITS } from "@/registry/limits";
 import type { Deadline } from "@/schema/current";
 
@@ -22,7 +22,8 @@ export function DocumentList({ vehicleId }: { vehicleId: string }): ReactElement
   const { files } = useAppStore();
   const household = useHousehold();
   const own = household.documents.filter((document) => document.vehicleId === vehicleId);
-  const ofDeadlines = selectCurrentAttachments(household, vehicleId);
+  const today = useStoreState((state) => state.today);
+  const ofDeadlines = selectCurrentAttachments(household, vehicleId, today);
   const draft = useDraft("/vehicle");
   const picker = useFilePicker({
     draft: draft?.params.id === vehicleId ? draft : null,

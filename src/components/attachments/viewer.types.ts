@@ -2,7 +2,7 @@ import type { PageReport, PdfError } from "@/pdf-page/messages";
 
 export type ViewerError = PdfError | "missing" | "undisplayable";
 
-export interface ViewerReport extends Pick<PageReport, "zoom" | "signed"> {
+export interface ViewerReport extends Pick<PageReport, "zoom"> {
   error?: ViewerError;
 }
 
@@ -10,6 +10,6 @@ export interface ViewerProps {
   uri: string;
   label: string;
   zoom: number;
-  /** Tells of a pinch, a signed file or a failure. */
+  /** Tells of a pinch or a failure. */
   onReport(report: ViewerReport): void;
 }
