@@ -11,6 +11,11 @@ const APP_ID = "org.vehicledeadlines.tracker";
 /** Google Play accepts USE_EXACT_ALARM from calendar and alarm apps only, so there the owner is asked. */
 const needsAlarmConsent = process.env.APP_STORE === "google-play";
 
+// The stores refuse a build whose number is not above the last one's. 1.2.3 gives 1002003.
+const BUILD_NUMBER = version
+  .split(".", 3)
+  .reduce((number, part) => number * 1000 + parseInt(part), 0);
+
 const config: ExpoConfig = {
   name: "Vehicle Deadline Tracker",
   slug: "vehicle-deadline-tracker",
@@ -20,11 +25,18 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // Without it, Save Image in the share sheet stops the app.
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription:
+        "A photo is added to your library when you choose Save Image.",
+    },
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     // Otherwise Android uploads the app's data to Google Drive.
     allowBackup: false,
     adaptiveIcon: {

@@ -81,6 +81,21 @@ test("iOS has no push entitlement and no microphone text", () => {
   expect(read(`${IOS}/Info.plist`)).not.toMatch(/NSMicrophoneUsageDescription|remote-notification/);
 });
 
+test("iOS may save a shared photo to the library", () => {
+  expect(read(`${IOS}/Info.plist`)).toMatch(
+    /NSPhotoLibraryAddUsageDescription<\/key>\s*<string>\w/,
+  );
+});
+
+test("both build numbers follow the version", () => {
+  const parts = JSON.parse(read("package.json")).version.split(".");
+  const number = Number(parts.map((part) => part.padStart(3, "0")).join(""));
+  expect(read("android/app/build.gradle")).toContain(`versionCode ${number}\n`);
+  expect(read(`${IOS}/Info.plist`)).toMatch(
+    new RegExp(`CFBundleVersion</key>\\s*<string>${number}<`),
+  );
+});
+
 test("both systems get the sounds, and Android its notification icon", () => {
   const sounds = expect.arrayContaining(["bell.wav", "chime.wav"]);
   expect(readdirSync(join(project, ANDROID, "main/res/raw"))).toEqual(sounds);

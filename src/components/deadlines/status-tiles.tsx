@@ -57,7 +57,7 @@ export function StatusTiles({ vehicleId, open }: StatusTilesProps): ReactElement
             onPress={() => (next ? goTo.deadline(next.id) : goTo.newDeadline(vehicleId, type))}
           >
             <IconTile icon={DEADLINE_ICONS[type]} hue={DEADLINE_HUES[type]} />
-            <View className="min-w-20 gap-0.5">
+            <View className="min-w-16 max-w-full gap-0.5">
               <AppText variant="caption" color="ink-soft">
                 {DEADLINE_TYPE_LABELS[type]}
               </AppText>

@@ -1,5 +1,6 @@
-import { useRef, type ReactElement, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { useRef, type ReactElement, type ReactNode, type RefObject } from "react";
+import { ScrollView, View, type LayoutChangeEvent } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { getErrorMessage } from "@/lib/errors";
@@ -9,12 +10,12 @@ import { GUTTER } from "@/theme/tokens";
 import { AppText } from "./app-text";
 import { Button, type ButtonVariant } from "./button";
 import { FormContent } from "./form-content";
-import { showOverlay } from "./overlay-host";
+import { getFocusedInput, showOverlay } from "./overlay-host";
 import { SCROLL_TAB_INDEX } from "./screen-content";
 
 interface DialogProps {
   title: string;
-  /** A dialog with a text field stands at the top, clear of the keyboard. */
+  /** A dialog with a text field stands at the top, so that the keyboard does not move it. */
   isAtTop?: boolean;
   /** Stay in view while a long body scrolls. */
   buttons: ReactNode;
@@ -32,18 +33,30 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const scrollView = useRef<ScrollView>(null);
   const { top, bottom } = useSafeAreaInsets();
+  const content = useRef<View>(null);
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+
+  /** The dialog shortens for the keyboard, which can leave the focused field under the buttons. */
+  function centreFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (keyboardHeight === 0 || !content.current) return;
+    getFocusedInput()?.measureLayout(content.current, (_left, fieldTop, _width, height) =>
+      scrollView.current?.scrollTo({ y: Math.max(0, fieldTop - (layout.height - height) / 2) }),
+    );
+  }
+
   return (
     <View
       className={mergeClasses("flex-1 items-center px-4", !isAtTop && "justify-center")}
-      style={{ paddingTop: top + GUTTER, paddingBottom: bottom + GUTTER }}
+      style={{ paddingTop: top + GUTTER, paddingBottom: Math.max(bottom, keyboardHeight) + GUTTER }}
       pointerEvents="box-none"
     >
       <View className="w-full max-w-[420px] shrink overflow-hidden rounded-sheet border border-edge-firm/50 bg-panel">
         <ScrollView
           ref={scrollView}
-          automaticallyAdjustKeyboardInsets
+          innerViewRef={content as RefObject<View>}
           keyboardShouldPersistTaps="handled"
           tabIndex={SCROLL_TAB_INDEX}
+          onLayout={centreFocusedField}
         >
           <FormContent
             scrollView={scrollView}
@@ -56,7 +69,14 @@ export function Dialog({
             {children}
           </FormContent>
         </ScrollView>
-        <View className="gap-2.5 px-5 pb-5 pt-1">{buttons}</View>
+        <View
+          className={mergeClasses(
+            "gap-2.5 px-5 pb-5 pt-1",
+            keyboardHeight > 0 && "flex-row-reverse flex-wrap pb-3",
+          )}
+        >
+          {buttons}
+        </View>
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from "react";
 import { Keyboard, Modal, Platform, Pressable, TextInput, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { FullWindowOverlay } from "react-native-screens";
 import { create } from "zustand";
 
@@ -80,11 +81,14 @@ const FILL = { flex: 1 };
 const INVISIBLE = { opacity: 0 };
 const WINDOW_FOCUS_MS = 150;
 
+export function getFocusedInput(): ReturnType<typeof TextInput.State.currentlyFocusedInput> | null {
+  return TextInput.State.currentlyFocusedInput();
+}
+
 /** Android attaches a dialog's field before its window can take the focus, so no keyboard comes. */
 function reopenKeyboard(): void {
   setTimeout(() => {
-    const input: ReturnType<typeof TextInput.State.currentlyFocusedInput> | null =
-      TextInput.State.currentlyFocusedInput();
+    const input = getFocusedInput();
     if (Keyboard.isVisible()) return;
     input?.blur();
     input?.focus();
@@ -94,6 +98,7 @@ function reopenKeyboard(): void {
 /** A covered overlay stays mounted, so that it keeps what was typed and picked in it. */
 function Layer({ overlay, isCovered }: { overlay: Overlay; isCovered: boolean }): ReactElement {
   const pointerEvents = useGuardedPointerEvents();
+  const hasKeyboard = useKeyboardState(({ isVisible }) => isVisible);
   return (
     <View
       collapsable={false}
@@ -110,7 +115,8 @@ function Layer({ overlay, isCovered }: { overlay: Overlay; isCovered: boolean })
           tabIndex={-1}
           pointerEvents={pointerEvents}
           className="flex-1"
-          onPress={overlay.dismiss}
+          // iOS's number pad has no key that closes it.
+          onPress={hasKeyboard ? () => Keyboard.dismiss() : overlay.dismiss}
         />
       </View>
       <OverlayKeyContext value={overlay.key}>{overlay.content}</OverlayKeyContext>
