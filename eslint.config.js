@@ -22,6 +22,7 @@ const LAYERS = [
 const AREAS = [
   "dashboard",
   "settings",
+  "spreadsheets",
   "deadlines",
   "vehicles",
   "backup",

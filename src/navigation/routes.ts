@@ -35,6 +35,7 @@ export const goTo = {
   month: (month: string, vehicle: string | null): void =>
     open("/month", { month, ...(vehicle && { vehicle }) }),
   attachment: (id: string): void => open("/attachment", { id }),
+  importPreview: (): void => open("/import"),
   settings: (): void => router.navigate("/settings"),
   settingsPage: (page: SettingsPage): void => open(`/settings/${page}`),
   reminders: (): void => open("/reminders"),

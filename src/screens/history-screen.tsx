@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 
 import { DEADLINE_HUES, DEADLINE_ICONS } from "@/components/deadlines/deadline-icons";
 import { renderDeadlineRow } from "@/components/deadlines/deadline-row";
+import { ExportHistoryButton } from "@/components/spreadsheets/spreadsheet-buttons";
 import { Columns } from "@/components/ui/columns";
 import { EmptyView } from "@/components/ui/empty-view";
 import { FilterPill } from "@/components/ui/filter-pill";
@@ -95,7 +96,10 @@ export function HistoryScreen(): ReactElement {
   return (
     <Screen
       header={
-        <ScreenTitle title="History" caption={pluralize(shown.length, "completed deadline")} />
+        <>
+          <ScreenTitle title="History" caption={pluralize(shown.length, "completed deadline")} />
+          {shown.length > 0 && <ExportHistoryButton shown={shown} />}
+        </>
       }
       pinned={completed.length > 0 && filters}
     >

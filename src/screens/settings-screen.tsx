@@ -8,6 +8,7 @@ import { BackupCard } from "@/components/backup/backup-card";
 import { NotificationsCard, ReminderDefaultsCard } from "@/components/reminders/reminder-settings";
 import { CurrencyRow } from "@/components/settings/currency-row";
 import { StorageWarning } from "@/components/settings/storage-warning";
+import { SpreadsheetMenu } from "@/components/spreadsheets/spreadsheet-buttons";
 import { AppText } from "@/components/ui/app-text";
 import { MenuGroup, MenuRow } from "@/components/ui/menu";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
@@ -43,6 +44,7 @@ export function AppSettingsScreen(): ReactElement {
           />
           <CurrencyRow />
         </MenuGroup>
+        <SpreadsheetMenu />
         <MenuGroup title="About">
           <MenuRow
             icon={LifeBuoy}

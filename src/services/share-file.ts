@@ -33,6 +33,18 @@ export function shareCopy(
   return share(device, name, mimeType, (path) => device.disk.cache.copyIn(uri, path));
 }
 
+export function shareText(
+  device: Device,
+  text: string,
+  name: string,
+  mimeType: string,
+): Promise<void> {
+  const bytes = new TextEncoder().encode(text);
+  return share(device, name, mimeType, (path) =>
+    withSink(device.disk.cache, path, (sink) => sink.write(bytes)),
+  );
+}
+
 /** A photo leaves without the place where it was taken, or not at all. The stored file stays as it is. */
 export function shareAttachment(
   device: Device,

@@ -17,6 +17,7 @@ import { createReminderActions, type ReminderActions } from "./reminder-actions"
 import { INITIAL_REMINDER_STATUS } from "./reminder-status";
 import { createSettingsActions, type SettingsActions } from "./settings-actions";
 import { createSetupActions, type SetupActions } from "./setup-actions";
+import { createSpreadsheetActions, type SpreadsheetActions } from "./spreadsheet-actions";
 import type { StoreDeps, StoreState } from "./state";
 import { createUndoActions, type UndoActions } from "./undo-actions";
 
@@ -32,6 +33,7 @@ export interface AppStore {
   earlierData: EarlierDataActions;
   settings: SettingsActions;
   setup: SetupActions;
+  spreadsheets: SpreadsheetActions;
 }
 
 /** The whole app without its screens. The result includes what the actions use, for tests. */
@@ -64,6 +66,7 @@ export function createAppStore(device: Device): AppStore & StoreDeps {
     ...deps,
     settings: createSettingsActions(deps),
     setup: createSetupActions(deps),
+    spreadsheets: createSpreadsheetActions(deps),
     earlierData: createEarlierDataActions(deps),
     startup: createLaunchActions(deps),
     records: createRecordActions(deps),

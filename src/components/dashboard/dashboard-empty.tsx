@@ -3,6 +3,7 @@ import Car from "lucide-react-native/icons/car";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 
+import { ImportButton } from "@/components/spreadsheets/spreadsheet-buttons";
 import { Button } from "@/components/ui/button";
 import { EmptyView } from "@/components/ui/empty-view";
 import { NoVehicles } from "@/components/vehicles/no-vehicles";
@@ -13,7 +14,12 @@ import { goTo } from "@/navigation/routes";
 /** Says why there is no row, and offers the next step. */
 export function DashboardEmpty({ vehicleId }: { vehicleId: string | null }): ReactElement {
   const { vehicles } = useHousehold();
-  if (vehicles.length === 0) return <NoVehicles />;
+  if (vehicles.length === 0)
+    return (
+      <NoVehicles>
+        <ImportButton />
+      </NoVehicles>
+    );
   if (selectActiveVehicles(vehicles).length === 0) {
     return (
       <EmptyView
@@ -37,6 +43,7 @@ export function DashboardEmpty({ vehicleId }: { vehicleId: string | null }): Rea
         variant="primary"
         onPress={() => goTo.newDeadline(vehicleId)}
       />
+      <ImportButton />
     </EmptyView>
   );
 }

@@ -30,7 +30,7 @@ interface FormScreenProps<Values extends FieldValues, Parsed> {
   children: ReactNode;
 }
 
-function useLeaveGuard(hasUnsaved: boolean, isDone: () => boolean): void {
+export function useLeaveGuard(hasUnsaved: boolean, isDone: () => boolean): void {
   const navigation = useNavigation();
   usePreventRemove(hasUnsaved, ({ data: { action } }) => {
     if (isDone()) return navigation.dispatch(action);

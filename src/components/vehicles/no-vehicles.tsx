@@ -1,13 +1,14 @@
 import Car from "lucide-react-native/icons/car";
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { RestoreButton } from "@/components/backup/restore-button";
 import { Button } from "@/components/ui/button";
 import { EmptyView } from "@/components/ui/empty-view";
 import { goTo } from "@/navigation/routes";
 
-export function NoVehicles(): ReactElement {
+/** `children` are further ways to begin. */
+export function NoVehicles({ children }: { children?: ReactNode }): ReactElement {
   return (
     <EmptyView
       icon={Car}
@@ -15,6 +16,7 @@ export function NoVehicles(): ReactElement {
       message="Add a car or motorcycle, then its insurance, tax and service dates. Everything stays on this device."
     >
       <Button label="Add vehicle" icon={Plus} variant="primary" onPress={goTo.vehicleForm} />
+      {children}
       <RestoreButton />
     </EmptyView>
   );

@@ -1,0 +1,1 @@
+export { ImportPreviewScreen as default } from "@/screens/import-screen";

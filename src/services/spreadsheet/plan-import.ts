@@ -1,0 +1,174 @@
+import type { DistanceUnit } from "@/domain/distance";
+import { EMPTY_HOUSEHOLD } from "@/domain/household";
+import { linkHistory } from "@/domain/link-history";
+import { indexById } from "@/lib/collections";
+import { UserFacingError } from "@/lib/errors";
+import { LIMITS } from "@/registry/limits";
+import { schemas, type Deadline, type Household } from "@/schema/current";
+import { getRecordBytes } from "@/schema/tables";
+
+import { getJobName, groupColumns, type ColumnGroup, type ColumnMatches } from "./columns";
+import { surveyDates, type DateOrder, type DateSurvey } from "./dates";
+import { createDeadlineReader } from "./read-deadline";
+import { MAX_RECORDS, TOO_MANY_RECORDS, type Table, type TableRow } from "./read-table";
+import { readVehicles, type SheetVehicle, type VehicleAnswers } from "./read-vehicles";
+import {
+  createSheetReader,
+  getColumnName,
+  type ImportContext,
+  type Omission,
+  type SheetReader,
+} from "./sheet-reader";
+
+/** What the owner can change in the preview. */
+export interface ImportChoices {
+  matches: ColumnMatches;
+  order?: DateOrder;
+  unit?: DistanceUnit;
+  answers?: VehicleAnswers;
+}
+
+export interface PlannedVehicle extends SheetVehicle {
+  deadlines: Deadline[];
+}
+
+export interface ImportPlan {
+  /** What Import adds. A vehicle that lacks a detail is not among them, nor are its deadlines. */
+  records: Household;
+  vehicles: PlannedVehicle[];
+  omissions: Omission[];
+  /** How many of the sheet's deadlines the app has already. */
+  knownCount: number;
+  /** What no column is matched to. */
+  lacks: "plates" | "dates" | null;
+  dates: DateSurvey & { order: DateOrder };
+  /** The unit taken for new vehicles' mileage, if the sheet names none. */
+  assumedUnit: DistanceUnit | null;
+}
+
+const getIdentity = ({ vehicleId, type, title, dueDate }: Deadline): string =>
+  `${vehicleId} ${dueDate} ${getJobName(type, title)}`;
+
+/** Each deadline in the app stands for one row, so two like policies in a sheet stay two. */
+function createKnownTest(present: readonly Deadline[]): (deadline: Deadline) => boolean {
+  const counts = new Map<string, number>();
+  for (const key of present.map(getIdentity)) counts.set(key, (counts.get(key) ?? 0) + 1);
+  return (deadline) => {
+    const key = getIdentity(deadline);
+    const count = counts.get(key) ?? 0;
+    counts.set(key, count - 1);
+    return count > 0;
+  };
+}
+
+function leaveOutUndated(reader: SheetReader, row: TableRow, columns: ColumnGroup): void {
+  if (reader.getText(row, columns.dueDate)) return;
+  const column = Object.values(columns).find((one) => reader.getText(row, one));
+  if (column !== undefined) reader.leaveOut(row, "It has no due date.", column);
+}
+
+function readDeadlines(
+  reader: SheetReader,
+  found: SheetVehicle[],
+  groups: ColumnGroup[],
+): Pick<ImportPlan, "vehicles" | "knownCount"> {
+  const present = reader.household.deadlines;
+  const readDeadline = createDeadlineReader(reader);
+  const isKnown = createKnownTest(present);
+  const firstRows = new Map<string, number>();
+  const ids = new Set<string>();
+  let knownCount = 0;
+
+  function read(
+    { key, values, vehicle }: SheetVehicle,
+    row: TableRow,
+    columns: ColumnGroup,
+  ): Deadline[] {
+    const owner = vehicle ?? { id: key, distanceUnit: values?.distanceUnit ?? "km" };
+    const deadline = readDeadline(row, columns, owner);
+    if (!deadline) {
+      leaveOutUndated(reader, row, columns);
+      return [];
+    }
+    const content = JSON.stringify(deadline);
+    if (firstRows.has(content)) {
+      reader.leaveOut(row, `It repeats row ${firstRows.get(content)}.`, columns.dueDate);
+      return [];
+    }
+    firstRows.set(content, row.number);
+    // An exported row that was copied or changed is another deadline, outside the first one's series.
+    const { id } = deadline;
+    const isIdFree = !ids.has(id) && !indexById(present).has(id);
+    ids.add(id);
+    if (isKnown(deadline)) {
+      knownCount++;
+      return [];
+    }
+    const keepsId = isIdFree && schemas.deadline.fields.id.limits.safeParse(id).success;
+    return [keepsId ? deadline : { ...deadline, id: reader.newId(), previousDeadlineId: null }];
+  }
+
+  const vehicles = found.map((one) => ({
+    ...one,
+    deadlines: one.rows.flatMap((row) => groups.flatMap((columns) => read(one, row, columns))),
+  }));
+  return { vehicles, knownCount };
+}
+
+function listUnusedColumns(table: Table, matches: ColumnMatches): Omission[] {
+  const used = new Set(groupColumns(matches).flatMap((group) => Object.values(group)));
+  return matches.flatMap((match, column) => {
+    if (used.has(column) || !table.rows.some(({ cells }) => cells[column])) return [];
+    const cause = match
+      ? "Another column holds the same, or no column holds its due date."
+      : "This column is not matched.";
+    return { row: 0, place: getColumnName(table, column), cause };
+  });
+}
+
+/** Changes nothing. Throws if the store has no room for the result. */
+export function planImport(
+  table: Table,
+  { matches, answers = {}, ...choices }: ImportChoices,
+  context: ImportContext,
+): ImportPlan {
+  const { household } = context;
+  const [columns, ...groups] = groupColumns(matches);
+  const getCells = (positions: (number | undefined)[]): string[] =>
+    table.rows.flatMap(({ cells }) => positions.flatMap((column) => cells[column ?? -1] || []));
+  const dueDates = getCells(groups.map(({ dueDate }) => dueDate));
+  if (dueDates.length > MAX_RECORDS) throw new UserFacingError(TOO_MANY_RECORDS);
+
+  const otherDates = getCells([columns.soldOn, ...groups.map(({ completedAt }) => completedAt)]);
+  const survey = surveyDates([...dueDates, ...otherDates]);
+  const order = choices.order ?? survey.shown ?? context.deviceOrder;
+  const reader = createSheetReader(table, matches, order, context);
+  const namedUnit = matches[columns.mileageKm ?? -1]?.unit;
+  const unit = namedUnit ?? choices.unit ?? context.deviceUnit;
+  const found = columns.plate === undefined ? [] : readVehicles(reader, columns, unit, answers);
+  const { vehicles, knownCount } = readDeadlines(reader, found, groups);
+
+  const deadlines = vehicles.flatMap((one) => (one.vehicle ? one.deadlines : []));
+  const hasLinks = groups.some((group) => "previousDeadlineId" in group);
+  const records = {
+    ...EMPTY_HOUSEHOLD,
+    vehicles: found.flatMap(({ values, vehicle }) => (values && vehicle) ?? []),
+    deadlines: hasLinks ? deadlines : linkHistory(deadlines, household.settings),
+  };
+  const addedBytes = getRecordBytes(records) - getRecordBytes(EMPTY_HOUSEHOLD);
+  if (addedBytes > 0 && getRecordBytes(household) + addedBytes > LIMITS.storeBytes)
+    throw new UserFacingError(TOO_MANY_RECORDS);
+
+  const isUnitOpen = "mileageKm" in columns && !namedUnit && !("distanceUnit" in columns);
+  return {
+    records,
+    vehicles,
+    knownCount,
+    omissions: [...listUnusedColumns(table, matches), ...reader.omissions].sort(
+      (left, right) => left.row - right.row,
+    ),
+    lacks: columns.plate === undefined ? "plates" : groups.length === 0 ? "dates" : null,
+    dates: { ...survey, order },
+    assumedUnit: isUnitOpen && found.some(({ values }) => values) ? unit : null,
+  };
+}

@@ -1,0 +1,80 @@
+import type { Day } from "@/domain/calendar";
+import type { DistanceUnit } from "@/domain/distance";
+import type { Household } from "@/schema/current";
+
+import type { ColumnMatches } from "./columns";
+import { readDate, type DateOrder } from "./dates";
+import type { Table, TableRow } from "./read-table";
+
+export interface ImportContext {
+  household: Household;
+  today: Day;
+  now: string;
+  /** In which amounts are read. */
+  locale: string;
+  deviceOrder: DateOrder;
+  /** For a mileage whose unit the sheet does not give. */
+  deviceUnit: DistanceUnit;
+  newId(): string;
+}
+
+/** A column, row or cell that is not imported. */
+export interface Omission {
+  /** 0 for a whole column. */
+  row: number;
+  place: string;
+  cause: string;
+}
+
+/** Gives cells, and keeps the list of what is left out. */
+export interface SheetReader extends ImportContext, Table {
+  matches: ColumnMatches;
+  omissions: Omission[];
+  getText(row: TableRow, column: number | undefined): string;
+  /** Null for an empty cell, and for one that is left out because it is no date. */
+  getDay(row: TableRow, column: number | undefined): Day | null;
+  /** Without a column, the whole row. */
+  leaveOut(row: TableRow, cause: string, column?: number): void;
+}
+
+const QUOTED_LENGTH = 40;
+
+export function quote(text: string): string {
+  return `“${text.slice(0, QUOTED_LENGTH)}${text.length > QUOTED_LENGTH ? "…" : ""}”`;
+}
+
+export function getColumnName({ headings }: Table, column: number): string {
+  return headings[column]?.slice(0, QUOTED_LENGTH) || `Column ${column + 1}`;
+}
+
+/** A spreadsheet's number format writes 45000 as "45,000.00". */
+export const dropZeroDecimals = (text: string): string => text.replace(/(\d)[.,]00?$/, "$1");
+
+export function createSheetReader(
+  table: Table,
+  matches: ColumnMatches,
+  order: DateOrder,
+  context: ImportContext,
+): SheetReader {
+  const reader: SheetReader = {
+    ...context,
+    ...table,
+    matches,
+    omissions: [],
+    getText: ({ cells }, column) => (column === undefined ? "" : (cells[column] ?? "")),
+    getDay(row, column) {
+      const text = reader.getText(row, column);
+      const day = text ? readDate(text, order) : null;
+      if (text && !day) reader.leaveOut(row, "Not a date with a day, month and year.", column);
+      return day;
+    },
+    leaveOut(row, cause, column) {
+      const cell =
+        column === undefined
+          ? ""
+          : `, ${getColumnName(table, column)}: ${quote(reader.getText(row, column))}`;
+      reader.omissions.push({ row: row.number, place: `Row ${row.number}${cell}`, cause });
+    },
+  };
+  return reader;
+}

@@ -1,0 +1,84 @@
+import { groupBy } from "es-toolkit/array/groupBy";
+import { unparse } from "papaparse";
+
+import { formatDistanceInput } from "@/domain/number-inputs";
+import { compareStrings } from "@/lib/collections";
+import { formatAmountInput } from "@/lib/format";
+import { DEADLINE_TYPE_LABELS } from "@/registry/deadline-types";
+import { FUEL_LABELS, VEHICLE_KIND_LABELS } from "@/registry/vehicle-options";
+import type { Deadline, Household, Vehicle } from "@/schema/current";
+
+import {
+  COLUMN_FIELDS,
+  getFieldHeading,
+  type ColumnField,
+  type DeadlineField,
+  type VehicleField,
+} from "./columns";
+import { FORMULA_START } from "./words";
+
+type Cells<Field extends ColumnField> = Record<Field, string | number | null | undefined>;
+
+const FIELDS = COLUMN_FIELDS.filter((field) => field !== "makeAndModel");
+/** Without it, Excel reads the file in the system's old code page and garbles accents. */
+const BYTE_ORDER_MARK = "\ufeff";
+
+function getVehicleCells(
+  household: Household,
+  vehicle: Vehicle,
+): Cells<Exclude<VehicleField, "makeAndModel">> {
+  const { plate, nickname, make, model, year, distanceUnit, soldOn } = vehicle;
+  return {
+    plate,
+    nickname,
+    make,
+    model,
+    year,
+    kind: VEHICLE_KIND_LABELS[vehicle.kind],
+    fuel: FUEL_LABELS[vehicle.fuel],
+    mileageKm: formatDistanceInput(vehicle.mileageKm, distanceUnit),
+    distanceUnit,
+    vehicleNotes: vehicle.notes,
+    soldOn,
+  };
+}
+
+function getDeadlineCells(deadline: Deadline, { distanceUnit }: Vehicle): Cells<DeadlineField> {
+  const { amount, repeat } = deadline;
+  const rule = repeat === "never" ? null : repeat;
+  return {
+    ...deadline,
+    type: DEADLINE_TYPE_LABELS[deadline.type],
+    amount: amount === null ? null : formatAmountInput(amount),
+    completedKm: formatDistanceInput(deadline.completedKm, distanceUnit),
+    mileageThresholdKm: formatDistanceInput(deadline.mileageThresholdKm, distanceUnit),
+    // An empty cell would let a title such as "MOT" bring its own rule on import.
+    repeatMonths: repeat === "never" ? repeat : (repeat?.months ?? "default"),
+    repeatDistance: formatDistanceInput(rule?.km, distanceUnit),
+    repeatFrom: rule && (rule.from === "done" ? "day done" : "due date"),
+    repeatDay: rule?.day,
+    reminderOffsetsDays: deadline.reminderOffsetsDays.join(", ") || "none",
+    nextNotNeeded: deadline.nextNotNeeded ? "yes" : null,
+  };
+}
+
+/** A row per deadline. Unless `only` some are wanted, a vehicle without any has a row too. */
+export function writeCsv(household: Household, only?: readonly Deadline[]): string {
+  const byVehicle = groupBy(only ?? household.deadlines, ({ vehicleId }) => vehicleId);
+  const rows = household.vehicles.flatMap((vehicle): Partial<Cells<ColumnField>>[] => {
+    const cells = getVehicleCells(household, vehicle);
+    const deadlines = byVehicle[vehicle.id];
+    if (!deadlines) return only ? [] : [cells];
+    return deadlines
+      .sort((left, right) => compareStrings(left.dueDate, right.dueDate))
+      .map((deadline) => ({ ...getDeadlineCells(deadline, vehicle), ...cells }));
+  });
+  const { currency } = household.settings;
+  const fields = FIELDS.map(
+    (field) => getFieldHeading(field) + (field === "amount" && currency ? ` (${currency})` : ""),
+  );
+  const data = rows.map((row) => FIELDS.map((field) => row[field]));
+  // Where decimals have a comma, Excel splits columns at semicolons.
+  const delimiter = formatAmountInput(0).includes(",") ? ";" : ",";
+  return `${BYTE_ORDER_MARK}${unparse({ fields, data }, { delimiter, quotes: true, escapeFormulae: FORMULA_START })}\r\n`;
+}

@@ -1,0 +1,241 @@
+import { zipSync } from "fflate";
+
+import { createMatch, matchHeading } from "@/services/spreadsheet/columns";
+import { readDate } from "@/services/spreadsheet/dates";
+import type { ImportPlan } from "@/services/spreadsheet/plan-import";
+import { householdWith } from "@tests/support/households";
+import { sampleDeadline, sampleVehicle } from "@tests/support/samples";
+import { planSheet, readSheet } from "@tests/support/sheets";
+import { household, launchStore, settle, type TestStore } from "@tests/support/store";
+
+const dates = ({ records }: ImportPlan) =>
+  records.deadlines.map(({ type, title, dueDate }) => `${type} ${title} ${dueDate}`);
+const leftOut = ({ omissions }: ImportPlan) => omissions.map(({ place }) => place);
+const panda = sampleVehicle();
+const withPanda = { household: householdWith([panda]) };
+
+describe("sheets as people keep them", () => {
+  test("a row per vehicle, under a title and over a total", () => {
+    const plan = planSheet(readSheet("wide.csv"));
+    expect(plan.records.vehicles).toMatchObject([
+      { plate: "AA20BCD", year: 2020, distanceUnit: "mi", mileageKm: 131_001 },
+      { plate: "AA21BCE", make: "Ford", model: "Transit", distanceUnit: "mi" },
+    ]);
+    expect(dates(plan)).toEqual([
+      "inspection MOT 2027-09-14",
+      "road_tax Tax 2027-08-01",
+      "insurance Insurance 2028-03-31",
+      "inspection MOT 2027-11-03",
+      "insurance Insurance 2028-03-31",
+    ]);
+    expect(plan.records.deadlines.map(({ amount }) => amount)).toEqual([
+      null,
+      null,
+      1040,
+      null,
+      980,
+    ]);
+    expect(plan.records.deadlines[0].repeat).toEqual({ months: 12, from: "due" });
+    expect(plan.omissions).toMatchObject([
+      { place: "Row 5, Tax due: “SORN”", cause: "Not a date with a day, month and year." },
+      { place: "Row 7", cause: "It is a total." },
+    ]);
+  });
+
+  test("a row per deadline, in Italian", () => {
+    const plan = planSheet(readSheet("long-semicolons.csv"), { locale: "it-IT" });
+    expect(plan.records.vehicles).toMatchObject([
+      { plate: "AB123CD", mileageKm: 45_000 },
+      { make: "Škoda", mileageKm: 28_300 },
+    ]);
+    expect(plan.records.deadlines).toMatchObject([
+      { type: "road_tax", amount: 182.5, repeat: { months: 12, day: 31 } },
+      { type: "insurance", amount: 1204, notes: "Polizza 12; più cristalli" },
+      { type: "inspection", dueDate: "2027-11-30", amount: null },
+    ]);
+    expect(plan.omissions).toEqual([]);
+  });
+
+  test("dates that can be read both ways start in the device's order", () => {
+    const sheet = readSheet("ambiguous-dates.csv");
+    const plan = planSheet(sheet, { locale: "en-US" });
+    expect(plan.dates).toEqual({ example: "03/04/2028", shown: null, order: "monthFirst" });
+    expect(dates(plan)[0]).toBe("insurance Insurance 2028-03-04");
+    expect(plan.assumedUnit).toBe("km");
+    const changed = planSheet(sheet, { locale: "en-US" }, { order: "dayFirst", unit: "mi" });
+    expect(dates(changed)[0]).toBe("insurance Insurance 2028-04-03");
+    expect(changed.records.vehicles[0].mileageKm).toBe(83_686);
+  });
+
+  test("the sheet's own dates outrank the device's order", () => {
+    const sheet = readSheet("wide.csv");
+    expect(dates(planSheet(sheet, { locale: "en-US" }))).toEqual(dates(planSheet(sheet)));
+  });
+
+  test("a known plate gets its deadline, and a new one waits for its details", () => {
+    const sheet = readSheet("dates-only.csv");
+    const plan = planSheet(sheet, withPanda);
+    expect(plan.records).toMatchObject({ vehicles: [], deadlines: [{ vehicleId: panda.id }] });
+    expect(dates(plan)).toEqual(["custom Parking permit 2027-10-05"]);
+    const { key, asked } = plan.vehicles[1];
+    expect(asked).toEqual(["make", "model", "year", "mileageKm"]);
+    const answers = { [key]: { make: "Kia", model: "Rio", year: "2020", mileageKm: "9" } };
+    expect(dates(planSheet(sheet, withPanda, { answers }))[1]).toBe(
+      'custom =HYPERLINK("x") 2027-12-01',
+    );
+  });
+
+  test("a sheet without plates gives nothing, until the owner matches a column", () => {
+    expect(planSheet(readSheet("no-plates.csv"))).toMatchObject({ lacks: "plates", vehicles: [] });
+    const matches = [createMatch("Van", "plate"), createMatch("Tacho", "dueDate", "custom")];
+    const plan = planSheet("Our vans\nVan,Tacho\nAB123CD,2028-01-02", withPanda, { matches });
+    expect(dates(plan)).toEqual(["custom Tacho 2028-01-02"]);
+  });
+
+  test.each([
+    ["tabs", "Reg\tMOT due\nAB123CD\t14/09/2027"],
+    ["a title with commas", "Vans, cars, bikes\n\nReg;MOT due\n\nAB123CD;14/09/2027\n;"],
+    ["a separator line", "sep=|\r\nReg|MOT due\r\nAB123CD|14/09/2027\n"],
+    ["a mark and quotes", '\ufeff"Reg","MOT due"\r" ab 123 cd ","14/09/2027"'],
+    ["repeats", "Reg,MOT due\nAB123CD,14/09/2027\nReg,MOT due\nAB123CD,14/09/2027\nTotal:,1"],
+  ])("%s change nothing", (_, sheet) => {
+    const plan = planSheet(sheet, withPanda);
+    expect(dates(plan)).toEqual(["inspection MOT 2027-09-14"]);
+    expect(plan.vehicles).toHaveLength(1);
+  });
+});
+
+test.each([
+  ["Registration Number", { field: "plate" }],
+  ["ODOMETER (miles)", { field: "mileageKm", unit: "mi" }],
+  ["insurance_expires", { field: "dueDate", type: "insurance", title: "Insurance" }],
+  ["motExpiryDate", { field: "dueDate", type: "inspection", title: "MOT" }],
+  ["Scadenza bollo", { field: "dueDate", type: "road_tax", title: "Bollo" }],
+  ["Nächste HU", { field: "dueDate", type: "inspection", title: "HU" }],
+  ["Versicherungsablauf", { field: "dueDate", type: "insurance" }],
+  ["Fälligkeitsdatum", { field: "dueDate", type: undefined }],
+  ["Next service (km)", { field: "mileageThresholdKm", type: "maintenance", unit: "km" }],
+  ["Parking permit expiry", { field: "dueDate", type: "custom", title: "Parking permit" }],
+  ["Registration expires", { field: "dueDate", type: "custom", title: "Registration" }],
+  ["Amount due", { field: "amount" }],
+])("the heading %s is matched", (heading, match) => {
+  expect(matchHeading(heading)).toMatchObject(match);
+});
+
+test.each([
+  "Purchase date",
+  "Registration date",
+  "Last service",
+  "Ultima revisione",
+  "Erstzulassung",
+  "Date",
+  "Insurance company",
+  "Days until MOT due",
+])("the heading %s is no deadline", (heading) => expect(matchHeading(heading)).toBeNull());
+
+test.each([
+  ["5.10.27", "2027-10-05"],
+  ["Tuesday, October 5th, 2027", "2027-10-05"],
+  ["5. März 2027", "2027-03-05"],
+  ["5 ottobre 2027", "2027-10-05"],
+  ["2027/10/5", "2027-10-05"],
+  ["2027-10-05T00:00:00.000Z", "2027-10-05"],
+  ["5/10/2027 12:00:00 AM", "2027-10-05"],
+  ["31/02/2027", null],
+  ["10/2027", null],
+  ["Oct-27", null],
+  ["46665", null],
+])("the date %s is %s", (cell, day) => expect(readDate(cell, "dayFirst")).toBe(day));
+
+test("a bad cell is listed and costs no deadline, and a shifted row is not read", () => {
+  const plan = planSheet(
+    [
+      "Plate,Type,Due,Amount,Paid on,Driver",
+      "AB123CD,Insurance,2028-01-01,about 5k,2099-01-01,Jo",
+      "AB123CD,Tyres,,,,",
+      ",Service,2028-01-02,,,",
+      "AB123CD,Tax,2028-01-03,1,040.00,,Jo",
+    ].join("\n"),
+    withPanda,
+  );
+  expect(plan.records.deadlines).toMatchObject([
+    { type: "insurance", amount: null, status: "open" },
+  ]);
+  expect(leftOut(plan)).toEqual([
+    "Driver",
+    "Row 2, Amount: “about 5k”",
+    "Row 2, Paid on: “2099-01-01”",
+    "Row 3, Type: “Tyres”",
+    "Row 4",
+    "Row 5",
+  ]);
+});
+
+test("a deadline in the app stands for one row, under any name of its type", () => {
+  const policy = sampleDeadline(panda.id, { dueDate: "2028-01-01" });
+  const plan = planSheet(
+    "Plate,Type,Due,Cost\nAB123CD,Policy,2028-01-01,1\nAB123CD,Policy,2028-01-01,2",
+    {
+      household: householdWith([panda], [policy]),
+    },
+  );
+  expect(plan).toMatchObject({ knownCount: 1, records: { deadlines: [{ amount: 2 }] } });
+});
+
+test("history is linked to its next date", () => {
+  const sheet =
+    "Plate,Type,Due,Paid on\nAB123CD,MOT,2026-08-01,2026-07-30\nAB123CD,MOT,2027-08-01,";
+  const [done, next] = planSheet(sheet, withPanda).records.deadlines;
+  expect(next.previousDeadlineId).toBe(done.id);
+});
+
+describe("through the store", () => {
+  function pick({ device, spreadsheets }: TestStore, content: string | Uint8Array) {
+    device.pickers.pickAnyFile = async () => device.pickedFile("vans.csv", Buffer.from(content));
+    return spreadsheets.pick();
+  }
+
+  test("one commit adds the sheet and its reminders, a second adds nothing, and Undo takes it back", async () => {
+    const store = await launchStore();
+    const commits = jest.fn();
+    store.repository.subscribe(commits);
+    const preview = await pick(store, readSheet("wide.csv"));
+    await store.undo.offer("Imported", () => store.spreadsheets.commit(preview));
+    await settle(store);
+    expect(commits).toHaveBeenCalledTimes(1);
+    expect((await store.device.notifications.listPending()).length).toBeGreaterThanOrEqual(20);
+
+    await store.spreadsheets.commit(preview);
+    expect(household(store).vehicles).toHaveLength(2);
+    expect(household(store).deadlines).toHaveLength(5);
+
+    await store.undo.takeBack();
+    await settle(store);
+    expect(household(store)).toMatchObject({ vehicles: [], deadlines: [] });
+    expect(await store.device.notifications.listPending()).toEqual([]);
+  });
+
+  const longNotes = Array.from(
+    { length: 1_000 },
+    (_, index) => `VN${index},Kia,Rio,2020,1,${"n".repeat(2_000)}`,
+  );
+  test.each([
+    ["a workbook", zipSync({ "xl/workbook.xml": Buffer.from("<workbook/>") }), "CSV UTF-8"],
+    ["Windows text", Buffer.from("Reg,Make\nAB1,Citroën", "latin1"), "CSV UTF-8"],
+    ["UTF-16", Buffer.from("Reg,Make\nAB1,Kia", "utf16le"), "CSV UTF-8"],
+    ["headings alone", "Reg,Make\n", "at least one row"],
+    ["an open quotation mark", 'Reg,Notes\nAB1,"16 inch\nAB2,', "Row 2 has a stray quotation mark"],
+    ["a large file", "a".repeat(5 * 2 ** 20 + 1), "over 5 MB"],
+    ["too many rows", `Reg\n${"AB1\n".repeat(100_000)}`, "more than the app has room for"],
+    [
+      "too much text",
+      `Reg,Make,Model,Year,Km,Notes\n${longNotes.join("\n")}`,
+      "more than the app has room for",
+    ],
+  ])("%s is refused", async (_, content, message) => {
+    const store = await launchStore();
+    const before = household(store);
+    await expect(pick(store, content)).rejects.toThrow(message);
+    expect(household(store)).toBe(before);
+  });
+});
