@@ -13,14 +13,23 @@ export function selectSoldVehicles(vehicles: readonly Vehicle[]): Vehicle[] {
   return vehicles.filter(isSold);
 }
 
-/** The deadlines, open and completed, of the vehicles that are not sold. */
+const getStoppedIds = memoizeByRef((vehicle: Vehicle) => new Set(vehicle.stoppedDeadlineIds));
+
+/** A custom deadline can be the owner's own, such as a driving licence, so it outlasts a sale. */
+export function isActive({ id, type }: Pick<Deadline, "id" | "type">, vehicle: Vehicle): boolean {
+  return !isSold(vehicle) || (type === "custom" && !getStoppedIds(vehicle).has(id));
+}
+
+/** The deadlines, open and completed, that no sale has stopped. */
 export const selectActiveDeadlines = memoizeByRef(
   ({ vehicles, deadlines }: Household): readonly Deadline[] => {
-    const active = indexById(selectActiveVehicles(vehicles));
     // Giving back the same list keeps everything that is memoised on it.
-    return active.size === vehicles.length
-      ? deadlines
-      : deadlines.filter(({ vehicleId }) => active.has(vehicleId));
+    if (!vehicles.some(isSold)) return deadlines;
+    const byId = indexById(vehicles);
+    return deadlines.filter((deadline) => {
+      const vehicle = byId.get(deadline.vehicleId);
+      return vehicle && isActive(deadline, vehicle);
+    });
   },
 );
 

@@ -1,20 +1,19 @@
 import { TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
 import { LIMITS } from "@/registry/limits";
-import type { Deadline, Household, Vehicle } from "@/schema/current";
+import type { Deadline, Household } from "@/schema/current";
 
 import { daysBetween, type Day } from "./calendar";
 import { addDistances, getRepeatKm } from "./distance";
 import {
   patchDeadline,
-  patchVehicle,
   removeDeadlines,
   requireById,
   type DeadlineFields,
   type EditTime,
 } from "./edits";
 import { getVehicleFor } from "./household";
-import { addOlderReading, addReading, getKmNear, isOlderReading } from "./readings";
-import { getNextDueDate } from "./repeat";
+import { getKmNear, getOdometer, type Odometer, type Reading } from "./readings";
+import { countFromDayDone, getNextDueDate, getRepeatRule } from "./repeat";
 
 /** A wrong year is seldom exactly a year out, since jobs are done some weeks early or late. */
 const DAYS_NEARLY_A_YEAR = 320;
@@ -25,9 +24,9 @@ export function completeDeadline(
   household: Household,
   id: string,
   completion: Partial<CompletionDetails> & { completedAt: Day },
-  { now, today }: EditTime,
+  { now }: EditTime,
 ): Household {
-  const completed = patchDeadline(
+  return patchDeadline(
     household,
     id,
     {
@@ -39,14 +38,6 @@ export function completeDeadline(
     },
     now,
   );
-  const vehicle = getVehicleFor(household.vehicles, requireById(household.deadlines, id));
-  const { completedAt: day, completedKm: km = null } = completion;
-  if (km === null) return completed;
-  const reading = { day, km };
-  const odometer = isOlderReading(vehicle, reading, today)
-    ? { readings: addOlderReading(vehicle, reading, today) }
-    : addReading(vehicle, reading);
-  return patchVehicle(completed, vehicle.id, odometer, now);
 }
 
 export function reopenDeadline(
@@ -77,32 +68,29 @@ export function getYearsFromDue({ dueDate }: Deadline, day: Day): number {
 
 /** Null if no reading is from around the completion, since a guess could put the threshold far out. */
 export function getNextThreshold(
-  { completedKm, completedAt, dueDate }: Deadline,
-  vehicle: Vehicle,
+  { id, completedKm, completedAt, dueDate }: Deadline,
+  { readings, distanceUnit }: Odometer,
   intervalKm: number,
 ): number | null {
-  const km = completedKm ?? getKmNear(vehicle, completedAt ?? dueDate);
+  const others = (): Reading[] => readings.filter(({ job }) => job?.id !== id);
+  const km = completedKm ?? getKmNear(others(), completedAt ?? dueDate);
   if (km === null) return null;
-  return Math.min(addDistances(km, intervalKm, vehicle.distanceUnit), LIMITS.mileageKm);
+  return Math.min(addDistances(km, intervalKm, distanceUnit), LIMITS.mileageKm);
 }
 
 /** What is proposed for the deadline after this one. Notes and attachments stay behind. */
-export function getNextFields(
-  { vehicles, settings }: Household,
-  previous: Deadline,
-): DeadlineFields {
+export function getNextFields(household: Household, previous: Deadline): DeadlineFields {
+  const vehicle = getVehicleFor(household.vehicles, previous);
   const km = TYPES_WITH_MILEAGE.includes(previous.type) && getRepeatKm(previous);
   return {
     vehicleId: previous.vehicleId,
     type: previous.type,
     title: previous.title,
-    dueDate: getNextDueDate(previous, settings),
+    dueDate: getNextDueDate(previous, household.settings),
     repeat: previous.repeat,
     amount: previous.amount,
     notes: null,
-    mileageThresholdKm: km
-      ? getNextThreshold(previous, getVehicleFor(vehicles, previous), km)
-      : null,
+    mileageThresholdKm: km ? getNextThreshold(previous, getOdometer(household, vehicle), km) : null,
     reminderOffsetsDays: previous.reminderOffsetsDays,
     reminderTime: previous.reminderTime,
     reminderSound: previous.reminderSound,
@@ -112,19 +100,33 @@ export function getNextFields(
 
 export type NextCorrection = Partial<Pick<Deadline, "dueDate" | "mileageThresholdKm">>;
 
-/** What a prepared next deadline would become, after its predecessor's completion was corrected. */
+/** The owner may have changed the rule when they prepared the next one. */
+const withRuleOf = (job: Deadline, next: Deadline): Deadline =>
+  next.repeat === "never" ? job : { ...job, repeat: next.repeat };
+
+/** The threshold that a job gives the deadline after it. */
+export function countThreshold(household: Household, job: Deadline, next: Deadline): number | null {
+  return getNextFields(household, withRuleOf(job, next)).mileageThresholdKm;
+}
+
+/**
+ * How the next deadline follows a corrected completion. A value moves only if it is still the one
+ * counted from the job as it was, so one that the owner set stays.
+ */
 export function getNextCorrection(
   household: Household,
-  reopened: Deadline,
-  completed: Deadline,
+  before: Deadline,
+  after: Deadline,
   next: Deadline,
 ): NextCorrection {
-  // The owner may have changed the rule when they prepared the next one.
-  const repeat = next.repeat === "never" ? completed.repeat : next.repeat;
-  const completedAt = reopened.lastCompletedAt;
-  const before = getNextFields(household, { ...reopened, repeat, completedAt });
-  const { dueDate, mileageThresholdKm: km } = getNextFields(household, { ...completed, repeat });
-  const movesDate = ![before.dueDate, next.dueDate].includes(dueDate) && dueDate <= LIMITS.lastDay;
-  const movesKm = ![before.mileageThresholdKm, next.mileageThresholdKm, null].includes(km);
+  const countDates = (job: Deadline): Day[] => [
+    getNextDueDate(job, household.settings),
+    countFromDayDone(job, getRepeatRule(job, household.settings)),
+  ];
+  const way = countDates(withRuleOf(before, next)).indexOf(next.dueDate);
+  const dueDate = countDates(withRuleOf(after, next))[way] ?? next.dueDate;
+  const [oldKm, km] = [before, after].map((job) => countThreshold(household, job, next));
+  const movesDate = dueDate !== next.dueDate && dueDate <= LIMITS.lastDay;
+  const movesKm = oldKm === next.mileageThresholdKm && km !== oldKm && km !== null;
   return { ...(movesDate && { dueDate }), ...(movesKm && { mileageThresholdKm: km }) };
 }

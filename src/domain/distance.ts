@@ -3,7 +3,7 @@ import { TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
 import type { Deadline, Vehicle } from "@/schema/current";
 
 import { DAYS_WITHOUT_YEAR, daysBetween, formatDay, shiftDays, type Day } from "./calendar";
-import { getPace } from "./readings";
+import { getPace, type Odometer } from "./readings";
 
 export type DistanceUnit = Vehicle["distanceUnit"];
 
@@ -46,7 +46,7 @@ type WithThreshold = Pick<Deadline, "type" | "mileageThresholdKm">;
 /** Null for a deadline without a mileage threshold. Zero or less means that it is reached. */
 export function getKmRemaining(
   { type, mileageThresholdKm }: WithThreshold,
-  { mileageKm, distanceUnit }: Vehicle,
+  { mileageKm, distanceUnit }: Odometer,
 ): number | null {
   const hasThreshold = mileageThresholdKm !== null && TYPES_WITH_MILEAGE.includes(type);
   return hasThreshold ? addDistances(mileageThresholdKm, -mileageKm, distanceUnit) : null;
@@ -60,9 +60,9 @@ export function formatKmRemaining(km: number, unit: DistanceUnit): string {
  * The day on which the threshold will be reached, which is past if the last reading is old.
  * Null if there is no threshold, it is known to be reached, or the pace is not known.
  */
-export function estimateThresholdDay(deadline: WithThreshold, vehicle: Vehicle): Day | null {
-  const km = getKmRemaining(deadline, vehicle) ?? 0;
-  const pace = km > 0 ? getPace(vehicle) : null;
+export function estimateThresholdDay(deadline: WithThreshold, odometer: Odometer): Day | null {
+  const km = getKmRemaining(deadline, odometer) ?? 0;
+  const pace = km > 0 ? getPace(odometer) : null;
   if (!pace) return null;
   const days = Math.ceil((km * pace.days) / pace.km);
   return days <= MAX_ESTIMATE_DAYS ? shiftDays(pace.until, days) : null;

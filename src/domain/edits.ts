@@ -21,7 +21,16 @@ import { getLinks } from "./series";
 
 // Pure edits: each takes the household and returns the next one.
 
-export type VehicleFields = Omit<Vehicle, "id" | "createdAt" | "updatedAt" | "readings" | "soldOn">;
+export type VehicleFields = Omit<
+  Vehicle,
+  | "id"
+  | "createdAt"
+  | "updatedAt"
+  | "readings"
+  | "readAfterJobIds"
+  | "soldOn"
+  | "stoppedDeadlineIds"
+>;
 
 export type DeadlineFields = Omit<
   Deadline,
@@ -93,9 +102,26 @@ export function editVehicle(
   { now, today }: EditTime,
 ): Household {
   const km = changes.mileageKm;
-  const odometer =
-    km === undefined ? {} : addReading(requireById(household.vehicles, id), { day: today, km });
+  const vehicle = requireById(household.vehicles, id);
+  const odometer = km === undefined ? {} : addReading(household, vehicle, { day: today, km });
   return patchVehicle(household, id, { ...changes, ...odometer }, now);
+}
+
+/** `stoppedIds` are the open custom deadlines that end with the vehicle. */
+export function markSold(
+  household: Household,
+  id: string,
+  stoppedIds: readonly string[],
+  { now, today }: EditTime,
+): Household {
+  const { previous } = getLinks(household.deadlines);
+  const stopped = new Set(stoppedIds);
+  // Their history stops too, or it would ask for a next date. The loop visits what it adds.
+  for (const laterId of stopped) {
+    const earlier = previous.get(laterId);
+    if (earlier?.status === "completed") stopped.add(earlier.id);
+  }
+  return patchVehicle(household, id, { soldOn: today, stoppedDeadlineIds: [...stopped] }, now);
 }
 
 export function undoSale(household: Household, id: string, now: string): Household {
@@ -106,7 +132,7 @@ export function undoSale(household: Household, id: string, now: string): Househo
       `${getVehicleName(holder)} now has the plate ${plate}. Change the plate of one of the two, or mark that one as sold, and try again.`,
     );
   }
-  return patchVehicle(household, id, { soldOn: null }, now);
+  return patchVehicle(household, id, { soldOn: null, stoppedDeadlineIds: [] }, now);
 }
 
 export function removeVehicle(household: Household, id: string): Household {

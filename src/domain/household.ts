@@ -6,6 +6,7 @@ import { FUEL_LABELS, VEHICLE_KIND_LABELS } from "@/registry/vehicle-options";
 import { schemas, type Deadline, type Household, type Vehicle } from "@/schema/current";
 
 import { formatDistance } from "./distance";
+import { getOdometer } from "./readings";
 
 export const EMPTY_HOUSEHOLD: Household = {
   vehicles: [],
@@ -64,7 +65,10 @@ export function getVehicleFor(vehicles: readonly Vehicle[], deadline: Deadline):
   return vehicle;
 }
 
-export function getVehicleDetails(vehicle: Vehicle): [label: string, value: string][] {
+export function getVehicleDetails(
+  household: Pick<Household, "deadlines">,
+  vehicle: Vehicle,
+): [label: string, value: string][] {
   return [
     ["Make", vehicle.make],
     ["Model", vehicle.model],
@@ -72,7 +76,7 @@ export function getVehicleDetails(vehicle: Vehicle): [label: string, value: stri
     ["Kind", VEHICLE_KIND_LABELS[vehicle.kind]],
     ["Year", String(vehicle.year)],
     ["Fuel", FUEL_LABELS[vehicle.fuel]],
-    ["Mileage", formatDistance(vehicle.mileageKm, vehicle.distanceUnit)],
+    ["Mileage", formatDistance(getOdometer(household, vehicle).mileageKm, vehicle.distanceUnit)],
   ];
 }
 

@@ -64,11 +64,15 @@ export function getTypedUnit({ text, unit }: TypedDistance): DistanceUnit {
   return splitUnit(text)[1] ?? unit;
 }
 
-/** The same field in another unit. A stored distance is converted, and a typed number stays. */
-export function changeUnit(typed: TypedDistance, unit: DistanceUnit): TypedDistance {
+/** The same field in another unit. A typed number stays, and a stored one becomes `storedKm`. */
+export function changeUnit(
+  typed: TypedDistance,
+  unit: DistanceUnit,
+  storedKm = typed.storedKm,
+): TypedDistance {
   const isStored = typed.text === formatDistanceInput(typed.storedKm, typed.unit);
-  const text = isStored ? formatDistanceInput(typed.storedKm, unit) : splitUnit(typed.text)[0];
-  return { ...typed, text, unit };
+  const text = isStored ? formatDistanceInput(storedKm, unit) : splitUnit(typed.text)[0];
+  return { text, unit, storedKm };
 }
 
 function readDistance(typed: TypedDistance, min: number, context: z.RefinementCtx): number {

@@ -6,6 +6,7 @@ import { selectActiveDeadlines } from "./active";
 import { daysBetween, type Day } from "./calendar";
 import { estimateThresholdDay } from "./distance";
 import { getVehicleFor } from "./household";
+import { getOdometer } from "./readings";
 import { FIRST_FOLLOW_UPS, getReminderMinute, type ReminderTiming } from "./reminder-timing";
 import { getNextDueDate } from "./repeat";
 import { selectWithoutNext } from "./series";
@@ -23,9 +24,10 @@ export interface ReminderSchedule extends ReminderTiming {
   odometerOffset: number | null;
 }
 
-function getOdometerOffset({ vehicles }: Household, deadline: Deadline): number | null {
+function getOdometerOffset(household: Household, deadline: Deadline): number | null {
   if (deadline.mileageThresholdKm === null) return null;
-  const day = estimateThresholdDay(deadline, getVehicleFor(vehicles, deadline));
+  const odometer = getOdometer(household, getVehicleFor(household.vehicles, deadline));
+  const day = estimateThresholdDay(deadline, odometer);
   return day && day < deadline.dueDate ? daysBetween(day, deadline.dueDate) : null;
 }
 

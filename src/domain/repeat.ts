@@ -1,8 +1,9 @@
 import { pluralize } from "@/lib/format";
+import { COMPULSORY_TYPES } from "@/registry/deadline-types";
 import { LIMITS } from "@/registry/limits";
 import type { Deadline, RepeatRule, Settings } from "@/schema/current";
 
-import { dayOfMonth, monthsBetween, shiftMonths, type Day } from "./calendar";
+import { dayOfMonth, monthsBetween, shiftDays, shiftMonths, type Day } from "./calendar";
 import { formatDistance, type DistanceUnit } from "./distance";
 
 /** As a rule's day. Every shorter month gives its last day. */
@@ -42,6 +43,18 @@ export function getFirstDateFrom(previous: Dates, rule: RepeatRule, day: Day): D
   const elapsed = monthsBetween(getStartDay(previous, rule), day);
   const times = Math.max(1, Math.ceil(elapsed / rule.months));
   return after(times) < day ? after(times + 1) : after(times);
+}
+
+/** Cover or a certificate that starts on the day done ends the day before its anniversary. */
+export function countFromDayDone(
+  { type, dueDate, completedAt }: Deadline,
+  { months }: RepeatRule,
+): Day {
+  const start = completedAt ?? dueDate;
+  const anniversary = shiftMonths(start, months);
+  // A month too short for the anniversary has already given the day before it.
+  const isCutShort = dayOfMonth(anniversary) < dayOfMonth(start);
+  return COMPULSORY_TYPES.includes(type) && !isCutShort ? shiftDays(anniversary, -1) : anniversary;
 }
 
 /** The same rule counted the other way. Of its day, only the month's end still makes sense. */

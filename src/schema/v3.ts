@@ -10,10 +10,16 @@ import * as v2 from "./v2";
 export { attachment, dataSetName, file } from "./v1";
 export { document, repeatRule } from "./v2";
 
+const deadlineIds = field.withDefault(field.list(field.id, 10_000), []);
+
 export const vehicle = record({
   ...v2.vehicle.fields,
   nickname: field.optional(field.text(0, 40)),
   notes: field.optional(field.text(0, 2_000)),
+  /** The jobs of the same day that were completed before the owner's last reading was entered. */
+  readAfterJobIds: deadlineIds,
+  /** The custom deadlines that stop with the sale. Those of other types always do. */
+  stoppedDeadlineIds: deadlineIds,
 });
 
 export const deadline = record({ ...v2.deadline.fields });

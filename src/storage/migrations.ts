@@ -1,10 +1,13 @@
 import type { z } from "zod";
 
+import { linkHistory } from "@/domain/link-history";
 import { plate as plateField } from "@/schema/fields";
 import type { HouseholdSchema } from "@/schema/record";
 import * as v1 from "@/schema/v1";
 import * as v2 from "@/schema/v2";
 import * as v3 from "@/schema/v3";
+
+import { dropCopiedReadings } from "./copied-readings";
 
 interface Migration {
   /** The version that the two steps take. The decoder has read their input as that version. */
@@ -22,6 +25,15 @@ function joinPlateAccents(vehicles: v2.Household["vehicles"]): v2.Household["veh
     taken.add(plate);
     return { ...vehicle, plate };
   });
+}
+
+/** Release 1.1.0 guessed which deadline follows a job, and took a job's reading for the vehicle's. */
+function repairGuesses(household: v3.Household): v3.Household {
+  return {
+    ...household,
+    vehicles: dropCopiedReadings(household),
+    deadlines: linkHistory(household.deadlines, household.settings),
+  };
 }
 
 /** In order: the first entry turns version 1 into version 2. */
@@ -48,14 +60,15 @@ export const MIGRATIONS: Migration[] = [
       dataSet: folder,
       earlier: earlier.map((set) => ({ dataSet: set.folder, commit: set.commit })),
     }),
-    household: (old: v2.Household): v3.Household => ({
-      ...old,
-      vehicles: joinPlateAccents(old.vehicles).map((vehicle) => ({
-        ...v3.vehicle.defaults,
-        ...vehicle,
-      })),
-      deadlines: old.deadlines.map((deadline) => ({ ...v3.deadline.defaults, ...deadline })),
-      settings: { ...v3.settings.defaults, ...old.settings },
-    }),
+    household: (old: v2.Household): v3.Household =>
+      repairGuesses({
+        ...old,
+        vehicles: joinPlateAccents(old.vehicles).map((vehicle) => ({
+          ...v3.vehicle.defaults,
+          ...vehicle,
+        })),
+        deadlines: old.deadlines.map((deadline) => ({ ...v3.deadline.defaults, ...deadline })),
+        settings: { ...v3.settings.defaults, ...old.settings },
+      }),
   },
 ];

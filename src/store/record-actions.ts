@@ -10,9 +10,9 @@ import {
   addVehicle,
   editVehicle,
   linkDeadlines,
+  markSold,
   patchAttachments,
   patchDeadline,
-  patchVehicle,
   removeDeadlines,
   removeVehicle,
   requireById,
@@ -21,6 +21,7 @@ import {
   type EditTime,
   type VehicleFields,
 } from "@/domain/edits";
+import { applyFixes, type OdometerFixes } from "@/domain/odometer-fixes";
 import type { Household, StoredFile, Vehicle } from "@/schema/current";
 import { toFileRecord } from "@/services/attachments/file-record";
 import type { ImportedFile } from "@/services/attachments/import-file";
@@ -33,12 +34,26 @@ interface AttachmentChanges {
   removedIds?: readonly string[];
 }
 
+interface CompletionExtras {
+  fixes?: OdometerFixes;
+}
+
 /** Each action rejects, and changes nothing, if its write fails. */
 export interface RecordActions {
   addVehicle(fields: VehicleFields, photo?: StoredFile): Promise<string>;
-  editVehicle(id: string, changes: Partial<VehicleFields>, photo?: StoredFile): Promise<void>;
-  recordMileage(id: string, reading: Pick<Vehicle, "mileageKm" | "distanceUnit">): Promise<void>;
-  markSold(id: string): Promise<void>;
+  editVehicle(
+    id: string,
+    changes: Partial<VehicleFields>,
+    photo?: StoredFile,
+    fixes?: OdometerFixes,
+  ): Promise<void>;
+  recordMileage(
+    id: string,
+    reading: Pick<Vehicle, "mileageKm" | "distanceUnit">,
+    fixes?: OdometerFixes,
+  ): Promise<void>;
+  /** `stoppedIds` are the custom deadlines that stop with it. */
+  markSold(id: string, stoppedIds?: readonly string[]): Promise<void>;
   undoSale(id: string): Promise<void>;
   removeVehicle(id: string): Promise<void>;
   addDeadline(fields: DeadlineFields, added?: readonly ImportedFile[]): Promise<string>;
@@ -53,6 +68,7 @@ export interface RecordActions {
     completedAt: Day,
     details?: CompletionDetails,
     attachments?: AttachmentChanges,
+    extras?: CompletionExtras,
   ): Promise<void>;
   /** `nextId` is a prepared next deadline to delete with the same write. */
   reopenDeadline(id: string, nextId?: string): Promise<void>;
@@ -84,6 +100,12 @@ export function createRecordActions({ device, repository }: StoreDeps): RecordAc
     );
   }
 
+  const saveVehicle: RecordActions["editVehicle"] = (id, changes, photo, fixes = {}) =>
+    repository.edit(
+      (household) => editVehicle(applyFixes(household, id, fixes, now()), id, changes, getTime()),
+      { newFiles: photo && [photo], mayUseReserve: "mileageKm" in changes },
+    );
+
   return {
     async addVehicle(fields, photo) {
       const id = device.newId();
@@ -92,17 +114,10 @@ export function createRecordActions({ device, repository }: StoreDeps): RecordAc
       });
       return id;
     },
-    editVehicle: (id, changes, photo) =>
-      repository.edit((household) => editVehicle(household, id, changes, getTime()), {
-        newFiles: photo && [photo],
-        mayUseReserve: "mileageKm" in changes,
-      }),
-    recordMileage: (id, reading) =>
-      editWithReserve((household) => editVehicle(household, id, reading, getTime())),
-    markSold: (id) =>
-      editWithReserve((household) =>
-        patchVehicle(household, id, { soldOn: getTime().today }, now()),
-      ),
+    editVehicle: saveVehicle,
+    recordMileage: (id, reading, fixes) => saveVehicle(id, reading, undefined, fixes),
+    markSold: (id, stoppedIds = []) =>
+      editWithReserve((household) => markSold(household, id, stoppedIds, getTime())),
     undoSale: (id) => editWithReserve((household) => undoSale(household, id, now())),
     removeVehicle: (id) => repository.edit((household) => removeVehicle(household, id)),
 
@@ -120,10 +135,14 @@ export function createRecordActions({ device, repository }: StoreDeps): RecordAc
       saveDeadline(id, (household) => patchDeadline(household, id, changes, now()), attachments),
     removeDeadline: (id) =>
       repository.edit((household) => removeDeadlines(household, (deadline) => deadline.id === id)),
-    completeDeadline: (id, completedAt, details, attachments = { added: [] }) =>
+    completeDeadline: (id, completedAt, details, attachments = { added: [] }, extras = {}) =>
       saveDeadline(
         id,
-        (household) => completeDeadline(household, id, { ...details, completedAt }, getTime()),
+        (household) => {
+          const { vehicleId } = requireById(household.deadlines, id);
+          const fixed = applyFixes(household, vehicleId, extras.fixes ?? {}, now());
+          return completeDeadline(fixed, id, { ...details, completedAt }, getTime());
+        },
         attachments,
         true,
       ),

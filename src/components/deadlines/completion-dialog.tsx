@@ -10,7 +10,7 @@ import { Callout } from "@/components/ui/callout";
 import { confirm, Dialog } from "@/components/ui/dialog";
 import { Field } from "@/components/ui/field";
 import { showOverlay, usePreventDismiss, type Close } from "@/components/ui/overlay-host";
-import { confirmReading } from "@/components/vehicles/prompt-for-mileage";
+import { confirmReading } from "@/components/vehicles/confirm-reading";
 import { formatDay, type Day } from "@/domain/calendar";
 import { getYearsFromDue } from "@/domain/completion";
 import { formatDistance, getRepeatKm } from "@/domain/distance";
@@ -22,8 +22,8 @@ import {
   type CompletionFormValues,
 } from "@/domain/forms";
 import { formatDistanceInput } from "@/domain/number-inputs";
-import { findConflictOn } from "@/domain/readings";
 import { useDraft } from "@/hooks/use-draft";
+import { useOdometer } from "@/hooks/use-odometer";
 import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
 import { getErrorMessage } from "@/lib/errors";
 import { DEVICE_LOCALE, formatAmountInput, pluralize } from "@/lib/format";
@@ -84,7 +84,8 @@ interface CompletionDialogProps {
 function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): ReactElement {
   const { id, amount, completedKm: storedKm } = deadline;
   const unit = vehicle.distanceUnit;
-  const { records } = useAppStore();
+  const store = useAppStore();
+  const { mileageKm } = useOdometer(vehicle);
   const today = useStoreState((state) => state.today);
   const attached = selectAttachments(useHousehold(), id);
   const [failure, setFailure] = useState<string>();
@@ -114,12 +115,14 @@ function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): 
   async function save({ completedAt: day, ...details }: CompletionFormData): Promise<void> {
     const km = details.completedKm;
     if (!(await confirmDate(deadline, day, today))) return;
-    if (km !== null) {
-      const conflict = findConflictOn(vehicle, { day, km }, today);
-      if (!(await confirmReading(km, conflict, unit))) return;
-    }
+    const fixes =
+      km === null ? {} : await confirmReading(store, vehicle, { day, km, job: deadline });
+    if (!fixes) return;
     try {
-      await records.completeDeadline(id, day, details, { added: files.added, removedIds });
+      const attachments = { added: files.added, removedIds };
+      await store.undo.offer("Marked completed", () =>
+        store.records.completeDeadline(id, day, details, attachments, { fixes }),
+      );
       close(true);
     } catch (error) {
       setFailure(getErrorMessage(error));
@@ -146,7 +149,7 @@ function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): 
         control={form.control}
         name="completedKm"
         label="Odometer"
-        hint={`${purpose}Last reading: ${formatDistance(vehicle.mileageKm, unit)}.`}
+        hint={`${purpose}Last reading: ${formatDistance(mileageKm, unit)}.`}
         unit={unit}
         returnKeyType="done"
       />

@@ -22,6 +22,7 @@ import { selectAttachments } from "@/domain/documents";
 import { getVehicleLabel } from "@/domain/household";
 import { formatRule, getRepeatRule } from "@/domain/repeat";
 import { getPredecessor, getSuccessor } from "@/domain/series";
+import { useOdometer } from "@/hooks/use-odometer";
 import { useHousehold, useStoreState } from "@/hooks/use-store";
 import { formatAmount, pluralize } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
@@ -89,9 +90,10 @@ export function DeadlineDetails({ deadline, vehicle }: Props): ReactElement {
 /** How far an open deadline is from its mileage threshold. */
 export function DistanceCard({ deadline, vehicle }: Props): ReactElement | null {
   const today = useStoreState((state) => state.today);
-  const km = getKmRemaining(deadline, vehicle);
+  const odometer = useOdometer(vehicle);
+  const km = getKmRemaining(deadline, odometer);
   if (km === null) return null;
-  const estimate = estimateThresholdDay(deadline, vehicle);
+  const estimate = estimateThresholdDay(deadline, odometer);
   return (
     <Card title="Distance" className="gap-3">
       <View className="flex-row flex-wrap items-center gap-2">

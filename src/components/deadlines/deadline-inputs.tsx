@@ -16,6 +16,7 @@ import { formatDistance } from "@/domain/distance";
 import { daySchema } from "@/domain/field-rules";
 import { getVehicleLabel, getVehicleName } from "@/domain/household";
 import { formatDistanceInput } from "@/domain/number-inputs";
+import { getOdometer } from "@/domain/readings";
 import { useHousehold, useRecord, useStoreState } from "@/hooks/use-store";
 import {
   DEADLINE_TYPE_LABELS,
@@ -90,8 +91,10 @@ function ThresholdInput({ form, previous }: InputsProps): ReactElement {
   const { values, unit, readRule } = useRepeatRule(form);
   const rule = readRule();
   const vehicle = useRecord("vehicles", values.vehicleId);
+  const household = useHousehold();
+  const odometer = vehicle && getOdometer(household, vehicle);
   const proposedKm =
-    previous && vehicle && rule?.km ? getNextThreshold(previous, vehicle, rule.km) : null;
+    previous && odometer && rule?.km ? getNextThreshold(previous, odometer, rule.km) : null;
   useProposal(
     form,
     "mileageThresholdKm",
@@ -99,7 +102,7 @@ function ThresholdInput({ form, previous }: InputsProps): ReactElement {
   );
   const lastKm = previous?.mileageThresholdKm ?? null;
   const hint = [
-    vehicle && `The odometer shows ${formatDistance(vehicle.mileageKm, unit)}.`,
+    odometer && `The odometer shows ${formatDistance(odometer.mileageKm, unit)}.`,
     lastKm !== null && `The last threshold was ${formatDistance(lastKm, unit)}.`,
     rule?.km && !values.mileageThresholdKm && "Without a threshold, only the date is watched.",
   ];

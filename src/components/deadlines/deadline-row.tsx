@@ -23,6 +23,7 @@ import { selectAttachments } from "@/domain/documents";
 import { getVehicleName } from "@/domain/household";
 import { useCurrency } from "@/hooks/use-currency";
 import { useNextReminder } from "@/hooks/use-next-reminder";
+import { useOdometer } from "@/hooks/use-odometer";
 import { useRecord, useStoreState } from "@/hooks/use-store";
 import { formatAmount } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
@@ -57,9 +58,10 @@ function DistanceNote({
   vehicle: Vehicle;
 }): ReactElement | null {
   const today = useStoreState((state) => state.today);
-  const km = getKmRemaining(deadline, vehicle);
+  const odometer = useOdometer(vehicle);
+  const km = getKmRemaining(deadline, odometer);
   if (km === null) return null;
-  const estimate = estimateThresholdDay(deadline, vehicle);
+  const estimate = estimateThresholdDay(deadline, odometer);
   const remaining = formatKmRemaining(km, vehicle.distanceUnit);
   return (
     <IconNote icon={Gauge} color={km > 0 ? "ink-soft" : "warning"}>

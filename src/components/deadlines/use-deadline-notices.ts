@@ -10,6 +10,7 @@ import { sortOpenDeadlines } from "@/domain/agenda";
 import type { Day } from "@/domain/calendar";
 import { estimateThresholdDay, getKmRemaining } from "@/domain/distance";
 import { getDeadlineName, getVehicleFor } from "@/domain/household";
+import { getOdometer } from "@/domain/readings";
 import { selectLinkCandidates, selectWithoutNext } from "@/domain/series";
 import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
 import { goTo } from "@/navigation/routes";
@@ -18,13 +19,14 @@ import type { AppStore } from "@/store/create-store";
 
 import { chooseNext } from "./renewal-actions";
 
-function getMileageNotices({ records }: AppStore, household: Household, today: Day): Notice[] {
+function getMileageNotices(store: AppStore, household: Household, today: Day): Notice[] {
   const reached: Notice[] = [];
   const estimated: Notice[] = [];
   for (const deadline of sortOpenDeadlines(selectActiveDeadlines(household))) {
     const vehicle = getVehicleFor(household.vehicles, deadline);
-    const isReached = (getKmRemaining(deadline, vehicle) ?? Infinity) <= 0;
-    const estimate = estimateThresholdDay(deadline, vehicle);
+    const odometer = getOdometer(household, vehicle);
+    const isReached = (getKmRemaining(deadline, odometer) ?? Infinity) <= 0;
+    const estimate = estimateThresholdDay(deadline, odometer);
     if (!isReached && (!estimate || estimate > today)) continue;
     const name = getDeadlineName(household, deadline);
     (isReached ? reached : estimated).push({
@@ -35,7 +37,7 @@ function getMileageNotices({ records }: AppStore, household: Household, today: D
       title: isReached ? `Mileage reached for ${name}` : `Check the odometer for ${name}`,
       actions: [
         { label: "Open", onPress: () => goTo.deadline(deadline.id) },
-        { label: "Update mileage", onPress: () => promptForMileage(records, vehicle) },
+        { label: "Update mileage", onPress: () => promptForMileage(store, vehicle) },
       ],
     });
   }

@@ -3,16 +3,31 @@ import { View } from "react-native";
 
 import { Chip } from "@/components/ui/chips";
 import { TextField, type TextFieldProps } from "@/components/ui/field";
+import type { DistanceUnit } from "@/domain/distance";
 import { changeUnit, getTypedUnit, type TypedDistance } from "@/domain/number-inputs";
 import { DISTANCE_UNIT_NAMES, DISTANCE_UNITS } from "@/registry/vehicle-options";
 
+import type { MileageEntry } from "./mileage-entry";
+
 interface MileageFieldProps extends Omit<TextFieldProps, "label" | "value" | "onChange"> {
   value: TypedDistance;
+  /** Absent for a new vehicle, which has no numbers to ask about. */
+  entry?: MileageEntry;
   onChange(value: TypedDistance): void;
 }
 
 /** A vehicle's mileage, with the choice of its unit beside it. */
-export function MileageField({ value, onChange, ...field }: MileageFieldProps): ReactElement {
+export function MileageField({
+  value,
+  entry,
+  onChange,
+  ...field
+}: MileageFieldProps): ReactElement {
+  async function chooseUnit(unit: DistanceUnit): Promise<void> {
+    const changed = entry ? await entry.switchUnit(value, unit) : changeUnit(value, unit);
+    if (changed) onChange(changed);
+  }
+
   return (
     <TextField
       {...field}
@@ -29,7 +44,7 @@ export function MileageField({ value, onChange, ...field }: MileageFieldProps): 
               label={unit}
               accessibilityLabel={DISTANCE_UNIT_NAMES[unit]}
               isSelected={unit === value.unit}
-              onPress={() => onChange(changeUnit(value, unit))}
+              onPress={() => chooseUnit(unit)}
             />
           ))}
         </View>

@@ -7,28 +7,30 @@ import { Button } from "@/components/ui/button";
 import { isSold } from "@/domain/active";
 import { formatDistance } from "@/domain/distance";
 import { formatReadingAge } from "@/domain/readings";
+import { useOdometer } from "@/hooks/use-odometer";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
 import type { Vehicle } from "@/schema/current";
 
 import { promptForMileage } from "./prompt-for-mileage";
 
 export function Odometer({ vehicle }: { vehicle: Vehicle }): ReactElement {
-  const { records } = useAppStore();
+  const store = useAppStore();
+  const odometer = useOdometer(vehicle);
   const today = useStoreState((state) => state.today);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-2">
       <View className="max-w-full">
         <AppText variant="subtitle">
-          {formatDistance(vehicle.mileageKm, vehicle.distanceUnit)}
+          {formatDistance(odometer.mileageKm, vehicle.distanceUnit)}
         </AppText>
-        <AppText variant="caption">{formatReadingAge(vehicle, today)}</AppText>
+        <AppText variant="caption">{formatReadingAge(odometer, today)}</AppText>
       </View>
       {!isSold(vehicle) && (
         <Button
           label="Update mileage"
           icon={Gauge}
           shape="pill"
-          onPress={() => promptForMileage(records, vehicle)}
+          onPress={() => promptForMileage(store, vehicle)}
         />
       )}
     </View>

@@ -1,51 +1,43 @@
 import { promptForValue } from "@/components/forms/prompt-dialog";
-import { confirm } from "@/components/ui/dialog";
-import { formatDay } from "@/domain/calendar";
-import { formatDistance, type DistanceUnit } from "@/domain/distance";
 import { mileageSchema } from "@/domain/forms";
 import { getVehicleLabel } from "@/domain/household";
 import { formatDistanceInput, type TypedDistance } from "@/domain/number-inputs";
-import { findConflict, type Conflict } from "@/domain/readings";
+import type { OdometerFixes } from "@/domain/odometer-fixes";
+import { getOdometer } from "@/domain/readings";
 import type { Vehicle } from "@/schema/current";
-import type { RecordActions } from "@/store/record-actions";
+import type { AppStore } from "@/store/create-store";
+import { selectHousehold } from "@/store/state";
 
+import { confirmReading } from "./confirm-reading";
+import { startMileageEntry } from "./mileage-entry";
 import { MileageField } from "./mileage-field";
 
-/** Questions a doubtful reading, since one wrong digit puts thresholds out of sight. */
-export async function confirmReading(
-  km: number,
-  conflict: Conflict | null,
-  unit: DistanceUnit,
-): Promise<boolean> {
-  if (!conflict) return true;
-  const entered = formatDistance(km, unit);
-  const when = conflict.day ? ` on ${formatDay(conflict.day)}` : "";
-  return confirm({
-    title: km < conflict.km ? "Lower than expected" : "Higher than expected",
-    body: `You entered ${entered}, and the odometer showed ${formatDistance(conflict.km, unit)}${when}. Check the digits.`,
-    confirmLabel: `Use ${entered}`,
-    variant: "secondary",
-    cancelLabel: "Correct it",
-  });
-}
-
-export function promptForMileage(records: RecordActions, vehicle: Vehicle): void {
-  const { mileageKm: storedKm, distanceUnit: unit } = vehicle;
+export function promptForMileage(store: AppStore, vehicle: Vehicle): void {
+  const { id, distanceUnit: unit } = vehicle;
+  const storedKm = getOdometer(selectHousehold(store.state.getState()), vehicle).mileageKm;
   const initial: TypedDistance = { text: formatDistanceInput(storedKm, unit), unit, storedKm };
+  const entry = startMileageEntry(store, vehicle);
+  let fixes: OdometerFixes | null = null;
   void promptForValue({
     title: `Update mileage of ${getVehicleLabel(vehicle)}`,
     confirmLabel: "Save",
     usesKeyboard: true,
     initial,
     schema: mileageSchema,
-    confirmValue: ({ mileageKm, distanceUnit }) =>
-      confirmReading(mileageKm, findConflict(vehicle, mileageKm), distanceUnit),
-    save: (reading) => records.recordMileage(vehicle.id, reading),
+    async confirmValue({ mileageKm: km, distanceUnit }) {
+      const meant = await entry.resolveUnit(distanceUnit);
+      if (!meant) return false;
+      const day = store.state.getState().today;
+      fixes = await confirmReading(store, { id, distanceUnit }, { day, km }, meant.fixes);
+      return fixes !== null;
+    },
+    save: (reading) => store.records.recordMileage(id, reading, fixes ?? {}),
     Input: ({ value, onChange, error, submit }) => (
       <MileageField
         autoFocus
         selectTextOnFocus
         hint="As the odometer shows it today."
+        entry={entry}
         error={error}
         value={value}
         onChange={onChange}

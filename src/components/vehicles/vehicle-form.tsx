@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { Controller, useController, useForm, useWatch, type Control } from "react-hook-form";
 
 import { StoredImage } from "@/components/attachments/stored-image";
@@ -17,7 +17,7 @@ import { getChangedFields, removeVehicle, type VehicleFields } from "@/domain/ed
 import { createVehicleSchema, type VehicleFormValues } from "@/domain/forms";
 import { getVehicleLabel } from "@/domain/household";
 import { formatDistanceInput } from "@/domain/number-inputs";
-import { findConflict } from "@/domain/readings";
+import { getOdometer } from "@/domain/readings";
 import { useDraft } from "@/hooks/use-draft";
 import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
 import { pluralize } from "@/lib/format";
@@ -25,8 +25,9 @@ import { goBack, returnToTabs } from "@/navigation/routes";
 import { FUEL_LABELS, FUELS, VEHICLE_KIND_LABELS, VEHICLE_KINDS } from "@/registry/vehicle-options";
 import type { Household, TableName, Vehicle } from "@/schema/current";
 
+import { confirmReading } from "./confirm-reading";
+import { startMileageEntry, type MileageEntry } from "./mileage-entry";
 import { MileageField } from "./mileage-field";
-import { confirmReading } from "./prompt-for-mileage";
 import { VEHICLE_ICONS } from "./vehicle-thumbnail";
 
 const getDefaultValues = (vehicle: Vehicle | undefined, unit: DistanceUnit): VehicleFormValues => ({
@@ -59,9 +60,10 @@ function confirmRemoval(household: Household, vehicle: Vehicle): Promise<boolean
 interface MileageInputProps {
   control: Control<VehicleFormValues, unknown, VehicleFields>;
   storedKm: number | undefined;
+  entry: MileageEntry | undefined;
 }
 
-function MileageInput({ control, storedKm }: MileageInputProps): ReactElement {
+function MileageInput({ control, storedKm, entry }: MileageInputProps): ReactElement {
   const {
     field: { value: text, onChange: setText },
     fieldState: { error },
@@ -69,6 +71,7 @@ function MileageInput({ control, storedKm }: MileageInputProps): ReactElement {
   const { value: unit, onChange: setUnit } = useController({ control, name: "distanceUnit" }).field;
   return (
     <MileageField
+      entry={entry}
       error={error?.message}
       value={{ text, unit, storedKm }}
       onChange={(typed) => {
@@ -80,13 +83,19 @@ function MileageInput({ control, storedKm }: MileageInputProps): ReactElement {
 }
 
 export function VehicleForm({ original }: { original: Vehicle | undefined }): ReactElement {
-  const { records, undo } = useAppStore();
+  const store = useAppStore();
+  const { records, undo } = store;
   const household = useHousehold();
   const today = useStoreState((state) => state.today);
   const draft = useDraft("/vehicle/edit");
   const unit = (original ?? household.vehicles.at(-1))?.distanceUnit ?? "km";
+  // The field starts from what the odometer shows, which can be a job's reading.
+  const [shown] = useState(
+    original && { ...original, mileageKm: getOdometer(household, original).mileageKm },
+  );
+  const [mileageEntry] = useState(() => original && startMileageEntry(store, original));
   const form = useForm<VehicleFormValues, unknown, VehicleFields>({
-    resolver: zodResolver(createVehicleSchema(household.vehicles, today, original)),
+    resolver: zodResolver(createVehicleSchema(household.vehicles, today, shown)),
     defaultValues: { ...getDefaultValues(original, unit), ...draft?.values },
   });
   const { control } = form;
@@ -105,14 +114,20 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
 
   async function save(entry: VehicleFields): Promise<NavigateAway | null> {
     const fields = { ...entry, photoPath };
-    if (original) {
-      const conflict = findConflict(original, fields.mileageKm);
-      if (!(await confirmReading(fields.mileageKm, conflict, fields.distanceUnit))) return null;
-      await records.editVehicle(
-        original.id,
-        getChangedFields<VehicleFields>(original, fields),
-        newPhoto,
-      );
+    if (original && mileageEntry) {
+      const { id } = original;
+      const { mileageKm: km, ...others } = fields;
+      const { distanceUnit } = others;
+      const meant = await mileageEntry.resolveUnit(distanceUnit);
+      if (!meant) return null;
+      const isNewReading = km !== meant.mileageKm;
+      const fixes = isNewReading
+        ? await confirmReading(store, { id, distanceUnit }, { day: today, km }, meant.fixes)
+        : meant.fixes;
+      if (!fixes) return null;
+      const changes = getChangedFields<typeof others>(original, others);
+      const reading = isNewReading && { mileageKm: km };
+      await records.editVehicle(id, { ...changes, ...reading }, newPhoto, fixes);
       return goBack;
     }
     const id = await records.addVehicle(fields, newPhoto);
@@ -177,7 +192,7 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
           className="font-plate"
         />
         <FormTextField control={control} name="year" label="Year" inputMode="numeric" />
-        <MileageInput control={control} storedKm={original?.mileageKm} />
+        <MileageInput control={control} storedKm={shown?.mileageKm} entry={mileageEntry} />
         <Controller
           control={control}
           name="fuel"

@@ -14,6 +14,7 @@ import { mapInBatches, splitIntoBatches } from "./batches";
 import { readChecked, readThrough } from "./checked-read";
 import { trackProgress, type FileProblem, type Job, type ReportProgress } from "./job";
 import { FORMAT_VERSION } from "./manifest";
+import { toManifestVehicles } from "./manifest-mileage";
 import { MANIFEST_FILE } from "./manifest-records";
 import { openArchive } from "./open-archive";
 import { createZipWriter, READ_BYTES, type ZipWriter } from "./zip-writer";
@@ -138,6 +139,7 @@ export async function writeBackup(
     createdAt,
     appVersion,
     ...archived,
+    vehicles: toManifestVehicles(archived),
     leftOut: leftOut.map(({ label }) => label),
   });
   const { day, time } = wallTimeAt(now, clock.zone());

@@ -2,7 +2,8 @@ import { z } from "zod";
 
 import type { Pacer } from "@/lib/pacer";
 import { schemas } from "@/schema/current";
-import type { HouseholdSchema } from "@/schema/record";
+import { kilometres, optional } from "@/schema/fields";
+import { record, type HouseholdSchema } from "@/schema/record";
 
 import { InvalidBackupError } from "./job";
 
@@ -11,6 +12,9 @@ export const MANIFEST_FILE = "manifest.json";
 const ROWS_PER_STEP = 50;
 const MAX_UNKNOWN_FIELDS_NAMED = 10;
 const MAX_FIELD_NAME_SHOWN = 40;
+
+/** What a manifest says of a vehicle beyond its stored fields. */
+export const vehicleAdditions = record({ ownMileageKm: optional(kilometres) });
 
 type Json = Record<string, unknown>;
 
@@ -61,7 +65,8 @@ export function findUnknownFields(json: Json, manifestFields: object): string[] 
     }
   }
   collect(json, { ...manifestFields, ...tables, settings }, "");
-  for (const [part, { fields }] of Object.entries({ ...tables, settings })) {
+  const vehicles = { fields: { ...tables.vehicles.fields, ...vehicleAdditions.fields } };
+  for (const [part, { fields }] of Object.entries({ ...tables, vehicles, settings })) {
     for (const row of [json[part] ?? []].flat()) collect(row as Json, fields, ` (${part})`);
   }
   return [...unknown];

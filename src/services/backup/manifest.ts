@@ -8,6 +8,7 @@ import { instant } from "@/schema/fields";
 import { decodeHousehold, IntegrityError } from "@/storage/decode";
 
 import { InvalidBackupError } from "./job";
+import { withOwnMileage } from "./manifest-mileage";
 import { check, findUnknownFields, MANIFEST_FILE, readWithinLimits } from "./manifest-records";
 
 export const FORMAT_VERSION = 1;
@@ -115,6 +116,7 @@ export async function parseManifest(bytes: Uint8Array, pace: Pacer): Promise<Man
     throw new InvalidBackupError("It names a file outside the archive.");
   }
 
+  const vehicles = withOwnMileage(household.vehicles, json.vehicles as unknown[]);
   const known = indexById(household.deadlines);
   const deadlines = household.deadlines.map((deadline) => {
     const { id, previousDeadlineId: previous } = deadline;
@@ -126,7 +128,7 @@ export async function parseManifest(bytes: Uint8Array, pace: Pacer): Promise<Man
     appVersion,
     leftOut,
     recordsVersion,
-    household: { ...household, deadlines },
+    household: { ...household, vehicles, deadlines },
     unknownFields: findUnknownFields(json, manifestSchema.shape),
   };
 }

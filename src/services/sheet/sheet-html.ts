@@ -207,7 +207,7 @@ export function renderSheetHtml(
       <body>
         ${photo ? html`<img src="${photo}" alt="Photo of the vehicle" />` : ""}
         <h1>${getVehicleName(vehicle)}</h1>
-        ${getVehicleDetails(vehicle).map(([label, value]) => html`<p>${label}: <b>${value}</b></p>`)}
+        ${getVehicleDetails({ deadlines }, vehicle).map(([label, value]) => html`<p>${label}: <b>${value}</b></p>`)}
         <section>
           ${renderSection(html`Open deadlines`, selectOpenDeadlines(deadlines, vehicle.id), columns.open)}
           ${renderSection(html`Completed deadlines <small>${extent}</small>`, completed.slice(0, COMPLETED_SHOWN), columns.completed)}
