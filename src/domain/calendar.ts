@@ -1,8 +1,4 @@
-import { addMonths } from "date-fns/addMonths";
-import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths";
 import { format } from "date-fns/format";
-import { getDaysInMonth } from "date-fns/getDaysInMonth";
-import { setDate } from "date-fns/setDate";
 
 /** A calendar day as YYYY-MM-DD. It belongs to no time zone. */
 export type Day = string;
@@ -23,12 +19,19 @@ function dayNumber(day: Day): number {
   return Date.parse(day) / MS_PER_DAY;
 }
 
+/** Months since January 1970. */
+function monthNumber(day: Day): number {
+  return (Number(day.slice(0, 4)) - 1970) * 12 + Number(day.slice(5, 7)) - 1;
+}
+
+const toDay = (utcMidnight: number): Day => new Date(utcMidnight).toISOString().slice(0, 10);
+
 export function daysBetween(from: Day, to: Day): number {
   return dayNumber(to) - dayNumber(from);
 }
 
 export function shiftDays(day: Day, days: number): Day {
-  return new Date((dayNumber(day) + days) * MS_PER_DAY).toISOString().slice(0, 10);
+  return toDay((dayNumber(day) + days) * MS_PER_DAY);
 }
 
 export function dayOfMonth(day: Day): number {
@@ -37,13 +40,13 @@ export function dayOfMonth(day: Day): number {
 
 /** Counts calendar months, whatever the days within them. */
 export function monthsBetween(from: Day, to: Day): number {
-  return differenceInCalendarMonths(toLocalNoon(to), toLocalNoon(from));
+  return monthNumber(to) - monthNumber(from);
 }
 
 /** Lands on day `aim` of the month, or on its last day if it is shorter. */
 export function shiftMonths(day: Day, months: number, aim = dayOfMonth(day)): Day {
-  const month = addMonths(toLocalNoon(day), months);
-  return format(setDate(month, Math.min(aim, getDaysInMonth(month))), "yyyy-MM-dd");
+  const month = monthNumber(day) + months;
+  return toDay(Math.min(Date.UTC(1970, month, aim), Date.UTC(1970, month + 1, 0)));
 }
 
 /** "15 Jun 2027", or another date-fns pattern. */

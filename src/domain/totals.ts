@@ -3,14 +3,13 @@ import { groupBy } from "es-toolkit/array/groupBy";
 import { formatAmount, formatCount, pluralize } from "@/lib/format";
 import type { Deadline } from "@/schema/current";
 
-import { countDueBefore } from "./agenda";
-import { formatDay, shiftDays, shiftMonths, type Day } from "./calendar";
+import { formatDay } from "./calendar";
 
 /** A calendar month as YYYY-MM. */
 export type Month = string;
 
-export const PAYMENT_WINDOW_DAYS = 90;
-const MONTHS_AHEAD = 12;
+/** A deadline, or a repeat that its rule expects. */
+export type Cost = Pick<Deadline, "dueDate" | "amount">;
 
 export interface Total {
   count: number;
@@ -20,7 +19,7 @@ export interface Total {
 }
 
 /** Adds whole cents, so that no rounding error builds up. */
-export function getTotal(deadlines: readonly Deadline[]): Total {
+export function getTotal(deadlines: readonly Cost[]): Total {
   let cents = 0;
   let missing = 0;
   for (const { amount } of deadlines) {
@@ -30,31 +29,10 @@ export function getTotal(deadlines: readonly Deadline[]): Total {
   return { count: deadlines.length, amount: cents / 100, missing };
 }
 
-/** What is overdue or due within the payment window. `open` is in date order. */
-export function getTotalToPay(open: readonly Deadline[], today: Day): Total {
-  return getTotal(open.slice(0, countDueBefore(open, shiftDays(today, PAYMENT_WINDOW_DAYS + 1))));
-}
-
-export function groupByDueMonth(deadlines: readonly Deadline[]): Record<Month, Deadline[]> {
+export function groupByDueMonth<Item extends Cost>(
+  deadlines: readonly Item[],
+): Record<Month, Item[]> {
   return groupBy(deadlines, ({ dueDate }) => dueDate.slice(0, 7));
-}
-
-export interface MonthSummary extends Total {
-  month: Month;
-  deadlines: Deadline[];
-}
-
-/** The rest of this month and the eleven that follow. `open` is in date order. */
-export function getYearAhead(open: readonly Deadline[], today: Day): MonthSummary[] {
-  const firstDayAfter = (months: number): Day => shiftMonths(`${today.slice(0, 7)}-01`, months);
-  const byMonth = groupByDueMonth(
-    open.slice(countDueBefore(open, today), countDueBefore(open, firstDayAfter(MONTHS_AHEAD))),
-  );
-  return Array.from({ length: MONTHS_AHEAD }, (_, index) => {
-    const month = firstDayAfter(index).slice(0, 7);
-    const deadlines = byMonth[month] ?? [];
-    return { month, deadlines, ...getTotal(deadlines) };
-  });
 }
 
 /** "March 2027", or another date-fns pattern. */

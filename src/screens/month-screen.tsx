@@ -4,24 +4,23 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { ExpectedRow } from "@/components/dashboard/expected-row";
 import { YearAhead } from "@/components/dashboard/year-ahead";
 import { renderDeadlineRow } from "@/components/deadlines/deadline-row";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
-import { ScreenSectionList } from "@/components/ui/screen-section-list";
-import { getAgenda } from "@/domain/agenda";
+import { ScreenSectionList, type ListSection } from "@/components/ui/screen-section-list";
+import type { ExpectedRepeat, MonthSummary } from "@/domain/forecast";
 import { getVehicleLabel } from "@/domain/household";
-import {
-  formatMonth,
-  formatTotal,
-  getYearAhead,
-  type Month,
-  type MonthSummary,
-} from "@/domain/totals";
+import { formatMonth, formatTotal, getTotal, type Month } from "@/domain/totals";
 import { useCurrency } from "@/hooks/use-currency";
-import { useHousehold, useRecord, useStoreState } from "@/hooks/use-store";
+import { useForecast } from "@/hooks/use-forecast";
+import { useRecord } from "@/hooks/use-store";
+import { compareStrings } from "@/lib/collections";
+import { formatCount } from "@/lib/format";
 import { goBack } from "@/navigation/routes";
+import type { Deadline } from "@/schema/current";
 
 const showMonth = (month: Month): void => router.setParams({ month });
 
@@ -55,18 +54,43 @@ function MonthStepper({ shown, months }: MonthStepperProps): ReactElement {
         <AppText className="text-center">
           {shown.count > 0 ? formatTotal(shown, currency) : "Nothing due"}
         </AppText>
+        {shown.overdue.length > 0 && (
+          <AppText variant="caption" color="danger" className="text-center">
+            {`plus ${formatCount(shown.overdue.length)} overdue`}
+          </AppText>
+        )}
       </View>
       {stepButton("Next month", 1)}
     </View>
   );
 }
 
+function getSections(
+  { overdue, deadlines, expected }: MonthSummary,
+  currency: string | null,
+): ListSection<Deadline | ExpectedRepeat>[] {
+  const repeats = [...expected].sort((left, right) => compareStrings(left.dueDate, right.dueDate));
+  const parts = Object.entries({
+    Overdue: overdue,
+    Due: deadlines,
+    "Expected repeats": repeats,
+  }).filter(([, data]) => data.length > 0);
+  // A month's only part has its total above it already.
+  const hasSubtotals = parts.length > 1 || overdue.length > 0;
+  return parts.map(([title, data]) => ({
+    key: title,
+    data,
+    ...(hasSubtotals && { title, summary: formatTotal(getTotal(data), currency) }),
+  }));
+}
+
 /** One month of the year ahead. A month that is not in it gives way to the current one. */
 export function MonthScreen(): ReactElement {
   const params = useLocalSearchParams<{ month?: string; vehicle?: string }>();
   const vehicle = useRecord("vehicles", params.vehicle);
-  const today = useStoreState((state) => state.today);
-  const months = getYearAhead(getAgenda(useHousehold(), today, vehicle?.id ?? null).open, today);
+  const currency = useCurrency();
+  const forecast = useForecast(vehicle?.id ?? null);
+  const { months } = forecast;
   const shown = months.find(({ month }) => month === params.month) ?? months[0]!;
   return (
     <Screen
@@ -81,12 +105,14 @@ export function MonthScreen(): ReactElement {
       <ScreenSectionList
         header={
           <>
-            <YearAhead months={months} selected={shown.month} onSelect={showMonth} />
+            <YearAhead forecast={forecast} selected={shown.month} onSelect={showMonth} />
             <MonthStepper shown={shown} months={months} />
           </>
         }
-        sections={[{ key: "month", data: shown.deadlines }]}
-        renderItem={renderDeadlineRow}
+        sections={getSections(shown, currency)}
+        renderItem={(item) =>
+          "source" in item ? <ExpectedRow repeat={item} /> : renderDeadlineRow(item)
+        }
       />
     </Screen>
   );

@@ -5,8 +5,8 @@ import { createElement } from "react";
 
 import { NoticeList } from "@/components/dashboard/notice-list";
 import { YearAhead } from "@/components/dashboard/year-ahead";
-import { getYearAhead } from "@/domain/totals";
-import { dueIn } from "@tests/support/households";
+import { getForecast } from "@/domain/forecast";
+import { dueIn, householdWith } from "@tests/support/households";
 import { TODAY } from "@tests/support/now";
 import { sampleVehicle } from "@tests/support/samples";
 import { visibleText } from "@tests/support/screens";
@@ -25,8 +25,11 @@ test("a failure is never folded away", () => {
 
 /** How far January's, February's and March's bars rise above the shortest of them. */
 function drawBars(amounts: [days: number, amount: number | null][]) {
-  const open = amounts.map(([days, amount]) => dueIn(panda, "tyres", days, { amount }));
-  render(createElement(YearAhead, { months: getYearAhead(open, TODAY), onSelect() {} }));
+  const open = amounts.map(([days, amount]) =>
+    dueIn(panda, "tyres", days, { amount, repeat: "never" }),
+  );
+  const forecast = getForecast(householdWith([panda], open), TODAY, null);
+  render(createElement(YearAhead, { forecast, onSelect() {} }));
   const heights = screen
     .getAllByTestId("month-bar-fill")
     .map(({ props }) => [props.style].flat().at(-1).height);

@@ -9,8 +9,8 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { ScreenSectionList } from "@/components/ui/screen-section-list";
 import type { Agenda } from "@/domain/agenda";
-import { getTotalToPay, getYearAhead } from "@/domain/totals";
-import { useHousehold, useStoreState } from "@/hooks/use-store";
+import { useForecast } from "@/hooks/use-forecast";
+import { useHousehold } from "@/hooks/use-store";
 import { formatCount } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
 import { DISCLAIMER } from "@/registry/disclaimer";
@@ -32,19 +32,6 @@ interface DashboardListProps {
   agenda: Agenda;
   vehicleId: string | null;
   onClearFilter(): void;
-}
-
-function Overview({ agenda, vehicleId }: Omit<DashboardListProps, "onClearFilter">): ReactElement {
-  const today = useStoreState((state) => state.today);
-  return (
-    <>
-      <ToPayTile total={getTotalToPay(agenda.open, today)} />
-      <YearAhead
-        months={getYearAhead(agenda.open, today)}
-        onSelect={(month) => goTo.month(month, vehicleId)}
-      />
-    </>
-  );
 }
 
 /** Everything that asks for the owner's attention, in its one place. Null if there is nothing. */
@@ -77,16 +64,26 @@ export function DashboardList(props: DashboardListProps): ReactElement {
   const [isUnfolded, setUnfolded] = useState(false);
   const isShort = useWindowDimensions().height / useTextScale() < SHORT_SCREEN_HEIGHT;
   const messages = useMessages(props, isShort);
+  const forecast = useForecast(vehicleId);
   const [first] = agenda.open;
 
   const canUnfold = agenda.later.length > LATER_ALWAYS_SHOWN;
   const due = first ? getDueSections(agenda, settings) : [];
   const later = getLaterSections(agenda, settings, canUnfold && isUnfolded);
-  const overview = first && <Overview agenda={agenda} vehicleId={vehicleId} />;
+  const overview = (first || forecast.year.count > 0) && (
+    <>
+      <ToPayTile total={forecast.toPay} />
+      <YearAhead forecast={forecast} onSelect={(month) => goTo.month(month, vehicleId)} />
+    </>
+  );
   // The first row must show without scrolling, so on a short screen the overview gives way to
   // messages. It then follows what is due, or the whole list if nothing is.
   const overviewPlace =
-    !isShort || !messages ? "header" : agenda.later.length < agenda.open.length ? "due" : "footer";
+    first && (!isShort || !messages)
+      ? "header"
+      : agenda.later.length < agenda.open.length
+        ? "due"
+        : "footer";
 
   return (
     <ScreenSectionList

@@ -3,13 +3,14 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { CARD_CLASSES } from "@/components/ui/card";
-import { formatMissing, PAYMENT_WINDOW_DAYS, type Total } from "@/domain/totals";
+import { PAYMENT_WINDOW_DAYS, type Forecast } from "@/domain/forecast";
+import { formatMissing } from "@/domain/totals";
 import { useCurrency } from "@/hooks/use-currency";
 import { formatAmount, pluralize } from "@/lib/format";
 import { mergeClasses } from "@/theme/merge-classes";
 
-export function ToPayTile({ total }: { total: Total }): ReactElement {
-  const { count, amount, missing } = total;
+export function ToPayTile({ total }: { total: Forecast["toPay"] }): ReactElement {
+  const { count, amount, missing, expected } = total;
   const currency = useCurrency();
   const figure =
     count === 0 ? "Nothing" : missing === count ? "Not known" : formatAmount(amount, currency);
@@ -21,7 +22,7 @@ export function ToPayTile({ total }: { total: Total }): ReactElement {
           {`Overdue and next ${pluralize(PAYMENT_WINDOW_DAYS, "day")}`}
         </AppText>
       </View>
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <AppText
           variant="headline"
           color={missing === count ? "ink-soft" : "ink"}
@@ -29,11 +30,16 @@ export function ToPayTile({ total }: { total: Total }): ReactElement {
         >
           {figure}
         </AppText>
-        {missing > 0 && (
-          <AppText variant="caption" className="max-w-full">
-            {`${missing < count ? "plus " : ""}${formatMissing(missing)}`}
-          </AppText>
-        )}
+        <View className="max-w-full items-end">
+          {expected > 0 && (
+            <AppText variant="caption">{`with ${pluralize(expected, "expected repeat")}`}</AppText>
+          )}
+          {missing > 0 && (
+            <AppText variant="caption">
+              {`${missing < count ? "plus " : ""}${formatMissing(missing)}`}
+            </AppText>
+          )}
+        </View>
       </View>
     </View>
   );

@@ -6,7 +6,8 @@ import { CARD_CLASSES, SectionTitle } from "@/components/ui/card";
 import { Columns } from "@/components/ui/columns";
 import type { TextColor } from "@/components/ui/tone";
 import { Touchable } from "@/components/ui/touchable";
-import { formatMonth, formatTotal, getTotal, type Month, type MonthSummary } from "@/domain/totals";
+import type { Forecast, MonthSummary } from "@/domain/forecast";
+import { formatMonth, formatTotal, getTotal, type Month } from "@/domain/totals";
 import { useCurrency } from "@/hooks/use-currency";
 import { formatCompact } from "@/lib/format";
 import { mergeClasses } from "@/theme/merge-classes";
@@ -38,21 +39,25 @@ interface MonthBarProps {
 }
 
 function MonthBar({ summary, share, isSelected, onPress }: MonthBarProps): ReactElement {
-  const { month, count, amount, missing } = summary;
+  const { month, count, amount, missing, overdue } = summary;
   const currency = useCurrency();
   const width = BAR_WIDTH * Math.min(useTextScale(), MAX_SCALE);
   const rise = TRACK_HEIGHT - BAR_WIDTH;
   const isMuted = isSelected === false;
+  const late = overdue.length > 0 ? `. Overdue: ${formatTotal(getTotal(overdue), currency)}` : "";
   return (
     <Touchable
       testID="month-bar"
-      aria-label={`${formatMonth(month)}: ${count > 0 ? formatTotal(summary, currency) : "nothing due"}`}
+      aria-label={`${formatMonth(month)}: ${count > 0 ? formatTotal(summary, currency) : "nothing due"}${late}`}
       isRepeatable={isSelected !== undefined}
-      className="min-w-0 flex-1 items-center gap-1"
+      className="min-w-0 flex-1 items-center justify-end gap-1"
       onPress={onPress}
     >
       <ChartText color="ink">{missing < count ? formatCompact(amount) : "\u00a0"}</ChartText>
-      <View className="justify-end rounded-full bg-pressed" style={{ width, height: width + rise }}>
+      <View
+        className="justify-end rounded-full bg-pressed"
+        style={{ width, minHeight: width + rise }}
+      >
         {count > 0 && (
           <View
             testID="month-bar-fill"
@@ -60,11 +65,21 @@ function MonthBar({ summary, share, isSelected, onPress }: MonthBarProps): React
               "justify-end rounded-full",
               isMuted ? "bg-brand/30" : "bg-brand",
             )}
-            style={{ height: width + rise * share }}
+            style={{
+              height: width + Math.min(rise * share, late ? Math.max(0, rise - width) : rise),
+            }}
           >
             <View className="items-center justify-center" style={{ height: width }}>
               <ChartText color={isMuted ? "ink" : "on-brand"}>{formatCompact(count)}</ChartText>
             </View>
+          </View>
+        )}
+        {overdue.length > 0 && (
+          <View
+            className="items-center justify-center rounded-full bg-danger"
+            style={{ height: width }}
+          >
+            <ChartText color="page">{formatCompact(overdue.length)}</ChartText>
           </View>
         )}
       </View>
@@ -74,22 +89,22 @@ function MonthBar({ summary, share, isSelected, onPress }: MonthBarProps): React
 }
 
 interface YearAheadProps {
-  months: readonly MonthSummary[];
+  forecast: Forecast;
   selected?: Month;
   onSelect(month: Month): void;
 }
 
 /** A bar's height is its month's amount, or its count where the year has no amounts. */
-export function YearAhead({ months, selected, onSelect }: YearAheadProps): ReactElement {
+export function YearAhead({ forecast, selected, onSelect }: YearAheadProps): ReactElement {
   const currency = useCurrency();
-  const total = getTotal(months.flatMap(({ deadlines }) => deadlines));
-  const measure = total.amount > 0 ? "amount" : "count";
+  const { months, year } = forecast;
+  const measure = year.amount > 0 ? "amount" : "count";
   const highest = Math.max(...months.map((summary) => summary[measure]));
   const halves = [months.slice(0, months.length / 2), months.slice(months.length / 2)];
   return (
     <View className={mergeClasses(CARD_CLASSES, "gap-1.5 px-2 pb-2.5 pt-1")}>
       <View className="px-1">
-        <SectionTitle summary={formatTotal(total, currency)}>Year ahead</SectionTitle>
+        <SectionTitle summary={formatTotal(year, currency)}>Year ahead</SectionTitle>
       </View>
       <Columns minWidth={HALF_YEAR_WIDTH} className="gap-x-0">
         {halves.map((half, index) => (

@@ -28,6 +28,7 @@ export const TEXT_COLORS = {
   "ink-soft": "text-ink-soft",
   "ink-faint": "text-ink-faint",
   "on-brand": "text-on-brand",
+  page: "text-page",
   accent: "text-accent",
   success: "text-success",
   warning: "text-warning",

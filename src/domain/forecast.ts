@@ -1,0 +1,90 @@
+import type { Deadline, Household } from "@/schema/current";
+
+import { selectActiveDeadlines } from "./active";
+import { countDueBefore, selectOpenDeadlines } from "./agenda";
+import { monthsBetween, shiftDays, shiftMonths, type Day } from "./calendar";
+import { getRepeatRule, getStartDay } from "./repeat";
+import { getLinks, selectWithoutNext } from "./series";
+import { getTotal, groupByDueMonth, type Cost, type Month, type Total } from "./totals";
+
+export const PAYMENT_WINDOW_DAYS = 90;
+const MONTHS_AHEAD = 12;
+
+/** A date that a job's rule leads to. It is never stored or reminded of. */
+export interface ExpectedRepeat extends Cost {
+  id: string;
+  /** The newest deadline of its job. */
+  source: Deadline;
+}
+
+/** Its total covers the deadlines and the expected repeats, and not what is overdue. */
+export interface MonthSummary extends Total {
+  month: Month;
+  deadlines: Deadline[];
+  expected: ExpectedRepeat[];
+  /** All that is overdue stands with the current month. */
+  overdue: Deadline[];
+}
+
+export interface Forecast {
+  /** What is overdue, or due or expected within the payment window. */
+  toPay: Total & { expected: number };
+  /** The rest of this month and the eleven that follow. */
+  months: MonthSummary[];
+  year: Total;
+}
+
+/** Those of the year ahead. An open job is taken to be done when due, or else today. */
+function listRepeats(
+  { settings }: Household,
+  sources: readonly Deadline[],
+  today: Day,
+): ExpectedRepeat[] {
+  const repeats: ExpectedRepeat[] = [];
+  for (const source of sources) {
+    const rule = getRepeatRule(source, settings);
+    const completedAt = source.completedAt ?? (source.dueDate < today ? today : source.dueDate);
+    const start = getStartDay({ dueDate: source.dueDate, completedAt }, rule);
+    const elapsed = monthsBetween(start, today);
+    let months = Math.max(1, Math.ceil(elapsed / rule.months)) * rule.months;
+    for (; months < elapsed + MONTHS_AHEAD; months += rule.months) {
+      const dueDate = shiftMonths(start, months, rule.day);
+      if (dueDate < today) continue;
+      repeats.push({ id: `${source.id} ${dueDate}`, dueDate, amount: source.amount, source });
+    }
+  }
+  return repeats;
+}
+
+/** What the vehicles in use will cost. A null vehicle means all of them. */
+export function getForecast(household: Household, today: Day, vehicleId: string | null): Forecast {
+  const active = selectActiveDeadlines(household);
+  const open = selectOpenDeadlines(active, vehicleId);
+  const { next } = getLinks(active);
+  const newestOfJobs = [
+    // A reopened deadline can still have its next one.
+    ...open.filter(({ id, repeat }) => repeat !== "never" && !next.has(id)),
+    ...selectWithoutNext(active).filter((job) => !vehicleId || job.vehicleId === vehicleId),
+  ];
+  const repeats = listRepeats(household, newestOfJobs, today);
+
+  const getOpenBefore = (day: Day): Deadline[] => open.slice(0, countDueBefore(open, day));
+  const overdue = getOpenBefore(today);
+  const inYear = getOpenBefore(shiftMonths(today, MONTHS_AHEAD, 1)).slice(overdue.length);
+  const [dueByMonth, repeatsByMonth] = [groupByDueMonth(inYear), groupByDueMonth(repeats)];
+  const months = Array.from({ length: MONTHS_AHEAD }, (_, index): MonthSummary => {
+    const month = shiftMonths(today, index).slice(0, 7);
+    const deadlines = dueByMonth[month] ?? [];
+    const expected = repeatsByMonth[month] ?? [];
+    const total = getTotal([...deadlines, ...expected]);
+    return { month, deadlines, expected, overdue: index === 0 ? overdue : [], ...total };
+  });
+
+  const windowEnd = shiftDays(today, PAYMENT_WINDOW_DAYS + 1);
+  const soon = repeats.filter(({ dueDate }) => dueDate < windowEnd);
+  return {
+    toPay: { ...getTotal([...getOpenBefore(windowEnd), ...soon]), expected: soon.length },
+    months,
+    year: getTotal([...inYear, ...repeats]),
+  };
+}
