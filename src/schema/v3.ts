@@ -34,11 +34,16 @@ export const household = {
 export const header = v2.header.omit({ folder: true }).extend({
   /** Names this set of data, and the directory that holds its files. */
   dataSet: v1.dataSetName,
-  /**
-   * The sets of data that were replaced, newest first. A set's records are in the spare copy of
-   * `commit`, which is null if only the files survive.
-   */
-  earlier: z.array(z.object({ dataSet: v1.dataSetName, commit: z.int().nullable() })),
+  /** The sets of data that were replaced, newest first. */
+  earlier: z.array(
+    z.object({
+      dataSet: v1.dataSetName,
+      /** The spare copies that hold its records, newest first. None if only the files survive. */
+      commits: z.array(z.int()),
+      /** The set that a restore put in its place. Null if it made way for anything else. */
+      replacedBy: v1.dataSetName.nullable(),
+    }),
+  ),
 });
 
 export type Household = HouseholdOf<typeof household>;

@@ -1,17 +1,17 @@
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 
-import { EarlierDataCard } from "@/components/settings/earlier-data-card";
+import { EarlierSetCard } from "@/components/settings/earlier-set-card";
 import { SettingsSubScreen } from "@/components/settings/settings-sub-screen";
 import { EmptyView } from "@/components/ui/empty-view";
 import { useStoreState } from "@/hooks/use-store";
 
 export function EarlierDataScreen(): ReactElement {
-  const hasSets = useStoreState((state) => state.earlierSets.length > 0);
+  const sets = useStoreState((state) => state.earlierSets);
   return (
-    <SettingsSubScreen title="Earlier data">
-      {hasSets ? (
-        <EarlierDataCard />
+    <SettingsSubScreen title="Earlier data" caption="Kept until you discard it">
+      {sets.length > 0 ? (
+        sets.map((set) => <EarlierSetCard key={set.dataSet} set={set} />)
       ) : (
         <EmptyView
           icon={Undo2}

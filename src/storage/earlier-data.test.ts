@@ -114,7 +114,8 @@ test("a full list refuses a restore, and drops no set to make room", async () =>
   const { device, state } = await phoneWith("MINE1");
   const earlier = Array.from({ length: LIMITS.earlierSets }, (_, index) => ({
     dataSet: `data-${String(index).padStart(8, "0")}`,
-    commit: null,
+    commits: [],
+    replacedBy: null,
   }));
   device.values.set(RECORDS_KEY, encodeSnapshot({ ...state.getState().snapshot, earlier }));
   const store = await launchStore(createMemoryDevice(device));

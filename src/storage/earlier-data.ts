@@ -1,24 +1,38 @@
 import { haveSameContents } from "@/domain/file-owners";
 import { isBlank } from "@/domain/household";
+import { UserFacingError } from "@/lib/errors";
 import type { Volume } from "@/platform/disk.types";
 import type { Device } from "@/platform/platform.types";
-import type { Household } from "@/schema/current";
+import type { Household, StoredFile } from "@/schema/current";
 
 import { listUnnamed } from "./file-cleaner";
 import { totalSize, withFileUri } from "./file-store";
-import { decodeSnapshot, findDataSetName, type Snapshot } from "./snapshot";
-import { listSpares, readSpare, readSpareText } from "./spare-copies";
+import { findDataSetName, type Snapshot } from "./snapshot";
+import { getSparePath, listSpares, readSpare, readSpareText } from "./spare-copies";
 
 // The app never deletes a set of data by itself. Whatever is replaced is listed in the snapshot.
 
 type EarlierEntry = Snapshot["earlier"][number];
+
+type SizedFile = Pick<StoredFile, "path" | "size">;
+
+interface CopyAge {
+  /** The newest copy cannot be read, so there may be files that these records do not name. */
+  isOlderCopy: boolean;
+  /** That newest copy is whole, but was written by a newer version of the app. */
+  needsNewerApp: boolean;
+}
+
+interface EarlierRecords extends CopyAge {
+  snapshot: Snapshot;
+}
 
 export interface EarlierSet {
   dataSet: string;
   files: number;
   bytes: number;
   /** Null if only the files survive, or if this version cannot read the records. */
-  records: { changedAt: string; plates: string[]; deadlines: number } | null;
+  records: (CopyAge & { changedAt: string; plates: string[]; deadlines: number }) | null;
 }
 
 /** Nothing is lost by dropping a household that is blank, or that equals one which stays. */
@@ -33,47 +47,88 @@ export function isWorthKeeping(
   );
 }
 
-export async function readEarlier(
+/** From the newest of a set's spare copies that can be read. */
+async function readEarlier(
   documents: Volume,
-  { commit }: EarlierEntry,
-): Promise<Snapshot | null> {
-  return (commit === null ? null : await readSpare(documents, commit))?.snapshot ?? null;
-}
-
-export async function describeEarlier(documents: Volume, entry: EarlierEntry): Promise<EarlierSet> {
-  const { dataSet } = entry;
-  const snapshot = await readEarlier(documents, entry);
-  if (snapshot) {
-    const { vehicles, deadlines, files } = snapshot.household;
-    const plates = vehicles.map(({ plate }) => plate);
-    const records = { changedAt: snapshot.changedAt, plates, deadlines: deadlines.length };
-    return { dataSet, files: files.length, bytes: totalSize(files), records };
+  commits: readonly number[],
+): Promise<EarlierRecords | null> {
+  let needsNewerApp = false;
+  for (const commit of commits) {
+    const spare = await readSpare(documents, commit);
+    if ("cause" in spare) needsNewerApp ||= spare.cause === "newer";
+    else return { snapshot: spare.snapshot, isOlderCopy: commit !== commits[0], needsNewerApp };
   }
+  return null;
+}
+
+function requireEntry({ earlier }: Snapshot, dataSet: string): EarlierEntry {
+  const entry = earlier.find((set) => set.dataSet === dataSet);
+  if (!entry) throw new UserFacingError("This data is no longer under Earlier data.");
+  return entry;
+}
+
+export async function requireEarlier(
+  documents: Volume,
+  present: Snapshot,
+  dataSet: string,
+): Promise<EarlierRecords> {
+  const found = await readEarlier(documents, requireEntry(present, dataSet).commits);
+  if (!found) throw new UserFacingError("The earlier data cannot be read. Nothing has changed.");
+  return found;
+}
+
+async function listWithSizes(
+  documents: Volume,
+  dataSet: string,
+  otherPaths: readonly string[] = [],
+): Promise<SizedFile[]> {
   const names = await documents.list(dataSet);
-  let bytes = 0;
-  for (const name of names) bytes += (await documents.getSize(`${dataSet}/${name}`)) ?? 0;
-  return { dataSet, files: names.length, bytes, records: null };
+  const files: SizedFile[] = [];
+  for (const path of [...names.map((name) => `${dataSet}/${name}`), ...otherPaths]) {
+    files.push({ path, size: (await documents.getSize(path)) ?? 0 });
+  }
+  return files;
 }
 
-interface FoundRecords {
-  commit: number;
-  /** Null if the spare copy cannot be read. A later version of the app may still read it. */
-  household: Household | null;
-  /** False if it is damaged, so that an older copy may serve better. */
-  isWhole: boolean;
+/** All that is on disk of an earlier set. A damaged spare copy is still text that a person can read. */
+export function listEarlierFiles(
+  documents: Volume,
+  present: Snapshot,
+  dataSet: string,
+): Promise<SizedFile[]> {
+  return listWithSizes(
+    documents,
+    dataSet,
+    requireEntry(present, dataSet).commits.map(getSparePath),
+  );
 }
 
-/** By data set, newest first: its newest whole spare copy, or else its newest one. */
-async function findRecordsOnDisk(documents: Volume): Promise<Map<string, FoundRecords>> {
-  const found = new Map<string, FoundRecords>();
+export async function describeEarlier(
+  documents: Volume,
+  { dataSet, commits }: EarlierEntry,
+): Promise<EarlierSet> {
+  const found = await readEarlier(documents, commits);
+  const files =
+    found && !found.isOlderCopy
+      ? found.snapshot.household.files
+      : await listWithSizes(documents, dataSet);
+  const set = { dataSet, files: files.length, bytes: totalSize(files) };
+  if (!found) return { ...set, records: null };
+  const { snapshot, ...copy } = found;
+  const { vehicles, deadlines } = snapshot.household;
+  const plates = vehicles.map(({ plate }) => plate);
+  return {
+    ...set,
+    records: { ...copy, changedAt: snapshot.changedAt, plates, deadlines: deadlines.length },
+  };
+}
+
+/** By data set, newest first: its spare copies, whether or not they can be read. */
+async function findCommitsOnDisk(documents: Volume): Promise<Map<string, number[]>> {
+  const found = new Map<string, number[]>();
   for (const commit of await listSpares(documents)) {
-    const text = await readSpareText(documents, commit);
-    const dataSet = findDataSetName(text);
-    if (!dataSet || found.get(dataSet)?.isWhole) continue;
-    const decoded = await decodeSnapshot(text);
-    const household = "cause" in decoded ? null : decoded.snapshot.household;
-    const isWhole = !("cause" in decoded) || decoded.cause === "newer";
-    if (isWhole || !found.has(dataSet)) found.set(dataSet, { commit, household, isWhole });
+    const dataSet = findDataSetName(await readSpareText(documents, commit));
+    if (dataSet) found.set(dataSet, [...(found.get(dataSet) ?? []), commit]);
   }
   return found;
 }
@@ -91,12 +146,14 @@ export async function collectLeftovers(
   const listed = new Set([snapshot, ...snapshot.earlier].map(({ dataSet }) => dataSet));
   const staying = [snapshot.household];
   const withRecords: EarlierEntry[] = [];
-  for (const [dataSet, { commit, household }] of await findRecordsOnDisk(documents)) {
+  for (const [dataSet, commits] of await findCommitsOnDisk(documents)) {
     if (listed.has(dataSet)) continue;
+    const found = await readEarlier(documents, commits);
+    const household = found?.needsNewerApp ? undefined : found?.snapshot.household;
     // A set's files would otherwise be listed as if their records were lost.
     const hasFiles = (await documents.list(dataSet)).length > 0;
     if (household && !isWorthKeeping(device, household, hasFiles ? [] : staying)) continue;
-    withRecords.push({ dataSet, commit });
+    withRecords.push({ dataSet, commits, replacedBy: null });
     listed.add(dataSet);
     if (household) staying.push(household);
   }
@@ -114,8 +171,8 @@ export async function collectLeftovers(
   const filesOnly: EarlierEntry[] = [];
   for (const dataSet of [newDataSet, ...dataSets]) {
     const isLeftover = !listed.has(dataSet) && (await documents.list(dataSet)).length > 0;
-    if (isLeftover) filesOnly.push({ dataSet, commit: null });
+    if (isLeftover) filesOnly.push({ dataSet, commits: [], replacedBy: null });
   }
   const all = [...withRecords, ...snapshot.earlier, ...filesOnly];
-  return all.sort((left, right) => (right.commit ?? 0) - (left.commit ?? 0));
+  return all.sort((left, right) => (right.commits[0] ?? 0) - (left.commits[0] ?? 0));
 }

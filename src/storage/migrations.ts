@@ -58,7 +58,12 @@ export const MIGRATIONS: Migration[] = [
     header: ({ folder, earlier, ...old }: v2.Header): v3.Header => ({
       ...old,
       dataSet: folder,
-      earlier: earlier.map((set) => ({ dataSet: set.folder, commit: set.commit })),
+      earlier: earlier.map((set, index) => ({
+        dataSet: set.folder,
+        commits: set.commit === null ? [] : [set.commit],
+        // Undo restore goes on offering the set that it offered before the upgrade.
+        replacedBy: index === 0 ? folder : null,
+      })),
     }),
     household: (old: v2.Household): v3.Household =>
       repairGuesses({

@@ -199,7 +199,8 @@ describe("what a recovery leaves behind joins the list", () => {
     for (const plate of ["AA1", "BB2"])
       await recovering.records.addVehicle(vehicleFields({ plate }));
     await settle(recovering);
-    expect(earlierSets(recovering)).toMatchObject([{ records: null, files: 2 }]);
+    expect(earlierSets(recovering)).toMatchObject([{ records: { needsNewerApp: true }, files: 2 }]);
+    await expect(undoRestore(recovering)).rejects.toThrow("newer version");
 
     setVersion(recovering, spares, 99, STORE_VERSION);
     const updated = await relaunch(recovering);

@@ -9,13 +9,22 @@ import { LIMITS } from "@/registry/limits";
 import type { Household } from "@/schema/current";
 
 import { checkEdit } from "./check-edit";
-import { isWorthKeeping, readEarlier } from "./earlier-data";
+import { isWorthKeeping, requireEarlier } from "./earlier-data";
 import { getPathsInUse, listUnnamed } from "./file-cleaner";
 import { newDataSetName } from "./file-store";
 import type { EditOptions, Replacement, Repository, UndoableEdit } from "./repository.types";
 import type { Snapshot } from "./snapshot";
 import { createSnapshotStore } from "./snapshot-store";
 import { readNewestSpare } from "./spare-copies";
+
+const NEEDS_UPDATE = "The records were saved by a newer version. Update the app.";
+
+interface SwitchOptions {
+  isKept: boolean;
+  /** Given by a restore, which can then be undone. */
+  replacedBy?: string | null;
+  hasLeftovers?: boolean;
+}
 
 export function createRepository(device: Device): Repository {
   const { documents } = device.disk;
@@ -62,18 +71,23 @@ export function createRepository(device: Device): Repository {
   }
 
   /** Makes another set the live one, and keeps the present one unless dropping it loses nothing. */
-  async function switchTo(next: Replacement, isKept: boolean): Promise<void> {
+  async function switchTo(
+    next: Replacement,
+    { isKept, replacedBy = null, hasLeftovers = false }: SwitchOptions,
+  ): Promise<void> {
     const present = requireLoaded();
     const others = present.earlier.filter(({ dataSet }) => dataSet !== next.dataSet);
     const earlier = isKept
-      ? [{ dataSet: present.dataSet, commit: present.commit }, ...others]
-      : others;
+      ? [{ dataSet: present.dataSet, commits: [present.commit], replacedBy }, ...others]
+      : others.map((set) => (set.replacedBy === present.dataSet ? { ...set, replacedBy } : set));
     if (earlier.length > LIMITS.earlierSets) {
       throw new UserFacingError("Discard some of the earlier data in Settings first.");
     }
     // The spare copy is all that an earlier set has of its records.
     if (isKept) await store.requireSpare();
-    await store.commit({ ...next, earlier, hasLeftovers: present.hasLeftovers }, [next.dataSet]);
+    await store.commit({ ...next, earlier, hasLeftovers: hasLeftovers || present.hasLeftovers }, [
+      next.dataSet,
+    ]);
   }
 
   /** Before a recovery replaces anything: the data may open by now, or another tab may have recovered it. */
@@ -146,21 +160,26 @@ export function createRepository(device: Device): Repository {
         await loadAgain();
         const present = store.get();
         return present
-          ? switchTo(staged, isWorthKeeping(device, present.household, [staged.household]))
+          ? switchTo(staged, {
+              isKept: isWorthKeeping(device, present.household, [staged.household]),
+              replacedBy: staged.dataSet,
+            })
           : store.commit({ ...staged, earlier: [], hasLeftovers: true }, [staged.dataSet]);
       }),
 
     bringBack: (dataSet) =>
       withLock(async () => {
-        const { earlier, household } = requireLoaded();
-        const entry = earlier.find((set) => set.dataSet === dataSet);
-        const found = entry && (await readEarlier(documents, entry));
-        if (!found) {
-          throw new UserFacingError("The earlier data cannot be read. Nothing has changed.");
-        }
+        const present = requireLoaded();
+        const { snapshot, isOlderCopy, needsNewerApp } = await requireEarlier(
+          documents,
+          present,
+          dataSet,
+        );
+        if (needsNewerApp) throw new UserFacingError(NEEDS_UPDATE);
         // Its files are not verified, so equal records do not make the present files needless.
-        const staying = household.files.length > 0 ? [] : [found.household];
-        await switchTo(found, isWorthKeeping(device, household, staying));
+        const staying = present.household.files.length > 0 ? [] : [snapshot.household];
+        const isKept = isWorthKeeping(device, present.household, staying);
+        await switchTo(snapshot, { isKept, hasLeftovers: isOlderCopy });
       }),
 
     discard: (dataSet) =>
@@ -175,7 +194,7 @@ export function createRepository(device: Device): Repository {
         const found = await loadAgain();
         if (found === "loaded") return;
         if (spare && found !== "fresh install" && found.cause === "newer") {
-          throw new UserFacingError("The records were saved by a newer version. Update the app.");
+          throw new UserFacingError(NEEDS_UPDATE);
         }
         await store.commit({ earlier: [], ...(spare ?? createBlank()), hasLeftovers: true });
       }),

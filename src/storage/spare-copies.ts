@@ -2,13 +2,13 @@ import { logError } from "@/lib/errors";
 import type { Volume } from "@/platform/disk.types";
 
 import { withSource } from "./file-store";
-import { decodeSnapshot, type SavedSnapshot, type Snapshot } from "./snapshot";
+import { decodeSnapshot, type SavedSnapshot, type Snapshot, type Unreadable } from "./snapshot";
 
 // The system can lose the stored value, so each commit is copied to a file named by its number.
 
 export const SPARE_FOLDER = "spare";
 
-const getSparePath = (commit: number): string => `${SPARE_FOLDER}/${commit}.json`;
+export const getSparePath = (commit: number): string => `${SPARE_FOLDER}/${commit}.json`;
 
 /** The commit numbers, newest first. */
 export async function listSpares(documents: Volume): Promise<number[]> {
@@ -30,21 +30,22 @@ export function readSpareText(documents: Volume, commit: number): Promise<string
     );
 }
 
-/** Null if the copy is missing or cannot be read. */
-export async function readSpare(documents: Volume, commit: number): Promise<SavedSnapshot | null> {
+export async function readSpare(
+  documents: Volume,
+  commit: number,
+): Promise<SavedSnapshot | Unreadable> {
   try {
-    const decoded = await decodeSnapshot(await readSpareText(documents, commit));
-    return "cause" in decoded ? null : decoded;
+    return await decodeSnapshot(await readSpareText(documents, commit));
   } catch (error) {
     logError(`Reading spare copy ${commit}`, error);
-    return null;
+    return { cause: "failed" };
   }
 }
 
 export async function readNewestSpare(documents: Volume, after = 0): Promise<SavedSnapshot | null> {
   for (const commit of await listSpares(documents)) {
     const spare = commit > after ? await readSpare(documents, commit) : null;
-    if (spare) return spare;
+    if (spare && !("cause" in spare)) return spare;
   }
   return null;
 }
@@ -68,7 +69,7 @@ export async function removeOutdatedSpares(documents: Volume, snapshot: Snapshot
   const kept = new Set([
     snapshot.commit,
     commits.find((commit) => commit < snapshot.commit),
-    ...snapshot.earlier.map(({ commit }) => commit),
+    ...snapshot.earlier.flatMap((set) => set.commits),
   ]);
   for (const commit of commits) {
     if (!kept.has(commit)) await documents.remove(getSparePath(commit));

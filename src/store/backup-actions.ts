@@ -5,12 +5,16 @@ import {
   withOutgoingFile,
   type BackupFile,
 } from "@/services/backup/create-backup";
+import { CancelledError } from "@/services/backup/job";
+import { measureFiles, zipFiles } from "@/services/backup/zip-files";
+import { listEarlierFiles } from "@/storage/earlier-data";
 import { mapDiskFullError } from "@/storage/free-space";
 
 import { createArchive, recordBackup, type ArchivePrompts } from "./backup-archive";
 import { createAutomaticBackup, type AutomaticBackupActions } from "./backup-automatic";
 import { restoreBackup, type RestorePrompts, type RestoreResult } from "./backup-restore";
-import type { StoreDeps } from "./state";
+import { withSetInUse } from "./earlier-data-actions";
+import { requireSnapshot, type StoreDeps } from "./state";
 
 /** A receiver may go on reading a shared file after the share sheet has closed. */
 const SHARED_FILE_KEPT_MS = 10 * 60_000;
@@ -26,6 +30,8 @@ export interface BackupPrompts extends ArchivePrompts {
 export interface BackupActions {
   /** Makes a backup and hands it over. Gives whether the owner has it. */
   create(prompts: BackupPrompts): Promise<boolean>;
+  /** Hands over the files of an earlier set as a plain zip. Gives whether the owner has it. */
+  saveEarlierFiles(dataSet: string, prompts: BackupPrompts): Promise<boolean>;
   /** Lets the owner pick a backup. Null if none was picked. */
   pickAndRestore(prompts: RestorePrompts): Promise<RestoreResult | null>;
   restore(picked: PickedFile, prompts: RestorePrompts): Promise<RestoreResult>;
@@ -57,7 +63,8 @@ export function createBackupActions(deps: StoreDeps): BackupActions {
     return true;
   }
 
-  async function handOver(backup: BackupFile, prompts: BackupPrompts): Promise<HandOverAnswer> {
+  /** Gives whether the owner has the file. */
+  async function handOver(backup: BackupFile, prompts: BackupPrompts): Promise<boolean> {
     let answer: HandOverAnswer = "share";
     while (answer === "share" || answer === "folder") {
       try {
@@ -68,7 +75,9 @@ export function createBackupActions(deps: StoreDeps): BackupActions {
       }
       answer = await prompts.askIfKept(backup, sharing.pickFolder !== null);
     }
-    return answer;
+    if (answer === "kept") shared = { path: backup.path, at: clock.now() };
+    else await removeBackupFile(device, backup.path);
+    return answer !== "not kept";
   }
 
   async function restore(picked: PickedFile, prompts: RestorePrompts): Promise<RestoreResult> {
@@ -83,13 +92,28 @@ export function createBackupActions(deps: StoreDeps): BackupActions {
       // This also waits for the launch to empty the cache.
       await fileQueue(removeSharedFile);
       const backup = await createArchive(deps, prompts);
-      const answer = await handOver(backup, prompts);
-      if (answer === "kept") shared = { path: backup.path, at: clock.now() };
-      else await removeBackupFile(device, backup.path);
-      if (answer === "not kept") return false;
+      if (!(await handOver(backup, prompts))) return false;
       await recordBackup(deps, backup.record);
       await deviceState.saveQuietly({ copyElsewhereOn: state.getState().today });
       return true;
+    },
+    async saveEarlierFiles(dataSet, prompts) {
+      const { withProgress, acceptProblems } = prompts;
+      await fileQueue(removeSharedFile);
+      const found = await listEarlierFiles(
+        disk.documents,
+        requireSnapshot(state.getState()),
+        dataSet,
+      );
+      const { files, problems } = await withProgress("Reading the files", (job) =>
+        measureFiles(device, found, job),
+      );
+      if (problems.length > 0 && !(await acceptProblems(problems))) throw new CancelledError();
+      const name = `vehicle-files-${dataSet}.zip`;
+      const zip = await withProgress("Creating the zip", (job) =>
+        withSetInUse(deps, dataSet, () => zipFiles(device, files, name, job)),
+      );
+      return handOver(zip, prompts);
     },
     async pickAndRestore(prompts) {
       const picked = await pickers.pickAnyFile();

@@ -4,6 +4,7 @@ import { formatItemCounts, type MissingItem } from "@/domain/find-missing";
 import type { AddMissingPrompts } from "@/store/add-missing";
 import type { AppStore } from "@/store/create-store";
 
+import { runCancellable } from "./backup-flow";
 import { acceptProblems } from "./file-problems";
 import { chooseMissing } from "./missing-dialog";
 
@@ -16,4 +17,10 @@ export const ADD_MISSING_PROMPTS: AddMissingPrompts = {
 export function showAdded({ reminders }: AppStore, added: readonly MissingItem[]): void {
   showToast(added.length > 0 ? `Added ${formatItemCounts(added)}` : "Nothing was added");
   void reminders.askOnce();
+}
+
+export function startAddingFromEarlier(store: AppStore, dataSet: string): Promise<void> {
+  return runCancellable("Nothing was added", async () =>
+    showAdded(store, await store.earlierData.addMissing(dataSet, ADD_MISSING_PROMPTS)),
+  );
 }

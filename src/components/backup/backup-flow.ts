@@ -9,13 +9,13 @@ import type { AppStore } from "@/store/create-store";
 
 import { acceptProblems } from "./file-problems";
 
-const PROMPTS: BackupPrompts = {
+const createPrompts = (noun: "backup" | "zip"): BackupPrompts => ({
   withProgress,
   acceptProblems: (problems) => acceptProblems(problems, "Back up the rest"),
   showHandOverError: (error) => showAlert("The file was not handed over", getErrorMessage(error)),
   async askIfKept({ name, size }, canSaveToFolder) {
     const answer = await showDialog<HandOverAnswer>({
-      title: "Did you keep the backup?",
+      title: `Did you keep the ${noun}?`,
       body: `The file is ${name} (${formatBytes(size)}). Keep a copy away from this device. Anyone who holds the file can read it.`,
       buttons: [
         { value: "kept", label: "Yes, it is saved" },
@@ -33,15 +33,26 @@ const PROMPTS: BackupPrompts = {
     });
     return answer ?? "not kept";
   },
-};
+});
+
+/** Like `runOrAlert`, for a task that the owner may back out of. */
+export function runCancellable(failureTitle: string, task: () => Promise<void>): Promise<void> {
+  return runOrAlert(failureTitle, () =>
+    task().catch((error: unknown) => {
+      if (!(error instanceof CancelledError)) throw error;
+    }),
+  );
+}
 
 /** Creates a backup with its dialogs. Never rejects. */
 export function startBackup({ backups }: AppStore): Promise<void> {
-  return runOrAlert("No backup was made", async () => {
-    try {
-      if (await backups.create(PROMPTS)) showToast("Backup saved");
-    } catch (error) {
-      if (!(error instanceof CancelledError)) throw error;
-    }
+  return runCancellable("No backup was made", async () => {
+    if (await backups.create(createPrompts("backup"))) showToast("Backup saved");
+  });
+}
+
+export function startSavingEarlierFiles({ backups }: AppStore, dataSet: string): Promise<void> {
+  return runCancellable("The files were not saved", async () => {
+    if (await backups.saveEarlierFiles(dataSet, createPrompts("zip"))) showToast("Files saved");
   });
 }
