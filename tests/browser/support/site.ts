@@ -6,6 +6,7 @@ import type { Page } from "@playwright/test";
 import sirv from "sirv";
 
 import type { Household } from "@/schema/current";
+import { decodeSnapshot, type SavedSnapshot } from "@/storage/snapshot";
 import { RECORDS_KEY } from "@/storage/stored-value";
 import { storedText } from "@tests/support/households";
 
@@ -29,4 +30,9 @@ export async function seed(page: Page, household: Household) {
     ([key, text]) => localStorage.setItem(key, text),
     [RECORDS_KEY, storedText(household)],
   );
+}
+
+export async function storedHousehold(page: Page) {
+  const text = await page.evaluate((key) => localStorage.getItem(key), RECORDS_KEY);
+  return ((await decodeSnapshot(text)) as SavedSnapshot).snapshot.household;
 }
