@@ -1,38 +1,65 @@
-import { groupBy } from "es-toolkit/array/groupBy";
+import type { BackupItem } from "@/schema/backup-item";
 
-import { daysBetween, type Day } from "./calendar";
+import type { Day } from "./calendar";
 
-const RECENT_DAYS_KEPT = 3;
-const OLD_AFTER_DAYS = 30;
-
-interface DatedBackup {
-  day: Day;
-  /** False if it had to leave a file out. */
-  isComplete: boolean;
+export interface RetentionCandidate {
+  /** Null for a backup that does not stand for its day. */
+  day: Day | null;
   /** Names the set of earlier data that it is a backup of, if any. */
-  earlierSet?: string | null;
+  earlierSet: string | null;
+  /** Gives null if the backup cannot be read. */
+  readItems(): Promise<readonly BackupItem[] | null>;
 }
 
-/** The automatic backups to keep. They come newest first as written, since a clock can be wrong. */
-export function selectBackupsToKeep<Backup extends DatedBackup>(
+export interface Verdict<Backup> {
+  backup: Backup;
+  /** Null if it may be pruned. */
+  keptAs: "unreadable" | "recent" | "earlier data" | "last copy" | null;
+  /** What it holds and no newer kept backup does. */
+  lastCopies: (BackupItem & { hasOlderCopy: boolean })[];
+  /** The newer backups that hold the rest. Pruning it is safe only while they are whole. */
+  coveredBy: Set<Backup>;
+}
+
+/**
+ * Keeps the newest backup of each of the last days on which one was made and of each earlier set,
+ * and any that holds something that no newer kept backup does. The backups come newest first as
+ * written, and no date is compared with another, so a wrong clock deletes nothing.
+ */
+export async function judgeBackups<Backup extends RetentionCandidate>(
   backups: readonly Backup[],
-  today: Day,
-): Set<Backup> {
-  const newestOfEachDay = backups.filter(
-    (backup) => backups.find(({ day }) => day === backup.day) === backup,
-  );
-  const isOld = ({ day }: Backup): boolean => Math.abs(daysBetween(day, today)) >= OLD_AFTER_DAYS;
-  const kept = [
-    ...newestOfEachDay.slice(0, RECENT_DAYS_KEPT),
-    newestOfEachDay.find(isOld),
-    // The oldest of the younger ones takes that place when it turns 30 days old.
-    newestOfEachDay.findLast((backup) => !isOld(backup)),
-    // Each set of data keeps its own, so that restoring a wrong file pushes out nothing of the real one.
-    ...Object.values(groupBy(backups, ({ earlierSet }) => earlierSet ?? "")).flatMap((ofSet) => [
-      ofSet[0],
-      // It may hold the only good copy of a file that has since been damaged.
-      ofSet.find(({ isComplete }) => isComplete),
-    ]),
-  ];
-  return new Set(kept.filter((backup) => backup !== undefined));
+  daysKept: number,
+): Promise<Verdict<Backup>[]> {
+  const verdicts: Verdict<Backup>[] = [];
+  const newestCopies = new Map<string, { backup: Backup; item: { hasOlderCopy: boolean } }>();
+  const days = new Set<Day>();
+  const sets = new Set<string>();
+
+  for (const backup of backups) {
+    const items = await backup.readItems();
+    if (!items) {
+      verdicts.push({ backup, keptAs: "unreadable", lastCopies: [], coveredBy: new Set() });
+      continue;
+    }
+    const covered = items.flatMap(({ key }) => newestCopies.get(key) ?? []);
+    const lastCopies = items
+      .filter(({ key }) => !newestCopies.has(key))
+      .map((item) => ({ ...item, hasOlderCopy: false }));
+    for (const item of lastCopies) newestCopies.set(item.key, { backup, item });
+
+    const { day, earlierSet } = backup;
+    let keptAs: Verdict<Backup>["keptAs"] = lastCopies.length > 0 ? "last copy" : null;
+    if (earlierSet !== null && !sets.has(earlierSet)) {
+      sets.add(earlierSet);
+      keptAs = "earlier data";
+    }
+    if (day !== null && !days.has(day) && days.size < daysKept) {
+      days.add(day);
+      keptAs = "recent";
+    }
+    if (keptAs) for (const { item } of covered) item.hasOlderCopy = true;
+    const coveredBy = new Set(covered.map((copy) => copy.backup));
+    verdicts.push({ backup, keptAs, lastCopies, coveredBy });
+  }
+  return verdicts;
 }

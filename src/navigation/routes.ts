@@ -19,7 +19,7 @@ const open = (pathname: string, params: Record<string, string | undefined> = {})
   router.push({ pathname, params });
 
 /** The files of `app/settings`. */
-type SettingsPage = "earlier-data" | "intervals" | "privacy" | "reminder-help";
+type SettingsPage = "backups" | "earlier-data" | "intervals" | "privacy" | "reminder-help";
 
 export const goTo = {
   dashboard: (): void => router.dismissTo("/"),

@@ -1,13 +1,13 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
-import { UserFacingError } from "@/lib/errors";
 import { createSerialQueue } from "@/lib/serial-queue";
 import { CACHE_FOLDERS } from "@/registry/cache-folders";
 
-import { COPY_DIFFERS, type BackupFolder, type BackupFolders } from "./backup-folders.types";
+import { DAYS_KEPT, type BackupFolder, type BackupFolders } from "./backup-folders.types";
 import { computeMd5 } from "./disk";
-import { copyToFolder, pickDirectory } from "./outside-folder";
+import { copyToProvider, getFileStamp, listFiles, pickDirectory } from "./outside-folder";
+import { systemBackupFolders } from "./system-backup-folder";
 
 /** Listing a folder blocks the screen for each file in it, so the backups get one to themselves. */
 const SUBFOLDER = "Vehicle deadline backups";
@@ -22,7 +22,7 @@ async function removeByName(folder: Directory, name: string): Promise<void> {
   const empty = new File(Paths.cache, CACHE_FOLDERS.outgoing, name);
   empty.create({ intermediates: true, overwrite: true });
   try {
-    (await copyToFolder(empty, folder, true)).delete();
+    new File((await copyToProvider(empty, folder, true)).address).delete();
   } finally {
     empty.delete();
   }
@@ -31,17 +31,20 @@ async function removeByName(folder: Directory, name: string): Promise<void> {
 function openFolder(id: string): BackupFolder {
   const folder = new Directory(id);
   return {
+    daysKept: DAYS_KEPT,
     isOnAppDisk: id.startsWith(`${LOCAL_STORAGE}primary`),
     // A withdrawn grant looks like a missing folder, and choosing the folder again mends both.
     getAccess: async () => (folder.exists ? "granted" : "missing"),
     requestAccess: async () => undefined,
-    async add({ uri }) {
-      const copy = await copyToFolder(new File(uri), folder);
-      const [written, original] = await Promise.all([copy.uri, uri].map(computeMd5));
-      if (!written || written !== original) throw new UserFacingError(COPY_DIFFERS);
-      return copy.uri;
+    list: async () => listFiles(folder).map(({ name, uri }) => ({ name, address: uri })),
+    add: ({ uri }) => copyToProvider(new File(uri), folder),
+    getStamp: async (address) => getFileStamp(new File(address)),
+    async getChecksum(address) {
+      const md5 = await computeMd5(address);
+      if (!md5) throw new Error("The provider did not hand over the file.");
+      return md5;
     },
-    getSize: async (address) => new File(address).size ?? null,
+    getUri: async (uri) => (new File(uri).exists ? { uri, release: () => undefined } : null),
     async remove({ name, address }) {
       if (address === null) return removeByName(folder, name);
       const file = new File(address);
@@ -62,6 +65,8 @@ async function pick(currentId: string | null): ReturnType<BackupFolders["pick"]>
   return { id: uri, name: parent ? `${parent}/${SUBFOLDER}` : SUBFOLDER };
 }
 
-/** iOS ends an app's access to a picked folder when the app closes. */
+/** iOS ends an app's access to a picked folder when the app closes, so there the app has its own. */
 export const backupFolders: BackupFolders | null =
-  Platform.OS === "android" ? { pick, open: openFolder, withLock: createSerialQueue() } : null;
+  Platform.OS === "android"
+    ? { pick, open: openFolder, withLock: createSerialQueue() }
+    : systemBackupFolders;

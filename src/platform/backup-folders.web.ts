@@ -3,11 +3,17 @@ import { createStore, get, set } from "idb-keyval";
 
 import { UserFacingError } from "@/lib/errors";
 
-import { COPY_DIFFERS, type BackupFolder, type BackupFolders } from "./backup-folders.types";
+import {
+  COPY_DIFFERS,
+  DAYS_KEPT,
+  isBackupName,
+  type BackupFolder,
+  type BackupFolders,
+} from "./backup-folders.types";
 import { fetchBlob } from "./browser-blob";
+import { computeChecksum } from "./checksum";
 
 const READ_WRITE = { mode: "readwrite" } as const;
-const COMPARED_BYTES = 4 * 2 ** 20;
 
 // TypeScript's DOM types lack these, since only Chromium has them.
 interface DirectoryHandle extends FileSystemDirectoryHandle {
@@ -31,16 +37,12 @@ const nullOn =
     throw error;
   };
 
-async function haveSameBytes(left: Blob, right: Blob): Promise<boolean> {
-  for (let at = 0; at < Math.max(left.size, right.size); at += COMPARED_BYTES) {
-    const [one, other] = await Promise.all(
-      [left, right].map((blob) => blob.slice(at, at + COMPARED_BYTES).arrayBuffer()),
-    );
-    // This compares two buffers natively.
-    if (indexedDB.cmp(one, other) !== 0) return false;
-  }
-  return true;
-}
+const computeBlobChecksum = (blob: Blob): Promise<string> =>
+  computeChecksum({
+    size: blob.size,
+    read: async (offset, length) =>
+      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+  });
 
 function openFolder(id: string): BackupFolder {
   const found = loadHandle().then((saved) => (saved?.id === id ? saved.handle : null));
@@ -50,7 +52,14 @@ function openFolder(id: string): BackupFolder {
     return handle;
   }
 
+  const getFile = async (name: string): Promise<File> =>
+    (await (await getHandle()).getFileHandle(name)).getFile();
+  const findFile = (name: string): Promise<File | null> =>
+    getFile(name).catch(nullOn("NotFoundError"));
+  const getChecksum = (name: string): Promise<string> => getFile(name).then(computeBlobChecksum);
+
   return {
+    daysKept: DAYS_KEPT,
     isOnAppDisk: false,
     async getAccess() {
       const handle = await found;
@@ -59,18 +68,32 @@ function openFolder(id: string): BackupFolder {
       return (await handle.keys().next().catch(nullOn("NotFoundError"))) ? "granted" : "missing";
     },
     requestAccess: async () => void (await (await getHandle()).requestPermission(READ_WRITE)),
+    async list() {
+      const names: string[] = [];
+      for await (const name of (await getHandle()).keys()) names.push(name);
+      return names.filter(isBackupName).map((name) => ({ name, address: name }));
+    },
     async add({ uri, name }) {
       const blob = await fetchBlob(uri);
       const file = await (await getHandle()).getFileHandle(name, { create: true });
       await blob.stream().pipeTo(await file.createWritable());
-      if (!(await haveSameBytes(blob, await file.getFile()))) {
-        throw new UserFacingError(COPY_DIFFERS);
-      }
-      return name;
+      const [checksum, original] = await Promise.all([
+        getChecksum(name),
+        computeBlobChecksum(blob),
+      ]);
+      if (checksum !== original) throw new UserFacingError(COPY_DIFFERS);
+      return { address: name, checksum };
     },
-    async getSize(address) {
-      const file = await (await getHandle()).getFileHandle(address).catch(nullOn("NotFoundError"));
-      return file && (await file.getFile()).size;
+    async getStamp(address) {
+      const file = await findFile(address);
+      return file && `${file.size} ${file.lastModified}`;
+    },
+    getChecksum,
+    async getUri(address) {
+      const file = await findFile(address);
+      if (!file) return null;
+      const uri = URL.createObjectURL(file);
+      return { uri, release: () => URL.revokeObjectURL(uri) };
     },
     async remove({ name }) {
       await (await getHandle()).removeEntry(name).catch(nullOn("NotFoundError"));

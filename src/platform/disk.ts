@@ -11,7 +11,7 @@ export async function computeMd5(uri: string): Promise<string | null> {
   return (info.exists && info.md5) || null;
 }
 
-function openFile(file: File): FileSource {
+export function openFile(file: File): FileSource {
   const handle = file.open(FileMode.ReadOnly);
   return {
     size: file.size,
@@ -23,7 +23,7 @@ function openFile(file: File): FileSource {
   };
 }
 
-function volumeAt(root: () => Directory): Volume {
+export function volumeAt(root: () => Directory): Volume {
   const fileAt = (path: string): File => new File(root(), path);
 
   // Opening a missing file fails on iOS, so it is created first.

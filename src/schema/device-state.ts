@@ -27,6 +27,9 @@ const folderBackup = backup.extend({
   name: z.string(),
   address: z.string().nullable(),
   size: z.int(),
+  /** Release 1.1.0 noted none. */
+  checksum: z.string().nullable().catch(null),
+  isDamaged: z.boolean().catch(false),
 });
 
 /** Release 1.1.0 called a backup's data set its `folder`. */
@@ -67,6 +70,8 @@ export const deviceStateSchema = z.object({
     .object({ id: z.string(), name: z.string(), files: z.array(upgradedBackup.pipe(folderBackup)) })
     .nullable()
     .default(null),
+  /** How many backups were kept for a last copy when the owner dismissed the notice of them. */
+  lastCopiesSeen: z.int().catch(0),
   /** When the owner last made a copy to keep elsewhere, or was told to. */
   copyElsewhereOn: z.iso.date().nullable().catch(null),
   backupNoticeDismissedOn: z.iso.date().nullable().catch(null),

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { FoundBackupOffer } from "@/components/backup/found-backup-offer";
 import { RestoreButton } from "@/components/backup/restore-button";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
@@ -58,6 +59,7 @@ export function RecoveryScreen({
           </AppText>
         </>
       )}
+      <FoundBackupOffer />
       <RestoreButton />
       <Button
         label="Start empty"

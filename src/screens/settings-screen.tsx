@@ -1,3 +1,4 @@
+import Archive from "lucide-react-native/icons/archive";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import Repeat from "lucide-react-native/icons/repeat";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
@@ -14,13 +15,15 @@ import { MenuGroup, MenuRow } from "@/components/ui/menu";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenScrollView } from "@/components/ui/screen-content";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
-import { pluralize } from "@/lib/format";
+import { formatCount, pluralize } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
 import { DISCLAIMER } from "@/registry/disclaimer";
 
 export function AppSettingsScreen(): ReactElement {
   const { appVersion } = useAppStore().startup;
   const earlierSets = useStoreState((state) => state.earlierSets.length);
+  const { isSupported } = useAppStore().backups.automatic;
+  const keptBackups = useStoreState((state) => state.backup.listed.length);
   return (
     <Screen header={<ScreenTitle title="Settings" caption="Reminders, backup and defaults" />}>
       <ScreenScrollView>
@@ -28,6 +31,14 @@ export function AppSettingsScreen(): ReactElement {
         <BackupCard />
         <StorageWarning />
         <MenuGroup>
+          {isSupported && (
+            <MenuRow
+              icon={Archive}
+              label="Kept backups"
+              value={keptBackups > 0 ? formatCount(keptBackups) : undefined}
+              onPress={() => goTo.settingsPage("backups")}
+            />
+          )}
           <MenuRow
             icon={Undo2}
             label="Earlier data"

@@ -31,7 +31,7 @@ export async function withSource<Result>(
 }
 
 export async function withFileUri<Result>(
-  volume: Volume,
+  volume: Pick<Volume, "getUri">,
   path: string,
   task: (uri: string) => Promise<Result>,
 ): Promise<Result> {

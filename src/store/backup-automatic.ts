@@ -1,19 +1,35 @@
-import { getErrorMessage } from "@/lib/errors";
+import { getErrorMessage, logError } from "@/lib/errors";
 import type { BackupFolder } from "@/platform/backup-folders.types";
+import type { PickedFile } from "@/platform/disk.types";
 import { CancelledError } from "@/services/backup/job";
+import { removeOtherBackupIndexes } from "@/storage/backup-index";
+import { DiskFullError } from "@/storage/free-space";
 
+import { withFolderFile, type BackupCatalog } from "./backup-catalog";
+import { createFolderAccess, setBackupState } from "./backup-folder-access";
+import { findOtherFiles, listBackups, type FoundFile } from "./backup-listing";
+import { pruneBackups } from "./backup-pruning";
 import {
+  INITIAL_AUTOMATIC_BACKUP,
   selectIsFolderBackupIncomplete,
+  selectLastBackups,
+  selectLastCopyCount,
+  selectLastFolderBackup,
   selectNeedsFolderBackup,
   type AutomaticBackupFailure,
-  type AutomaticBackupState,
+  type ListedBackup,
 } from "./backup-status";
-import { createFolderWriter } from "./backup-to-folder";
+import { backUpToFolder, FolderFullError } from "./backup-to-folder";
 import type { StoreDeps } from "./state";
 
+/** Writing a backup takes twice its size, so with less than this the one after it would fail. */
+const SHORT_BELOW_BACKUPS = 3;
+
 export interface AutomaticBackupActions {
-  /** False on iOS, and in browsers that cannot pick a folder. */
+  /** False in browsers that cannot pick a folder, and in Expo Go on iOS. */
   isSupported: boolean;
+  /** True on an iPhone, whose one folder is part of the system's backup. Choosing it opens no picker. */
+  hasSystemFolder: boolean;
   /** Resolves once the first backup is written or has failed. */
   chooseFolder(): Promise<void>;
   /** Asks a browser for the folder again. */
@@ -24,82 +40,148 @@ export interface AutomaticBackupActions {
   run(): Promise<void>;
   /** Runs once the data has changed and then stayed the same from one call to the next. */
   runIfIdle(): Promise<void>;
+  /** Brings `state.backup.listed` up to date, with backups that others wrote. Never rejects. */
+  refreshList(): Promise<void>;
+  /** Hands over a listed backup as a picker would, to restore from. */
+  withFile<Result>(
+    backup: ListedBackup,
+    task: (picked: PickedFile) => Promise<Result>,
+  ): Promise<Result>;
+  /** Deletes backups at the owner's word. */
+  remove(backups: readonly ListedBackup[]): Promise<void>;
+  /** Silences the notice of many last copies until there are as many again. */
+  dismissListPrompt(): Promise<void>;
+}
+
+async function describeFailure(
+  folder: BackupFolder,
+  error: unknown,
+): Promise<AutomaticBackupFailure | null> {
+  if (error instanceof CancelledError) return null;
+  const access = await folder.getAccess().catch(() => "missing" as const);
+  if (access !== "granted") return { cause: access };
+  const isFull =
+    error instanceof FolderFullError || (folder.isOnAppDisk && error instanceof DiskFullError);
+  return { cause: isFull ? "full" : "failed", message: getErrorMessage(error) };
 }
 
 export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
-  const { device, deviceState, state, fileQueue } = deps;
-  const { backupFolders } = device;
-  let signal = { aborted: false };
+  const { device, deviceState, state } = deps;
+  const { backupFolders, disk } = device;
+  const hasSystemFolder = Boolean(backupFolders?.systemFolderId);
+  const access = createFolderAccess(deps);
   let revisionAtLastCall: string | undefined;
   let revisionTried: string | undefined;
   let hasWritten = false;
+  let stampVerified: string | undefined;
+  let stateReviewed: string | undefined;
+  let found: FoundFile[] = [];
 
-  const setBackupState = (changes: Partial<AutomaticBackupState>): void =>
-    state.setState({ backup: { ...state.getState().backup, ...changes } });
-
-  function openFolder(): BackupFolder | undefined {
-    const chosen = state.getState().local.backupFolder;
-    return chosen ? backupFolders?.open(chosen.id) : undefined;
+  /** Reading it all takes a while, so that happens once in a launch, and when the file seems changed. */
+  async function verifyNewest(catalog: BackupCatalog): Promise<void> {
+    const newest = selectLastFolderBackup(state.getState());
+    if (!newest) return;
+    const stamp = `${newest.name} ${await catalog.folder.getStamp(newest.address)}`;
+    if (stamp !== stampVerified && !(await catalog.verify(newest))) return verifyNewest(catalog);
+    stampVerified = stamp;
   }
 
-  async function backUp(folder: BackupFolder): Promise<AutomaticBackupFailure | null> {
-    const access = await folder.getAccess();
-    if (access !== "granted") return { cause: access };
-    const writer = createFolderWriter(deps, folder);
-    await writer.forgetLostFiles();
-    // The launch empties the cache, where the archive is built.
-    await fileQueue(async () => undefined);
+  async function backUp(catalog: BackupCatalog): Promise<AutomaticBackupFailure | null> {
+    const cause = await catalog.folder.getAccess();
+    if (cause !== "granted") return { cause };
+    await catalog.forgetMissing();
+    const verify = (): Promise<void> =>
+      verifyNewest(catalog).catch((error: unknown) => logError("Checking the last backup", error));
+    if (!selectNeedsFolderBackup(state.getState())) await verify();
     // What made a file unreadable may have passed, so an incomplete backup is made again at a launch.
     const isRetry = !hasWritten && selectIsFolderBackupIncomplete(state.getState());
     if (isRetry || selectNeedsFolderBackup(state.getState())) {
       hasWritten = true;
-      setBackupState({ isRunning: true });
-      await writer.write(signal);
+      if (catalog.job.signal.aborted) return null;
+      setBackupState(deps, { isRunning: true });
+      await backUpToFolder(deps, catalog).finally(verify);
     }
-    await writer.prune();
     return null;
   }
 
-  async function describeFailure(
-    folder: BackupFolder,
-    error: unknown,
-  ): Promise<AutomaticBackupFailure | null> {
-    if (error instanceof CancelledError) return null;
-    const access = await folder.getAccess().catch(() => "missing" as const);
-    if (access !== "granted") return { cause: access };
-    return { cause: "failed", message: getErrorMessage(error) };
+  async function updateList(catalog: BackupCatalog, readsOthers = hasSystemFolder): Promise<void> {
+    const { folder, job } = catalog;
+    const isGranted = (await folder.getAccess()) === "granted";
+    const others = isGranted && readsOthers ? await findOtherFiles(catalog, found) : found;
+    const listed = isGranted ? await listBackups(deps, catalog, others) : [];
+    const free = folder.isOnAppDisk ? await disk.freeBytes() : null;
+    const size = selectLastFolderBackup(state.getState())?.size ?? 0;
+    if (job.signal.aborted) return;
+    found = others;
+    setBackupState(deps, { listed, isSpaceShort: (free ?? Infinity) < SHORT_BELOW_BACKUPS * size });
   }
 
-  async function run(): Promise<void> {
-    await backupFolders?.withLock(async () => {
-      const folder = openFolder();
-      if (!folder) return;
-      revisionTried = state.getState().snapshot?.revision;
-      const failure = await backUp(folder).catch((error: unknown) =>
-        describeFailure(folder, error),
-      );
-      setBackupState({ isRunning: false, failure });
+  /** Prunes and lists, unless nothing that decides either has changed. */
+  async function review(
+    catalog: BackupCatalog,
+    failure: AutomaticBackupFailure | null,
+  ): Promise<void> {
+    function describeState(): string {
+      const { revision, earlier, hasLeftovers } = state.getState().snapshot ?? {};
+      return JSON.stringify([catalog.list(), revision, earlier, hasLeftovers, failure]);
+    }
+    if (describeState() === stateReviewed) return;
+    if (!failure) {
+      await pruneBackups(deps, catalog).catch((error: unknown) => logError("Pruning", error));
+    }
+    const reviewed = describeState();
+    await updateList(catalog);
+    if (catalog.job.signal.aborted || state.getState().isLocalUnreadable) return;
+    const names = catalog.list().map(({ name }) => name);
+    await removeOtherBackupIndexes(disk.documents, names);
+    stateReviewed = reviewed;
+  }
+
+  const run = (): Promise<void> =>
+    access.withCatalog(async (catalog) => {
+      const { local, snapshot } = state.getState();
+      revisionTried = snapshot?.revision;
+      const failure =
+        local.backupFolder &&
+        (await backUp(catalog).catch((error: unknown) => describeFailure(catalog.folder, error)));
+      await review(catalog, failure).catch((error: unknown) => logError("Listing backups", error));
+      if (!catalog.job.signal.aborted) setBackupState(deps, { isRunning: false, failure });
     });
+
+  /** The next tick makes up for a backup that this cuts short. */
+  function interrupt(change?: () => Promise<void>): Promise<void> {
+    revisionTried = stateReviewed = undefined;
+    return access.interrupt(change);
   }
 
-  /** Stops a running backup first, so that its file is never listed under another folder. */
-  async function setFolder(picked: { id: string; name: string } | null): Promise<void> {
-    signal.aborted = true;
-    await backupFolders?.withLock(async () => {
-      signal = { aborted: false };
-      const { local, today } = state.getState();
+  const setFolder = (picked: { id: string; name: string } | null): Promise<void> =>
+    interrupt(async () => {
+      const { local, today, backup } = state.getState();
       const before = local.backupFolder;
-      const files = before && before.id === picked?.id ? before.files : [];
+      const isSame = before !== null && before.id === picked?.id;
       await deviceState.save({
-        backupFolder: picked && { ...picked, files },
+        backupFolder: picked && { ...picked, files: isSame ? before.files : [] },
+        // The backups in a folder that is left still count.
+        ...(!isSame && { lastBackups: selectLastBackups(state.getState()), lastCopiesSeen: 0 }),
         copyElsewhereOn: local.copyElsewhereOn ?? today,
       });
-      setBackupState({ failure: null });
+      found = [];
+      setBackupState(deps, {
+        ...INITIAL_AUTOMATIC_BACKUP,
+        listed: hasSystemFolder ? backup.listed : [],
+      });
+      if (isSame) return;
+      await removeOtherBackupIndexes(disk.documents, []).catch((error: unknown) =>
+        logError("Deleting the index of backups", error),
+      );
     });
-  }
+
+  const dismissListPrompt = (): Promise<void> =>
+    deviceState.saveQuietly({ lastCopiesSeen: selectLastCopyCount(state.getState()) });
 
   return {
     isSupported: backupFolders !== null,
+    hasSystemFolder,
     run,
     async runIfIdle() {
       const revision = state.getState().snapshot?.revision;
@@ -115,9 +197,39 @@ export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
       await run();
     },
     async allowAccess() {
-      await openFolder()?.requestAccess();
+      await access.open()?.requestAccess();
       await run();
     },
     turnOff: () => setFolder(null),
+    refreshList: () =>
+      access
+        .withCatalog(async (catalog) => {
+          if ((await catalog.folder.getAccess()) === "granted") await catalog.forgetMissing();
+          revisionTried = undefined;
+          await updateList(catalog, true);
+        })
+        .catch((error: unknown) => logError("Listing backups", error)),
+    async withFile(backup, task) {
+      const folder = access.open();
+      if (!folder) throw new Error("No backup folder is chosen.");
+      return withFolderFile(folder, backup, task);
+    },
+    async remove(backups) {
+      await interrupt();
+      await access.withCatalog(async (catalog) => {
+        try {
+          for (const backup of backups) {
+            await catalog.folder.remove(backup);
+            found = found.filter(({ address }) => address !== backup.address);
+            await catalog.forget(backup);
+          }
+        } finally {
+          await updateList(catalog);
+        }
+      });
+      const after = state.getState();
+      if (selectLastCopyCount(after) < after.local.lastCopiesSeen) await dismissListPrompt();
+    },
+    dismissListPrompt,
   };
 }

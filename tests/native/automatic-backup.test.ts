@@ -11,7 +11,6 @@ import {
   addVehicleWithFiles,
   earlierSets,
   household,
-  launchStore,
   settle,
   storedPaths,
 } from "@tests/support/store";
@@ -48,7 +47,8 @@ async function saveVersion(store, version: number) {
 
 async function backUpVersion(store, version: number) {
   await saveVersion(store, version);
-  await store.backups.automatic.run();
+  // A copy that does not read back is given some seconds.
+  await Promise.all([store.backups.automatic.run(), jest.advanceTimersByTimeAsync(15_000)]);
   await settle(store);
 }
 
@@ -62,8 +62,11 @@ async function startWithFolder() {
   return store;
 }
 
-test("it is offered on Android and not on iOS", async () => {
-  expect((await launchOnPhone()).backups.automatic.isSupported).toBe(isAndroid);
+test("Android picks a folder, and an iPhone has its own", async () => {
+  expect((await launchOnPhone()).backups.automatic).toMatchObject({
+    isSupported: true,
+    hasSystemFolder: !isAndroid,
+  });
 });
 
 const PROVIDERS = isAndroid ? ["shows", "hides"] : [];
@@ -95,6 +98,19 @@ for (const names of PROVIDERS) {
       await backUpVersion(store, 1);
       expect([inFolder(), selectLastBackup(store.state.getState())]).toEqual([before, last]);
       expect(failureOf(store)).toMatchObject({ cause: "failed" });
+    });
+
+    test.each([
+      ["gives no size", { hidesDetails: true }],
+      ["serves a new file late", { lateReads: 2 }],
+    ])("a backup counts if the provider %s", async (_how, behaviour) => {
+      const store = await startWithFolder();
+      Object.assign(phone.provider, behaviour);
+      await backUpVersion(store, 1);
+      const written = inFolder();
+      expect([await versionsInFolder(), statusOf(store)]).toEqual([[1], "current"]);
+      await (await launchOnPhone()).backups.automatic.run();
+      expect(inFolder()).toEqual(written);
     });
 
     test("a fault at any step never costs the last good backup", async () => {
@@ -152,6 +168,7 @@ if (isAndroid) {
     const store = await launchOnPhone();
     await store.backups.automatic.run();
     expect(failureOf(store)).toEqual({ cause: "missing" });
+    expect(selectLastBackup(store.state.getState())).toBeUndefined();
     await saveVersion(store, 1);
     phone.folders.add(TREE);
     await store.backups.automatic.chooseFolder();
@@ -214,6 +231,26 @@ if (isAndroid) {
     expect(storedPaths(store, "cache/")).toEqual([]);
   });
 
+  test("a stalled folder holds up neither Turn off nor the next folder", async () => {
+    const store = await startWithFolder();
+    await saveVersion(store, 1);
+    const resume = await new Promise<() => void>((onStall) => {
+      phone.duringCopy = () => new Promise<void>((resolve) => onStall(resolve));
+      void store.backups.automatic.run();
+    });
+    phone.duringCopy = () => null;
+    await store.backups.automatic.turnOff();
+    expect(store.state.getState().local.backupFolder).toBeNull();
+
+    phone.folders.add((phone.pickedFolder = "content://provider/tree/other"));
+    await store.backups.automatic.chooseFolder();
+    resume();
+    await jest.advanceTimersByTimeAsync(0);
+    const { files } = store.state.getState().local.backupFolder;
+    expect(files.map(({ address }) => address)).toEqual(inFolder(phone.pickedFolder));
+    expect([await versionsInFolder(), statusOf(store)]).toEqual([[0], "current"]);
+  });
+
   test("the backups in an earlier folder are left alone", async () => {
     const store = await startWithFolder();
     phone.folders.add((phone.pickedFolder = "content://provider/tree/other"));
@@ -273,19 +310,16 @@ if (isAndroid) {
     expect([await versionsInFolder(), statusOf(next)]).toEqual([[1], "current"]);
   });
 
-  test("the backups of data that a restore replaced stay, through a recovery, until it is discarded", async () => {
-    const other = await launchStore();
-    await addVehicleWithFiles(other, "WRONG1");
-    await saveVersion(other, 7);
+  test("the last backup before a restore stays, through a recovery, until its data is discarded", async () => {
     const store = await startWithFolder();
-    phone.files.delete([...phone.files.keys()].find((uri) => uri.endsWith(".pdf")));
+    const older = await backUp(store);
     await backUpVersion(store, 1);
-    await restore(store, await backUp(other));
+    await restore(store, older);
     await backUpVersion(store, 8);
     const records = phone.index[RECORDS_KEY];
     phone.index[RECORDS_KEY] = "{";
     await (await launchOnPhone()).backups.automatic.run();
-    expect(await versionsInFolder()).toEqual([0, 1, 8]);
+    expect(await versionsInFolder()).toEqual([1, 8]);
     phone.index[RECORDS_KEY] = records;
     const next = await launchOnPhone();
     await next.earlierData.discard(earlierSets(next)[0].dataSet);

@@ -115,7 +115,7 @@ test.each([1, 2])(
     const owner = await launchOnPhone();
     await addVehicleWithFiles(owner, "MINE1");
     phone.folders.add((phone.pickedFolder = BACKUP_FOLDER));
-    await owner.backups.automatic.chooseFolder();
+    if (isAndroid) await owner.backups.automatic.chooseFolder();
     const tried = new Set<string>();
 
     for (let turn = 0; turn < 11; turn++) {

@@ -38,7 +38,12 @@ jest.mock("expo-image", () => {
   Object.assign(actual.Image, require("@tests/stand-ins/native/outputs").imageLoader);
   return actual;
 });
-jest.mock("expo-crypto", () => ({ randomUUID: require("./ids").nextId }));
+jest.mock("expo-crypto", () => ({
+  randomUUID: require("./ids").nextId,
+  CryptoDigestAlgorithm: { SHA256: "sha256" },
+  digest: async (algorithm: string, data: Uint8Array) =>
+    new Uint8Array(require("node:crypto").createHash(algorithm).update(data).digest()).buffer,
+}));
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   useFonts: () => [true, null],

@@ -11,12 +11,9 @@ import { Tag } from "@/components/ui/tag";
 import type { Tone } from "@/components/ui/tone";
 import { formatInstant } from "@/domain/wall-clock";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
-import {
-  selectAutomaticStatus,
-  selectLastFolderBackup,
-  type AutomaticStatus,
-} from "@/store/backup-status";
+import { selectAutomaticStatus, type AutomaticStatus } from "@/store/backup-status";
 
+import { SystemBackupSwitch } from "./system-backup-switch";
 import { CHOOSE_FAILED, useBackupFailure } from "./use-backup-failure";
 
 const STATUS_TAGS: Record<AutomaticStatus, [Tone, string]> = {
@@ -28,11 +25,31 @@ const STATUS_TAGS: Record<AutomaticStatus, [Tone, string]> = {
   current: ["success", "Up to date"],
 };
 
-function FolderStatus({ name }: { name: string }): ReactElement {
-  const { automatic } = useAppStore().backups;
+function Status({ folderName }: { folderName?: string }): ReactElement {
   const [tone, status] = STATUS_TAGS[useStoreState(selectAutomaticStatus)];
-  const last = useStoreState(selectLastFolderBackup);
-  const zone = useStoreState((state) => state.zone);
+  return (
+    <>
+      <DetailRow label="Status">
+        <Tag tone={tone}>{status}</Tag>
+      </DetailRow>
+      {folderName !== undefined && <DetailRow label="Folder">{folderName}</DetailRow>}
+    </>
+  );
+}
+
+function SystemFolder({ isOn }: { isOn: boolean }): ReactElement {
+  const failure = useBackupFailure();
+  return (
+    <>
+      <SystemBackupSwitch />
+      {isOn && <Status />}
+      {failure && <Callout {...failure} />}
+    </>
+  );
+}
+
+function ChosenFolder({ name }: { name: string }): ReactElement {
+  const { automatic } = useAppStore().backups;
   const failure = useBackupFailure();
 
   async function turnOff(): Promise<void> {
@@ -46,11 +63,7 @@ function FolderStatus({ name }: { name: string }): ReactElement {
 
   return (
     <>
-      <DetailRow label="Status">
-        <Tag tone={tone}>{status}</Tag>
-      </DetailRow>
-      <DetailRow label="Folder">{name}</DetailRow>
-      {last && <DetailRow label="Last written">{formatInstant(last.at, zone)}</DetailRow>}
+      <Status folderName={name} />
       {failure && <Callout {...failure} />}
       <AppText>A folder on this device is lost with it, so keep a copy elsewhere too.</AppText>
       <View className="flex-row flex-wrap gap-2.5">
@@ -77,7 +90,7 @@ function ChooseFolder(): ReactElement {
   if (!automatic.isSupported) {
     const cause =
       Platform.OS === "ios"
-        ? "iOS does not let this app keep access to a folder"
+        ? "Expo Go cannot keep access to a folder"
         : "This browser cannot write to a folder";
     return (
       <AppText>{`${cause}, so backups cannot be automatic here. The dashboard tells you when one is due.`}</AppText>
@@ -97,9 +110,11 @@ function ChooseFolder(): ReactElement {
 
 export function AutomaticBackupCard(): ReactElement {
   const name = useStoreState((state) => state.local.backupFolder?.name);
+  const { hasSystemFolder } = useAppStore().backups.automatic;
+  const picked = name === undefined ? <ChooseFolder /> : <ChosenFolder name={name} />;
   return (
     <Card title="Automatic backup" className="gap-3">
-      {name === undefined ? <ChooseFolder /> : <FolderStatus name={name} />}
+      {hasSystemFolder ? <SystemFolder isOn={name !== undefined} /> : picked}
     </Card>
   );
 }

@@ -19,10 +19,12 @@ export function BackupCard(): ReactElement {
   const last = useStoreState(selectLastBackup);
   const isCurrent = useStoreState(selectIsBackupCurrent);
   const zone = useStoreState((state) => state.zone);
+  const hasStopped = useStoreState((state) => state.backup.failure !== null);
+  const none = hasStopped ? "None found" : "Never";
   return (
     <>
       <Card title="Backup" className="gap-3">
-        <DetailRow label="Last backup">{last ? formatInstant(last.at, zone) : "Never"}</DetailRow>
+        <DetailRow label="Last backup">{last ? formatInstant(last.at, zone) : none}</DetailRow>
         {last?.leftOut && <LeftOutFiles {...last.leftOut} />}
         {last && !(isCurrent && last.leftOut) && (
           <DetailRow label="Since then">
@@ -34,8 +36,7 @@ export function BackupCard(): ReactElement {
           </DetailRow>
         )}
         <AppText>
-          Your data is kept out of the system’s cloud backup, so a backup file is the only way to a
-          new phone. Anyone who holds the file can read it.
+          A backup takes your data to a new phone. Anyone who holds the file can read it.
         </AppText>
         <Button
           label="Create backup"

@@ -31,6 +31,7 @@ export function useBackupFailure(): Notice | null {
       return notice(`The browser needs your permission to use “${folder}”.`, "Allow access", () =>
         runOrAlert("Access was not given", automatic.allowAccess),
       );
+    case "full":
     case "failed":
       return notice(failure.message, "Try again", automatic.run);
   }

@@ -2,12 +2,15 @@ import Archive from "lucide-react-native/icons/archive";
 
 import type { Notice } from "@/components/ui/notice";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
+import { pluralize } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
 import {
+  selectBackupListPrompt,
   selectIsBackupDue,
   selectIsCopyElsewhereDue,
   selectIsFolderBackupIncomplete,
   selectLastBackup,
+  selectLastCopyCount,
 } from "@/store/backup-status";
 
 import { startBackup } from "./backup-flow";
@@ -22,6 +25,30 @@ const INCOMPLETE: Notice = {
   actions: [{ label: "See Settings", onPress: goTo.settings }],
 };
 
+const SEE_BACKUPS = { label: "See backups", onPress: (): void => goTo.settingsPage("backups") };
+
+function useBackupListNotice(): Notice | null {
+  const { dismissListPrompt } = useAppStore().backups.automatic;
+  const prompt = useStoreState(selectBackupListPrompt);
+  const count = useStoreState(selectLastCopyCount);
+  if (!prompt) return null;
+  const notice = { kind: "kept backups", icon: Archive };
+  return prompt === "space"
+    ? {
+        ...notice,
+        tone: "warning",
+        title: "Space for backups is running out",
+        actions: [SEE_BACKUPS],
+      }
+    : {
+        ...notice,
+        tone: "neutral",
+        title: `${pluralize(count, "older backup")} hold last copies`,
+        detail: "They stay until you delete them.",
+        actions: [SEE_BACKUPS, { label: "Dismiss", onPress: dismissListPrompt }],
+      };
+}
+
 export function useBackupNotices(): Notice[] {
   const store = useAppStore();
   const failure = useBackupFailure();
@@ -29,6 +56,8 @@ export function useBackupNotices(): Notice[] {
   const isBackupDue = useStoreState(selectIsBackupDue);
   const isCopyDue = useStoreState(selectIsCopyElsewhereDue);
   const isIncomplete = useStoreState(selectIsFolderBackupIncomplete);
+  const listNotice = useBackupListNotice();
+  const lacksSpace = useStoreState(selectBackupListPrompt) === "space";
   const { dismissNotice, dismissCopySuggestion } = store.backups;
 
   const suggest = (kind: string, title: string, dismiss: () => Promise<void>): Notice => ({
@@ -42,8 +71,11 @@ export function useBackupNotices(): Notice[] {
     ],
   });
 
+  if (failure && lacksSpace)
+    return [{ ...failure, actions: [SEE_BACKUPS, ...(failure.actions ?? [])] }];
   if (failure) return [failure];
   const notices: Notice[] = isIncomplete ? [INCOMPLETE] : [];
+  if (listNotice) notices.push(listNotice);
   if (isCopyDue) {
     notices.push(
       suggest("backup copy", "Keep a backup away from this device", dismissCopySuggestion),

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 
 import { startBackup } from "@/components/backup/backup-flow";
+import { offerSystemBackup, SYSTEM_BACKUP_LABEL } from "@/components/backup/system-backup-switch";
 import { useAllowNotifications } from "@/components/reminders/use-allow-notifications";
 import { runOrAlert } from "@/components/ui/dialog";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
@@ -66,10 +67,17 @@ function useAllSteps(): SetupStep[] {
     isDone: useStoreState((state) => selectLastBackup(state) !== undefined),
     onPress: () => startBackup(store),
   };
+  const systemBackup: SetupStep = {
+    title: SYSTEM_BACKUP_LABEL,
+    detail: "Or the app is empty on your next iPhone",
+    isDone: useStoreState((state) => state.local.backupFolder !== null),
+    onPress: () => offerSystemBackup(store),
+  };
   return [
     ...(permission === "unsupported" ? [] : [notifications]),
     ...useAndroidSteps(),
     ...(hasDeclined ? [] : [keepReminding]),
+    ...(store.backups.automatic.hasSystemFolder ? [systemBackup] : []),
     backup,
   ];
 }

@@ -8,7 +8,12 @@ const parentOf = (uri: string) => uri.slice(0, uri.lastIndexOf("/"));
 const lastSegment = (uri: string) => uri.slice(uri.lastIndexOf("/") + 1);
 const isProvided = (uri: string) => uri.startsWith("content:");
 const isRevoked = (uri: string) => phone.revoked.some((tree) => `${uri}/`.startsWith(`${tree}/`));
+const hidesDetails = (uri: string) => isProvided(uri) && phone.provider.hidesDetails;
 const md5Of = (bytes: Buffer) => createHash("md5").update(bytes).digest("hex");
+
+// Each write makes a new buffer.
+const writeTimes = new WeakMap<Buffer, number>();
+let lastWriteTime = 0;
 
 /** Android's texts are fixed. iOS passes on only the system's, in the phone's language. */
 const nativeError = (android: string, ios = android) =>
@@ -146,7 +151,14 @@ export class File extends Entry {
   }
 
   get size() {
-    return this.exists ? this.content.length : null;
+    if (!this.exists) return null;
+    return hidesDetails(this.uri) ? 0 : this.content.length;
+  }
+
+  get lastModified() {
+    if (!this.exists) return null;
+    if (!writeTimes.has(this.content)) writeTimes.set(this.content, ++lastWriteTime);
+    return hidesDetails(this.uri) ? 0 : writeTimes.get(this.content);
   }
 
   /** iOS refuses bytes that are not UTF-8. */
@@ -220,6 +232,8 @@ export const legacy = {
   async getInfoAsync(uri: string, options) {
     const file = new File(uri);
     if (!file.exists) return { exists: false };
+    if (isProvided(uri) && phone.provider.lateReads-- > 0)
+      return { exists: true, md5: md5Of(Buffer.alloc(0)) };
     return { exists: true, md5: options?.md5 ? md5Of(file.content) : undefined };
   },
 };

@@ -7,11 +7,12 @@ export const isAndroid = Platform.OS === "android";
 
 export const DOCUMENTS = "file:///app/documents";
 export const CACHE = "file:///app/cache";
+export const APPLICATION_SUPPORT = "file:///app/Library/Application Support";
 
 /** What outlives the app's process. */
 const freshDisk = () => ({
   files: new Map<string, Buffer>(),
-  folders: new Set([DOCUMENTS, CACHE]),
+  folders: new Set([DOCUMENTS, CACHE, APPLICATION_SUPPORT]),
   /** The names of documents whose addresses hide them. */
   documentNames: new Map<string, string>(),
   /** AsyncStorage: Android's table, or the index and the files of large values on iOS. */
@@ -34,6 +35,10 @@ const freshPhone = () => ({
   /** How Android's document providers behave. */
   provider: {
     hidesNames: false,
+    /** Gives no size and no date, which the library reports as zero. */
+    hidesDetails: false,
+    /** How many more reads find a file empty, as before a cloud has taken it in. */
+    lateReads: 0,
     /** Serves a pipe, which `File.copy` takes for an empty file. */
     streams: false,
     serve: (bytes: Buffer) => bytes,

@@ -1,0 +1,1 @@
+export { BackupListScreen as default } from "@/screens/backup-list-screen";
