@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, type ReactElement } from "react";
 
 import { useCompletion } from "@/components/deadlines/use-completion";
 import { useRecord } from "@/hooks/use-store";
+import { returnToTabs } from "@/navigation/routes";
 import { DeadlineScreen } from "@/screens/deadline-screen";
 import { NotFoundScreen } from "@/screens/not-found-screen";
 
@@ -10,7 +11,7 @@ export default function DeadlineRoute(): ReactElement {
   const { id, action } = useLocalSearchParams<{ id?: string; action?: string }>();
   const deadline = useRecord("deadlines", id);
   const navigation = useNavigation<{ setParams(params: { action: undefined }): void }>();
-  const complete = useCompletion(deadline);
+  const complete = useCompletion(deadline, returnToTabs);
 
   const startCompleting = useEffectEvent(complete);
   useEffect(() => {

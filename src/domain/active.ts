@@ -16,8 +16,10 @@ export function selectSoldVehicles(vehicles: readonly Vehicle[]): Vehicle[] {
 const getStoppedIds = memoizeByRef((vehicle: Vehicle) => new Set(vehicle.stoppedDeadlineIds));
 
 /** A custom deadline can be the owner's own, such as a driving licence, so it outlasts a sale. */
-export function isActive({ id, type }: Pick<Deadline, "id" | "type">, vehicle: Vehicle): boolean {
-  return !isSold(vehicle) || (type === "custom" && !getStoppedIds(vehicle).has(id));
+export const outlastsSale = ({ type }: Pick<Deadline, "type">): boolean => type === "custom";
+
+export function isActive(deadline: Pick<Deadline, "id" | "type">, vehicle: Vehicle): boolean {
+  return !isSold(vehicle) || (outlastsSale(deadline) && !getStoppedIds(vehicle).has(deadline.id));
 }
 
 /** The deadlines, open and completed, that no sale has stopped. */

@@ -144,6 +144,36 @@ export function removeVehicle(household: Household, id: string): Household {
   );
 }
 
+/** A series never forks. And as the jobs go on after all, deleting a next one must bring its notice back. */
+function continueJobs(household: Household, ids: readonly string[], now: string): Household {
+  if (ids.some((id) => getLinks(household.deadlines).next.has(id))) {
+    throw new UserFacingError("The next deadline has already been prepared.");
+  }
+  return ids
+    .filter((id) => requireById(household.deadlines, id).nextNotNeeded)
+    .reduce((edited, id) => patchDeadline(edited, id, { nextNotNeeded: false }, now), household);
+}
+
+export function addDeadlines(
+  household: Household,
+  entries: readonly (DeadlineFields & { id: string })[],
+  now: string,
+): Household {
+  const previousIds = entries.flatMap(({ previousDeadlineId }) => previousDeadlineId ?? []);
+  const added = entries.map((fields): Deadline => ({
+    ...schemas.deadline.defaults,
+    ...fields,
+    status: "open",
+    completedAt: null,
+    createdAt: now,
+    updatedAt: now,
+  }));
+  return {
+    ...household,
+    deadlines: [...continueJobs(household, previousIds, now).deadlines, ...added],
+  };
+}
+
 export function addDeadline(
   household: Household,
   id: string,
@@ -151,36 +181,29 @@ export function addDeadline(
   now: string,
 ): Household {
   const previous = indexById(household.deadlines).get(fields.previousDeadlineId ?? "");
-  const deadline: Deadline = {
-    ...schemas.deadline.defaults,
-    id,
-    ...fields,
-    repeat: previous ? getNextRepeat(previous, fields, household.settings) : fields.repeat,
-    previousDeadlineId: null,
-    status: "open",
-    completedAt: null,
-    createdAt: now,
-    updatedAt: now,
-  };
-  const added = { ...household, deadlines: [...household.deadlines, deadline] };
-  return previous ? linkDeadlines(added, previous.id, id, now) : added;
+  const repeat = previous ? getNextRepeat(previous, fields, household.settings) : fields.repeat;
+  return addDeadlines(
+    household,
+    [{ ...fields, id, repeat, previousDeadlineId: previous?.id ?? null }],
+    now,
+  );
 }
 
-/** Makes one deadline the successor of another. A series never forks. */
+/** Makes one deadline the successor of another. If it has a predecessor, the job goes between them. */
 export function linkDeadlines(
   household: Household,
-  previousId: string,
+  id: string,
   nextId: string,
   now: string,
 ): Household {
-  if (getLinks(household.deadlines).next.has(previousId)) {
-    throw new UserFacingError("The next deadline has already been prepared.");
-  }
-  const linked = patchDeadline(household, nextId, { previousDeadlineId: previousId }, now);
-  // The job goes on after all, so deleting the next one must bring the notice back.
-  return requireById(household.deadlines, previousId).nextNotNeeded
-    ? patchDeadline(linked, previousId, { nextNotNeeded: false }, now)
-    : linked;
+  const before = getLinks(household.deadlines).previous.get(nextId);
+  const linked = patchDeadline(
+    continueJobs(household, [id], now),
+    nextId,
+    { previousDeadlineId: id },
+    now,
+  );
+  return before ? patchDeadline(linked, id, { previousDeadlineId: before.id }, now) : linked;
 }
 
 export function patchDeadline(

@@ -88,6 +88,8 @@ export function createVehicleSchema(
 
 export type DeadlineFormData = Omit<DeadlineFields, "previousDeadlineId"> & {
   removedAttachmentIds: string[];
+  /** The vehicles that get the same new deadline. */
+  otherVehicleIds?: string[];
 };
 export type DeadlineFormValues = RepeatValues &
   WithText<Omit<DeadlineFormData, "repeat">, "amount" | "notes" | "mileageThresholdKm">;
@@ -123,6 +125,7 @@ export function createDeadlineSchema(
     reminderOffsetsDays: offsetsSchema,
     reminderTime: timeSchema,
     removedAttachmentIds: z.array(z.string()),
+    otherVehicleIds: z.array(z.string()).optional(),
   });
   return z.custom<DeadlineFormValues>().transform((values, context) => {
     const { type, title } = values;
@@ -147,13 +150,18 @@ export function createDeadlineSchema(
   });
 }
 
-export type CompletionFormData = CompletionDetails & { completedAt: Day };
+export type CompletionFormData = CompletionDetails & {
+  completedAt: Day;
+  otherVehicleIds?: string[];
+};
 
 export interface CompletionFormValues {
   /** Null stands for today, so that it moves on at midnight. */
   completedAt: string | null;
   amount: string;
   completedKm: string;
+  /** The vehicles whose same deadline is completed too. */
+  otherVehicleIds?: string[];
 }
 
 export function createCompletionSchema(
@@ -173,5 +181,6 @@ export function createCompletionSchema(
       .string()
       .transform((text): TypedDistance => ({ ...odometer, text }))
       .pipe(optionalDistanceInput()),
+    otherVehicleIds: z.array(z.string()).optional(),
   });
 }

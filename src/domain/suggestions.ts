@@ -1,11 +1,10 @@
 import { normalizeTitle } from "@/lib/title";
 import type { DeadlineType } from "@/registry/deadline-types";
 import { ALL_SUGGESTIONS, type Suggestion } from "@/registry/suggestions";
-import type { Deadline, RepeatRule } from "@/schema/current";
 
 import type { DistanceUnit } from "./distance";
 import { MONTH_END } from "./repeat";
-import { parseRepeat, toRepeatValues, type RepeatValues } from "./repeat-form";
+import { toRepeatValues, type RepeatValues } from "./repeat-form";
 
 /** Looks in every region, since a phone's region need not be the vehicle's. */
 export function findSuggestion(type: DeadlineType, title: string): Suggestion | undefined {
@@ -32,16 +31,4 @@ export function toSuggestedValues(
       : null,
     repeatDistance: String(suggestion.distance?.[unit] ?? ""),
   };
-}
-
-/** The rule that the form would give a deadline with this title, or null if it is no suggestion. */
-export function getSuggestedRule(
-  { type, title, dueDate }: Pick<Deadline, "type" | "title" | "dueDate">,
-  unit: DistanceUnit,
-): RepeatRule | null {
-  const suggestion = findSuggestion(type, title);
-  if (!suggestion) return null;
-  const values = { ...toSuggestedValues(suggestion, unit), type, dueDate };
-  const { data } = parseRepeat({ values, unit, defaultMonths: suggestion.months });
-  return typeof data === "object" ? data : null;
 }

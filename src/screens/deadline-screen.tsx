@@ -17,7 +17,7 @@ import { runOrAlert } from "@/components/ui/dialog";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenScrollView } from "@/components/ui/screen-content";
 import { SoldNotice } from "@/components/vehicles/sale";
-import { isSold } from "@/domain/active";
+import { isActive } from "@/domain/active";
 import { getVehicleFor, getVehicleLabel, getVehicleName } from "@/domain/household";
 import { useAppStore, useHousehold } from "@/hooks/use-store";
 import { goBack, goTo } from "@/navigation/routes";
@@ -32,7 +32,7 @@ export function DeadlineScreen({ deadline, onComplete }: DeadlineScreenProps): R
   const store = useAppStore();
   const vehicle = getVehicleFor(useHousehold().vehicles, deadline);
   const isOpen = deadline.status === "open";
-  const isInUse = !isSold(vehicle);
+  const isInUse = isActive(deadline, vehicle);
   return (
     <Screen
       header={
@@ -49,7 +49,7 @@ export function DeadlineScreen({ deadline, onComplete }: DeadlineScreenProps): R
       }
     >
       <ScreenScrollView>
-        <SoldNotice vehicle={vehicle} />
+        {!isInUse && <SoldNotice vehicle={vehicle} />}
         <DeadlineDetails deadline={deadline} vehicle={vehicle} />
         {isOpen && (
           <Button label="Mark completed" icon={Check} variant="primary" onPress={onComplete} />

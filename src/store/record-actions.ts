@@ -1,12 +1,8 @@
 import type { Day } from "@/domain/calendar";
-import {
-  completeDeadline,
-  getNextFields,
-  reopenDeadline,
-  type CompletionDetails,
-} from "@/domain/completion";
+import { completeDeadline, reopenDeadline, type CompletionDetails } from "@/domain/completion";
 import {
   addDeadline,
+  addDeadlines,
   addVehicle,
   editVehicle,
   linkDeadlines,
@@ -22,6 +18,7 @@ import {
   type VehicleFields,
 } from "@/domain/edits";
 import { applyFixes, type OdometerFixes } from "@/domain/odometer-fixes";
+import { renewDeadlines, type RenewalChoice, type RenewalDate } from "@/domain/renewal";
 import type { Household, StoredFile, Vehicle } from "@/schema/current";
 import { toFileRecord } from "@/services/attachments/file-record";
 import type { ImportedFile } from "@/services/attachments/import-file";
@@ -36,6 +33,8 @@ interface AttachmentChanges {
 
 interface CompletionExtras {
   fixes?: OdometerFixes;
+  /** Deadlines of other vehicles that were done on the same day. They keep their own details. */
+  otherIds?: readonly string[];
 }
 
 /** Each action rejects, and changes nothing, if its write fails. */
@@ -56,7 +55,12 @@ export interface RecordActions {
   markSold(id: string, stoppedIds?: readonly string[]): Promise<void>;
   undoSale(id: string): Promise<void>;
   removeVehicle(id: string): Promise<void>;
-  addDeadline(fields: DeadlineFields, added?: readonly ImportedFile[]): Promise<string>;
+  /** The other vehicles get it without its threshold and files. */
+  addDeadline(
+    fields: DeadlineFields,
+    added?: readonly ImportedFile[],
+    otherVehicleIds?: readonly string[],
+  ): Promise<string>;
   editDeadline(
     id: string,
     changes: Partial<DeadlineFields>,
@@ -72,8 +76,8 @@ export interface RecordActions {
   ): Promise<void>;
   /** `nextId` is a prepared next deadline to delete with the same write. */
   reopenDeadline(id: string, nextId?: string): Promise<void>;
-  /** Saves the next deadline as it is proposed. */
-  renewDeadline(id: string): Promise<void>;
+  /** Saves the next deadline as it is proposed, and those of `others` in the same commit. */
+  renewDeadline(id: string, date?: RenewalDate, others?: readonly RenewalChoice[]): Promise<void>;
   linkNextDeadline(id: string, nextId: string): Promise<void>;
   unlinkNextDeadline(nextId: string): Promise<void>;
   declineNextDeadline(id: string): Promise<void>;
@@ -121,11 +125,17 @@ export function createRecordActions({ device, repository }: StoreDeps): RecordAc
     undoSale: (id) => editWithReserve((household) => undoSale(household, id, now())),
     removeVehicle: (id) => repository.edit((household) => removeVehicle(household, id)),
 
-    async addDeadline(fields, added = []) {
+    async addDeadline(fields, added = [], otherVehicleIds = []) {
       const id = device.newId();
+      const copies = otherVehicleIds.map((vehicleId) => ({
+        ...fields,
+        id: device.newId(),
+        vehicleId,
+        mileageThresholdKm: null,
+      }));
       await saveDeadline(
         id,
-        (household) => addDeadline(household, id, fields, now()),
+        (household) => addDeadlines(addDeadline(household, id, fields, now()), copies, now()),
         { added },
         fields.previousDeadlineId !== null,
       );
@@ -141,18 +151,20 @@ export function createRecordActions({ device, repository }: StoreDeps): RecordAc
         (household) => {
           const { vehicleId } = requireById(household.deadlines, id);
           const fixed = applyFixes(household, vehicleId, extras.fixes ?? {}, now());
-          return completeDeadline(fixed, id, { ...details, completedAt }, getTime());
+          return (extras.otherIds ?? []).reduce(
+            (edited, otherId) => completeDeadline(edited, otherId, { completedAt }, getTime()),
+            completeDeadline(fixed, id, { ...details, completedAt }, getTime()),
+          );
         },
         attachments,
         true,
       ),
     reopenDeadline: (id, nextId) =>
       editWithReserve((household) => reopenDeadline(household, id, nextId, now())),
-    renewDeadline: (id) =>
-      editWithReserve((household) => {
-        const fields = getNextFields(household, requireById(household.deadlines, id));
-        return addDeadline(household, device.newId(), fields, now());
-      }),
+    renewDeadline: (id, date, others = []) =>
+      editWithReserve((household) =>
+        renewDeadlines(household, [{ id, date }, ...others], device.newId, now()),
+      ),
     linkNextDeadline: (id, nextId) =>
       editWithReserve((household) => linkDeadlines(household, id, nextId, now())),
     unlinkNextDeadline: (nextId) =>

@@ -1,16 +1,21 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactElement } from "react";
 import { useController, useForm, type UseFormReturn } from "react-hook-form";
+import { View } from "react-native";
 
 import { AttachmentList } from "@/components/attachments/attachment-editor";
 import { DateTimeField } from "@/components/forms/date-time-field";
 import { useFormFiles } from "@/components/forms/use-form-files";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
+import { Chip } from "@/components/ui/chips";
 import { confirm, Dialog } from "@/components/ui/dialog";
 import { Field } from "@/components/ui/field";
 import { showOverlay, usePreventDismiss, type Close } from "@/components/ui/overlay-host";
 import { confirmReading } from "@/components/vehicles/confirm-reading";
+import { OtherVehicles } from "@/components/vehicles/other-vehicles";
+import { VehicleLabel } from "@/components/vehicles/vehicle-label";
 import { formatDay, type Day } from "@/domain/calendar";
 import { getYearsFromDue } from "@/domain/completion";
 import { formatDistance, getRepeatKm } from "@/domain/distance";
@@ -22,9 +27,11 @@ import {
   type CompletionFormValues,
 } from "@/domain/forms";
 import { formatDistanceInput } from "@/domain/number-inputs";
+import { selectSharedDeadlines } from "@/domain/renewal";
 import { useDraft } from "@/hooks/use-draft";
 import { useOdometer } from "@/hooks/use-odometer";
 import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
+import { indexById } from "@/lib/collections";
 import { getErrorMessage } from "@/lib/errors";
 import { DEVICE_LOCALE, formatAmountInput, pluralize } from "@/lib/format";
 import { LIMITS } from "@/registry/limits";
@@ -63,22 +70,33 @@ function DateInput({ form, deadline }: DateInputProps): ReactElement {
   const day = field.value ?? today;
   const gap = daySchema.safeParse(day).success ? describeGap(deadline, day) : null;
   return (
-    <DateTimeField
-      mode="date"
-      label="Completion date"
-      latest={today}
-      value={day}
-      onChange={field.onChange}
-      hint={gap ? `${gap}. Is that right?` : undefined}
-      error={fieldState.error?.message}
-    />
+    <>
+      <DateTimeField
+        mode="date"
+        label="Completion date"
+        latest={today}
+        value={day}
+        onChange={field.onChange}
+        hint={gap ? `${gap}. Is that right?` : undefined}
+        error={fieldState.error?.message}
+      />
+      {deadline.dueDate < today && (
+        <View className="items-start">
+          <Chip
+            role="button"
+            label="On the due date"
+            onPress={() => field.onChange(deadline.dueDate)}
+          />
+        </View>
+      )}
+    </>
   );
 }
 
 interface CompletionDialogProps {
   deadline: Deadline;
   vehicle: Vehicle;
-  close: Close<true>;
+  close: Close<string[]>;
 }
 
 function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): ReactElement {
@@ -87,7 +105,9 @@ function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): 
   const store = useAppStore();
   const { mileageKm } = useOdometer(vehicle);
   const today = useStoreState((state) => state.today);
-  const attached = selectAttachments(useHousehold(), id);
+  const household = useHousehold();
+  const attached = selectAttachments(household, id);
+  const [shared] = useState(() => selectSharedDeadlines(household, deadline));
   const [failure, setFailure] = useState<string>();
   const draft = useDraft("/deadline");
   const form = useForm<CompletionFormValues, unknown, CompletionFormData>({
@@ -96,9 +116,11 @@ function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): 
       completedAt: deadline.lastCompletedAt,
       amount: amount === null ? "" : formatAmountInput(amount),
       completedKm: formatDistanceInput(storedKm, unit),
+      otherVehicleIds: [],
       ...draft?.values,
     },
   });
+  const others = useController({ control: form.control, name: "otherVehicleIds" }).field;
   const [removedIds, setRemovedIds] = useState<string[]>([]);
   const files = useFormFiles({
     draft,
@@ -112,7 +134,11 @@ function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): 
   const hasFileChanges = files.added.length + removedIds.length > 0;
   usePreventDismiss(form.formState.isDirty || hasFileChanges || draft !== null);
 
-  async function save({ completedAt: day, ...details }: CompletionFormData): Promise<void> {
+  async function save({
+    completedAt: day,
+    otherVehicleIds,
+    ...details
+  }: CompletionFormData): Promise<void> {
     const km = details.completedKm;
     if (!(await confirmDate(deadline, day, today))) return;
     const fixes =
@@ -120,10 +146,14 @@ function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): 
     if (!fixes) return;
     try {
       const attachments = { added: files.added, removedIds };
-      await store.undo.offer("Marked completed", () =>
-        store.records.completeDeadline(id, day, details, attachments, { fixes }),
+      const otherIds = shared
+        .filter(({ vehicleId }) => otherVehicleIds?.includes(vehicleId))
+        .map((other) => other.id);
+      const count = otherIds.length > 0 ? ` for ${pluralize(otherIds.length + 1, "vehicle")}` : "";
+      await store.undo.offer(`Marked completed${count}`, () =>
+        store.records.completeDeadline(id, day, details, attachments, { fixes, otherIds }),
       );
-      close(true);
+      close([id, ...otherIds]);
     } catch (error) {
       setFailure(getErrorMessage(error));
     }
@@ -143,6 +173,18 @@ function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): 
         </>
       }
     >
+      <AppText className="-mt-2">
+        <VehicleLabel vehicle={vehicle} />
+        {` · due ${formatDay(deadline.dueDate)}`}
+      </AppText>
+      <OtherVehicles
+        vehicles={shared.flatMap(
+          ({ vehicleId }) => indexById(household.vehicles).get(vehicleId) ?? [],
+        )}
+        note="They share the date, and keep their own amounts."
+        selectedIds={others.value ?? []}
+        onChange={others.onChange}
+      />
       <DateInput form={form} deadline={deadline} />
       <AmountField control={form.control} name="amount" label="Amount paid" returnKeyType="done" />
       <DistanceField
@@ -165,10 +207,12 @@ function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): 
   );
 }
 
-/** True once the deadline is completed. */
-export async function showCompletionDialog(deadline: Deadline, vehicle: Vehicle): Promise<boolean> {
-  const isCompleted = await showOverlay<true>(`Complete ${deadline.title}`, (close) => (
+/** Gives the ids of what was completed, or undefined if the owner cancels. */
+export function showCompletionDialog(
+  deadline: Deadline,
+  vehicle: Vehicle,
+): Promise<string[] | undefined> {
+  return showOverlay<string[]>(`Complete ${deadline.title}`, (close) => (
     <CompletionDialog deadline={deadline} vehicle={vehicle} close={close} />
   ));
-  return isCompleted ?? false;
 }

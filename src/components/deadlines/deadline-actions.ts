@@ -1,6 +1,4 @@
 import { confirm, showDialog } from "@/components/ui/dialog";
-import { showToast } from "@/components/ui/toast";
-import { isSold } from "@/domain/active";
 import { selectAttachments } from "@/domain/documents";
 import { getVehicleFor } from "@/domain/household";
 import { getLinks } from "@/domain/series";
@@ -11,7 +9,8 @@ import type { Deadline, Household } from "@/schema/current";
 import type { AppStore } from "@/store/create-store";
 
 import { showCompletionDialog } from "./completion-dialog";
-import { describeDeadline, getHousehold, offerNext } from "./renewal-actions";
+import { getHousehold, offerCorrection, offerRenewal } from "./renewal-actions";
+import { describeDeadline } from "./renewal-dialog";
 
 /** " and 2 attachments", or nothing. */
 function describeAttachments(household: Household, id: string): string {
@@ -19,13 +18,16 @@ function describeAttachments(household: Household, id: string): string {
   return count > 0 ? ` and ${pluralize(count, "attachment")}` : "";
 }
 
-export async function markCompleted(store: AppStore, open: Deadline): Promise<void> {
+export async function markCompleted(
+  store: AppStore,
+  open: Deadline,
+  onRenewed?: () => void,
+): Promise<void> {
   const vehicle = getVehicleFor(getHousehold(store).vehicles, open);
-  if (!(await showCompletionDialog(open, vehicle))) return;
-  const deadline = indexById(getHousehold(store).deadlines).get(open.id);
-  if (!deadline || deadline.repeat === "never" || isSold(vehicle))
-    return showToast("Marked completed");
-  await offerNext(store, open, deadline);
+  const completedIds = await showCompletionDialog(open, vehicle);
+  if (!completedIds) return;
+  await offerCorrection(store, open);
+  await offerRenewal(store, completedIds, onRenewed);
 }
 
 export async function reopen(store: AppStore, { id, title }: Deadline): Promise<void> {

@@ -8,7 +8,7 @@ import { Icon, IconTile } from "@/components/ui/icon";
 import { Tag } from "@/components/ui/tag";
 import { Touchable } from "@/components/ui/touchable";
 import { Odometer } from "@/components/vehicles/odometer";
-import { isSold } from "@/domain/active";
+import { isActive } from "@/domain/active";
 import { getDeadlineStatus } from "@/domain/agenda";
 import { formatDay } from "@/domain/calendar";
 import {
@@ -21,7 +21,7 @@ import {
 import { selectAttachments } from "@/domain/documents";
 import { getVehicleLabel } from "@/domain/household";
 import { formatRule, getRepeatRule } from "@/domain/repeat";
-import { getPredecessor, getSuccessor } from "@/domain/series";
+import { getLinks } from "@/domain/series";
 import { useOdometer } from "@/hooks/use-odometer";
 import { useHousehold, useStoreState } from "@/hooks/use-store";
 import { formatAmount, pluralize } from "@/lib/format";
@@ -42,11 +42,11 @@ export function DeadlineDetails({ deadline, vehicle }: Props): ReactElement {
   const { id, type, title, amount, notes, completedKm, mileageThresholdKm } = deadline;
   const isOpen = deadline.status === "open";
   const { tone, label } =
-    isOpen && isSold(vehicle)
+    isOpen && !isActive(deadline, vehicle)
       ? { tone: "neutral" as const, label: "Vehicle sold" }
       : getDeadlineStatus(deadline, today);
   const unit = vehicle.distanceUnit;
-  const successor = getSuccessor(deadlines, id);
+  const successor = getLinks(deadlines).next.get(id);
   return (
     <Card className="gap-3 rounded-hero">
       <View className="flex-row items-start gap-3">
@@ -111,7 +111,7 @@ export function DistanceCard({ deadline, vehicle }: Props): ReactElement | null 
 export function PreviousCard({ deadline }: { deadline: Deadline }): ReactElement | null {
   const household = useHousehold();
   const { deadlines, settings } = household;
-  const previous = getPredecessor(deadlines, deadline.id);
+  const previous = getLinks(deadlines).previous.get(deadline.id);
   if (!previous) return null;
   const files = selectAttachments(household, previous.id).length;
   const facts = [

@@ -17,7 +17,7 @@ import { getDeadlineName } from "@/domain/household";
 import { useDraft } from "@/hooks/use-draft";
 import { useAppStore } from "@/hooks/use-store";
 import { indexById } from "@/lib/collections";
-import { DEVICE_LOCALE } from "@/lib/format";
+import { DEVICE_LOCALE, pluralize } from "@/lib/format";
 import { goBack, returnToTabs } from "@/navigation/routes";
 import { LIMITS } from "@/registry/limits";
 import type { Household } from "@/schema/current";
@@ -51,18 +51,26 @@ export function DeadlineForm({ household, params }: DeadlineFormProps): ReactEle
 
   async function save({
     removedAttachmentIds,
+    otherVehicleIds = [],
     ...fields
   }: DeadlineFormData): Promise<NavigateAway> {
     const { added } = files;
+    const others = otherVehicleIds.filter((id) => id !== fields.vehicleId);
     if (original) {
       await records.editDeadline(original.id, getChangedFields<typeof fields>(original, fields), {
         added,
         removedIds: removedAttachmentIds,
       });
     } else {
-      await records.addDeadline({ ...fields, previousDeadlineId: previous?.id ?? null }, added);
+      await records.addDeadline(
+        { ...fields, previousDeadlineId: previous?.id ?? null },
+        added,
+        others,
+      );
     }
-    showToast("Deadline saved");
+    showToast(
+      others.length > 0 ? `${pluralize(others.length + 1, "deadline")} saved` : "Deadline saved",
+    );
     void reminders.askOnce();
     return previous ? returnToTabs : goBack;
   }
@@ -75,8 +83,8 @@ export function DeadlineForm({ household, params }: DeadlineFormProps): ReactEle
       hasUnsavedWork={files.added.length > 0 || previous !== undefined || draft !== null}
       save={save}
     >
-      <DeadlineInputs form={form} previous={previous} />
-      <ReminderInputs form={form} />
+      <DeadlineInputs form={form} previous={previous} isNew={!basis} />
+      <ReminderInputs form={form} id={params.id} />
       <AttachmentEditor
         saved={saved}
         removedIds={removedIds}

@@ -9,6 +9,7 @@ import { Card } from "@/components/ui/card";
 import { ChipGroup } from "@/components/ui/chips";
 import { PickerField } from "@/components/ui/field";
 import { showOptionSheet } from "@/components/ui/option-sheet";
+import { OtherVehicles } from "@/components/vehicles/other-vehicles";
 import { toVehicleOption } from "@/components/vehicles/vehicle-filter";
 import { selectActiveVehicles } from "@/domain/active";
 import { getNextThreshold } from "@/domain/completion";
@@ -57,6 +58,21 @@ function VehicleInput({ form }: InputsProps): ReactElement {
           field.onChange,
         )
       }
+    />
+  );
+}
+
+function OtherVehiclesInput({ form }: InputsProps): ReactElement | null {
+  const { vehicles } = useHousehold();
+  const vehicleId = useWatch({ control: form.control, name: "vehicleId" });
+  const { field } = useController({ control: form.control, name: "otherVehicleIds" });
+  if (!vehicleId) return null;
+  return (
+    <OtherVehicles
+      vehicles={selectActiveVehicles(vehicles).filter(({ id }) => id !== vehicleId)}
+      note="Without the attachments and mileage threshold."
+      selectedIds={field.value ?? []}
+      onChange={field.onChange}
     />
   );
 }
@@ -117,12 +133,17 @@ function ThresholdInput({ form, previous }: InputsProps): ReactElement {
   );
 }
 
-export function DeadlineInputs({ form, previous }: InputsProps): ReactElement {
+export function DeadlineInputs({
+  form,
+  previous,
+  isNew,
+}: InputsProps & { isNew: boolean }): ReactElement {
   const { control } = form;
   const type = useWatch({ control, name: "type" });
   return (
     <Card>
       <VehicleInput form={form} />
+      {isNew && <OtherVehiclesInput form={form} />}
       <Controller
         control={control}
         name="type"

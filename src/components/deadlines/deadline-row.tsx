@@ -1,4 +1,5 @@
 import BellOff from "lucide-react-native/icons/bell-off";
+import Check from "lucide-react-native/icons/check";
 import Gauge from "lucide-react-native/icons/gauge";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import { memo, type ReactElement } from "react";
@@ -10,9 +11,9 @@ import { IconNote } from "@/components/ui/icon-note";
 import { ListRow } from "@/components/ui/list-row";
 import { TONES } from "@/components/ui/tone";
 import { VehicleLabel } from "@/components/vehicles/vehicle-label";
-import { isSold } from "@/domain/active";
+import { isActive, isSold } from "@/domain/active";
 import { getDeadlineStatus } from "@/domain/agenda";
-import { formatDay } from "@/domain/calendar";
+import { daysBetween, formatDay, type Day } from "@/domain/calendar";
 import {
   estimateThresholdDay,
   formatEstimate,
@@ -20,24 +21,33 @@ import {
   getKmRemaining,
 } from "@/domain/distance";
 import { selectAttachments } from "@/domain/documents";
-import { getVehicleName } from "@/domain/household";
+import { getVehicleLabel, getVehicleName } from "@/domain/household";
+import { getOdometer } from "@/domain/readings";
 import { useCurrency } from "@/hooks/use-currency";
 import { useNextReminder } from "@/hooks/use-next-reminder";
 import { useOdometer } from "@/hooks/use-odometer";
 import { useRecord, useStoreState } from "@/hooks/use-store";
 import { formatAmount } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
-import type { Deadline, Vehicle } from "@/schema/current";
+import type { Deadline, Household, Vehicle } from "@/schema/current";
 import { selectHousehold } from "@/store/state";
-import { useTextScale } from "@/theme/use-text-scale";
 
 import { DEADLINE_HUES, DEADLINE_ICONS } from "./deadline-icons";
+import { useCompletion } from "./use-completion";
 
 /** Nothing is due on a vehicle that is sold. */
 const LEFT_OPEN = { tone: "neutral", label: "Not completed" } as const;
 
-/** With less room than this for the plate and name, the amount goes under them. */
-const VEHICLE_WIDTH = 110;
+/** Overdue, upcoming or past its threshold. */
+function isComingDue(
+  household: Household,
+  deadline: Deadline,
+  vehicle: Vehicle,
+  today: Day,
+): boolean {
+  if (daysBetween(today, deadline.dueDate) <= household.settings.upcomingWindowDays) return true;
+  return (getKmRemaining(deadline, getOdometer(household, vehicle)) ?? Infinity) <= 0;
+}
 
 function AttachmentMark({ deadlineId }: { deadlineId: string }): ReactElement | null {
   const hasFiles = useStoreState(
@@ -87,13 +97,23 @@ const DeadlineRow = memo(function DeadlineRow({
   const vehicle = useRecord("vehicles", deadline.vehicleId);
   const today = useStoreState((state) => state.today);
   const currency = useCurrency();
-  const textScale = useTextScale();
+  const complete = useCompletion(deadline);
+  const isDue = useStoreState(
+    (state) =>
+      vehicle !== undefined && isComingDue(selectHousehold(state), deadline, vehicle, today),
+  );
   // The row can re-render after its vehicle is deleted, before the list drops it.
   if (!vehicle) return null;
   const { id, type, title, amount, dueDate } = deadline;
   const isOpen = deadline.status === "open";
-  const { tone, label } =
-    isOpen && isSold(vehicle) ? LEFT_OPEN : getDeadlineStatus(deadline, today);
+  const isPending = isOpen && isActive(deadline, vehicle);
+  const done = {
+    label: "Done",
+    accessibilityLabel: `Done: ${title}, ${getVehicleLabel(vehicle)}`,
+    icon: Check,
+    onPress: complete,
+  };
+  const { tone, label } = isOpen && !isPending ? LEFT_OPEN : getDeadlineStatus(deadline, today);
 
   return (
     <ListRow
@@ -104,38 +124,29 @@ const DeadlineRow = memo(function DeadlineRow({
           {label}
         </AppText>
       }
+      action={isPending && isDue ? done : undefined}
       onPress={() => goTo.deadline(id)}
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <AppText
-          variant="caption"
-          color="ink-soft"
-          numberOfLines={vehicle.nickname ? undefined : 1}
-          className="shrink grow"
-          style={{ flexBasis: VEHICLE_WIDTH * textScale }}
-        >
-          <VehicleLabel vehicle={vehicle} />
-          {isSold(vehicle) && " · Sold"}
-          {!vehicle.nickname && ` · ${getVehicleName(vehicle)}`}
+      <AppText variant="caption" color="ink-soft">
+        <VehicleLabel vehicle={vehicle} />
+        {isSold(vehicle) && " · Sold"}
+        {!vehicle.nickname && ` · ${getVehicleName(vehicle)}`}
+      </AppText>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <AppText variant="caption" className="max-w-full">
+          {isOpen ? formatDay(dueDate) : `Due ${formatDay(dueDate)}`}
         </AppText>
+        <AttachmentMark deadlineId={id} />
         {amount !== null && (
-          <AppText variant="tag" color="ink" className="max-w-full">
+          <AppText variant="tag" color="ink" className="ml-auto max-w-full">
             {formatAmount(amount, currency)}
           </AppText>
         )}
       </View>
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-        <AppText variant="caption">
-          {isOpen ? formatDay(dueDate) : `Due ${formatDay(dueDate)}`}
-        </AppText>
-        <AttachmentMark deadlineId={id} />
-        {isOpen && !isSold(vehicle) && (
-          <>
-            <DistanceNote deadline={deadline} vehicle={vehicle} />
-            <ReminderNote deadline={deadline} />
-          </>
-        )}
-      </View>
+      {isPending && deadline.mileageThresholdKm !== null && (
+        <DistanceNote deadline={deadline} vehicle={vehicle} />
+      )}
+      {isPending && <ReminderNote deadline={deadline} />}
     </ListRow>
   );
 });

@@ -60,5 +60,6 @@ export function getDefaultValues(
     reminderTime: fields.reminderTime,
     reminderSound: fields.reminderSound,
     removedAttachmentIds: [],
+    otherVehicleIds: [],
   };
 }

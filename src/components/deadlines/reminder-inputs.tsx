@@ -6,7 +6,7 @@ import { useWatch } from "react-hook-form";
 import { ReminderFields } from "@/components/reminders/reminder-fields";
 import { Card } from "@/components/ui/card";
 import { Disclosure } from "@/components/ui/disclosure";
-import { isSold } from "@/domain/active";
+import { isActive } from "@/domain/active";
 import { formatDay, type Day } from "@/domain/calendar";
 import { daySchema } from "@/domain/field-rules";
 import { createTiming, listReminders, type ReminderTiming } from "@/domain/reminder-timing";
@@ -43,10 +43,16 @@ function describeDays(timing: ReminderTiming, moment: ClockReading): string | nu
   return days.length > 0 ? formatDays(days) + after : null;
 }
 
-export function ReminderInputs({ form }: { form: DeadlineFormState }): ReactElement {
-  const [vehicleId, dueDate, offsets, time, sound] = useWatch({
+export function ReminderInputs({
+  form,
+  id,
+}: {
+  form: DeadlineFormState;
+  id: string;
+}): ReactElement {
+  const [vehicleId, type, dueDate, offsets, time, sound] = useWatch({
     control: form.control,
-    name: ["vehicleId", "dueDate", "reminderOffsetsDays", "reminderTime", "reminderSound"],
+    name: ["vehicleId", "type", "dueDate", "reminderOffsetsDays", "reminderTime", "reminderSound"],
   });
   const { remindWhenOverdue } = useHousehold().settings;
   const moment = useClockReading();
@@ -56,10 +62,11 @@ export function ReminderInputs({ form }: { form: DeadlineFormState }): ReactElem
       (state.local.permissionAsked || state.reminders.access?.permission !== "askable") &&
       selectIsSilenced(state, { reminderSound: sound }),
   );
-  const isVehicleSold = isSold(useRecord("vehicles", vehicleId) ?? {});
+  const vehicle = useRecord("vehicles", vehicleId);
+  const isStopped = vehicle && !isActive({ id, type }, vehicle);
   const timing = createTiming(dueDate, time, offsets, remindWhenOverdue);
-  const days = isVehicleSold ? null : describeDays(timing, moment);
-  const reason = isVehicleSold
+  const days = isStopped ? null : describeDays(timing, moment);
+  const reason = isStopped
     ? "The vehicle is sold."
     : offsets.length > 0
       ? "Their times have all passed."

@@ -11,13 +11,12 @@ import { getDeadlineStatus } from "@/domain/agenda";
 import { formatDay } from "@/domain/calendar";
 import { useStoreState } from "@/hooks/use-store";
 import { goTo } from "@/navigation/routes";
-import { DEADLINE_TYPE_LABELS, type DeadlineType } from "@/registry/deadline-types";
+import { COMPULSORY_TYPES, DEADLINE_TYPE_LABELS } from "@/registry/deadline-types";
 import type { Deadline } from "@/schema/current";
 import { mergeClasses } from "@/theme/merge-classes";
 
 import { DEADLINE_HUES, DEADLINE_ICONS } from "./deadline-icons";
 
-const TYPES: readonly DeadlineType[] = ["insurance", "road_tax", "inspection"];
 const TILE_WIDTH = 100;
 
 function NextDate({ deadline }: { deadline: Deadline }): ReactElement {
@@ -45,7 +44,7 @@ interface StatusTilesProps {
 export function StatusTiles({ vehicleId, open }: StatusTilesProps): ReactElement {
   return (
     <Columns minWidth={TILE_WIDTH}>
-      {TYPES.map((type) => {
+      {COMPULSORY_TYPES.map((type) => {
         const next = open.find((deadline) => deadline.type === type);
         return (
           <Touchable

@@ -2,22 +2,22 @@ import CalendarX from "lucide-react-native/icons/calendar-x";
 import Gauge from "lucide-react-native/icons/gauge";
 import { useMemo } from "react";
 
-import { runOrAlert } from "@/components/ui/dialog";
 import type { Notice } from "@/components/ui/notice";
 import { promptForMileage } from "@/components/vehicles/prompt-for-mileage";
 import { selectActiveDeadlines } from "@/domain/active";
 import { sortOpenDeadlines } from "@/domain/agenda";
 import type { Day } from "@/domain/calendar";
+import { hasCandidate } from "@/domain/candidates";
 import { estimateThresholdDay, getKmRemaining } from "@/domain/distance";
 import { getDeadlineName, getVehicleFor } from "@/domain/household";
 import { getOdometer } from "@/domain/readings";
-import { selectLinkCandidates, selectWithoutNext } from "@/domain/series";
+import { selectWithoutNext } from "@/domain/series";
 import { useAppStore, useHousehold, useStoreState } from "@/hooks/use-store";
 import { goTo } from "@/navigation/routes";
 import type { Household } from "@/schema/current";
 import type { AppStore } from "@/store/create-store";
 
-import { chooseNext } from "./renewal-actions";
+import { chooseNext, declineNext } from "./renewal-actions";
 
 function getMileageNotices(store: AppStore, household: Household, today: Day): Notice[] {
   const reached: Notice[] = [];
@@ -54,14 +54,10 @@ function getNoNextNotices(store: AppStore, household: Household): Notice[] {
     title: `No next date for ${getDeadlineName(household, deadline)}`,
     actions: [
       { label: "Prepare next", onPress: () => goTo.nextDeadline(deadline.id) },
-      ...(selectLinkCandidates(deadlines, deadline).length > 0
+      ...(hasCandidate(household, deadline)
         ? [{ label: "Already entered", onPress: () => chooseNext(store, deadline) }]
         : []),
-      {
-        label: "Not needed",
-        onPress: () =>
-          runOrAlert("Not saved", () => store.records.declineNextDeadline(deadline.id)),
-      },
+      { label: "Not needed", onPress: () => declineNext(store, deadline) },
     ],
   }));
 }

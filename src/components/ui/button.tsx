@@ -1,6 +1,7 @@
 import { cva } from "class-variance-authority";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
@@ -35,6 +36,8 @@ const LABEL_COLORS: Record<ButtonVariant, TextColor> = {
 
 interface ButtonProps {
   label: string;
+  /** A second line, for a choice that needs a few more words. */
+  detail?: string;
   /** The name for a screen reader, where the label needs its surroundings. */
   accessibilityLabel?: string;
   onPress(): unknown;
@@ -50,7 +53,8 @@ interface ButtonProps {
 
 export function Button({
   label,
-  accessibilityLabel = label,
+  detail,
+  accessibilityLabel = detail ? `${label}. ${detail}` : label,
   icon,
   variant = "secondary",
   shape = "block",
@@ -71,9 +75,16 @@ export function Button({
     >
       {icon && <Icon icon={icon} color={color} size={shape === "round" ? 20 : 18} />}
       {shape !== "round" && (
-        <AppText variant="control" color={color} className="shrink text-center">
-          {label}
-        </AppText>
+        <View className="shrink">
+          <AppText variant="control" color={color} className="text-center">
+            {label}
+          </AppText>
+          {detail && (
+            <AppText variant="caption" color={color} className="text-center">
+              {detail}
+            </AppText>
+          )}
+        </View>
       )}
     </Touchable>
   );

@@ -1,5 +1,5 @@
 import { useRef, type ReactElement, type ReactNode, type RefObject } from "react";
-import { ScrollView, View, type LayoutChangeEvent } from "react-native";
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -12,6 +12,9 @@ import { Button, type ButtonVariant } from "./button";
 import { FormContent } from "./form-content";
 import { getFocusedInput, showOverlay } from "./overlay-host";
 import { SCROLL_TAB_INDEX } from "./screen-content";
+
+/** With large text, the buttons scroll once they would take more of the screen than this. */
+const BUTTONS_MAX_SHARE = 0.6;
 
 interface DialogProps {
   title: string;
@@ -31,6 +34,7 @@ export function Dialog({
   submitCount = 0,
   children,
 }: DialogProps): ReactElement {
+  const maxHeight = useWindowDimensions().height * BUTTONS_MAX_SHARE;
   const scrollView = useRef<ScrollView>(null);
   const { top, bottom } = useSafeAreaInsets();
   const content = useRef<View>(null);
@@ -69,17 +73,30 @@ export function Dialog({
             {children}
           </FormContent>
         </ScrollView>
-        <View
-          className={mergeClasses(
-            "gap-2.5 px-5 pb-5 pt-1",
-            keyboardHeight > 0 && "flex-row-reverse flex-wrap pb-3",
-          )}
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={{ flexGrow: 0, flexShrink: 0, maxHeight }}
         >
-          {buttons}
-        </View>
+          <View
+            className={mergeClasses(
+              "gap-2.5 px-5 pb-5 pt-1",
+              keyboardHeight > 0 && "flex-row-reverse flex-wrap pb-3",
+            )}
+          >
+            {buttons}
+          </View>
+        </ScrollView>
       </View>
     </View>
   );
+}
+
+export interface DialogButton<Result> {
+  value: Result;
+  label: string;
+  detail?: string;
+  variant?: ButtonVariant;
 }
 
 interface DialogOptions<Result> {
@@ -87,7 +104,7 @@ interface DialogOptions<Result> {
   body?: ReactNode;
   /** False if a tap outside or the back action must not stand for an answer. */
   isDismissible?: boolean;
-  buttons?: readonly { value: Result; label: string; variant?: ButtonVariant }[];
+  buttons?: readonly DialogButton<Result>[];
   /** The button that gives no answer. */
   cancelLabel?: string;
 }
@@ -106,8 +123,14 @@ export function showDialog<Result>({
         title={title}
         buttons={
           <>
-            {buttons.map(({ value, label, variant = "primary" }) => (
-              <Button key={label} label={label} variant={variant} onPress={() => close(value)} />
+            {buttons.map(({ value, label, detail, variant = "primary" }) => (
+              <Button
+                key={label}
+                label={label}
+                detail={detail}
+                variant={variant}
+                onPress={() => close(value)}
+              />
             ))}
             <Button label={cancelLabel} onPress={close} />
           </>

@@ -3,28 +3,25 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
-import { confirm, runOrAlert } from "@/components/ui/dialog";
-import { showToast } from "@/components/ui/toast";
-import { isSold } from "@/domain/active";
+import { runOrAlert } from "@/components/ui/dialog";
+import { isSold, selectActiveDeadlines } from "@/domain/active";
+import { selectOpenDeadlines } from "@/domain/agenda";
 import { formatDay } from "@/domain/calendar";
 import { getVehicleLabel } from "@/domain/household";
-import { useAppStore } from "@/hooks/use-store";
+import { useAppStore, useHousehold } from "@/hooks/use-store";
+import { pluralize } from "@/lib/format";
 import type { Vehicle } from "@/schema/current";
 
+import { showSaleDialog } from "./sale-dialog";
+
 export function MarkSoldButton({ vehicle }: { vehicle: Vehicle }): ReactElement | null {
-  const { records } = useAppStore();
+  const { records, undo } = useAppStore();
   if (isSold(vehicle)) return null;
 
   async function markSold(): Promise<void> {
-    const confirmed = await confirm({
-      title: `Mark ${getVehicleLabel(vehicle)} as sold?`,
-      body: "Its reminders stop and it leaves the dashboard. Its history and files stay, and you can undo this.",
-      confirmLabel: "Mark as sold",
-      variant: "primary",
-    });
-    if (!confirmed) return;
-    await records.markSold(vehicle.id);
-    showToast("Marked as sold");
+    const stoppedIds = await showSaleDialog(vehicle);
+    if (stoppedIds)
+      await undo.offer("Marked as sold", () => records.markSold(vehicle.id, stoppedIds));
   }
 
   return (
@@ -35,13 +32,19 @@ export function MarkSoldButton({ vehicle }: { vehicle: Vehicle }): ReactElement 
 /** Says that a vehicle is sold, and offers to reverse that. */
 export function SoldNotice({ vehicle }: { vehicle: Vehicle }): ReactElement | null {
   const { records } = useAppStore();
+  const household = useHousehold();
   if (!vehicle.soldOn) return null;
+  const kept = selectOpenDeadlines(selectActiveDeadlines(household), vehicle.id).length;
+  const rest =
+    kept > 0
+      ? `except for ${pluralize(kept, "custom deadline")}`
+      : "and it is not on the dashboard";
   return (
     <Callout
       tone="neutral"
       icon={Archive}
       title={`Marked as sold on ${formatDay(vehicle.soldOn)}`}
-      detail={`No reminders come for ${getVehicleLabel(vehicle)}, and it is not on the dashboard.`}
+      detail={`No reminders come for ${getVehicleLabel(vehicle)}, ${rest}.`}
       actions={[
         {
           label: "Undo sale",

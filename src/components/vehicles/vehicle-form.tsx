@@ -96,7 +96,7 @@ export function VehicleForm({ original }: { original: Vehicle | undefined }): Re
   const [mileageEntry] = useState(() => original && startMileageEntry(store, original));
   const form = useForm<VehicleFormValues, unknown, VehicleFields>({
     resolver: zodResolver(createVehicleSchema(household.vehicles, today, shown)),
-    defaultValues: { ...getDefaultValues(original, unit), ...draft?.values },
+    defaultValues: { ...getDefaultValues(shown, unit), ...draft?.values },
   });
   const { control } = form;
   const files = useFormFiles({
