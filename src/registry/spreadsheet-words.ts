@@ -25,7 +25,8 @@ export const VEHICLE_HEADINGS = {
 
 export const DEADLINE_HEADINGS = {
   type: "Type, Deadline type, Category, Tipo, Tipo scadenza, Tipologia, Categoria, Art, Typ, Kategorie",
-  title: "Title, Description, Item, Job, Task, What, Titolo, Descrizione, Titel, Beschreibung",
+  title:
+    "Title, Description, Item, Job, Task, Reminder, Document, What, Titolo, Descrizione, Titel, Beschreibung",
   dueDate: "Due date, End date, Valid to, Enddatum",
   completedAt:
     "Completed on, Completed, Date completed, Completion date, Done on, Paid on, Date paid, Completato il, Pagato il, Data pagamento, Erledigt am, Bezahlt am",
@@ -53,7 +54,7 @@ export const TYPE_NAMES: Record<DeadlineType, string> = {
   road_tax:
     "Road tax, Tax, Car tax, Vehicle tax, VED, RFL, Bollo, Bollo auto, Tassa automobilistica, Steuer, Kfz-Steuer",
   inspection:
-    "Inspection, State inspection, Safety inspection, MOT, MOT test, NCT, CVRT, WOF, Revisione, HU, HU/AU, TÜV, TÜV/HU, HU/TÜV, TÜV/AU, Hauptuntersuchung",
+    "Inspection, State inspection, Safety inspection, MOT, NCT, CVRT, WOF, Revisione, HU, HU/AU, TÜV, TÜV/HU, HU/TÜV, TÜV/AU, Hauptuntersuchung",
   maintenance:
     "Maintenance, Service, Servicing, Annual service, Oil change, Timing belt, Cambelt, Manutenzione, Tagliando, Cambio olio, Wartung, Inspektion, Kundendienst, Ölwechsel, Zahnriemen",
   tyres:
@@ -78,9 +79,9 @@ export const FUEL_NAMES: Record<(typeof FUELS)[number], string> = {
 
 /** Single words within a heading. */
 export const HEADING_WORDS = {
-  due: "due, expiry, expires, expire, expiration, exp, renewal, renews, renew, valid, until, ends, end, next, deadline, scadenza, scad, scade, prossimo, prossima, rinnovo, fällig, faellig, Fälligkeit, Ablauf, gültig, bis, nächste, nächster, nächstes, naechste, Termin, Frist",
+  due: "due, expiry, expires, expire, expiration, exp, renewal, renews, renew, valid, until, ends, end, next, deadline, scadenza, scad, scade, prossimo, prossima, rinnovo, fällig, faellig, Fälligkeit, Ablauf, gültig, bis, nächste, nächster, nächstes, naechste, Termin, Frist, Ende",
   notDue:
-    "last, previous, days, weeks, months, ultimo, ultima, giorni, mesi, letzte, letzter, letztes, Tage, Monate",
+    "last, previous, from, since, start, issued, done, days, weeks, months, ultimo, ultima, dal, inizio, giorni, mesi, letzte, letzter, letztes, ab, von, seit, Beginn, Tage, Monate",
   amount:
     "amount, cost, price, premium, fee, importo, costo, prezzo, premio, Betrag, Kosten, Preis, Beitrag",
   km: "km, kms, kilometres, kilometers, chilometri, chilometraggio, Kilometer, Kilometerstand",

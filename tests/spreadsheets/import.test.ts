@@ -93,12 +93,14 @@ describe("sheets as people keep them", () => {
   });
 
   test.each([
+    ["two rows of headings", ",MOT,,Tax,\nReg,Due,Cost,Due,Cost\nAB123CD,14/09/2027,,,"],
+    ["a type in other words", "Reg,Type,Due\nAB123CD,MOT test renewal,14/09/2027"],
     ["tabs", "Reg\tMOT due\nAB123CD\t14/09/2027"],
     ["a title with commas", "Vans, cars, bikes\n\nReg;MOT due\n\nAB123CD;14/09/2027\n;"],
     ["a separator line", "sep=|\r\nReg|MOT due\r\nAB123CD|14/09/2027\n"],
     ["a mark and quotes", '\ufeff"Reg","MOT due"\r" ab 123 cd ","14/09/2027"'],
     ["repeats", "Reg,MOT due\nAB123CD,14/09/2027\nReg,MOT due\nAB123CD,14/09/2027\nTotal:,1"],
-  ])("%s change nothing", (_, sheet) => {
+  ])("with %s, the result is the same", (_, sheet) => {
     const plan = planSheet(sheet, withPanda);
     expect(dates(plan)).toEqual(["inspection MOT 2027-09-14"]);
     expect(plan.vehicles).toHaveLength(1);
@@ -126,6 +128,8 @@ test.each([
   "Purchase date",
   "Registration date",
   "Last service",
+  "Valid from",
+  "Insurance (start)",
   "Ultima revisione",
   "Erstzulassung",
   "Date",

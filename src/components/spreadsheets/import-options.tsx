@@ -58,7 +58,12 @@ function ColumnPicker({
   function choose(index: number): void {
     const chosen = MATCHES[index];
     const match = chosen ? createMatch(name, chosen.field, chosen.type) : null;
-    onChange({ matches: choices.matches.map((old, at) => (at === column ? match : old)) });
+    // A vehicle has each detail once, so the column that held it gives way.
+    const matches = choices.matches.map((old) =>
+      old && old.field === match?.field && isVehicleField(old.field) ? null : old,
+    );
+    matches[column] = match;
+    onChange({ matches });
   }
 
   const selected = OPTIONS.findIndex(({ label }) => label === value);

@@ -30,7 +30,7 @@ export type ColumnMatches = readonly (ColumnMatch | null)[];
 const HEADINGS = { ...VEHICLE_HEADINGS, ...DEADLINE_HEADINGS };
 const findField = createLookup(HEADINGS);
 const findWord = createLookup(HEADING_WORDS);
-export const findType = createLookup(TYPE_NAMES);
+const findTypeName = createLookup(TYPE_NAMES);
 
 export const COLUMN_FIELDS = Object.keys(HEADINGS) as ColumnField[];
 export const getFieldHeading = (field: ColumnField): string => HEADINGS[field].replace(/,.*/, "");
@@ -48,7 +48,10 @@ function splitHeading(heading: string): { kinds: Set<string>; rest: string; unit
   const words = heading
     .slice(0, LIMITS.titleLength)
     .replace(/(\p{Ll})(\p{Lu}\p{Ll})/gu, "$1 $2")
-    .replace(/(\p{L}{3})(?:s?(ablauf|termin|datum|kosten)|(date|expiry))\b/giu, "$1 $2$3")
+    .replace(
+      /(\p{L}{3})(?:s?(ablauf|termin|datum|ende|kosten|beitrag)|(date|expiry))\b/giu,
+      "$1 $2$3",
+    )
     .replace(/(\p{Lu})(Due)\b/gu, "$1 $2")
     .split(/[\s_/().:-]+/)
     .filter((word) => /[\p{L}\p{N}]/u.test(word));
@@ -60,6 +63,10 @@ function splitHeading(heading: string): { kinds: Set<string>; rest: string; unit
     unit: kinds.has("mi") ? "mi" : kinds.has("km") ? "km" : undefined,
   };
 }
+
+/** The type that a heading or a cell names, such as "Insurance renewal" or "MOT test". */
+export const findType: typeof findTypeName = (text) =>
+  findTypeName(text) ?? findTypeName(splitHeading(text).rest.replace(/ (test|certificate)$/i, ""));
 
 /** Drops a remark such as "(EUR)" or "(dd/mm/yyyy)". */
 const dropRemark = (heading: string): string => heading.replace(/(.)[([].*/s, "$1");

@@ -63,7 +63,9 @@ export function createDeadlineReader(reader: SheetReader): ReadDeadline {
     const column = matches[columns.dueDate ?? -1];
     const named = findType(getText("type")) ?? findType(getText("title"));
     const type = column?.type ?? named?.key ?? "custom";
-    const title = getText("title") || (column?.title ?? named?.name ?? getText("type"));
+    const job = column?.title ?? named?.name ?? getText("type");
+    const title = getText("title") || job;
+    const suggestion = findSuggestion(type, title) ?? findSuggestion(type, job);
     const months = dropZeroDecimals(getWord("repeatMonths"));
     const day = getText("repeatDay") ? dayInput.safeParse(getText("repeatDay")) : null;
     day?.error?.issues.forEach(({ message }) => reader.leaveOut(row, message, columns.repeatDay));
@@ -81,7 +83,7 @@ export function createDeadlineReader(reader: SheetReader): ReadDeadline {
       amount: "",
       notes: "",
       mileageThresholdKm: "",
-      ...toSuggestedValues(months ? undefined : findSuggestion(type, title), vehicle.distanceUnit),
+      ...toSuggestedValues(months ? undefined : suggestion, vehicle.distanceUnit),
       isRepeating: months !== "never",
       reminderOffsetsDays: settings.defaultOffsetsDays,
       reminderTime: settings.defaultTime,

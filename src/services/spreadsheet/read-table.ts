@@ -56,6 +56,16 @@ function findHeadings(text: string): { delimiter: string; number: number } {
   return named ?? rows[0] ?? { delimiter: ",", number: 1 };
 }
 
+/** Headings that repeat, such as "Due" under the merged cells "MOT" and "Tax", take those names. */
+function addGroupNames(headings: string[], above: string[]): string[] {
+  if (above.filter(Boolean).length < 2) return headings;
+  return headings.map((heading, column) => {
+    const repeats = heading && headings.indexOf(heading) !== headings.lastIndexOf(heading);
+    const group = repeats && above.slice(0, column + 1).findLast(Boolean);
+    return group ? `${group} ${heading}` : heading;
+  });
+}
+
 /** Throws a UserFacingError for a file that cannot be read whole. */
 export function readTable(bytes: Uint8Array): Table {
   // A workbook, or UTF-16 without its mark, can pass for UTF-8.
@@ -63,11 +73,15 @@ export function readTable(bytes: Uint8Array): Table {
   const text = decode(bytes).replace(/\r\n?/g, "\n");
   const top = findHeadings(text);
   const rows: TableRow[] = [];
+  let above: string[] = [];
   let number = 0;
   parse<string[]>(text, {
     delimiter: top.delimiter,
     step({ data, errors }) {
-      if (++number < top.number) return;
+      if (++number < top.number) {
+        above = data;
+        return;
+      }
       // An open quotation mark swallows the rows after it.
       if (errors.length > 0) {
         throw new UserFacingError(
@@ -87,5 +101,5 @@ export function readTable(bytes: Uint8Array): Table {
   if (!headings || rows.length === 0) {
     throw new UserFacingError("The sheet needs a row of headings, and at least one row under it.");
   }
-  return { headings, rows };
+  return { headings: addGroupNames(headings, above), rows };
 }
