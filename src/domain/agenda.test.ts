@@ -19,6 +19,18 @@ test("Upcoming runs from today to day 60, and each section is in date order", ()
   expect([overdue, upcoming, later].map(daysOf)).toEqual([[-30, -1], [0, 5, 60], [61]]);
 });
 
+test("a reached threshold has a section of its own, unless its date makes it overdue", () => {
+  const deadlines = [-1, 5, 200].flatMap((days) =>
+    [45_000, 45_001].map((mileageThresholdKm) =>
+      dueIn(panda, "tyres", days, { mileageThresholdKm }),
+    ),
+  );
+  const household = householdWith([panda, vespa], deadlines);
+  const { overdue, reached, upcoming, later } = getAgenda(household, TODAY, null);
+  expect([overdue, reached, upcoming, later].map(daysOf)).toEqual([[-1, -1], [5, 200], [5], [200]]);
+  expect(getAgenda(household, TODAY, vespa.id).elsewhere.reached).toBe(2);
+});
+
 test("ties have the same order however the records are stored", () => {
   const ties = [1, 2, 3, 4].map(() => dueIn(panda, "tyres", 3));
   const upcomingOf = (deadlines) =>

@@ -6,6 +6,7 @@ import type { Deadline, Household } from "@/schema/current";
 
 import { selectActiveDeadlines } from "./active";
 import { daysBetween, formatDay, shiftDays, type Day } from "./calendar";
+import { selectThresholds } from "./thresholds";
 
 const SOON_DAYS = 7;
 
@@ -50,13 +51,15 @@ export function countDueBefore(inDateOrder: readonly Deadline[], day: Day): numb
 }
 
 export interface Agenda {
-  /** All three sections, in date order. */
+  /** All the sections, in date order. */
   open: Deadline[];
   overdue: Deadline[];
+  /** Their mileage threshold is reached. Only a date makes a deadline overdue. */
+  reached: Deadline[];
   upcoming: Deadline[];
   later: Deadline[];
   /** How many are pressing on the vehicles that the filter hides. */
-  elsewhere: { overdue: number; dueToday: number };
+  elsewhere: { overdue: number; reached: number; dueToday: number };
 }
 
 /** Sold vehicles are left out. A null vehicle means all the others. */
@@ -70,13 +73,20 @@ export function getAgenda(household: Household, today: Day, vehicleId: string | 
   );
   const countHiddenBefore = (day: Day): number =>
     countDueBefore(sortOpenDeadlines(active), day) - countDueBefore(open, day);
+  const thresholds = selectThresholds(household);
+  const isReached = ({ id, dueDate }: Deadline): boolean =>
+    thresholds.get(id)?.isReached === true && dueDate >= today;
+  const isByDate = (deadline: Deadline): boolean => !isReached(deadline);
+  const reached = open.filter(isReached);
   return {
     open,
     overdue: open.slice(0, upcomingFrom),
-    upcoming: open.slice(upcomingFrom, laterFrom),
-    later: open.slice(laterFrom),
+    reached,
+    upcoming: open.slice(upcomingFrom, laterFrom).filter(isByDate),
+    later: open.slice(laterFrom).filter(isByDate),
     elsewhere: {
       overdue: countHiddenBefore(today),
+      reached: sortOpenDeadlines(active).filter(isReached).length - reached.length,
       dueToday: countHiddenBefore(shiftDays(today, 1)) - countHiddenBefore(today),
     },
   };

@@ -53,7 +53,8 @@ export function getKmRemaining(
 }
 
 export function formatKmRemaining(km: number, unit: DistanceUnit): string {
-  return km > 0 ? `${formatDistance(km, unit)} to go` : "Mileage reached";
+  if (km === 0) return "Mileage reached";
+  return `${formatDistance(Math.abs(km), unit)} ${km > 0 ? "to go" : "over"}`;
 }
 
 /**

@@ -207,7 +207,7 @@ test.each([
   },
 );
 
-test("the odometer is asked about on the estimated day, only if that is before the due date", () => {
+test("the odometer is asked about on the estimated day and 90 days after its reading, if before the due date", () => {
   const readings = [
     { day: shiftDays(TODAY, -20), km: 44_000 },
     { day: TODAY, km: 45_000 },
@@ -218,7 +218,7 @@ test("the odometer is asked about on the estimated day, only if that is before t
       schedulesOf([dueIn(panda, "maintenance", days, oil)], false, { ...panda, readings }),
     );
   };
-  expect([100, 47, 40, 30].map(plan)).toEqual([[60, 7], [7], [7], [7]]);
+  expect([100, 47, 40, 30].map(plan)).toEqual([[60, 10, 7], [7], [7], [7]]);
 });
 
 test.each([61, 100, 120, 240])("of %i deadlines due on one day, each is mentioned", (count) => {

@@ -9,6 +9,7 @@ import {
   CYCLE_DAYS,
   FOLLOW_UPS_AT_ONCE,
   getNextFollowUps,
+  getOwnOffsets,
   getReminderMinute,
   type Outlook,
   type ReminderMoment,
@@ -102,7 +103,8 @@ function byTimeAndUrgency(left: PlannedReminder, right: PlannedReminder): number
 /** How many of its deadline's reminders of the same kind, own or follow-up, come before this one. */
 function countEarlier({ schedule: { offsets, followUps }, offsetDays }: PlannedReminder): number {
   const isEarlier = (offset: number): boolean => offset > offsetDays;
-  if (!followUps || offsets.includes(offsetDays)) return offsets.filter(isEarlier).length;
+  if (!followUps || offsetDays >= 0 || offsets.includes(offsetDays))
+    return offsets.filter(isEarlier).length;
   return followUps.filter(isEarlier).length + Math.max(0, Math.ceil(-offsetDays / CYCLE_DAYS) - 1);
 }
 
@@ -157,7 +159,9 @@ export function planReminders(
   limit: number = LIMITS.scheduledReminders,
 ): ReminderPlan {
   const outlook = createOutlook(moment);
-  const { candidates, total } = gather(schedules, ({ offsets }) => offsets, outlook, limit);
+  const getOwn = (schedule: ReminderSchedule): readonly number[] =>
+    getOwnOffsets(schedule, outlook);
+  const { candidates, total } = gather(schedules, getOwn, outlook, limit);
   const ordered = putInOrder(candidates, moment.zone, limit);
   const own = ordered.slice(0, limit);
   const nextWaiting = ordered

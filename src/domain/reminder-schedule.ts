@@ -1,15 +1,21 @@
+import { union } from "es-toolkit/array/union";
+import { isNotNil } from "es-toolkit/predicate/isNotNil";
+
 import { indexById, memoizeByRef } from "@/lib/collections";
 import { pluralize } from "@/lib/format";
 import type { Deadline, Household } from "@/schema/current";
 
 import { selectActiveDeadlines } from "./active";
-import { daysBetween, type Day } from "./calendar";
-import { estimateThresholdDay } from "./distance";
-import { getVehicleFor } from "./household";
-import { getOdometer } from "./readings";
-import { FIRST_FOLLOW_UPS, getReminderMinute, type ReminderTiming } from "./reminder-timing";
+import { daysBetween, shiftDays, type Day } from "./calendar";
+import {
+  FIRST_FOLLOW_UPS,
+  getReminderMinute,
+  isReachedReminder,
+  type ReminderTiming,
+} from "./reminder-timing";
 import { getNextDueDate } from "./repeat";
 import { selectWithoutNext } from "./series";
+import { selectThresholds, type Threshold } from "./thresholds";
 import { MAX_OFFSET_MINUTES, MINUTES_PER_DAY, MS_PER_MINUTE } from "./wall-clock";
 
 /** A job with no next date is asked about on the first of these that its completion left ahead. */
@@ -21,27 +27,59 @@ const NEXT_DATE_GRACE_DAYS = 7;
 export interface ReminderSchedule extends ReminderTiming {
   id: string;
   deadline: Deadline;
-  odometerOffset: number | null;
+  /** The day on which the pace reaches its mileage threshold. */
+  estimateOffset: number | null;
+  oldReadingOffset: number | null;
 }
 
-function getOdometerOffset(household: Household, deadline: Deadline): number | null {
-  if (deadline.mileageThresholdKm === null) return null;
-  const odometer = getOdometer(household, getVehicleFor(household.vehicles, deadline));
-  const day = estimateThresholdDay(deadline, odometer);
-  return day && day < deadline.dueDate ? daysBetween(day, deadline.dueDate) : null;
+function createSchedule(
+  deadline: Deadline,
+  dueDate: Day,
+  offsets: readonly number[],
+  followUps: readonly number[] | null,
+): ReminderSchedule {
+  return {
+    id: deadline.id,
+    deadline,
+    dueDate,
+    time: deadline.reminderTime,
+    offsets,
+    followUps,
+    snoozeOffset: null,
+    reachedOffset: null,
+    estimateOffset: null,
+    oldReadingOffset: null,
+  };
 }
 
-function withOffset(offsets: readonly number[], offset: number | null): readonly number[] {
-  return offset === null || offsets.includes(offset) ? offsets : [...offsets, offset];
+function withSnooze(schedule: ReminderSchedule, day: Day): ReminderSchedule {
+  const snoozeOffset = daysBetween(day, schedule.dueDate);
+  return { ...schedule, snoozeOffset, offsets: union(schedule.offsets, [snoozeOffset]) };
+}
+
+/** Distance adds reminders only before the due date. */
+function withThreshold(schedule: ReminderSchedule, threshold: Threshold): ReminderSchedule {
+  const { dueDate, offsets, snoozeOffset } = schedule;
+  if (threshold.isReached) {
+    const dayAfterReading = daysBetween(shiftDays(threshold.readBy, 1), dueDate);
+    const reachedOffset = Math.min(dayAfterReading, snoozeOffset ?? Infinity);
+    return reachedOffset < 0 ? schedule : { ...schedule, reachedOffset };
+  }
+  const toOffset = (day: Day | null): number | null =>
+    day && day < dueDate ? daysBetween(day, dueDate) : null;
+  const estimateOffset = toOffset(threshold.estimatedOn);
+  const oldReadingOffset = toOffset(threshold.readingOldOn);
+  const added = [estimateOffset, oldReadingOffset].filter(isNotNil);
+  return { ...schedule, estimateOffset, oldReadingOffset, offsets: union(offsets, added) };
 }
 
 function scheduleOpen(household: Household, deadline: Deadline): ReminderSchedule {
-  const { id, dueDate, reminderTime: time, reminderOffsetsDays, snoozedUntil } = deadline;
-  const snoozeOffset = snoozedUntil === null ? null : daysBetween(snoozedUntil, dueDate);
-  const odometerOffset = getOdometerOffset(household, deadline);
-  const offsets = withOffset(withOffset(reminderOffsetsDays, snoozeOffset), odometerOffset);
+  const { id, dueDate, reminderOffsetsDays, snoozedUntil, mileageThresholdKm } = deadline;
   const followUps = household.settings.remindWhenOverdue ? FIRST_FOLLOW_UPS : null;
-  return { id, deadline, dueDate, time, offsets, followUps, snoozeOffset, odometerOffset };
+  const plain = createSchedule(deadline, dueDate, reminderOffsetsDays, followUps);
+  const schedule = snoozedUntil ? withSnooze(plain, snoozedUntil) : plain;
+  const threshold = mileageThresholdKm !== null && selectThresholds(household).get(id);
+  return threshold ? withThreshold(schedule, threshold) : schedule;
 }
 
 function getNextDateOffset({ reminderTime: time, updatedAt }: Deadline, dueDate: Day): number {
@@ -57,18 +95,10 @@ function getNextDateOffset({ reminderTime: time, updatedAt }: Deadline, dueDate:
 /** What "Keep reminding me" adds is all follow-ups, so that it takes no other reminder's place. */
 function scheduleNextDate({ settings }: Household, deadline: Deadline): ReminderSchedule {
   const dueDate = getNextDueDate(deadline, settings);
-  return {
-    id: deadline.id,
-    deadline,
-    dueDate,
-    time: deadline.reminderTime,
-    offsets: [getNextDateOffset(deadline, dueDate)],
-    followUps: settings.remindWhenOverdue
-      ? [...deadline.reminderOffsetsDays, ...FIRST_FOLLOW_UPS].sort((left, right) => right - left)
-      : null,
-    snoozeOffset: null,
-    odometerOffset: null,
-  };
+  const followUps = settings.remindWhenOverdue
+    ? [...deadline.reminderOffsetsDays, ...FIRST_FOLLOW_UPS].sort((left, right) => right - left)
+    : null;
+  return createSchedule(deadline, dueDate, [getNextDateOffset(deadline, dueDate)], followUps);
 }
 
 /** The open deadlines, and the repeating jobs that have no next date. */
@@ -84,21 +114,26 @@ export function getSchedule(household: Household, id: string): ReminderSchedule 
   return indexById(selectSchedules(household)).get(id);
 }
 
-/** True on the estimated day, and for a snooze from then until the due date. */
-export function asksForOdometer(
-  { odometerOffset, snoozeOffset }: ReminderSchedule,
+export type DistanceReason = "reached" | "estimated" | "old reading";
+
+/** Why a reminder is about distance, if it is. A snooze before the due date asks again what was asked. */
+export function getDistanceReason(
+  schedule: ReminderSchedule,
   offsetDays: number,
-): boolean {
-  if (odometerOffset === null) return false;
-  const isLaterSnooze =
-    offsetDays === snoozeOffset && offsetDays > 0 && offsetDays < odometerOffset;
-  return offsetDays === odometerOffset || isLaterSnooze;
+): DistanceReason | null {
+  if (offsetDays <= 0) return null;
+  if (isReachedReminder(schedule, offsetDays)) return "reached";
+  const asksAt = (offset: number | null): boolean =>
+    offset === offsetDays || (offsetDays === schedule.snoozeOffset && offsetDays < (offset ?? 0));
+  if (asksAt(schedule.estimateOffset)) return "estimated";
+  return asksAt(schedule.oldReadingOffset) ? "old reading" : null;
 }
 
 /** "7 days before", or the reason for a reminder that is not one of the usual ones. */
 export function describeReminder(schedule: ReminderSchedule, offsetDays: number): string {
   if (schedule.deadline.status !== "open") return "No next date";
-  if (offsetDays === schedule.odometerOffset) return "Check the odometer";
+  const reason = getDistanceReason(schedule, offsetDays);
+  if (reason) return reason === "reached" ? "Mileage reached" : "Check the odometer";
   if (offsetDays === schedule.snoozeOffset) return "Snoozed";
   if (offsetDays === 0) return "On the day";
   return `${pluralize(Math.abs(offsetDays), "day")} ${offsetDays > 0 ? "before" : "after"}`;

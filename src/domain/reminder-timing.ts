@@ -1,3 +1,5 @@
+import { union } from "es-toolkit/array/union";
+
 import { shiftDays, type Day } from "./calendar";
 import {
   createFutureCheck,
@@ -32,6 +34,11 @@ export interface ReminderTiming {
   followUps: readonly number[] | null;
   /** No follow-up comes before this one of the offsets. */
   snoozeOffset: number | null;
+  /**
+   * A reached mileage threshold is reminded of on this day and once a cycle until the due date.
+   * Only the next is planned, so one is always coming, however old the reading is.
+   */
+  reachedOffset: number | null;
 }
 
 export interface ReminderMoment extends ClockReading {
@@ -62,7 +69,7 @@ export function createTiming(
   hasFollowUps: boolean,
 ): ReminderTiming {
   const followUps = hasFollowUps ? FIRST_FOLLOW_UPS : null;
-  return { dueDate, time, offsets, followUps, snoozeOffset: null };
+  return { dueDate, time, offsets, followUps, snoozeOffset: null, reachedOffset: null };
 }
 
 export function getReminderMinute(
@@ -86,8 +93,29 @@ function isFollowUp({ offsets, followUps, snoozeOffset }: ReminderTiming, offset
   return followUps.includes(offset) || (offset < 0 && offset % CYCLE_DAYS === 0);
 }
 
+export function isReachedReminder({ reachedOffset }: ReminderTiming, offset: number): boolean {
+  if (reachedOffset === null || offset < 0 || offset > reachedOffset) return false;
+  return (reachedOffset - offset) % CYCLE_DAYS === 0;
+}
+
+export function isLastReminder(timing: ReminderTiming, offset: number): boolean {
+  const lastReached = timing.reachedOffset === null ? Infinity : timing.reachedOffset % CYCLE_DAYS;
+  return !timing.followUps && offset === Math.min(...timing.offsets, lastReached);
+}
+
+export function getOwnOffsets(timing: ReminderTiming, outlook: Outlook): readonly number[] {
+  const { offsets, reachedOffset } = timing;
+  if (reachedOffset === null) return offsets;
+  const next = findNextInCycle(timing, reachedOffset, outlook);
+  return next < 0 ? offsets : union(offsets, [next]);
+}
+
 export function hasReminderAt(timing: ReminderTiming, offset: number): boolean {
-  return timing.offsets.includes(offset) || isFollowUp(timing, offset);
+  return (
+    timing.offsets.includes(offset) ||
+    isReachedReminder(timing, offset) ||
+    isFollowUp(timing, offset)
+  );
 }
 
 /** The offsets of a deadline's next follow-ups, earliest first. */
@@ -118,7 +146,10 @@ export interface ListedReminder extends WallTime {
 /** One deadline's own reminders and its next few follow-ups, earliest first. */
 export function listReminders(timing: ReminderTiming, moment: ReminderMoment): ListedReminder[] {
   const outlook = createOutlook(moment);
-  return [...timing.offsets, ...getNextFollowUps(timing, outlook, FOLLOW_UPS_AT_ONCE)]
+  return [
+    ...getOwnOffsets(timing, outlook),
+    ...getNextFollowUps(timing, outlook, FOLLOW_UPS_AT_ONCE),
+  ]
     .sort((left, right) => right - left)
     .map((offsetDays) => ({
       offsetDays,

@@ -27,8 +27,9 @@ export const goTo = {
   vehicleForm: (id?: string): void => open("/vehicle/edit", id ? { id } : {}),
   deadline: (id: string): void => open("/deadline", { id }),
   deadlineForm: (id: string): void => open("/deadline/edit", { id }),
-  /** Opens the deadline with its completion dialog. */
-  completeDeadline: (id: string): void => open("/deadline", { id, action: "complete" }),
+  /** Opens the deadline with its completion dialog, or that for the mileage. */
+  deadlineDialog: (id: string, action: "complete" | "mileage"): void =>
+    open("/deadline", { id, action }),
   newDeadline: (vehicle?: string | null, type?: DeadlineType): void =>
     open("/deadline/edit", { ...(vehicle && { vehicle }), ...(type && { type }) }),
   nextDeadline: (after: string): void => open("/deadline/edit", { after }),

@@ -60,6 +60,8 @@ export const deviceStateSchema = z.object({
   passedReminders: z.array(scheduledNotification).catch([]),
   /** Deadlines that lost a reminder to a change of zone, until the owner has seen that. */
   skippedByZone: z.array(z.string()).catch([]),
+  /** By vehicle id, when the owner last answered a request for the odometer with Not now. */
+  odometerDeclinedOn: z.record(z.string(), z.iso.date()).catch({}),
   /** The last notification whose snooze button was handled. Android can report it again days later. */
   lastSnoozed: z.string().nullable().catch(null),
 

@@ -23,9 +23,17 @@ export function DashboardScreen(): ReactElement {
   const vehicleId = vehicle?.id ?? null;
   const agenda = getAgenda(household, today, vehicleId);
 
+  const bell = <Button label="Reminders" icon={Bell} shape="round" onPress={goTo.reminders} />;
+  // Custom deadlines can outlast the last vehicle.
+  const title = (
+    <>
+      <ScreenTitle title="Vehicle Deadline Tracker" />
+      {agenda.open.length > 0 && bell}
+    </>
+  );
   const controls = (
     <>
-      <Button label="Reminders" icon={Bell} shape="round" onPress={goTo.reminders} />
+      {bell}
       <View className="flex-1">
         <VehicleFilter vehicle={vehicle} onChange={setFilterId} />
       </View>
@@ -41,9 +49,7 @@ export function DashboardScreen(): ReactElement {
     </>
   );
   return (
-    <Screen
-      header={vehicles.length > 0 ? controls : <ScreenTitle title="Vehicle Deadline Tracker" />}
-    >
+    <Screen header={vehicles.length > 0 ? controls : title}>
       <DashboardList
         agenda={agenda}
         vehicleId={vehicleId}

@@ -14,9 +14,9 @@ function isDeadlineScreen(route: TopRoute, id: string): boolean {
 }
 
 function follow(response: ReminderResponse, isShown: boolean): void {
-  if (response.action === "complete") {
-    if (isShown) router.setParams({ action: "complete" });
-    else goTo.completeDeadline(response.deadlineId);
+  if (response.action === "complete" || response.action === "mileage") {
+    if (isShown) router.setParams({ action: response.action });
+    else goTo.deadlineDialog(response.deadlineId, response.action);
     return;
   }
   if (!isShown) goTo.deadline(response.deadlineId);

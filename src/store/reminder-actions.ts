@@ -1,6 +1,6 @@
 import { shiftDays, type Day } from "@/domain/calendar";
 import { patchDeadline } from "@/domain/edits";
-import { getSchedule } from "@/domain/reminder-schedule";
+import { getDistanceReason, getSchedule } from "@/domain/reminder-schedule";
 import { wallTimeAt } from "@/domain/wall-clock";
 import { logError } from "@/lib/errors";
 import type { ResponseAction, SystemPages } from "@/platform/notifications.types";
@@ -15,7 +15,7 @@ const SAME_RESPONSE_MS = 3_000;
 
 /** "open" also stands for a button whose deadline is no longer open, or that was handled before. */
 export type ReminderResponse =
-  | { action: "open" | "complete"; deadlineId: string }
+  | { action: "open" | "complete" | "mileage"; deadlineId: string }
   | { action: "snooze"; deadlineId: string; save(): Promise<void> };
 
 export interface ReminderActions extends ReminderSync {
@@ -29,6 +29,8 @@ export interface ReminderActions extends ReminderSync {
   snooze(deadlineId: string, until: Day | null): Promise<void>;
   /** Forgets that a change of zone skipped a reminder of this deadline. */
   dismissSkipped(deadlineId: string): Promise<void>;
+  /** Ends the request for this vehicle's odometer, until a later reading has turned old. */
+  declineOdometer(vehicleId: string): Promise<void>;
   sendTest(): Promise<void>;
   /** Reports each tap or button once. Returns a function that stops listening. */
   onResponse(listener: (response: ReminderResponse) => void): () => void;
@@ -73,8 +75,11 @@ export function createReminderActions(deps: StoreDeps): ReminderActions {
     lastResponse = { key, at };
 
     const current = state.getState();
-    const isOpen = getSchedule(selectHousehold(current), deadlineId)?.deadline.status === "open";
+    const schedule = getSchedule(selectHousehold(current), deadlineId);
+    const isOpen = schedule?.deadline.status === "open";
     if (!isOpen || key === current.local.lastSnoozed) return { action: "open", deadlineId };
+    const reason = action === "open" && getDistanceReason(schedule, reminder.offsetDays);
+    if (reason && reason !== "reached") return { action: "mileage", deadlineId };
     if (action !== "snooze") return { action, deadlineId };
     // A notification can wake the app before it has noticed the new day.
     const tomorrow = shiftDays(wallTimeAt(at, clock.zone()).day, 1);
@@ -99,6 +104,12 @@ export function createReminderActions(deps: StoreDeps): ReminderActions {
       deviceState.saveQuietly({
         skippedByZone: state.getState().local.skippedByZone.filter((id) => id !== deadlineId),
       }),
+    declineOdometer(vehicleId) {
+      const { local, today } = state.getState();
+      return deviceState.saveQuietly({
+        odometerDeclinedOn: { ...local.odometerDeclinedOn, [vehicleId]: today },
+      });
+    },
     sendTest: () =>
       notifications.showNow({
         title: "Test reminder",

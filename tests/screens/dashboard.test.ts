@@ -67,10 +67,12 @@ test("the tile adds up what is to pay, and a month's bar opens that month", asyn
   await drawWholeLists();
   expect(visibleText()).toContain("€476.70 | plus 2 without an amount");
   expect(screen.getAllByRole("button", { name: /^\w+ 2027: / })).toHaveLength(12);
-  await press("January 2027: 2 deadlines · at least €412.50");
+  await press("January 2027: 2 deadlines · at least €412.50. Overdue: 1 deadline · €64.20");
   expect(currentPath()).toBe("/month");
-  expect(visibleText()).toMatch(/January 2027.*Insurance.*€412.50.*Maintenance/);
-  expect(visibleText()).not.toMatch(/Road tax|Inspection/);
+  expect(visibleText()).toMatch(
+    /January 2027.*Overdue.*Road tax.*Due.*Insurance.*€412.50.*Maintenance/,
+  );
+  expect(visibleText()).not.toMatch(/Inspection/);
   await press("Next month");
   expect(visibleText()).toContain("February 2027 | 1 deadline | Inspection");
   await press("March 2027: nothing due");
@@ -147,11 +149,35 @@ test("updating the odometer raises Mileage reached, which is not overdue", async
   await press(/^Next deadline/);
   expect(visibleText()).toContain("1,200 km to go");
   await press("Update mileage");
-  fill({ Mileage: "46.200 km" });
+  fill({ Mileage: "46.700 km" });
   await press("Save");
+  expect(visibleText()).toContain("500 km over");
   await press("Back");
-  expect(visibleText()).toContain("Mileage reached for Maintenance · AB123CD");
-  expect(visibleText()).toContain("Next deadline");
+  expect(visibleText()).toMatch(
+    /1 due by mileage.*Mileage reached \| Maintenance.*500 km over.*Upcoming/,
+  );
+  expect(screen.queryByRole("heading", { name: "Overdue" })).toBeNull();
+});
+
+test("an old reading is asked about once, one tap from the field", async () => {
+  const van = sampleVehicle({ readings: [{ day: "2026-10-09", km: 45_000 }] });
+  await openApp(householdWith([van], [dueIn(van, "tyres", 300, { mileageThresholdKm: 60_000 })]));
+  expect(visibleText()).not.toContain("odometer");
+  jest.setSystemTime(Date.parse("2027-01-07T12:00:00Z"));
+  await comeToForeground();
+  await press("Update mileage");
+  expect(visibleText()).toContain("Update mileage of AB123CD");
+  await press("Cancel");
+  await press("Not now");
+  await openApp();
+  expect(visibleText()).not.toContain("odometer");
+});
+
+test("an expected repeat counts in its month, and opens the deadline that it comes from", async () => {
+  await openApp(inEuros(householdWith([panda], [dueIn(panda, "tyres", 9, { amount: 110 })])));
+  await press("July 2027: 1 deadline · €110.00");
+  await press(/^Tyres.*Expected.*15 Jul 2027/);
+  expect(visibleText()).toContain("Due date | 15 Jan 2027");
 });
 
 test("notices stand before the rows, one at a time until more are asked for", async () => {

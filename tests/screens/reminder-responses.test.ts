@@ -111,3 +111,12 @@ test("a snooze that cannot be saved says so, and its button still works afterwar
   await tap(reminder, "Remind me tomorrow");
   expect(saved().snoozedUntil).toBe("2027-01-07");
 });
+
+test("a tap on a request for the odometer opens its field", async () => {
+  phone.permission = "granted";
+  await openApp(
+    householdWith([panda], [dueIn(panda, "tyres", 300, { mileageThresholdKm: 60_000 })]),
+  );
+  await tapWhileClosed(system.upcoming()[0]);
+  expect(visibleText()).toContain("Update mileage of AB123CD");
+});

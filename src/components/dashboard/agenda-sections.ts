@@ -15,11 +15,15 @@ function toSection(title: string, data: Deadline[], currency: string | null): Se
   return { key: title, title, summary, data };
 }
 
-/** Overdue if there is any, and Upcoming. */
-export function getDueSections({ overdue, upcoming }: Agenda, settings: Settings): Section[] {
-  const nothing = `Nothing in the next ${pluralize(settings.upcomingWindowDays, "day")}`;
+/** Overdue and Mileage reached if there are any, and Upcoming. */
+export function getDueSections(
+  { overdue, reached, upcoming }: Agenda,
+  settings: Settings,
+): Section[] {
+  const nothing = `Nothing ${reached.length > 0 ? "else " : ""}in the next ${pluralize(settings.upcomingWindowDays, "day")}`;
   return [
     ...(overdue.length > 0 ? [toSection("Overdue", overdue, settings.currency)] : []),
+    ...(reached.length > 0 ? [toSection("Mileage reached", reached, settings.currency)] : []),
     {
       ...toSection("Upcoming", upcoming, settings.currency),
       ...(upcoming.length === 0 && { summary: nothing }),

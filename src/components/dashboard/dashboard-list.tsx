@@ -43,7 +43,7 @@ function useMessages(
   const steps = useSetupSteps();
   const needsSetup = steps.length > 0 && agenda.open.length > 0;
   const notices = useNotices(needsSetup);
-  const hasElsewhere = agenda.elsewhere.overdue + agenda.elsewhere.dueToday > 0;
+  const hasElsewhere = Object.values(agenda.elsewhere).some((count) => count > 0);
   const hasNotices = warning !== null || hasElsewhere || notices.length > 0;
   const hasChecklist = needsSetup && vehicleId === null;
   if (!hasNotices && !hasChecklist) return null;
@@ -96,7 +96,7 @@ export function DashboardList(props: DashboardListProps): ReactElement {
       renderItem={renderDeadlineRow}
       header={
         <>
-          {first && <HeroCard first={first} overdue={agenda.overdue.length} />}
+          <HeroCard agenda={agenda} />
           {messages}
           {overviewPlace === "header" && overview}
           {!first && <DashboardEmpty vehicleId={vehicleId} />}

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/callout";
 import type { Agenda } from "@/domain/agenda";
-import { formatCount } from "@/lib/format";
+
+import { describePressing } from "./hero-text";
 
 interface ElsewhereBannerProps {
   counts: Agenda["elsewhere"];
@@ -10,18 +11,11 @@ interface ElsewhereBannerProps {
 }
 
 /** Tells of what is pressing on the vehicles that a filter hides. */
-export function ElsewhereBanner({
-  counts: { overdue, dueToday },
-  onPress,
-}: ElsewhereBannerProps): ReactElement {
-  const parts = [
-    overdue > 0 && `${formatCount(overdue)} overdue`,
-    dueToday > 0 && `${formatCount(dueToday)} due today`,
-  ];
+export function ElsewhereBanner({ counts, onPress }: ElsewhereBannerProps): ReactElement {
   return (
     <Banner
-      tone={overdue > 0 ? "danger" : "warning"}
-      title={`${parts.filter(Boolean).join(" and ")} on other vehicles`}
+      tone={counts.overdue > 0 ? "danger" : "warning"}
+      title={`${describePressing(counts).join(" and ")} on other vehicles`}
       onPress={onPress}
     />
   );

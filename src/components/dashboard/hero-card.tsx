@@ -1,25 +1,31 @@
 import Bell from "lucide-react-native/icons/bell";
 import BellOff from "lucide-react-native/icons/bell-off";
+import Gauge from "lucide-react-native/icons/gauge";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { CARD_CLASSES } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
 import { IconNote } from "@/components/ui/icon-note";
 import { ProgressRing } from "@/components/ui/progress-ring";
 import type { TextColor } from "@/components/ui/tone";
 import { Touchable } from "@/components/ui/touchable";
 import { VehicleLabel } from "@/components/vehicles/vehicle-label";
-import { getDeadlineStatus } from "@/domain/agenda";
+import { getDeadlineStatus, type Agenda } from "@/domain/agenda";
 import { daysBetween, formatDay } from "@/domain/calendar";
+import { formatKmRemaining } from "@/domain/distance";
+import { selectThresholds } from "@/domain/thresholds";
 import { formatWallTime } from "@/domain/wall-clock";
 import { useNextReminder } from "@/hooks/use-next-reminder";
-import { useRecord, useStoreState } from "@/hooks/use-store";
-import { formatCount } from "@/lib/format";
+import { useHousehold, useRecord, useStoreState } from "@/hooks/use-store";
+import { formatCount, pluralize } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
 import type { Deadline } from "@/schema/current";
 import { mergeClasses } from "@/theme/merge-classes";
 import { useTextScale } from "@/theme/use-text-scale";
+
+import { getHeroText } from "./hero-text";
 
 /** The ring closes over the year before a due date, by a square root so that the last days show. */
 const RING_DAYS = 365;
@@ -69,45 +75,57 @@ function Countdown({ days, color }: { days: number; color: TextColor }): ReactEl
   );
 }
 
-/** `first` is the oldest overdue deadline, or else the next one. */
-export function HeroCard({ first, overdue }: { first: Deadline; overdue: number }): ReactElement {
-  const vehicle = useRecord("vehicles", first.vehicleId);
+export function HeroCard({ agenda }: { agenda: Agenda }): ReactElement | null {
   const today = useStoreState((state) => state.today);
-  const { tone } = getDeadlineStatus(first, today);
-  const color = tone === "neutral" ? "accent" : tone;
-  const isLate = overdue > 0;
+  const text = getHeroText(agenda, today);
+  const vehicle = useRecord("vehicles", text?.lead.vehicleId);
+  const thresholds = selectThresholds(useHousehold());
   const isStacked = useTextScale() >= LARGE_TEXT;
+  if (!text || !vehicle) return null;
+
+  const { lead, needsAttention, title, details, vehicles } = text;
+  const reached = lead === agenda.reached[0] && thresholds.get(lead.id);
+  const { tone } = getDeadlineStatus(lead, today);
+  const color = reached ? "warning" : tone === "neutral" ? "accent" : tone;
   const heading = (
     <>
       <AppText variant="eyebrow" color={color}>
-        {isLate ? "Needs attention" : "Next deadline"}
+        {needsAttention ? "Needs attention" : "Next deadline"}
       </AppText>
-      <AppText variant={isLate ? "banner" : "headline"} numberOfLines={2}>
-        {isLate ? `${formatCount(overdue)} overdue` : first.title}
-      </AppText>
-      {isLate && (
-        <AppText color="ink" numberOfLines={1}>
-          {`${overdue > 1 ? "Oldest: " : ""}${first.title}`}
+      <AppText variant={tone === "danger" ? "banner" : "headline"}>{title}</AppText>
+      {details.map((detail) => (
+        <AppText key={detail} color="ink">
+          {detail}
         </AppText>
-      )}
+      ))}
     </>
   );
-  const reminder = !isLate && <NextReminder deadline={first} />;
+  const reminder = !needsAttention && <NextReminder deadline={lead} />;
   return (
     <Touchable
       className={mergeClasses(CARD_CLASSES, "gap-0.5 rounded-hero px-4 py-3")}
-      onPress={() => goTo.deadline(first.id)}
+      onPress={() => goTo.deadline(lead.id)}
     >
       {isStacked && heading}
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-0.5">
           {!isStacked && heading}
           <AppText>
-            {formatDay(first.dueDate)} · {vehicle && <VehicleLabel vehicle={vehicle} />}
+            {reached
+              ? formatKmRemaining(reached.kmRemaining, vehicle.distanceUnit)
+              : formatDay(lead.dueDate)}
+            {" · "}
+            {vehicles > 1 ? pluralize(vehicles, "vehicle") : <VehicleLabel vehicle={vehicle} />}
           </AppText>
           {!isStacked && reminder}
         </View>
-        <Countdown days={daysBetween(today, first.dueDate)} color={color} />
+        {reached ? (
+          <ProgressRing progress={1} color="warning">
+            <Icon icon={Gauge} color="warning" size={32} />
+          </ProgressRing>
+        ) : (
+          <Countdown days={daysBetween(today, lead.dueDate)} color={color} />
+        )}
       </View>
       {isStacked && reminder}
     </Touchable>

@@ -6,6 +6,8 @@ import { getStoreUsage } from "@/domain/store-usage";
 import { useHousehold } from "@/hooks/use-store";
 import { goTo } from "@/navigation/routes";
 
+import { useOdometerNotices } from "./use-odometer-notices";
+
 const NEARLY_FULL: Notice = {
   kind: "records nearly full",
   tone: "warning",
@@ -18,6 +20,7 @@ export function useNotices(needsSetup: boolean): Notice[] {
   const { isNearlyFull } = getStoreUsage(useHousehold());
   return [
     ...useReminderNotices(),
+    ...useOdometerNotices(),
     ...useDeadlineNotices(),
     ...(isNearlyFull ? [NEARLY_FULL] : []),
     ...useBackupNotices(),

@@ -13,7 +13,7 @@ import { TONES } from "@/components/ui/tone";
 import { VehicleLabel } from "@/components/vehicles/vehicle-label";
 import { isActive, isSold } from "@/domain/active";
 import { getDeadlineStatus } from "@/domain/agenda";
-import { daysBetween, formatDay, type Day } from "@/domain/calendar";
+import { daysBetween, formatDay } from "@/domain/calendar";
 import {
   estimateThresholdDay,
   formatEstimate,
@@ -22,14 +22,14 @@ import {
 } from "@/domain/distance";
 import { selectAttachments } from "@/domain/documents";
 import { getVehicleLabel, getVehicleName } from "@/domain/household";
-import { getOdometer } from "@/domain/readings";
+import { selectThresholds } from "@/domain/thresholds";
 import { useCurrency } from "@/hooks/use-currency";
 import { useNextReminder } from "@/hooks/use-next-reminder";
 import { useOdometer } from "@/hooks/use-odometer";
 import { useRecord, useStoreState } from "@/hooks/use-store";
 import { formatAmount } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
-import type { Deadline, Household, Vehicle } from "@/schema/current";
+import type { Deadline, Vehicle } from "@/schema/current";
 import { selectHousehold } from "@/store/state";
 
 import { DEADLINE_HUES, DEADLINE_ICONS } from "./deadline-icons";
@@ -37,17 +37,6 @@ import { useCompletion } from "./use-completion";
 
 /** Nothing is due on a vehicle that is sold. */
 const LEFT_OPEN = { tone: "neutral", label: "Not completed" } as const;
-
-/** Overdue, upcoming or past its threshold. */
-function isComingDue(
-  household: Household,
-  deadline: Deadline,
-  vehicle: Vehicle,
-  today: Day,
-): boolean {
-  if (daysBetween(today, deadline.dueDate) <= household.settings.upcomingWindowDays) return true;
-  return (getKmRemaining(deadline, getOdometer(household, vehicle)) ?? Infinity) <= 0;
-}
 
 function AttachmentMark({ deadlineId }: { deadlineId: string }): ReactElement | null {
   const hasFiles = useStoreState(
@@ -98,9 +87,9 @@ const DeadlineRow = memo(function DeadlineRow({
   const today = useStoreState((state) => state.today);
   const currency = useCurrency();
   const complete = useCompletion(deadline);
-  const isDue = useStoreState(
-    (state) =>
-      vehicle !== undefined && isComingDue(selectHousehold(state), deadline, vehicle, today),
+  const windowDays = useStoreState((state) => selectHousehold(state).settings.upcomingWindowDays);
+  const kmRemaining = useStoreState(
+    (state) => selectThresholds(selectHousehold(state)).get(deadline.id)?.kmRemaining ?? Infinity,
   );
   // The row can re-render after its vehicle is deleted, before the list drops it.
   if (!vehicle) return null;
@@ -113,7 +102,12 @@ const DeadlineRow = memo(function DeadlineRow({
     icon: Check,
     onPress: complete,
   };
-  const { tone, label } = isOpen && !isPending ? LEFT_OPEN : getDeadlineStatus(deadline, today);
+  const isDue = kmRemaining <= 0 || daysBetween(today, dueDate) <= windowDays;
+  const byDate = isOpen && !isPending ? LEFT_OPEN : getDeadlineStatus(deadline, today);
+  const leadsWithMileage = kmRemaining <= 0 && byDate.tone === "neutral";
+  const { tone, label } = leadsWithMileage
+    ? { tone: "warning" as const, label: formatKmRemaining(kmRemaining, vehicle.distanceUnit) }
+    : byDate;
 
   return (
     <ListRow
@@ -143,7 +137,7 @@ const DeadlineRow = memo(function DeadlineRow({
           </AppText>
         )}
       </View>
-      {isPending && deadline.mileageThresholdKm !== null && (
+      {isPending && deadline.mileageThresholdKm !== null && !leadsWithMileage && (
         <DistanceNote deadline={deadline} vehicle={vehicle} />
       )}
       {isPending && <ReminderNote deadline={deadline} />}

@@ -38,10 +38,43 @@ test("a snoozed odometer reminder still asks for the odometer", () => {
   const panda = sampleVehicle({ readings });
   const changes = { mileageThresholdKm: 45_100, snoozedUntil: shiftDays(TODAY, 1) };
   const household = householdWith([panda], [dueIn(panda, "maintenance", 200, changes)]);
-  expect(notificationsOf(household).slice(0, 2)).toMatchObject([
+  expect(notificationsOf(household).slice(0, 3)).toMatchObject([
     { title: "Check the odometer · AB123CD" },
+    { body: expect.stringContaining("Tap to enter the mileage.") },
     { title: "Maintenance due in 30 days · AB123CD" },
   ]);
+});
+
+test.each([
+  [0, null, 1],
+  [-1, null, 30],
+  [-400, null, 21],
+  [0, 7, 7],
+])(
+  "past its threshold by a reading of day %i, and snoozed to %s, a job has one reminder on day %i",
+  (readOn, snoozed, expected) => {
+    const panda = sampleVehicle({ readings: [{ day: shiftDays(TODAY, readOn), km: 45_000 }] });
+    const snoozedUntil = snoozed && shiftDays(TODAY, snoozed);
+    const service = dueIn(panda, "maintenance", 200, { mileageThresholdKm: 40_000, snoozedUntil });
+    const [first, ...usual] = notificationsOf(householdWith([panda], [service]));
+    expect(first).toMatchObject({
+      fireAt: Date.parse(`${shiftDays(TODAY, expected)}T09:00Z`),
+      title: "Maintenance: mileage reached · AB123CD",
+      body: "Fiat Panda. It was due at 40,000 km.",
+    });
+    expect(usual.map(({ data }) => data.offsetDays)).toEqual(["30", "7", "1", "0"]);
+  },
+);
+
+test("a reading that turns 90 days old is asked about once for the vehicle", () => {
+  const panda = sampleVehicle({ readings: [{ day: TODAY, km: 45_000 }] });
+  const jobs = [50, 300, 200].map((days) =>
+    dueIn(panda, "tyres", days, { mileageThresholdKm: 60_000 }),
+  );
+  const asking = notificationsOf(householdWith([panda], jobs)).filter(({ title }) =>
+    title.startsWith("Check the odometer"),
+  );
+  expect(asking.map(({ fireAt }) => fireAt)).toEqual([Date.parse("2027-04-06T09:00Z")]);
 });
 
 test("the last reminder of a crowded minute names no date if the rest have several", () => {

@@ -2,6 +2,7 @@ import { formatDay, MS_PER_DAY, shiftDays, type Day } from "@/domain/calendar";
 import { getDeadlineName, getVehicleFor } from "@/domain/household";
 import type { PlannedReminder, ReminderPlan } from "@/domain/reminder-plan";
 import { selectSchedules } from "@/domain/reminder-schedule";
+import { isLastReminder } from "@/domain/reminder-timing";
 import type { DatedNotification } from "@/platform/notifications.types";
 import type { Household } from "@/schema/current";
 
@@ -49,7 +50,7 @@ export function buildNotifications(
     const { deadline } = schedule;
     const day = shiftDays(schedule.dueDate, -offsetDays);
     const isOpen = deadline.status === "open";
-    const isLast = !schedule.followUps && offsetDays === Math.min(...schedule.offsets);
+    const isLast = isLastReminder(schedule, offsetDays);
     return withFingerprint({
       id: getReminderId(deadline.id, offsetDays),
       fireAt,

@@ -2,7 +2,7 @@ import { DAYS_WITHOUT_YEAR, formatDay, formatWeekday } from "@/domain/calendar";
 import { formatDistance } from "@/domain/distance";
 import { getVehicleLabel, getVehicleName } from "@/domain/household";
 import type { PlannedReminder } from "@/domain/reminder-plan";
-import { asksForOdometer } from "@/domain/reminder-schedule";
+import { getDistanceReason } from "@/domain/reminder-schedule";
 import { formatCount, pluralize } from "@/lib/format";
 import type { Vehicle } from "@/schema/current";
 
@@ -39,12 +39,13 @@ function describeSubject(
     const tense = offsetDays < 0 ? "would have been" : "would be";
     return [`${title} has no next date`, `The next one ${tense} due ${date}. Tap to add it.`];
   }
-  if (asksForOdometer(schedule, offsetDays) && mileageThresholdKm !== null) {
+  const reason = getDistanceReason(schedule, offsetDays);
+  if (reason && mileageThresholdKm !== null) {
     const threshold = formatDistance(mileageThresholdKm, vehicle.distanceUnit);
-    return [
-      "Check the odometer",
-      `${title} is due by ${date} or at ${threshold}, which is about now at your pace.`,
-    ];
+    if (reason === "reached") return [`${title}: mileage reached`, `It was due at ${threshold}.`];
+    const why =
+      reason === "estimated" ? ", which is about now at your pace" : ". Tap to enter the mileage";
+    return ["Check the odometer", `${title} is due by ${date} or at ${threshold}${why}.`];
   }
   return [
     `${title} ${describeTiming(offsetDays)}`,
