@@ -4,7 +4,7 @@ import type { FUELS, VehicleKind } from "./vehicle-options";
 // What people write in their sheets, in English, Italian and German. Each entry is a list with
 // commas. Case, accents, spaces and punctuation do not count.
 
-/** The first heading of each is the one that the app shows and exports. The keys are the forms' own. */
+/** The first heading of each is the one that the app shows and exports. A form's field keeps its key. */
 export const VEHICLE_HEADINGS = {
   plate:
     "Plate, Plate number, Plate no, Number plate, Licence plate, License plate, Licence plate number, License plate number, Reg, Reg no, Reg number, Reg plate, Rego, Registration, Registration no, Registration number, Registration plate, Registration mark, Vehicle reg, Vehicle reg no, Vehicle registration, Vehicle registration number, VRM, VRN, Tag, Targa, N targa, Numero di targa, Targa veicolo, Kennzeichen, Kfz-Kennzeichen, Amtliches Kennzeichen, Amtl Kennzeichen, Nummernschild",
@@ -19,6 +19,7 @@ export const VEHICLE_HEADINGS = {
   mileageKm:
     "Mileage, Current mileage, Odometer, Odometer reading, Odo, Miles, Km, Kms, Kilometres, Kilometers, Chilometri, Chilometraggio, Km attuali, Kilometer, Kilometerstand, Km-Stand, Laufleistung, Tachostand",
   distanceUnit: "Distance unit",
+  readOn: "Mileage read on, Mileage date, Odometer date",
   vehicleNotes: "Vehicle notes",
   soldOn: "Sold on",
 } as const;
@@ -43,6 +44,7 @@ export const DEADLINE_HEADINGS = {
   reminderTime: "Reminder time",
   reminderSound: "Reminder sound",
   nextNotNeeded: "Next not needed",
+  isStopped: "Stopped by sale",
   id: "Deadline ID",
   previousDeadlineId: "Previous deadline ID",
 } as const;

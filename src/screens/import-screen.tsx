@@ -59,8 +59,11 @@ function Preview({ picked }: { picked: ImportPreview }): ReactElement {
         variant: "primary",
       }));
     if (!goesOn) return;
-    const message = `Imported ${formatRecordCounts(vehicleCount, deadlineCount)}`;
-    await undo.offer(message, () => spreadsheets.commit(preview));
+    const added =
+      vehicleCount > 0
+        ? formatRecordCounts(vehicleCount, deadlineCount)
+        : pluralize(deadlineCount, "deadline");
+    await undo.offer(`Imported ${added}`, () => spreadsheets.commit(preview));
     isDone.current = true;
     goTo.dashboard();
     if (deadlineCount > 0) void reminders.askOnce();
@@ -78,11 +81,7 @@ function Preview({ picked }: { picked: ImportPreview }): ReactElement {
     <Screen
       header={
         <>
-          <ScreenTitle
-            title="Import spreadsheet"
-            caption={preview.fileName ?? undefined}
-            onBack={goBack}
-          />
+          <ScreenTitle title="Preview" caption={preview.fileName ?? undefined} onBack={goBack} />
           <Button
             label="Import"
             variant="primary"

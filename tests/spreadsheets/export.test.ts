@@ -6,6 +6,7 @@ import { addMissing } from "@/domain/add-missing";
 import { shiftDays } from "@/domain/calendar";
 import { toKm, type DistanceUnit } from "@/domain/distance";
 import { EMPTY_HOUSEHOLD } from "@/domain/household";
+import { getOdometer } from "@/domain/readings";
 import { DEADLINE_TYPES, TYPES_WITH_MILEAGE, type DeadlineType } from "@/registry/deadline-types";
 import { DISTANCE_UNITS, FUELS, VEHICLE_KINDS } from "@/registry/vehicle-options";
 import type { Deadline, Household } from "@/schema/current";
@@ -53,6 +54,7 @@ function anyDeadline(type: DeadlineType, unit: DistanceUnit) {
     reminderSound: fc.constantFrom("default", "none", "bell"),
     nextNotNeeded: fc.boolean(),
     follows: fc.boolean(),
+    isStopped: fc.boolean(),
   });
 }
 
@@ -60,6 +62,7 @@ const anyVehicle = (distanceUnit: DistanceUnit) =>
   fc.record({
     plate: fc.constantFrom("AB123CD", "MÜ12", "007", "TOTAL", "PLATE"),
     soldOn: maybe(day(-900, 0)),
+    readOn: maybe(day(-900, 0)),
     make: text,
     model: text,
     nickname: maybe(text),
@@ -81,14 +84,18 @@ const anyHousehold = fc
   })
   .map((entries) => {
     const deadlines: Deadline[] = [];
-    const vehicles = entries.map(({ jobs, ...fields }) => {
-      const vehicle = sampleVehicle(fields);
-      for (const { follows, ...job } of jobs) {
+    const vehicles = entries.map(({ jobs, readOn, ...fields }) => {
+      const readings = readOn ? [{ day: readOn, km: fields.mileageKm }] : [];
+      const vehicle = sampleVehicle({ ...fields, readings, stoppedDeadlineIds: [] });
+      for (const { follows, isStopped, ...job } of jobs) {
         const last = deadlines.findLast(
           (one) => one.vehicleId === vehicle.id && one.type === job.type,
         );
         const previousDeadlineId = follows && last ? last.id : null;
         deadlines.push(sampleDeadline(vehicle.id, { ...job, previousDeadlineId }));
+        if (isStopped && vehicle.soldOn && job.type === "custom") {
+          vehicle.stoppedDeadlineIds.push(deadlines.at(-1).id);
+        }
       }
       return vehicle;
     });
@@ -100,7 +107,9 @@ const contents = (household: Household) =>
   household.vehicles.map((vehicle) => ({
     ...vehicle,
     ...{ id: "", createdAt: "", updatedAt: "" },
-    mileageKm: vehicle.mileageKm,
+    ...getOdometer(household, vehicle),
+    readings: [],
+    stoppedDeadlineIds: new Set(vehicle.stoppedDeadlineIds),
     deadlines: Object.fromEntries(
       household.deadlines
         .filter(({ vehicleId }) => vehicleId === vehicle.id)

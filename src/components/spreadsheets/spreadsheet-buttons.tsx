@@ -47,7 +47,7 @@ export function SpreadsheetMenu(): ReactElement {
       <MenuRow
         icon={CalendarDays}
         label="Export calendar"
-        value="The file does not follow later changes."
+        value="Does not follow later changes"
         onPress={() => runOrAlert(NOT_EXPORTED, exportCalendar)}
       />
     </MenuGroup>

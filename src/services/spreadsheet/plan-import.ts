@@ -105,7 +105,13 @@ function readDeadlines(
       return [];
     }
     const keepsId = isIdFree && schemas.deadline.fields.id.limits.safeParse(id).success;
-    return [keepsId ? deadline : { ...deadline, id: reader.newId(), previousDeadlineId: null }];
+    const added = keepsId
+      ? deadline
+      : { ...deadline, id: reader.newId(), previousDeadlineId: null };
+    if (values && vehicle?.soldOn && reader.getText(row, columns.isStopped) === "yes") {
+      vehicle.stoppedDeadlineIds.push(added.id);
+    }
+    return [added];
   }
 
   const vehicles = found.map((one) => ({
@@ -139,7 +145,11 @@ export function planImport(
   const dueDates = getCells(groups.map(({ dueDate }) => dueDate));
   if (dueDates.length > MAX_RECORDS) throw new UserFacingError(TOO_MANY_RECORDS);
 
-  const otherDates = getCells([columns.soldOn, ...groups.map(({ completedAt }) => completedAt)]);
+  const otherDates = getCells([
+    columns.soldOn,
+    columns.readOn,
+    ...groups.map(({ completedAt }) => completedAt),
+  ]);
   const survey = surveyDates([...dueDates, ...otherDates]);
   const order = choices.order ?? survey.shown ?? context.deviceOrder;
   const reader = createSheetReader(table, matches, order, context);

@@ -1,6 +1,7 @@
 import { parse } from "papaparse";
 
 import { UserFacingError } from "@/lib/errors";
+import { trimText } from "@/lib/text";
 
 import { namesPlates } from "./columns";
 import { unescapeFormula } from "./words";
@@ -88,7 +89,7 @@ export function readTable(bytes: Uint8Array): Table {
           `Row ${number} has a stray quotation mark. Remove it, and try again.`,
         );
       }
-      const cells = data.map((cell) => unescapeFormula(cell.trim()));
+      const cells = data.map((cell) => unescapeFormula(trimText(cell)));
       const width = cells.findLastIndex(Boolean) + 1;
       if (width > MAX_COLUMNS) {
         throw new UserFacingError(`Row ${number} has more than ${MAX_COLUMNS} columns.`);

@@ -129,9 +129,14 @@ export function readVehicles(
     const asked = NEEDED.filter((field) => issues.some(({ path }) => path[0] === field));
     Object.assign(values, answers[key]);
     const { data } = schema.safeParse(values);
-    // A sheet does not say when the odometer was read, so the mileage gets no dated reading.
+    // Unless the sheet says when the odometer was read, the mileage's age stays unknown.
+    const dated = findDetail(reader, rows, columns.readOn);
+    const day = dated && reader.getDay(dated, columns.readOn);
+    const readings = data && day ? [{ day, km: data.mileageKm }] : [];
     const stamps = { id: reader.newId(), soldOn, createdAt: now, updatedAt: now };
-    const vehicle = data ? { ...schemas.vehicle.defaults, ...data, ...stamps } : null;
+    const vehicle = data
+      ? { ...schemas.vehicle.defaults, ...data, readings, stoppedDeadlineIds: [], ...stamps }
+      : null;
     return { key, rows, values, vehicle, asked };
   });
 }

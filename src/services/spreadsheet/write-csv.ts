@@ -1,7 +1,9 @@
 import { groupBy } from "es-toolkit/array/groupBy";
 import { unparse } from "papaparse";
 
+import { isActive, outlastsSale } from "@/domain/active";
 import { formatDistanceInput } from "@/domain/number-inputs";
+import { getOdometer } from "@/domain/readings";
 import { compareStrings } from "@/lib/collections";
 import { formatAmountInput } from "@/lib/format";
 import { DEADLINE_TYPE_LABELS } from "@/registry/deadline-types";
@@ -28,6 +30,7 @@ function getVehicleCells(
   vehicle: Vehicle,
 ): Cells<Exclude<VehicleField, "makeAndModel">> {
   const { plate, nickname, make, model, year, distanceUnit, soldOn } = vehicle;
+  const { mileageKm, readOn } = getOdometer(household, vehicle);
   return {
     plate,
     nickname,
@@ -36,14 +39,16 @@ function getVehicleCells(
     year,
     kind: VEHICLE_KIND_LABELS[vehicle.kind],
     fuel: FUEL_LABELS[vehicle.fuel],
-    mileageKm: formatDistanceInput(vehicle.mileageKm, distanceUnit),
+    mileageKm: formatDistanceInput(mileageKm, distanceUnit),
     distanceUnit,
+    readOn,
     vehicleNotes: vehicle.notes,
     soldOn,
   };
 }
 
-function getDeadlineCells(deadline: Deadline, { distanceUnit }: Vehicle): Cells<DeadlineField> {
+function getDeadlineCells(deadline: Deadline, vehicle: Vehicle): Cells<DeadlineField> {
+  const { distanceUnit } = vehicle;
   const { amount, repeat } = deadline;
   const rule = repeat === "never" ? null : repeat;
   return {
@@ -58,6 +63,7 @@ function getDeadlineCells(deadline: Deadline, { distanceUnit }: Vehicle): Cells<
     repeatFrom: rule && (rule.from === "done" ? "day done" : "due date"),
     repeatDay: rule?.day,
     reminderOffsetsDays: deadline.reminderOffsetsDays.join(", ") || "none",
+    isStopped: outlastsSale(deadline) && !isActive(deadline, vehicle) ? "yes" : null,
     nextNotNeeded: deadline.nextNotNeeded ? "yes" : null,
   };
 }
