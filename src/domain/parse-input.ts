@@ -1,3 +1,5 @@
+import { memoize } from "es-toolkit/function/memoize";
+
 import { CURRENCY_CODES } from "@/registry/currencies";
 
 /** A number read from typed text, or why it could not be read. */
@@ -57,12 +59,17 @@ function describeThreeDecimals(text: string, mark: string): string {
   return `Use at most two decimals. Type ${rounded}${thousands}.`;
 }
 
+/** Formatters are slow to build on a phone, and a spreadsheet has an amount on every row. */
+const getDecimalMark = memoize((locale: string) =>
+  new Intl.NumberFormat(locale).format(0.5).includes(",") ? "," : ".",
+);
+
 /** The locale decides only "1,234" and "1.234", which could be either a thousand or decimals. */
 export function parseAmount(typed: string, locale: string): ParseResult {
   const text = normalizeDigits(typed).replace(CURRENCY_AT_EITHER_END, "").trim();
   if (/^[-−]/.test(text)) return { problem: "An amount cannot be negative." };
 
-  const localDecimalMark = new Intl.NumberFormat(locale).format(0.5).includes(",") ? "," : ".";
+  const localDecimalMark = getDecimalMark(locale);
   if (/^\d+([.,])\d{3}$/.exec(text)?.[1] === localDecimalMark) {
     return { problem: describeThreeDecimals(text, localDecimalMark) };
   }

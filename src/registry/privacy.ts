@@ -18,6 +18,7 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
     paragraphs: [
       "Only what you share or save elsewhere. Anyone who holds such a file can read it.",
       "An attachment or document leaves when you share it: a photo without its location, a PDF unchanged. A vehicle’s PDF sheet leaves when you export it, without its photo’s location.",
+      "A spreadsheet or a calendar file leaves when you export it. The spreadsheet has amounts and notes, and the calendar has neither.",
       "A backup leaves when you create one. It holds the original files, with their locations.",
       "Automatic backups go only into a folder that you chose, until you turn them off. If another app syncs that folder to a cloud, they go there too.",
       "Reminders show a deadline’s title, vehicle and date on the lock screen.",
