@@ -1,4 +1,7 @@
-import type { Deadline, Household } from "@/schema/current";
+import { memoize } from "es-toolkit/function/memoize";
+
+import { memoizeByRef } from "@/lib/collections";
+import type { Deadline, Household, Settings } from "@/schema/current";
 
 import { selectActiveDeadlines } from "./active";
 import { countDueBefore, selectOpenDeadlines } from "./agenda";
@@ -35,26 +38,25 @@ export interface Forecast {
 }
 
 /** Those of the year ahead. An open job is taken to be done when due, or else today. */
-function listRepeats(
-  { settings }: Household,
-  sources: readonly Deadline[],
-  today: Day,
-): ExpectedRepeat[] {
+function listRepeats(source: Deadline, settings: Settings, today: Day): ExpectedRepeat[] {
   const repeats: ExpectedRepeat[] = [];
-  for (const source of sources) {
-    const rule = getRepeatRule(source, settings);
-    const completedAt = source.completedAt ?? (source.dueDate < today ? today : source.dueDate);
-    const start = getStartDay({ dueDate: source.dueDate, completedAt }, rule);
-    const elapsed = monthsBetween(start, today);
-    let months = Math.max(1, Math.ceil(elapsed / rule.months)) * rule.months;
-    for (; months < elapsed + MONTHS_AHEAD; months += rule.months) {
-      const dueDate = shiftMonths(start, months, rule.day);
-      if (dueDate < today) continue;
-      repeats.push({ id: `${source.id} ${dueDate}`, dueDate, amount: source.amount, source });
-    }
+  const rule = getRepeatRule(source, settings);
+  const completedAt = source.completedAt ?? (source.dueDate < today ? today : source.dueDate);
+  const start = getStartDay({ dueDate: source.dueDate, completedAt }, rule);
+  const elapsed = monthsBetween(start, today);
+  let months = Math.max(1, Math.ceil(elapsed / rule.months)) * rule.months;
+  for (; months < elapsed + MONTHS_AHEAD; months += rule.months) {
+    const dueDate = shiftMonths(start, months, rule.day);
+    if (dueDate < today) continue;
+    repeats.push({ id: `${source.id} ${dueDate}`, dueDate, amount: source.amount, source });
   }
   return repeats;
 }
+
+// An edit replaces only the records that it changes, so the others keep their repeats.
+const getRepeatLister = memoizeByRef((settings: Settings) =>
+  memoize((today: Day) => memoizeByRef((source: Deadline) => listRepeats(source, settings, today))),
+);
 
 /** What the vehicles in use will cost. A null vehicle means all of them. */
 export function getForecast(household: Household, today: Day, vehicleId: string | null): Forecast {
@@ -66,7 +68,7 @@ export function getForecast(household: Household, today: Day, vehicleId: string 
     ...open.filter(({ id, repeat }) => repeat !== "never" && !next.has(id)),
     ...selectWithoutNext(active).filter((job) => !vehicleId || job.vehicleId === vehicleId),
   ];
-  const repeats = listRepeats(household, newestOfJobs, today);
+  const repeats = newestOfJobs.flatMap(getRepeatLister(household.settings)(today));
 
   const getOpenBefore = (day: Day): Deadline[] => open.slice(0, countDueBefore(open, day));
   const overdue = getOpenBefore(today);

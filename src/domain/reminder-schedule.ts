@@ -3,7 +3,7 @@ import { isNotNil } from "es-toolkit/predicate/isNotNil";
 
 import { indexById, memoizeByRef } from "@/lib/collections";
 import { pluralize } from "@/lib/format";
-import type { Deadline, Household } from "@/schema/current";
+import type { Deadline, Household, Settings } from "@/schema/current";
 
 import { selectActiveDeadlines } from "./active";
 import { daysBetween, shiftDays, type Day } from "./calendar";
@@ -93,7 +93,7 @@ function getNextDateOffset({ reminderTime: time, updatedAt }: Deadline, dueDate:
 }
 
 /** What "Keep reminding me" adds is all follow-ups, so that it takes no other reminder's place. */
-function scheduleNextDate({ settings }: Household, deadline: Deadline): ReminderSchedule {
+function scheduleNextDate(settings: Settings, deadline: Deadline): ReminderSchedule {
   const dueDate = getNextDueDate(deadline, settings);
   const followUps = settings.remindWhenOverdue
     ? [...deadline.reminderOffsetsDays, ...FIRST_FOLLOW_UPS].sort((left, right) => right - left)
@@ -101,17 +101,30 @@ function scheduleNextDate({ settings }: Household, deadline: Deadline): Reminder
   return createSchedule(deadline, dueDate, [getNextDateOffset(deadline, dueDate)], followUps);
 }
 
+const getNextDateScheduler = memoizeByRef((settings: Settings) =>
+  memoizeByRef((deadline: Deadline) => scheduleNextDate(settings, deadline)),
+);
+
 /** The open deadlines, and the repeating jobs that have no next date. */
 export const selectSchedules = memoizeByRef((household: Household): ReminderSchedule[] => {
   const deadlines = selectActiveDeadlines(household);
   return deadlines
     .filter(({ status }) => status === "open")
     .map((deadline) => scheduleOpen(household, deadline))
-    .concat(selectWithoutNext(deadlines).map((deadline) => scheduleNextDate(household, deadline)));
+    .concat(selectWithoutNext(deadlines).map(getNextDateScheduler(household.settings)));
 });
 
+const getOpenScheduler = memoizeByRef((household: Household) =>
+  memoizeByRef((deadline: Deadline) => scheduleOpen(household, deadline)),
+);
+
+/** A screen asks for a few after each change, so this works out no others. */
 export function getSchedule(household: Household, id: string): ReminderSchedule | undefined {
-  return indexById(selectSchedules(household)).get(id);
+  const deadlines = selectActiveDeadlines(household);
+  const deadline = indexById(deadlines).get(id);
+  if (deadline?.status === "open") return getOpenScheduler(household)(deadline);
+  const job = deadline && indexById(selectWithoutNext(deadlines)).get(id);
+  return job && getNextDateScheduler(household.settings)(job);
 }
 
 export type DistanceReason = "reached" | "estimated" | "old reading";

@@ -10,9 +10,11 @@ interface Json {
   bytes: number;
 }
 
+const countBytes = (text: string): number => new TextEncoder().encode(text).length;
+
 function toJson(value: object): Json {
   const text = JSON.stringify(value);
-  return { text, bytes: new TextEncoder().encode(text).length };
+  return { text, bytes: countBytes(text) };
 }
 
 // Most edits leave most tables as they are, so a table is encoded only when it is replaced.
@@ -40,16 +42,27 @@ export function encodeHousehold(household: Household): string {
 
 const MD5_BYTES_OVER_NULL = 30;
 
+const getMd5Room = ({ files }: Household): number =>
+  files.filter((file) => file.md5 === null).length * MD5_BYTES_OVER_NULL;
+
 /**
  * What counts towards the size limit. It is the same on every device and after a restore,
  * so whatever could be saved can also be restored.
  */
 export function getRecordBytes(household: Household): number {
-  const withoutMd5 = household.files.filter((file) => file.md5 === null).length;
-  return encodeParts(household).reduce(
-    (sum, [, { bytes }]) => sum + bytes,
-    withoutMd5 * MD5_BYTES_OVER_NULL,
-  );
+  return encodeParts(household).reduce((sum, [, { bytes }]) => sum + bytes, getMd5Room(household));
+}
+
+const loadedFrom = new WeakMap<Household, string>();
+
+export function noteLoadedFrom(household: Household, text: string): void {
+  loadedFrom.set(household, text);
+}
+
+/** For showing. Loaded records are measured by their text, header included, so a launch encodes nothing. */
+export function estimateRecordBytes(household: Household): number {
+  const text = loadedFrom.get(household);
+  return text ? countBytes(text) + getMd5Room(household) : getRecordBytes(household);
 }
 
 function decodeTable({ fields, rows }: { fields: string[]; rows: unknown[][] }): object[] {

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { logError } from "@/lib/errors";
 import { assertHouseholdShape, assertShape } from "@/schema/assert-shape";
 import { schemas, STORE_VERSION, type Household, type SnapshotHeader } from "@/schema/current";
-import { decodeTables, encodeHousehold } from "@/schema/tables";
+import { decodeTables, encodeHousehold, noteLoadedFrom } from "@/schema/tables";
 
 import { decodeHeader, decodeHousehold } from "./decode";
 
@@ -47,6 +47,7 @@ export async function decodeSnapshot(text: string): Promise<SavedSnapshot | Unre
     if (schemaVersion > STORE_VERSION) return { cause: "newer" };
     const rows = decodeTables(tables as Record<string, unknown>);
     const household = await decodeHousehold(rows, schemaVersion, assertHouseholdShape);
+    if (schemaVersion === STORE_VERSION) noteLoadedFrom(household, text);
     const snapshot = { ...decodeHeader(header, schemaVersion), household };
     return { snapshot, text, version: schemaVersion };
   } catch (error) {

@@ -21,13 +21,16 @@ function getNoNextNotices(store: AppStore, household: Household): Notice[] {
     tone: "warning",
     icon: CalendarX,
     title: `No next date for ${getDeadlineName(household, deadline)}`,
-    actions: [
-      { label: "Prepare next", onPress: () => goTo.nextDeadline(deadline.id) },
-      ...(hasCandidate(household, deadline)
-        ? [{ label: "Already entered", onPress: () => chooseNext(store, deadline) }]
-        : []),
-      { label: "Not needed", onPress: () => declineNext(store, deadline) },
-    ],
+    // Only the notices that show look for a candidate.
+    get actions() {
+      return [
+        { label: "Prepare next", onPress: () => goTo.nextDeadline(deadline.id) },
+        ...(hasCandidate(household, deadline)
+          ? [{ label: "Already entered", onPress: () => chooseNext(store, deadline) }]
+          : []),
+        { label: "Not needed", onPress: () => declineNext(store, deadline) },
+      ];
+    },
   }));
 }
 
