@@ -10,6 +10,15 @@ const RELEASED = "tests/fixtures/released";
 describe.each(readdirSync(RELEASED))("version %s", (version) => {
   const read = (name: string) => readFileSync(`${RELEASED}/${version}/${name}`);
   const contents = JSON.parse(read("contents.json").toString());
+  if (version === "1.1.0") {
+    // It kept a job's reading on the vehicle too. The job, which is compared whole, now has the only one.
+    for (const vehicle of contents.vehicles) {
+      vehicle.readings = vehicle.readings.filter(
+        ({ day, km }) =>
+          !contents.deadlines.some((job) => job.completedAt === day && job.completedKm === km),
+      );
+    }
+  }
 
   test("its stored data opens whole, with its undo", async () => {
     const { values, files } = JSON.parse(read("store.json").toString());

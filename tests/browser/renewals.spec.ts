@@ -1,11 +1,11 @@
 import { expect, type Page } from "@playwright/test";
 
-import { TAP_GUARD_MS } from "@/components/ui/tap-guard";
 import { formatDay } from "@/domain/calendar";
 import { householdWith } from "@tests/support/households";
 import { sampleDeadline, sampleVehicle } from "@tests/support/samples";
 
 import { doubleTextSize, findAccessProblems, findOverflow } from "./support/access";
+import { moveTo, tap } from "./support/clock";
 import { seed } from "./support/site";
 import {
   button,
@@ -52,17 +52,6 @@ const YEARS: [day: string, title: string, next: string, odometer?: number][] = [
   ["2029-10-08", "Revisione", "2031-10-31"],
   ["2029-11-12", "Winter tyres", "2030-11-15"],
 ];
-
-async function moveTo(page: Page, day: string) {
-  await page.clock.setSystemTime(`${day}T10:00:00Z`);
-  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
-}
-
-/** Skips the pause that guards against double taps, which would take most of this test's time. */
-async function tap(page: Page, name: string | RegExp) {
-  await page.clock.runFor(TAP_GUARD_MS + 10);
-  await press(page, name);
-}
 
 async function openPanda(page: Page) {
   await openTab(page, "Vehicles");

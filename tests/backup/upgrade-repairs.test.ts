@@ -1,0 +1,83 @@
+import { readFileSync } from "node:fs";
+
+import { getOdometer } from "@/domain/readings";
+import { selectWithoutNext } from "@/domain/series";
+import { RECORDS_KEY } from "@/storage/stored-value";
+import series from "@tests/fixtures/cases/series.json";
+import { createMemoryDevice } from "@tests/stand-ins/memory-device";
+import { backUp, restore } from "@tests/support/backups";
+import { contentsOf, household, launchStore, relaunch } from "@tests/support/store";
+import { unzip } from "@tests/support/unzip";
+
+// Release 1.1.0's own code wrote these. Each series case has a vehicle, CASE0 and so on. Four more
+// stood at 45,000 km when a service was completed at 64,200.
+const WRITTEN = "tests/fixtures/states-of-1.1.0/guesses";
+
+async function restored(archive: Buffer) {
+  const store = await launchStore();
+  await restore(store, archive);
+  return store;
+}
+
+function upgraded() {
+  const device = createMemoryDevice();
+  device.values.set(RECORDS_KEY, readFileSync(`${WRITTEN}.json`, "utf8"));
+  return launchStore(device);
+}
+
+function find(store, plate: string) {
+  const vehicle = household(store).vehicles.find((one) => one.plate === plate);
+  const deadlines = household(store).deadlines.filter(({ vehicleId }) => vehicleId === vehicle.id);
+  return { vehicle, deadlines, km: getOdometer(household(store), vehicle).mileageKm };
+}
+
+describe.each([
+  ["the store", upgraded],
+  ["a backup", () => restored(readFileSync(`${WRITTEN}.zip`))],
+])("%s of 1.1.0", (_name, open) => {
+  test("has the clear pairs linked, and a notice for every other job", async () => {
+    const store = await open();
+    const outcomes = series.cases.map((_case, index) => {
+      const [job, other] = find(store, `CASE${index}`).deadlines;
+      return [other.previousDeadlineId === job.id, selectWithoutNext([job, other]).length === 1];
+    });
+    expect(outcomes).toEqual(
+      series.cases.map(({ linkedByUpgrade }) => [linkedByUpgrade, !linkedByUpgrade]),
+    );
+  });
+
+  test("keeps each mileage but a reopened job's, and a copied one now follows its job", async () => {
+    const store = await open();
+    const plates = ["COPIED", "REOPENED", "READAFTER", "SAMEDAY"];
+    const mileages = () => plates.map((plate) => find(store, plate).km);
+    expect(mileages()).toEqual([64_200, 45_000, 46_500, 64_200]);
+    await store.records.removeDeadline(find(store, "COPIED").deadlines[0].id);
+    const [{ id, completedAt }] = find(store, "SAMEDAY").deadlines;
+    await store.records.completeDeadline(id, completedAt, { amount: null, completedKm: 46_200 });
+    expect(mileages()).toEqual([45_000, 45_000, 46_500, 46_200]);
+  });
+
+  test("is not repaired again by a later launch or restore", async () => {
+    const store = await open();
+    const linked = series.cases.findIndex(({ linkedByUpgrade }) => linkedByUpgrade);
+    await store.records.unlinkNextDeadline(find(store, `CASE${linked}`).deadlines[1].id);
+    // The owner's own reading can equal a job's, and is then no copy.
+    store.device.clock.now = () => Date.parse("2027-06-06T12:00:00Z");
+    await store.records.recordMileage(find(store, "COPIED").vehicle.id, {
+      mileageKm: 64_200,
+      distanceUnit: "km",
+    });
+    for (const later of [await restored(await backUp(store)), await relaunch(store)]) {
+      expect(contentsOf(later)).toEqual(contentsOf(store));
+    }
+  });
+});
+
+test("a backup's mileageKm is what the odometer shows, and still goes with its job after a restore", async () => {
+  const archive = await backUp(await upgraded());
+  const { vehicles } = JSON.parse((await unzip(archive))["manifest.json"].toString());
+  expect(vehicles.find(({ plate }) => plate === "COPIED").mileageKm).toBe(64_200);
+  const store = await restored(archive);
+  await store.records.reopenDeadline(find(store, "COPIED").deadlines[0].id);
+  expect(find(store, "COPIED").km).toBe(45_000);
+});
