@@ -44,6 +44,8 @@ describe("a vehicle's documents", () => {
     expect(storedFiles()).toHaveLength(2);
     await press("Delete");
     await press("Delete document");
+    // The file stays while Undo is offered.
+    await wait(30_000);
     expect([currentPath(), storedFiles()]).toEqual(["/vehicle", [pdfBytes("policy")]]);
   });
 
@@ -130,7 +132,9 @@ describe("the viewer", () => {
   });
 
   test("does not share a photo that it cannot clean", async () => {
-    await openFile("cut.heic", readFixture("tagged.heic").subarray(0, 3000));
+    const photo = readFixture("tagged.heic");
+    photo.write("none", photo.indexOf("iloc"));
+    await openFile("unusual.heic", photo);
     await press("Share");
     expect([phone.shared, visibleText()]).toEqual([
       [],

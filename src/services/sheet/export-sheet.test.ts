@@ -38,6 +38,13 @@ test("the owner's text stays text", async () => {
   expect(page).toContain("&#34;&#62;&#60;img src=x&#62;&#38;amp;");
 });
 
+test("a sold vehicle's sheet says when it was sold, and has nothing due", async () => {
+  const panda = sampleVehicle({ soldOn: "2026-11-20" });
+  const { page } = await sheetOf(panda, [dueIn(panda, "insurance", -9), dueIn(panda, "tyres", 3)]);
+  expect(page).toMatch(/sold: <b>20 Nov 2026.*Left open at the sale.*28 Dec 2026.*9 Jan 2027/s);
+  expect(page).not.toMatch(/due|days left|Open deadlines/i);
+});
+
 test("a missing photo is reported and does not stop the sheet", async () => {
   expect(await sheetOf(sampleVehicle({ photoPath: "gone.jpg" }), [])).toEqual({
     isPhotoLeftOut: true,

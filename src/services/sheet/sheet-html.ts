@@ -98,14 +98,14 @@ function getColumns(
   { plate, distanceUnit }: Vehicle,
   currency: string | null,
   today: Day,
-): { open: Column[]; completed: Column[] } {
+): Record<"open" | "leftOpen" | "completed", Column[]> {
   const distance = (km: number | null): string =>
     km === null ? "" : formatDistance(km, distanceUnit);
   const first: Column[] = [
     { heading: `Deadline of ${plate}`, getText: ({ title }) => title },
     { heading: "Type", getText: ({ type }) => DEADLINE_TYPE_LABELS[type] },
-    { heading: "Due date", getText: ({ dueDate }) => formatDay(dueDate) },
   ];
+  const due: Column = { heading: "Due date", getText: ({ dueDate }) => formatDay(dueDate) };
   const threshold: Column = {
     heading: "Threshold",
     isNumber: true,
@@ -120,12 +120,15 @@ function getColumns(
   return {
     open: [
       ...first,
+      due,
       { heading: "Status", getText: (deadline) => getDeadlineStatus(deadline, today).label },
       threshold,
       amount,
     ],
+    leftOpen: [...first, { ...due, heading: "Date" }, threshold, amount],
     completed: [
       ...first,
+      due,
       {
         heading: "Completed",
         getText: ({ completedAt }) => (completedAt ? formatDay(completedAt) : ""),
@@ -189,6 +192,7 @@ export function renderSheetHtml(
     ({ vehicleId }) => vehicleId === vehicle.id,
   );
   const columns = getColumns(vehicle, settings.currency, today);
+  const open = selectOpenDeadlines(deadlines, vehicle.id);
   const extent =
     completed.length > COMPLETED_SHOWN
       ? `Last ${COMPLETED_SHOWN} of ${formatCount(completed.length)}`
@@ -208,8 +212,9 @@ export function renderSheetHtml(
         ${photo ? html`<img src="${photo}" alt="Photo of the vehicle" />` : ""}
         <h1>${getVehicleName(vehicle)}</h1>
         ${getVehicleDetails({ deadlines }, vehicle).map(([label, value]) => html`<p>${label}: <b>${value}</b></p>`)}
+        ${vehicle.soldOn ? html`<p>Marked as sold: <b>${formatDay(vehicle.soldOn)}</b></p>` : ""}
         <section>
-          ${renderSection(html`Open deadlines`, selectOpenDeadlines(deadlines, vehicle.id), columns.open)}
+          ${vehicle.soldOn ? renderSection(html`Left open at the sale`, open, columns.leftOpen) : renderSection(html`Open deadlines`, open, columns.open)}
           ${renderSection(html`Completed deadlines <small>${extent}</small>`, completed.slice(0, COMPLETED_SHOWN), columns.completed)}
         </section>
         <footer class="block">
