@@ -1,6 +1,7 @@
 import X from "lucide-react-native/icons/x";
 import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/app-text";
@@ -38,7 +39,9 @@ function UndoBar({ message }: { message: string }): ReactElement {
 export function UndoUnderDialog(): ReactElement | null {
   const offer = useStoreState((state) => state.undoOffer);
   const { bottom } = useSafeAreaInsets();
-  if (!offer) return null;
+  // The keyboard would cover it, and the dialog needs the room.
+  const hasKeyboard = useKeyboardState(({ isVisible }) => isVisible);
+  if (!offer || hasKeyboard) return null;
   return (
     <View className="bg-black/70 px-4 pt-1" style={{ paddingBottom: bottom + GUTTER }}>
       <UndoBar message={offer.message} />

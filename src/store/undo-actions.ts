@@ -4,6 +4,9 @@ import type { UndoableEdit } from "@/storage/repository.types";
 
 import type { StoreDeps } from "./state";
 
+/** Each keeps its households in memory, and a quick worker never lets the time run out. */
+const MAX_OFFERS = 10;
+
 interface Offer {
   message: string;
   /** Newest first. */
@@ -52,7 +55,7 @@ export function createUndoActions({ repository, state }: StoreDeps): UndoActions
       repository.withUndo(action, (edit) => {
         const joined = joinsPrevious ? offers.slice(-1) : [];
         const edits = [edit, ...joined.flatMap(getEdits)];
-        setOffers([...difference(offers, joined), { message, edits }]);
+        setOffers([...difference(offers, joined), { message, edits }].slice(-MAX_OFFERS));
       }),
     async takeBack() {
       const newest = offers.at(-1);
