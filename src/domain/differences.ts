@@ -1,4 +1,5 @@
 import { isEqual } from "es-toolkit/predicate/isEqual";
+import { lowerFirst } from "es-toolkit/string/lowerFirst";
 
 import { compareStrings, indexById } from "@/lib/collections";
 import { formatAmount, formatCount } from "@/lib/format";
@@ -7,10 +8,8 @@ import type { Deadline, Household, Vehicle } from "@/schema/current";
 import { formatDay } from "./calendar";
 import { formatDistance } from "./distance";
 import { getChangedFields } from "./edits";
-import { getFileRefs } from "./file-owners";
 import { findMissing } from "./find-missing";
 import { getDeadlineName, getVehicleLabel } from "./household";
-import { findCopies } from "./mend-files";
 
 const MAX_NAMED = 3;
 
@@ -26,7 +25,9 @@ function nameMissing(from: Household, source: Household): string[] {
     items
       .filter(({ needs }) => needs.length === 0)
       .map(({ kind, label, detail }) =>
-        kind === "vehicle" ? label : `${label} · ${getVehicleLabel(vehicle)} (${detail})`,
+        kind === "vehicle"
+          ? label
+          : `${label} · ${getVehicleLabel(vehicle)}${kind === "deadline" ? ` (${lowerFirst(detail)})` : ""}`,
       ),
   );
 }
@@ -69,18 +70,14 @@ function nameChanged<Item extends Vehicle | Deadline>(
 
 /** How another set of data differs from the present one, in up to three sentences. */
 export function describeDifferences(set: Household, present: Household): string[] {
-  const presentKeys = new Set(getFileRefs(present).map(({ key }) => key));
-  const copies = findCopies(present, set);
-  const replaced = getFileRefs(set).filter(({ key }) => presentKeys.has(key) && !copies.has(key));
   return [
-    ...formatLine("Only here", nameMissing(present, set)),
-    ...formatLine("Not here", nameMissing(set, present)),
-    ...formatLine("Different here", [
+    ...formatLine("Only in this set", nameMissing(present, set)),
+    ...formatLine("Not in this set", nameMissing(set, present)),
+    ...formatLine("Different in this set", [
       ...nameChanged(set.deadlines, present.deadlines, (...found) =>
         describeDeadline(set, ...found),
       ),
       ...nameChanged(set.vehicles, present.vehicles, describeVehicle),
-      ...replaced.map(({ label }) => label),
       ...(isEqual(set.settings, present.settings) ? [] : ["settings"]),
     ]),
   ];

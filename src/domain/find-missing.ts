@@ -7,6 +7,7 @@ import type { Deadline, Household, Vehicle } from "@/schema/current";
 import { findCounterpart } from "./add-missing";
 import { formatDay } from "./calendar";
 import { getVehicleLabel, getVehicleName } from "./household";
+import { findReplacedPhotos } from "./replaced-photos";
 
 export interface MissingItem {
   /** As `addMissing` asks for it. */
@@ -65,6 +66,7 @@ export function findMissing(present: Household, source: Household): MissingGroup
     ];
   }
 
+  const replaced = new Set(findReplacedPhotos(present, source).map(({ vehicleId }) => vehicleId));
   return source.vehicles.flatMap((vehicle) => {
     const { id } = vehicle;
     const counterpart = findCounterpart(present, vehicle);
@@ -76,12 +78,12 @@ export function findMissing(present: Household, source: Household): MissingGroup
       detail: getVehicleName(vehicle),
       needs: [],
     }));
-    if (vehicle.photoPath && !counterpart?.photoPath) {
+    if (replaced.has(id) || (vehicle.photoPath && !counterpart?.photoPath)) {
       own.push({
         key: `photos/${id}`,
         kind: "file",
         label: "Photo",
-        detail: "Of the vehicle",
+        detail: replaced.has(id) ? "Another picture, added as a document" : "Of the vehicle",
         needs,
       });
     }

@@ -25,7 +25,7 @@ function UndoBar({ message }: { message: string }): ReactElement {
     showToast((await undo.takeBack()) ? "Undone" : "Undone, except what you changed since");
   }
   return (
-    <View className="w-full max-w-[420px] flex-row items-center gap-3 self-center rounded-card border border-edge-firm bg-raised py-1.5 pl-4 pr-1.5">
+    <View className="w-full max-w-[420px] flex-row items-center gap-3 self-center rounded-card border-2 border-accent bg-raised py-1.5 pl-4 pr-1.5">
       <AppText variant="control" role="alert" className="flex-1">
         {message}
       </AppText>

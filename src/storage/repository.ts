@@ -143,8 +143,10 @@ export function createRepository(device: Device): Repository {
       }
     },
 
-    revert: (edits) =>
-      withLock(async () => {
+    revert(edits) {
+      // The offer can end while this waits for the lock.
+      const release = store.holdFiles();
+      return withLock(async () => {
         const present = requireLoaded();
         if (edits.some(({ dataSet }) => dataSet !== present.dataSet)) {
           throw new UserFacingError("The data has been replaced since.");
@@ -153,7 +155,8 @@ export function createRepository(device: Device): Repository {
         const newFiles = edits.flatMap(({ droppedFiles }) => droppedFiles);
         await commitEdit(() => household, { newFiles, mayUseReserve: true });
         return isWhole;
-      }),
+      }).finally(release);
+    },
 
     restore: (staged) =>
       withLock(async () => {

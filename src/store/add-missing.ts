@@ -3,6 +3,7 @@ import { syncFileList } from "@/domain/edits";
 import { getFileRefs, getFilesByKey, relocateFiles } from "@/domain/file-owners";
 import { findMissing, type MissingGroup, type MissingItem } from "@/domain/find-missing";
 import { findCopies, mendFiles } from "@/domain/mend-files";
+import { findReplacedPhotos } from "@/domain/replaced-photos";
 import { logError } from "@/lib/errors";
 import type { Household } from "@/schema/current";
 import { checkFile } from "@/services/backup/checked-read";
@@ -48,7 +49,22 @@ export function commitMissing(
   return repository.edit((present) => merge(present, source, isChosen), { newFiles: source.files });
 }
 
-function createOffer({ device, state }: StoreDeps, source: Household): MissingOffer {
+/** What to merge. `staged` holds only the chosen files, so each of its documents is wanted. */
+function getAddition(
+  { device, state }: StoreDeps,
+  staged: Household,
+  keys: ReadonlySet<string>,
+): [Household, IsChosen] {
+  const photos = findReplacedPhotos(selectHousehold(state.getState()), staged);
+  const documents = [
+    ...staged.documents,
+    ...photos.map((photo) => ({ id: device.newId(), ...photo })),
+  ];
+  return [{ ...staged, documents }, (key) => keys.has(key) || key.startsWith("documents/")];
+}
+
+function createOffer(deps: StoreDeps, source: Household): MissingOffer {
+  const { device, state } = deps;
   const { household: present, dataSet } = requireSnapshot(state.getState());
   return {
     groups: findMissing(present, source),
@@ -73,7 +89,7 @@ function createOffer({ device, state }: StoreDeps, source: Household): MissingOf
             [key, { ...file, path: newFilePath(dataSet, device.newId(), "heic") }] as const,
         );
       const asStored = relocateFiles(source, new Map(places));
-      checkMissingFits(selectHousehold(state.getState()), asStored, (key) => keys.has(key));
+      checkMissingFits(selectHousehold(state.getState()), ...getAddition(deps, asStored, keys));
     },
   };
 }
@@ -102,7 +118,7 @@ export async function addMissingFrom(
       fileQueue(() => source.stage(keys, newPath, job)),
     );
     if (problems.length > 0 && !(await acceptProblems(problems))) throw new CancelledError();
-    const commit = (): Promise<void> => commitMissing(deps, household, (key) => keys.has(key));
+    const commit = (): Promise<void> => commitMissing(deps, ...getAddition(deps, household, keys));
     await withProgress("Adding", commit, false);
     const staged = getFilesByKey(household);
     return chosen.filter(({ key, kind }) => kind !== "file" || staged.has(key));

@@ -60,11 +60,11 @@ test("sets with the same plates say how each differs from the present data", asy
   const compare = ({ dataSet }) => store.earlierData.compare(dataSet, household(store));
   expect(await Promise.all(earlierSets(store).map(compare))).toEqual([
     [
-      "Only here: Tyres · SAME (Due 15 Mar 2027).",
-      "Not here: Insurance · SAME (Due 15 Mar 2027).",
-      "Different here: settings.",
+      "Only in this set: Tyres · SAME (due 15 Mar 2027).",
+      "Not in this set: Insurance · SAME (due 15 Mar 2027).",
+      "Different in this set: settings.",
     ],
-    ["Different here: Insurance · SAME (due 1 Apr 2027)."],
+    ["Different in this set: Insurance · SAME (due 1 Apr 2027)."],
   ]);
 });
 

@@ -180,6 +180,16 @@ test("a failed action offers nothing, and a failed Undo can be tried again", asy
   expect(await everythingOf(store)).toEqual(before);
 });
 
+test("an offer that ends while its Undo waits for another save loses no file", async () => {
+  const { store, vehicleId } = await setUp();
+  const { files } = await everythingOf(store);
+  await store.undo.offer("Deleted", () => store.records.removeVehicle(vehicleId));
+  const pending = [store.settings.edit({ currency: "CHF" }), store.undo.takeBack()];
+  store.undo.dismiss();
+  await Promise.all(pending);
+  expect((await everythingOf(store)).files).toEqual(files);
+});
+
 test("a restore ends the offer", async () => {
   const { store, open } = await setUp();
   await store.undo.offer("Deleted", () => store.records.removeDeadline(open));

@@ -1,6 +1,6 @@
 import { LIMITS } from "@/registry/limits";
 import { addMissing, agreeingPrompts, archiveOf, backUp, restore } from "@tests/support/backups";
-import { pdfBytes } from "@tests/support/samples";
+import { jpegBytes, pdfBytes } from "@tests/support/samples";
 import {
   addVehicleWithFiles,
   contentsOf,
@@ -87,6 +87,20 @@ test("a file that is damaged in the backup is named, and backing out leaves noth
     "Photo",
     "Insurance",
   ]);
+});
+
+test("a replaced photo comes back once, as a document", async () => {
+  const store = await phoneWith("KEPT");
+  const [archive, [old]] = [await backUp(store), contentsOf(store).vehicles];
+  const { file } = await importBytes(store, "new.jpg", jpegBytes("new"));
+  await store.records.editVehicle(old.id, { photoPath: file.path }, file);
+  const { vehicles } = contentsOf(store);
+  await addMissing(store, archive);
+  expect(await addMissing(store, archive)).toEqual([]);
+  expect(contentsOf(store)).toMatchObject({
+    vehicles,
+    documents: [{ fileName: "Earlier photo.jpg", filePath: old.photoPath }],
+  });
 });
 
 test("a limit refuses the addition before anything is written", async () => {
