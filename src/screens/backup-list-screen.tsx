@@ -2,11 +2,12 @@ import { partition } from "es-toolkit/array/partition";
 import Archive from "lucide-react-native/icons/archive";
 import { useEffect, useState, type ReactElement } from "react";
 
-import { AutomaticBackupCard } from "@/components/backup/automatic-backup-card";
+import { AutomaticBackupRow } from "@/components/backup/automatic-backup-row";
 import { ListedBackupCard } from "@/components/backup/listed-backup-card";
 import { useBackupFailure } from "@/components/backup/use-backup-failure";
 import { AppText } from "@/components/ui/app-text";
 import { Callout } from "@/components/ui/callout";
+import { Card } from "@/components/ui/card";
 import { EmptyView } from "@/components/ui/empty-view";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenSectionList } from "@/components/ui/screen-section-list";
@@ -32,7 +33,9 @@ function ListHeader({ isEmpty }: { isEmpty: boolean }): ReactElement {
         title="No backups here yet"
         message="Automatic backups are listed here, with what only each one holds."
       />
-      <AutomaticBackupCard />
+      <Card className="py-1">
+        <AutomaticBackupRow />
+      </Card>
     </>
   );
 }

@@ -1,18 +1,26 @@
 import Archive from "lucide-react-native/icons/archive";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { Card, DetailRow } from "@/components/ui/card";
+import { DetailRow } from "@/components/ui/card";
+import { Columns } from "@/components/ui/columns";
+import { MenuGroup, MenuRow } from "@/components/ui/menu";
 import { Tag } from "@/components/ui/tag";
 import { formatInstant } from "@/domain/wall-clock";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
+import { formatCount, pluralize } from "@/lib/format";
+import { goTo } from "@/navigation/routes";
 import { selectIsBackupCurrent, selectLastBackup } from "@/store/backup-status";
 
-import { AutomaticBackupCard } from "./automatic-backup-card";
+import { AutomaticBackupRow } from "./automatic-backup-row";
 import { startBackup } from "./backup-flow";
 import { LeftOutFiles } from "./left-out-files";
-import { RestoreButton } from "./restore-button";
+import { startRestore } from "./restore-flow";
+
+const BUTTON_WIDTH = 140;
 
 export function BackupCard(): ReactElement {
   const store = useAppStore();
@@ -21,9 +29,12 @@ export function BackupCard(): ReactElement {
   const zone = useStoreState((state) => state.zone);
   const hasStopped = useStoreState((state) => state.backup.failure !== null);
   const none = hasStopped ? "None found" : "Never";
+  const earlierSets = useStoreState((state) => state.earlierSets.length);
+  const { isSupported } = store.backups.automatic;
+  const keptBackups = useStoreState((state) => state.backup.listed.length);
   return (
-    <>
-      <Card title="Backup" className="gap-3">
+    <MenuGroup title="Backup">
+      <View className="gap-2.5 pb-3 pt-4">
         <DetailRow label="Last backup">{last ? formatInstant(last.at, zone) : none}</DetailRow>
         {last?.leftOut && <LeftOutFiles {...last.leftOut} />}
         {last && !(isCurrent && last.leftOut) && (
@@ -35,18 +46,29 @@ export function BackupCard(): ReactElement {
             )}
           </DetailRow>
         )}
-        <AppText>
+        <Columns minWidth={BUTTON_WIDTH}>
+          <Button label="Create backup" variant="primary" onPress={() => startBackup(store)} />
+          <Button label="Restore backup" onPress={() => startRestore(store)} />
+        </Columns>
+        <AppText variant="caption">
           A backup takes your data to a new phone. Anyone who holds the file can read it.
         </AppText>
-        <Button
-          label="Create backup"
+      </View>
+      <AutomaticBackupRow />
+      {isSupported && (
+        <MenuRow
           icon={Archive}
-          variant="primary"
-          onPress={() => startBackup(store)}
+          label="Kept backups"
+          value={keptBackups > 0 ? formatCount(keptBackups) : undefined}
+          onPress={() => goTo.settingsPage("backups")}
         />
-        <RestoreButton />
-      </Card>
-      <AutomaticBackupCard />
-    </>
+      )}
+      <MenuRow
+        icon={Undo2}
+        label="Earlier data"
+        value={earlierSets > 0 ? pluralize(earlierSets, "set") : "None"}
+        onPress={() => goTo.settingsPage("earlier-data")}
+      />
+    </MenuGroup>
   );
 }

@@ -1,6 +1,7 @@
 import BellOff from "lucide-react-native/icons/bell-off";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import { useState, type ReactElement } from "react";
+import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
@@ -21,9 +22,16 @@ import { ReminderSummary } from "./reminder-summary";
 
 export function NotificationsCard(): ReactElement {
   return (
-    <Card title="Notifications" className="gap-3">
+    <Card title="Notifications" className="gap-2 pb-1">
       <ReminderSummary />
-      <Button label="See all reminders" onPress={goTo.reminders} />
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        <Button variant="link" label="See all reminders" onPress={goTo.reminders} />
+        <Button
+          variant="link"
+          label="Not getting reminders?"
+          onPress={() => goTo.settingsPage("reminder-help")}
+        />
+      </View>
     </Card>
   );
 }
@@ -64,8 +72,7 @@ export function ReminderDefaultsCard(): ReactElement {
   };
   const hasNotice = settings.defaultOffsetsDays.length > 0;
   return (
-    <Card title="Default reminders">
-      <AppText>New deadlines start with these.</AppText>
+    <Card title="Default reminders" className="gap-3">
       <ReminderFields
         offsets={settings.defaultOffsetsDays}
         time={settings.defaultTime}

@@ -1,11 +1,10 @@
-import FolderOpen from "lucide-react-native/icons/folder-open";
 import type { ReactElement } from "react";
 import { Platform, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
-import { Card, DetailRow } from "@/components/ui/card";
+import { DetailRow } from "@/components/ui/card";
 import { confirm, runOrAlert } from "@/components/ui/dialog";
 import { Tag } from "@/components/ui/tag";
 import type { Tone } from "@/components/ui/tone";
@@ -28,12 +27,9 @@ const STATUS_TAGS: Record<AutomaticStatus, [Tone, string]> = {
 function Status({ folderName }: { folderName?: string }): ReactElement {
   const [tone, status] = STATUS_TAGS[useStoreState(selectAutomaticStatus)];
   return (
-    <>
-      <DetailRow label="Status">
-        <Tag tone={tone}>{status}</Tag>
-      </DetailRow>
-      {folderName !== undefined && <DetailRow label="Folder">{folderName}</DetailRow>}
-    </>
+    <DetailRow label="Automatic backup" detail={folderName}>
+      <Tag tone={tone}>{status}</Tag>
+    </DetailRow>
   );
 }
 
@@ -65,7 +61,9 @@ function ChosenFolder({ name }: { name: string }): ReactElement {
     <>
       <Status folderName={name} />
       {failure && <Callout {...failure} />}
-      <AppText>A folder on this device is lost with it, so keep a copy elsewhere too.</AppText>
+      <AppText variant="caption">
+        A folder on this device is lost with it, so keep a copy elsewhere too.
+      </AppText>
       <View className="flex-row flex-wrap gap-2.5">
         <Button
           label="Change folder"
@@ -93,28 +91,27 @@ function ChooseFolder(): ReactElement {
         ? "Expo Go cannot keep access to a folder"
         : "This browser cannot write to a folder";
     return (
-      <AppText>{`${cause}, so backups cannot be automatic here. The dashboard tells you when one is due.`}</AppText>
+      <AppText variant="caption">{`${cause}, so backups cannot be automatic here. The dashboard tells you when one is due.`}</AppText>
     );
   }
   return (
-    <>
-      <AppText>Choose a folder once, and a backup is written there after every change.</AppText>
+    <DetailRow label="Automatic backup" detail="After every change">
       <Button
         label="Choose folder"
-        icon={FolderOpen}
+        shape="pill"
         onPress={() => runOrAlert(CHOOSE_FAILED, automatic.chooseFolder)}
       />
-    </>
+    </DetailRow>
   );
 }
 
-export function AutomaticBackupCard(): ReactElement {
+export function AutomaticBackupRow(): ReactElement {
   const name = useStoreState((state) => state.local.backupFolder?.name);
   const { hasSystemFolder } = useAppStore().backups.automatic;
   const picked = name === undefined ? <ChooseFolder /> : <ChosenFolder name={name} />;
   return (
-    <Card title="Automatic backup" className="gap-3">
+    <View className="gap-2 py-3">
       {hasSystemFolder ? <SystemFolder isOn={name !== undefined} /> : picked}
-    </Card>
+    </View>
   );
 }
