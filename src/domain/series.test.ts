@@ -107,8 +107,8 @@ test("unlinked history gives each next one to a single job, the one that it fits
   const [near, exact, twin] = ["2026-06-05", "2026-06-20", "2026-06-20"].map((day) => done(day));
   const { deadlines, settings } = owning(near, exact, twin, open({ dueDate: "2027-06-20" }));
   expect(selectWithoutNext(linkHistory(deadlines, settings))).toMatchObject([
-    { dueDate: twin.dueDate },
     near,
+    { dueDate: twin.dueDate },
   ]);
 });
 

@@ -2,7 +2,6 @@ import { compareStrings, indexById, memoizeByRef } from "@/lib/collections";
 import { normalizeTitle } from "@/lib/title";
 import type { Deadline } from "@/schema/current";
 
-import { selectCompletedDeadlines } from "./agenda";
 import type { Day } from "./calendar";
 
 export const byDueDate = (left: Deadline, right: Deadline): number =>
@@ -61,9 +60,10 @@ export const getLinks = memoizeByRef((deadlines: readonly Deadline[]): Links => 
 });
 
 /** Completed deadlines that repeat and have no next date, unless the owner said that none is needed. */
-export const selectWithoutNext = memoizeByRef((deadlines: readonly Deadline[]) =>
-  selectCompletedDeadlines(deadlines).filter(
-    ({ id, repeat, nextNotNeeded }) =>
-      repeat !== "never" && !nextNotNeeded && !getLinks(deadlines).next.has(id),
-  ),
-);
+export const selectWithoutNext = memoizeByRef((deadlines: readonly Deadline[]) => {
+  const { next } = getLinks(deadlines);
+  return deadlines.filter(
+    ({ id, status, repeat, nextNotNeeded }) =>
+      status === "completed" && repeat !== "never" && !nextNotNeeded && !next.has(id),
+  );
+});

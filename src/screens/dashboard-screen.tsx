@@ -49,7 +49,7 @@ export function DashboardScreen(): ReactElement {
     </>
   );
   return (
-    <Screen header={vehicles.length > 0 ? controls : title}>
+    <Screen header={vehicles.length + agenda.open.length > 0 ? controls : title}>
       <DashboardList
         agenda={agenda}
         vehicleId={vehicleId}

@@ -4,7 +4,15 @@ import { system } from "@tests/stand-ins/native/notifications";
 import { phone } from "@tests/stand-ins/native/phone";
 import { dueIn, householdWith } from "@tests/support/households";
 import { sampleVehicle } from "@tests/support/samples";
-import { currentPath, fill, openApp, PANDA, press, visibleText } from "@tests/support/screens";
+import {
+  choose,
+  currentPath,
+  fill,
+  openApp,
+  PANDA,
+  press,
+  visibleText,
+} from "@tests/support/screens";
 import { household } from "@tests/support/store";
 
 const panda = sampleVehicle();
@@ -38,6 +46,36 @@ test("miles are chosen by typing, kept exact, questioned when lower, and the nex
   expect([currentPath(), stored().vehicles[0].mileageKm]).toEqual(["/vehicle/edit", 4_667]);
   await openApp(undefined, "/vehicle/edit");
   expect(screen.getByRole("radio", { name: "miles" })).toBeChecked();
+});
+
+describe("a vehicle whose mileage is a job's", () => {
+  const jobs = [
+    { ...oil, completedKm: 46_000 },
+    dueIn(panda, "tyres", 90, { mileageThresholdKm: 50_000 }),
+  ];
+  const openPanda = () => openApp(householdWith([panda], jobs), `/vehicle?id=${panda.id}`);
+
+  test("shows it in the form, and takes no copy of it on saving", async () => {
+    await openPanda();
+    await press("Edit");
+    expect(screen.getByLabelText("Mileage").props.value).toBe("46000");
+    fill({ Nickname: "Red" });
+    await press("Save");
+    expect(stored().vehicles).toMatchObject([{ nickname: "Red", mileageKm: 45_000, readings: [] }]);
+  });
+
+  test.each([
+    ["Edit", "Keep the number: 46,000 mi", /46,000 mi.*4,000 mi to go/],
+    ["Edit", "Convert to 28,583 mi", /28,583 mi.*2,486 mi to go/],
+    ["Update mileage", "Keep the number: 46,000 mi", /46,000 mi.*4,000 mi to go/],
+  ])("asks once what a tap on mi means: %s, %s", async (opener, answer, result) => {
+    await openPanda();
+    await press(opener);
+    await choose("miles");
+    await press(answer);
+    await press("Save");
+    expect(visibleText()).toMatch(result);
+  });
 });
 
 test("a sale silences a vehicle and frees its plate, and is reversed once that is free", async () => {

@@ -32,12 +32,12 @@ export function Suggestions({ form, hasChips }: SuggestionsProps): ReactElement 
       chosen.current = { suggestion: undefined, isTapped: false };
       if (isTapped && title === suggestion.title) setFields(form, { title: "" });
     }
-    const rule = toSuggestedValues(named && named.title !== kept?.title ? named : kept, unit);
+    const applied = named && named.title !== kept?.title ? named : kept;
+    const rule = toSuggestedValues(applied, unit);
     const current: RepeatValues = form.getValues();
     const isOwnRule = Object.keys(getChangedFields(current, proposed.current)).length > 0;
-    if (isOwnRule) return;
-    proposed.current = rule;
-    setFields(form, getChangedFields(current, rule));
+    if (!isOwnRule || !applied) proposed.current = rule;
+    if (!isOwnRule) setFields(form, getChangedFields(current, rule));
   });
   useEffect(() => followTitle(), [type, title, unit]);
 

@@ -3,6 +3,7 @@ import { useMemo } from "react";
 
 import type { Notice } from "@/components/ui/notice";
 import { selectActiveDeadlines } from "@/domain/active";
+import { selectCompletedDeadlines } from "@/domain/agenda";
 import { hasCandidate } from "@/domain/candidates";
 import { getDeadlineName } from "@/domain/household";
 import { selectWithoutNext } from "@/domain/series";
@@ -15,7 +16,7 @@ import { chooseNext, declineNext } from "./renewal-actions";
 
 function getNoNextNotices(store: AppStore, household: Household): Notice[] {
   const deadlines = selectActiveDeadlines(household);
-  return selectWithoutNext(deadlines).map((deadline) => ({
+  return selectCompletedDeadlines(selectWithoutNext(deadlines)).map((deadline) => ({
     kind: "no next date",
     id: deadline.id,
     tone: "warning",

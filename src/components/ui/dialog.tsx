@@ -1,20 +1,18 @@
 import { useRef, type ReactElement, type ReactNode, type RefObject } from "react";
-import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from "react-native";
+import { ScrollView, View, type LayoutChangeEvent } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { getErrorMessage } from "@/lib/errors";
 import { mergeClasses } from "@/theme/merge-classes";
 import { GUTTER } from "@/theme/tokens";
+import { useTextScale } from "@/theme/use-text-scale";
 
 import { AppText } from "./app-text";
 import { Button, type ButtonVariant } from "./button";
 import { FormContent } from "./form-content";
-import { getFocusedInput, showOverlay } from "./overlay-host";
+import { getFocusedInput, showOverlay, type Close } from "./overlay-host";
 import { SCROLL_TAB_INDEX } from "./screen-content";
-
-/** With large text, the buttons scroll once they would take more of the screen than this. */
-const BUTTONS_MAX_SHARE = 0.6;
 
 interface DialogProps {
   title: string;
@@ -22,6 +20,8 @@ interface DialogProps {
   isAtTop?: boolean;
   /** Stay in view while a long body scrolls. */
   buttons: ReactNode;
+  /** For buttons that would leave the body no room: they follow it instead. */
+  scrollsButtons?: boolean;
   /** For a form: each new attempt scrolls to the first error. */
   submitCount?: number;
   children: ReactNode;
@@ -31,10 +31,10 @@ export function Dialog({
   title,
   isAtTop,
   buttons,
+  scrollsButtons,
   submitCount = 0,
   children,
 }: DialogProps): ReactElement {
-  const maxHeight = useWindowDimensions().height * BUTTONS_MAX_SHARE;
   const scrollView = useRef<ScrollView>(null);
   const { top, bottom } = useSafeAreaInsets();
   const content = useRef<View>(null);
@@ -48,6 +48,16 @@ export function Dialog({
     );
   }
 
+  const footer = (
+    <View
+      className={mergeClasses(
+        "gap-2.5 px-5 pb-5 pt-1",
+        keyboardHeight > 0 && "flex-row-reverse flex-wrap pb-3",
+      )}
+    >
+      {buttons}
+    </View>
+  );
   return (
     <View
       className={mergeClasses("flex-1 items-center px-4", !isAtTop && "justify-center")}
@@ -72,21 +82,9 @@ export function Dialog({
             </AppText>
             {children}
           </FormContent>
+          {scrollsButtons && footer}
         </ScrollView>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          style={{ flexGrow: 0, flexShrink: 0, maxHeight }}
-        >
-          <View
-            className={mergeClasses(
-              "gap-2.5 px-5 pb-5 pt-1",
-              keyboardHeight > 0 && "flex-row-reverse flex-wrap pb-3",
-            )}
-          >
-            {buttons}
-          </View>
-        </ScrollView>
+        {!scrollsButtons && footer}
       </View>
     </View>
   );
@@ -109,37 +107,43 @@ interface DialogOptions<Result> {
   cancelLabel?: string;
 }
 
-export function showDialog<Result>({
+function Question<Result>({
   title,
   body,
   buttons = [],
   cancelLabel = "Cancel",
-  isDismissible,
-}: DialogOptions<Result>): Promise<Result | undefined> {
+  close,
+}: DialogOptions<Result> & { close: Close<Result> }): ReactElement {
+  const isTextLarge = useTextScale() > 1;
+  return (
+    <Dialog
+      title={title}
+      scrollsButtons={isTextLarge && buttons.length > 1}
+      buttons={
+        <>
+          {buttons.map(({ value, label, detail, variant = "primary" }) => (
+            <Button
+              key={label}
+              label={label}
+              detail={detail}
+              variant={variant}
+              onPress={() => close(value)}
+            />
+          ))}
+          <Button label={cancelLabel} onPress={close} />
+        </>
+      }
+    >
+      {typeof body === "string" ? <AppText>{body}</AppText> : body}
+    </Dialog>
+  );
+}
+
+export function showDialog<Result>(options: DialogOptions<Result>): Promise<Result | undefined> {
   return showOverlay<Result>(
-    title,
-    (close) => (
-      <Dialog
-        title={title}
-        buttons={
-          <>
-            {buttons.map(({ value, label, detail, variant = "primary" }) => (
-              <Button
-                key={label}
-                label={label}
-                detail={detail}
-                variant={variant}
-                onPress={() => close(value)}
-              />
-            ))}
-            <Button label={cancelLabel} onPress={close} />
-          </>
-        }
-      >
-        {typeof body === "string" ? <AppText>{body}</AppText> : body}
-      </Dialog>
-    ),
-    isDismissible,
+    options.title,
+    (close) => <Question {...options} close={close} />,
+    options.isDismissible,
   );
 }
 

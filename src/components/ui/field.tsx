@@ -116,11 +116,7 @@ export function PickerField({
         className={boxClasses(field.error, "flex-row items-center gap-2")}
         onPress={onPress}
       >
-        <AppText
-          color={value ? "ink" : "ink-faint"}
-          numberOfLines={2}
-          className="flex-1 text-input"
-        >
+        <AppText color={value ? "ink" : "ink-faint"} className="flex-1 text-input">
           {value || placeholder}
         </AppText>
         <Icon icon={icon} />

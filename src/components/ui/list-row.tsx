@@ -65,8 +65,11 @@ export function ListRow({
         )}
         onPress={action.onPress}
       >
-        <Icon icon={action.icon} color="accent" size={18} />
-        <AppText variant="caption" color="accent">
+        {/* A bare green tick would read as a status. */}
+        <View className="rounded-full border border-edge-firm bg-raised p-1.5">
+          <Icon icon={action.icon} color="ink" size={16} />
+        </View>
+        <AppText variant="caption" color="ink-soft">
           {action.label}
         </AppText>
       </Touchable>
