@@ -34,7 +34,7 @@ export function createDeadlineReader(reader: SheetReader): ReadDeadline {
   const completionSchema = createCompletionSchema({ unit: "km" }, today, locale);
 
   return (row, columns, vehicle) => {
-    const dueDate = reader.getDay(row, columns.dueDate);
+    const dueDate = reader.readDay(row, columns.dueDate);
     if (!dueDate) return null;
 
     const getText = (field: DeadlineField): string => reader.getText(row, columns[field]);
@@ -108,7 +108,7 @@ export function createDeadlineReader(reader: SheetReader): ReadDeadline {
         .replace(/(:\d\d):00$/, "$1"),
       reminderSound: getWord("reminderSound"),
     });
-    const completedOn = reader.getDay(row, columns.completedAt);
+    const completedOn = reader.readDay(row, columns.completedAt);
     const completion = parse(
       completionSchema,
       { completedAt: null, amount: "", completedKm: "" },

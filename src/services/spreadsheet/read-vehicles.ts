@@ -60,7 +60,7 @@ function groupByPlate(reader: SheetReader, columns: ColumnGroup): Map<string, Pl
         text ? `${quote(text)}: ${error.issues[0]?.message}` : "It has no plate.",
       );
     } else {
-      const identity = { plate, soldOn: reader.getDay(row, columns.soldOn) };
+      const identity = { plate, soldOn: reader.readDay(row, columns.soldOn) };
       const group = groups.get(getKey(identity)) ?? { ...identity, rows: [] };
       group.rows.push(row);
       groups.set(getKey(identity), group);
@@ -131,7 +131,7 @@ export function readVehicles(
     const { data } = schema.safeParse(values);
     // Unless the sheet says when the odometer was read, the mileage's age stays unknown.
     const dated = findDetail(reader, rows, columns.readOn);
-    const day = dated && reader.getDay(dated, columns.readOn);
+    const day = dated && reader.readDay(dated, columns.readOn);
     const readings = data && day ? [{ day, km: data.mileageKm }] : [];
     const stamps = { id: reader.newId(), soldOn, createdAt: now, updatedAt: now };
     const vehicle = data

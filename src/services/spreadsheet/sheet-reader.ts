@@ -32,7 +32,7 @@ export interface SheetReader extends ImportContext, Table {
   omissions: Omission[];
   getText(row: TableRow, column: number | undefined): string;
   /** Null for an empty cell, and for one that is left out because it is no date. */
-  getDay(row: TableRow, column: number | undefined): Day | null;
+  readDay(row: TableRow, column: number | undefined): Day | null;
   /** Without a column, the whole row. */
   leaveOut(row: TableRow, cause: string, column?: number): void;
 }
@@ -62,7 +62,7 @@ export function createSheetReader(
     matches,
     omissions: [],
     getText: ({ cells }, column) => (column === undefined ? "" : (cells[column] ?? "")),
-    getDay(row, column) {
+    readDay(row, column) {
       const text = reader.getText(row, column);
       const day = text ? readDate(text, order) : null;
       if (text && !day) reader.leaveOut(row, "Not a date with a day, month and year.", column);
