@@ -40,9 +40,8 @@ export function AppSettingsScreen(): ReactElement {
             onPress={() => goTo.settingsPage("privacy")}
           />
           <AppText variant="caption" color="ink-soft" className="py-3">
-            Version {appVersion}. {DISCLAIMER} The app does not verify obligations, payments or
-            insurance cover. Reminders depend on the system’s permissions and settings, and do not
-            replace those documents.
+            Version {appVersion}. {DISCLAIMER} Obligations, payments and insurance cover are not
+            verified, and reminders depend on the system’s settings.
           </AppText>
         </MenuGroup>
       </ScreenScrollView>

@@ -20,7 +20,7 @@ import { startBackup } from "./backup-flow";
 import { LeftOutFiles } from "./left-out-files";
 import { startRestore } from "./restore-flow";
 
-const BUTTON_WIDTH = 140;
+const BUTTON_WIDTH = 142;
 
 export function BackupCard(): ReactElement {
   const store = useAppStore();

@@ -95,7 +95,7 @@ export function ReminderDefaultsCard(): ReactElement {
       )}
       <Toggle
         label="Keep reminding me"
-        detail="1, 7 and 30 days after a due date, then every 30 days. Also when a repeating job has no next date."
+        detail="After 1 and 7 days, then monthly, while a job is overdue or has no next date."
         isOn={settings.remindWhenOverdue}
         onChange={(remindWhenOverdue) => save({ remindWhenOverdue })}
       />

@@ -107,7 +107,9 @@ export function ReminderSummary(): ReactElement {
         />
       )}
       {needsOpenApp && (
-        <AppText>In a browser, reminders show only while this page is open.</AppText>
+        <AppText variant="caption" color="ink-soft">
+          In a browser, reminders show only while this page is open.
+        </AppText>
       )}
       <PermissionRow />
       <Obstacles />

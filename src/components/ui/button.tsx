@@ -17,7 +17,7 @@ const buttonClasses = cva("max-w-full flex-row items-center justify-center gap-2
       link: "",
     },
     shape: {
-      block: "rounded-control px-4 py-3",
+      block: "rounded-control px-3 py-2.5",
       pill: "rounded-full px-4 py-2",
       round: "h-11 w-11 rounded-full",
     },

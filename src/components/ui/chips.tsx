@@ -35,7 +35,7 @@ export function Chip({
       aria-checked={isSelected}
       onPress={onPress}
       className={mergeClasses(
-        "max-w-full flex-row items-center justify-center gap-1.5 rounded-control border px-3",
+        "max-w-full flex-row items-center justify-center gap-1.5 rounded-control border px-2.5",
         isSelected ? "border-accent bg-accent/tint" : "border-edge bg-raised",
       )}
     >
