@@ -36,6 +36,7 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
       "Notifications are for reminders, and are asked for after the first deadline is saved.",
       "Exact alarms, on Android, make reminders punctual.",
       "The camera is asked for when you take a photo. On Android 7 to 9 it needs the storage permission too.",
+      "On iOS, adding to the photo library is asked for when you choose Save Image.",
       "Android release builds remove the internet, microphone and overlay permissions, and iOS builds have no push entitlement. The notification library links Firebase Messaging on Android, which is not configured or called, and libraries can merge further permissions into the final manifest.",
     ],
   },
