@@ -28,6 +28,13 @@ export function withFolderFile<Result>(
   return withFileUri(folder, address, (uri) => task({ uri, name, size }));
 }
 
+const logUnread =
+  ({ name }: FileInFolder) =>
+  (error: unknown): null => {
+    logError(`Reading ${name}`, error);
+    return null;
+  };
+
 /** The backups that this installation wrote to a folder. Once its job is cancelled, it saves nothing. */
 export interface BackupCatalog {
   folder: BackupFolder;
@@ -74,6 +81,9 @@ export function openCatalog(
   const withChanges = (name: string, changes: Partial<FolderBackup>): FolderBackup[] =>
     list().map((backup) => (backup.name === name ? { ...backup, ...changes } : backup));
 
+  const markDamaged = ({ name, at }: FolderBackup): Promise<void> =>
+    save(withChanges(name, { isDamaged: true }), at);
+
   /** Gives null if the file is no valid backup. */
   const read = <Result>(
     file: FileInFolder,
@@ -90,6 +100,12 @@ export function openCatalog(
         await close();
       }
     });
+
+  async function indexFromManifest(backup: UsableBackup): Promise<BackupItem[] | null> {
+    const outline = await read(backup, readOutline);
+    await (outline ? writeBackupIndex(documents, backup.name, outline.items) : markDamaged(backup));
+    return outline?.items ?? null;
+  }
 
   const catalog: BackupCatalog = {
     folder,
@@ -117,14 +133,14 @@ export function openCatalog(
         .then(() => catalog.forget(backup))
         .catch((error: unknown) => logError(`Deleting ${backup.name}`, error)),
     async verify(backup) {
-      const { name, address, at } = backup;
+      const { name, address } = backup;
       if (verified.has(name)) return true;
       const checksum = await folder.getChecksum(address);
       if (checksum === backup.checksum) verified.add(name);
       // Release 1.1.0 noted no checksum.
-      else if (!backup.checksum && (await read({ ...backup, size: null }, hasWholeFiles))) {
+      else if (!backup.checksum && (await read(backup, hasWholeFiles))) {
         await catalog.confirm(name, { address, checksum });
-      } else await save(withChanges(name, { isDamaged: true }), at);
+      } else await markDamaged(backup);
       return verified.has(name);
     },
     async readItems(backup) {
@@ -132,16 +148,11 @@ export function openCatalog(
       if (backup.isDamaged) return null;
       const indexed = await readBackupIndex(documents, backup.name);
       if (indexed || !isUsableBackup(backup)) return indexed;
-      const outline = await catalog.readOutline(backup);
-      if (outline) await writeBackupIndex(documents, backup.name, outline.items);
-      return outline?.items ?? null;
+      return indexFromManifest(backup).catch(logUnread(backup));
     },
     async readOutline(file) {
       await advance();
-      return read(file, readOutline).catch((error: unknown) => {
-        logError(`Reading ${file.name}`, error);
-        return null;
-      });
+      return read(file, readOutline).catch(logUnread(file));
     },
   };
   return catalog;

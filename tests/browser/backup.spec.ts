@@ -4,7 +4,7 @@ import { familyHousehold } from "@tests/support/households";
 import { unzip } from "@tests/support/unzip";
 
 import { findAccessProblems } from "./support/access";
-import { seed } from "./support/site";
+import { seed, storedHousehold } from "./support/site";
 import { button, choose, dialog, openTab, pickFiles, press, text } from "./support/steps";
 import { test } from "./support/test";
 
@@ -80,12 +80,60 @@ test("backups make themselves, also after an interruption, and restore", async (
   await expect(page.getByRole("radio", { name: "Bell" })).toBeChecked();
 });
 
+test("a deleted vehicle's last backup stays for weeks, and the list brings it back", async ({
+  page,
+}) => {
+  await openTab(page, "Vehicles");
+  for (const step of [/Fiat Panda/, "Edit", "Delete", "Delete vehicle"]) await press(page, step);
+  await openTab(page, "Settings");
+  for (const sound of ["Bell", "Chime", "Bell", "Chime"]) {
+    await page.clock.fastForward(7 * 24 * 3_600_000);
+    await changeSound(page, sound);
+    await page.clock.runFor(45_000);
+    await expectUpToDate(page);
+  }
+  expect(await soundsInFolder(page)).toEqual(["default", "chime", "bell", "chime"]);
+
+  await press(page, /^Kept backups/);
+  await expect(text(page, "Only copy of AB123CD and 4 deadlines.")).toBeVisible();
+  expect(await findAccessProblems(page, "kept backups")).toEqual([]);
+  for (const step of [/^Restore the backup of 6 Jan/, "Add what is missing", "Add"])
+    await press(page, step);
+  await expect.poll(async () => (await storedHousehold(page)).deadlines).toHaveLength(10);
+  expect((await storedHousehold(page)).settings.defaultSound).toBe("chime");
+
+  await page.reload();
+  await expect.poll(() => soundsInFolder(page).catch(() => [])).toEqual(["chime", "bell", "chime"]);
+  await press(page, /^Delete the backup of 20 Jan/);
+  expect(await findAccessProblems(page, "deleting a backup")).toEqual([]);
+  await press(page, "Delete for good");
+  await expect(text(page, "Backup deleted")).toBeVisible();
+  expect(await soundsInFolder(page)).toEqual(["bell", "chime"]);
+});
+
+test("a backup overwritten with zeros is listed as unreadable, and made again", async ({
+  page,
+}) => {
+  await page.evaluate(`(async () => {
+    const { value: handle } = await (await getBackupFolder()).values().next();
+    const zeros = new Blob([new Uint8Array((await handle.getFile()).size)]);
+    await zeros.stream().pipeTo(await handle.createWritable());
+  })()`);
+  await page.goto("/settings/backups");
+  await expect(text(page, "Unreadable")).toBeVisible();
+  await expect(text(page, "Newest")).toBeVisible();
+});
+
 test("a lost folder and a withdrawn permission show on the dashboard", async ({ page }) => {
   await page.evaluate(
     `navigator.storage.getDirectory().then((root) => root.removeEntry("Backups", { recursive: true }))`,
   );
   await page.goto("/");
   await expect(text(page, "Automatic backup has stopped")).toBeVisible();
+  await openTab(page, "Settings");
+  await expect(text(page, "None found")).toBeVisible();
+  await expect(text(page, "Nothing changed")).toBeHidden();
+  await openTab(page, "Dashboard");
   await press(page, "Choose folder");
   await expect(text(page, "Automatic backup has stopped")).toBeHidden();
   await expect.poll(() => soundsInFolder(page).catch(() => [])).toEqual(["default"]);

@@ -16,6 +16,7 @@ import {
 } from "@tests/support/backup-folder";
 import { agreeingPrompts } from "@tests/support/backups";
 import { launchOnPhone } from "@tests/support/phone-store";
+import { pdfBytes } from "@tests/support/samples";
 import {
   addVehicleWithFiles,
   contentsOf,
@@ -120,6 +121,37 @@ test("the notice comes with the sixth last copy or with little space, and can be
   };
   await editAndBackUp(store);
   expect([select(store, selectBackupListPrompt), zipsInFolder().length]).toEqual(["space", 7]);
+});
+
+test("the notice comes before the phone is too full for the next backup", async () => {
+  const store = await launchOnPhone();
+  await addVehicleWithFiles(store, "AB123CD", pdfBytes("x".repeat(5 * 2 ** 20)));
+  phone.folders.add(
+    (phone.pickedFolder = "content://com.android.externalstorage.documents/tree/primary:A"),
+  );
+  await store.backups.automatic.chooseFolder();
+  await addThenDelete(store, "VAN1");
+  expect(select(store, selectBackupListPrompt)).toBeNull();
+  phone.freeBytes = 14 * 2 ** 20;
+  await editAndBackUp(store);
+  expect([select(store, selectAutomaticStatus), select(store, selectBackupListPrompt)]).toEqual([
+    "current",
+    "space",
+  ]);
+});
+
+test("at 400 kept backups it stops and says so, rather than prune one or overfill the device state", async () => {
+  const store = await start();
+  const { backupFolder } = store.state.getState().local;
+  const files = Array.from({ length: 400 }, () => backupFolder.files[0]);
+  await store.deviceState.save({ backupFolder: { ...backupFolder, files } });
+  const before = zipsInFolder();
+  await editAndBackUp(store);
+  expect(store.state.getState().backup.failure).toMatchObject({
+    cause: "full",
+    message: expect.stringMatching(/^400 backups/),
+  });
+  expect(zipsInFolder()).toEqual(before);
 });
 
 test("the device state does not grow with the records", async () => {

@@ -11,7 +11,7 @@ jest.mock("expo-constants", () => {
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: {} } };
 });
 
-const STEPS = isAndroid ? 5 : 3;
+const STEPS = isAndroid ? 5 : 4;
 
 // A build for Google Play has the most steps.
 beforeEach(() => (Constants.expoConfig.extra = { needsAlarmConsent: true }));
@@ -20,7 +20,7 @@ test("the usual build has exact alarms already, and no step for them", async () 
   Constants.expoConfig.extra.needsAlarmConsent = false;
   await openApp(familyHousehold());
   await press(/^Finish setting up/);
-  expect(visibleText()).toContain(`0 of ${isAndroid ? 4 : 3} done`);
+  expect(visibleText()).toContain("0 of 4 done");
   expect(visibleText()).not.toContain("Alarms");
 });
 
@@ -42,10 +42,15 @@ test("each step does its job, and a finished checklist never comes back", async 
     expect(sendIntent.mock.calls.length + openSettings.mock.calls.length).toBe(2);
   }
   await openApp();
-  expect(visibleText()).toContain(`${STEPS - 1} of ${STEPS} done`);
+  expect(visibleText()).toContain(`${isAndroid ? 4 : 2} of ${STEPS} done`);
   await press(/^Finish setting up/);
   await press(/^Create a first backup/);
   await press("Yes, it is saved");
+  if (!isAndroid) {
+    await press(/^Include in this iPhone’s backup/);
+    expect(visibleText()).toContain("goes wherever this iPhone’s backup goes");
+    await press("Include it");
+  }
   expect(visibleText()).not.toContain("Finish setting up");
 
   await openTab("Settings");

@@ -1,0 +1,63 @@
+import { act } from "@testing-library/react-native";
+
+import { selectHousehold } from "@/store/state";
+import { isAndroid, phone, resetPhone } from "@tests/stand-ins/native/phone";
+import { BACKUP_FOLDER, zipsInFolder } from "@tests/support/backup-folder";
+import { familyHousehold } from "@tests/support/households";
+import { openApp, openTab, press, toggle, visibleText, wait } from "@tests/support/screens";
+
+const SWITCH = /^Include in this iPhone’s backup/;
+
+async function deleteBackedUpVehicle() {
+  phone.folders.add((phone.pickedFolder = BACKUP_FOLDER));
+  await openApp(familyHousehold(), "/settings");
+  await (isAndroid ? press("Choose folder") : toggle(SWITCH));
+  const [panda] = selectHousehold(phone.store.state.getState()).vehicles;
+  await act(() => phone.store.records.removeVehicle(panda.id));
+  await wait(45_000);
+}
+
+test("a full folder leads to the list, which names what deleting a backup would lose", async () => {
+  await deleteBackedUpVehicle();
+  phone.beforeWrite = (step) => {
+    if (step.startsWith(`write ${BACKUP_FOLDER}`) && zipsInFolder().length > 2)
+      throw new Error("ENOSPC");
+  };
+  await act(() => phone.store.settings.edit({ defaultSound: "bell" }));
+  await wait(45_000);
+  await openTab("Dashboard");
+  expect(visibleText()).toContain("Automatic backup has stopped");
+  await press("See backups");
+  await press(/^Delete the backup/);
+  expect(visibleText()).toMatch(/Delete this backup\?.*Only copy of AB123CD and 4 deadlines\./);
+  await press("Delete for good");
+  await wait(45_000);
+  expect(visibleText()).not.toMatch(/stopped|Only copy/);
+  expect(zipsInFolder()).toHaveLength(1);
+});
+
+if (!isAndroid) {
+  test("a new iPhone offers the backup that came with it", async () => {
+    await deleteBackedUpVehicle();
+    const zips = new Map(zipsInFolder().map((uri) => [uri, phone.files.get(uri)]));
+    resetPhone();
+    phone.folders.add(`${BACKUP_FOLDER}/Backups`);
+    phone.files = zips;
+    await openApp();
+    await press("Restore it");
+    await press("Restore");
+    expect(visibleText()).toContain("2 vehicles and 6 deadlines");
+  });
+
+  test("turning the switch off asks what becomes of the backups", async () => {
+    await deleteBackedUpVehicle();
+    await toggle(SWITCH);
+    expect(visibleText()).toContain("They hold the last copy of AB123CD and 4 deadlines.");
+    await press("Turn off and keep them");
+    expect(visibleText()).toContain("It still includes 2 kept backups.");
+    await toggle(SWITCH);
+    await toggle(SWITCH);
+    await press("Turn off and delete them");
+    expect([zipsInFolder(), visibleText()]).toEqual([[], expect.stringContaining("Never")]);
+  });
+}
