@@ -62,7 +62,8 @@ export interface Candidate {
   deadline: Deadline;
   /** Within a month of an expected date, and by its title or type the same job. */
   isClose: boolean;
-  otherCount: number;
+  /** The owner must pick, since it is neither close nor the only one. */
+  needsChoice: boolean;
 }
 
 /** `expected` has the dates of the job's own series, earliest first. */
@@ -82,5 +83,6 @@ export function findBestCandidate(
     return findNearest(isAnyTitle ? near : namesakes, day) ?? [];
   });
   const deadline = close ?? findNearest(candidates, expected[0]);
-  return deadline && { deadline, isClose: deadline === close, otherCount: candidates.length - 1 };
+  const needsChoice = !close && candidates.length > 1;
+  return deadline && { deadline, isClose: deadline === close, needsChoice };
 }

@@ -13,7 +13,7 @@ import {
 } from "./edits";
 import { getVehicleFor } from "./household";
 import { getKmNear, getOdometer, type Odometer, type Reading } from "./readings";
-import { countFromDayDone, getNextDueDate, getRepeatRule } from "./repeat";
+import { countFromDayDone, getEarliestNextDate, getNextDueDate, getRepeatRule } from "./repeat";
 
 /** A wrong year is seldom exactly a year out, since jobs are done some weeks early or late. */
 const DAYS_NEARLY_A_YEAR = 320;
@@ -120,6 +120,7 @@ export function getNextCorrection(
   next: Deadline,
 ): NextCorrection {
   const countDates = (job: Deadline): Day[] => [
+    getEarliestNextDate(job, household.settings),
     getNextDueDate(job, household.settings),
     countFromDayDone(job, getRepeatRule(job, household.settings)),
   ];

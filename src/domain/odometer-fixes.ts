@@ -1,10 +1,17 @@
 import type { Deadline, Household, Vehicle } from "@/schema/current";
 
 import type { Day } from "./calendar";
-import { countThreshold, getNextCorrection } from "./completion";
+import { countThreshold } from "./completion";
 import { fromKm, toKm, type DistanceUnit } from "./distance";
 import { patchDeadline, patchVehicle, requireById } from "./edits";
-import { canFollow, getJobReadings, getOdometer, orderReadings, type Reading } from "./readings";
+import {
+  canFollow,
+  getJobReadings,
+  getOdometer,
+  orderReadings,
+  type DatedReading,
+  type Reading,
+} from "./readings";
 import { getLinks } from "./series";
 
 /** What the owner puts right while entering a reading. It is saved in the same commit. */
@@ -15,37 +22,58 @@ export interface OdometerFixes {
   corrections?: readonly { id: string; km: number }[];
 }
 
-/** The open deadline after a job, if its threshold is the one counted from that job's reading. */
+/**
+ * The open deadline after a job, if its threshold is the one counted from that job's reading.
+ * Without a reading it was counted from some other, which may be gone by now.
+ */
 export function findCountedNext(household: Household, job: Deadline): Deadline | undefined {
   const next = getLinks(household.deadlines).next.get(job.id);
   if (next?.status !== "open" || next.mileageThresholdKm === null) return undefined;
-  return countThreshold(household, job, next) === next.mileageThresholdKm ? next : undefined;
+  const isCounted =
+    job.completedKm === null || countThreshold(household, job, next) === next.mileageThresholdKm;
+  return isCounted ? next : undefined;
 }
 
-/** A known reading that cannot be true together with a new one. A job's comes first. */
+/** A job whose next threshold was counted from well above this later reading, and so is late. */
+function findLateThreshold(
+  household: Household,
+  vehicle: Vehicle,
+  entered: DatedReading,
+): Reading | undefined {
+  for (const job of household.deadlines) {
+    const day = job.vehicleId === vehicle.id && job.completedAt;
+    const next = day && day <= entered.day && findCountedNext(household, job);
+    const interval = next && countThreshold(household, { ...job, completedKm: 0 }, next);
+    if (!day || !next || !interval) continue;
+    const km = job.completedKm ?? Number(next.mileageThresholdKm) - interval;
+    if (km > entered.km && !canFollow(entered, { ...entered, km })) return { day, km, job };
+  }
+  return undefined;
+}
+
+/** A known reading that cannot be true together with a new one. One behind a late threshold comes first. */
 export function findConflict(
   household: Household,
   vehicle: Vehicle,
-  { day, km, job }: Reading & { day: Day },
+  { day, km, job }: DatedReading,
   today: Day,
 ): Reading | undefined {
-  const ofJobs = getJobReadings(household, vehicle).filter((other) => other.job.id !== job?.id);
   const entered = { day, km };
-  const all = job
+  const late = findLateThreshold(household, vehicle, entered);
+  if (late) return late;
+
+  const ofJobs = getJobReadings(household, vehicle).filter((other) => other.job.id !== job?.id);
+  const all: Reading[] = job
     ? orderReadings(vehicle, [...ofJobs, { ...entered, job }])
     : [...orderReadings(vehicle, ofJobs), entered];
-  const place = all.findLastIndex((reading: Reading) => reading.job === job);
-  const earlier: Reading[] = all.slice(0, place);
+  const place = all.findLastIndex((reading) => reading.job === job);
 
   // The owner has already overruled the readings that the odometer leaves out.
   const getKey = (reading: Reading): string => `${reading.day} ${reading.km}`;
   const believed = new Set(getOdometer(household, vehicle).readings.map(getKey));
   const isBelieved = (reading: Reading): boolean => believed.has(getKey(reading));
-  // Overruled or not, a job's reading that is too high still makes its next threshold late.
-  const makesLate = (reading: Reading): boolean =>
-    reading.km > km && Boolean(reading.job && findCountedNext(household, reading.job));
 
-  const before = earlier.findLast(makesLate) ?? earlier.findLast(isBelieved);
+  const before = all.slice(0, place).findLast(isBelieved);
   if (before && !canFollow(before, entered)) return before;
   const after = all.slice(place + 1).find(isBelieved);
   return after && !canFollow(entered, { ...after, day: after.day ?? today }) ? after : undefined;
@@ -86,9 +114,9 @@ function correctReading(household: Household, id: string, km: number, now: strin
   const job = requireById(household.deadlines, id);
   const next = findCountedNext(household, job);
   const corrected = patchDeadline(household, id, { completedKm: km }, now);
-  if (!next) return corrected;
-  const move = getNextCorrection(household, job, { ...job, completedKm: km }, next);
-  return patchDeadline(corrected, next.id, move, now);
+  const mileageThresholdKm = next && countThreshold(household, { ...job, completedKm: km }, next);
+  if (!next || !mileageThresholdKm) return corrected;
+  return patchDeadline(corrected, next.id, { mileageThresholdKm }, now);
 }
 
 export function applyFixes(

@@ -99,6 +99,38 @@ describe.each([TODAY, "2027-05-25"])("a reading that contradicts a job of %s", (
   });
 });
 
+describe("a threshold that was counted without a reading of its own job", () => {
+  const tyres = sampleDeadline(panda.id, { completedAt: "2027-05-25", completedKm: 64_200 });
+  const renewBlind = (household) => renew(complete(household, "2027-05-25", null));
+  const besideTyres = renewBlind({ ...read(READINGS), deadlines: [service, tyres] });
+  const reading = { day: TODAY, km: 46_500 };
+
+  test.each([
+    ["the owner's mistyped one", renewBlind(read({ ...READINGS, "2027-05-24": 64_200 }))],
+    ["another job's mistyped one", besideTyres],
+    [
+      "one that is corrected since",
+      patchDeadline(besideTyres, tyres.id, { completedKm: 46_200 }, ""),
+    ],
+    ["one that is deleted since", removeDeadlines(besideTyres, ({ id }) => id === tyres.id)],
+  ])("from %s is named by the next reading, and moves", (_name, household) => {
+    expect(household.deadlines.at(-1).mileageThresholdKm).toBe(79_200);
+    expect(conflictOf(household, reading)?.job?.id).toBe(service.id);
+    const corrections = [{ id: service.id, km: 46_200 }];
+    const fixed = applyFixes(household, panda.id, { corrections }, "");
+    expect(fixed.deadlines.at(-1).mileageThresholdKm).toBe(61_200);
+    expect(conflictOf(fixed, reading)?.job?.id).not.toBe(service.id);
+  });
+
+  test("is not questioned when it is rounded up, nor by an older job's reading", () => {
+    const renewed = renewBlind(read(READINGS));
+    const { id } = renewed.deadlines[1];
+    const rounded = patchDeadline(renewed, id, { mileageThresholdKm: 62_000 }, "");
+    expect(conflictOf(rounded, reading)).toBeUndefined();
+    expect(conflictOf(rounded, { day: "2026-03-01", km: 30_000, job: tyres })).toBeUndefined();
+  });
+});
+
 test("numbers typed as miles keep their digits, on that vehicle alone", () => {
   const renewed = renew(complete(read(READINGS), TODAY, 46_200));
   const elsewhere = sampleDeadline("vespa", { mileageThresholdKm: 9_000 });

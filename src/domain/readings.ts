@@ -18,7 +18,7 @@ export interface Reading {
   job?: Deadline;
 }
 
-type DatedReading = Reading & { day: Day };
+export type DatedReading = Reading & { day: Day };
 export type JobReading = DatedReading & { job: Deadline };
 type Jobs = Pick<Household, "deadlines">;
 

@@ -13,7 +13,7 @@ import {
   isReachedReminder,
   type ReminderTiming,
 } from "./reminder-timing";
-import { getNextDueDate } from "./repeat";
+import { getEarliestNextDate } from "./repeat";
 import { selectWithoutNext } from "./series";
 import { selectThresholds, type Threshold } from "./thresholds";
 import { MAX_OFFSET_MINUTES, MINUTES_PER_DAY, MS_PER_MINUTE } from "./wall-clock";
@@ -94,7 +94,7 @@ function getNextDateOffset({ reminderTime: time, updatedAt }: Deadline, dueDate:
 
 /** What "Keep reminding me" adds is all follow-ups, so that it takes no other reminder's place. */
 function scheduleNextDate(settings: Settings, deadline: Deadline): ReminderSchedule {
-  const dueDate = getNextDueDate(deadline, settings);
+  const dueDate = getEarliestNextDate(deadline, settings);
   const followUps = settings.remindWhenOverdue
     ? [...deadline.reminderOffsetsDays, ...FIRST_FOLLOW_UPS].sort((left, right) => right - left)
     : null;

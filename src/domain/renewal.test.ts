@@ -11,6 +11,7 @@ import {
 import { household as stored, importBytes, launchStore } from "@tests/support/store";
 
 import { getNextCorrection } from "./completion";
+import { selectSchedules } from "./reminder-schedule";
 import {
   followChoice,
   getRenewal,
@@ -36,6 +37,14 @@ test.each(nextDates.cases)("$name", ({ name: _, months, completedOn, renewFor, .
   const { days, renewed } = renewalOf({ ...fields, repeat, completedAt: completedOn });
   expect(days).toEqual(renewFor);
   for (const next of renewed) expect(next.repeat).toEqual(repeat);
+});
+
+test.each(nextDates.cases)("after Not now, $name is asked about before its earlier date", (one) => {
+  const { type, dueDate, months, completedOn: completedAt, renewFor } = one;
+  const { job } = renewalOf({ type, dueDate, completedAt, repeat: { months, from: "due" } });
+  expect(selectSchedules(householdWith([panda], [job]))).toMatchObject([
+    { dueDate: renewFor[0], offsets: [30] },
+  ]);
 });
 
 test.each([
@@ -133,6 +142,18 @@ describe("completing again", () => {
       moves,
     );
   });
+
+  test.each([
+    ["2027-03-10", "2028-03-15", "2027-01-25", "2028-01-24"],
+    ["2027-01-25", "2028-01-24", "2027-03-10", "2028-03-15"],
+  ])("a test of %s, renewed for %s, was really done on %s", (wrong, renewed, right, dueDate) => {
+    const [before, after] = [wrong, right].map((completedAt) =>
+      sampleDeadline(panda.id, { ...(mot as object), completedAt }),
+    );
+    const next = sampleDeadline(panda.id, { ...(mot as object), dueDate: renewed });
+    const household = householdWith([panda], [after, next]);
+    expect(getNextCorrection(household, before, after, next)).toEqual({ dueDate });
+  });
 });
 
 describe("several vehicles", () => {
@@ -151,6 +172,13 @@ describe("several vehicles", () => {
     const sold = sampleVehicle({ soldOn: "2027-01-01" });
     const more = [sold, vans[0], vans[1]].map(({ id }) => sampleDeadline(id));
     const household = householdWith([...vans, sold], [...deadlines, ...more]);
+    expect(selectSharedDeadlines(household, deadlines[0])).toEqual([deadlines[1]]);
+  });
+
+  test("do not complete unseen a reopened job that has a reading or a next one to correct", () => {
+    const deadlines = onVans({}, {}, { completedKm: 64_200 }, { id: "renewed" });
+    const next = { dueDate: "2028-03-15", previousDeadlineId: "renewed" };
+    const household = householdWith(vans, [...deadlines, sampleDeadline(vans[3].id, next)]);
     expect(selectSharedDeadlines(household, deadlines[0])).toEqual([deadlines[1]]);
   });
 

@@ -6,7 +6,7 @@ import { LIMITS } from "@/registry/limits";
 import type { Deadline, Household, RepeatRule } from "@/schema/current";
 
 import { isActive, selectActiveDeadlines } from "./active";
-import { daysBetween, shiftMonths, type Day } from "./calendar";
+import type { Day } from "./calendar";
 import { findBestCandidate, type Candidate } from "./candidates";
 import { getNextFields } from "./completion";
 import { watchesDistance } from "./distance";
@@ -14,15 +14,13 @@ import { addDeadlines, requireById } from "./edits";
 import { getVehicleFor } from "./household";
 import {
   countFromDayDone,
+  countsEitherWay,
   getFirstDateFrom,
   getNextRepeat,
   getRepeatRule,
   isOnDay,
 } from "./repeat";
 import { getLinks } from "./series";
-
-/** A job ticked off this many days after its date was probably done in time. */
-const GRACE_DAYS = 7;
 
 export interface RenewalDate {
   dueDate: Day;
@@ -41,20 +39,13 @@ export interface Renewal {
   leads: "renew" | "form" | "link";
 }
 
-function isOffSchedule({ dueDate, completedAt }: Deadline): boolean {
-  const done = completedAt ?? dueDate;
-  return done <= shiftMonths(dueDate, -1) || daysBetween(dueDate, done) > GRACE_DAYS;
-}
-
 export function getRenewal(household: Household, job: Deadline, today: Day): Renewal {
   const rule = getRepeatRule(job, household.settings);
   const { dueDate: proposedDate, mileageThresholdKm: thresholdKm } = getNextFields(household, job);
   // Counted from the day done, a past date means that the job is overdue, so it is never skipped.
   const seriesDate = rule.from === "due" ? getFirstDateFrom(job, rule, today) : proposedDate;
   const ways: RenewalDate[] = [{ dueDate: seriesDate, from: rule.from }];
-  if (rule.from === "due" && isOffSchedule(job)) {
-    ways.push({ dueDate: countFromDayDone(job, rule), from: "done" });
-  }
+  if (countsEitherWay(job, rule)) ways.push({ dueDate: countFromDayDone(job, rule), from: "done" });
   const dates = uniqBy(ways, ({ dueDate }) => dueDate)
     .filter(({ dueDate }) => dueDate >= today && dueDate <= LIMITS.lastDay)
     .sort((left, right) => compareStrings(left.dueDate, right.dueDate));
@@ -74,7 +65,10 @@ export function selectSharedDeadlines(household: Household, deadline: Deadline):
       vehicleId !== deadline.vehicleId &&
       normalizeTitle(title) === normalizeTitle(deadline.title),
   );
-  return uniqBy(shared, ({ vehicleId }) => vehicleId);
+  // A reopened job's reading or next one may need correcting, which only its own dialog offers.
+  const { next } = getLinks(household.deadlines);
+  const plain = shared.filter(({ id, completedKm }) => completedKm === null && !next.has(id));
+  return uniqBy(plain, ({ vehicleId }) => vehicleId);
 }
 
 export interface RenewalPlan {

@@ -3,11 +3,20 @@ import { COMPULSORY_TYPES } from "@/registry/deadline-types";
 import { LIMITS } from "@/registry/limits";
 import type { Deadline, RepeatRule, Settings } from "@/schema/current";
 
-import { dayOfMonth, monthsBetween, shiftDays, shiftMonths, type Day } from "./calendar";
+import {
+  dayOfMonth,
+  daysBetween,
+  monthsBetween,
+  shiftDays,
+  shiftMonths,
+  type Day,
+} from "./calendar";
 import { formatDistance, type DistanceUnit } from "./distance";
 
 /** As a rule's day. Every shorter month gives its last day. */
 export const MONTH_END = 31;
+/** A job ticked off this many days after its date was probably done in time. */
+const GRACE_DAYS = 7;
 
 export const isOnDay = (date: Day, aim: number): boolean => shiftMonths(date, 0, aim) === date;
 
@@ -55,6 +64,20 @@ export function countFromDayDone(
   // A month too short for the anniversary has already given the day before it.
   const isCutShort = dayOfMonth(anniversary) < dayOfMonth(start);
   return COMPULSORY_TYPES.includes(type) && !isCutShort ? shiftDays(anniversary, -1) : anniversary;
+}
+
+/** Whether a job was done so far from its due date that the next can count from either. */
+export function countsEitherWay({ dueDate, completedAt }: Dates, { from }: RepeatRule): boolean {
+  if (from === "done" || !completedAt) return false;
+  return completedAt <= shiftMonths(dueDate, -1) || daysBetween(dueDate, completedAt) > GRACE_DAYS;
+}
+
+/** The proposed date, or the one from the day done where that can be right and comes first. */
+export function getEarliestNextDate(job: Deadline, settings: Settings): Day {
+  const rule = getRepeatRule(job, settings);
+  const proposed = applyRule(job, rule);
+  const other = countsEitherWay(job, rule) ? countFromDayDone(job, rule) : proposed;
+  return other < proposed ? other : proposed;
 }
 
 /** The same rule counted the other way. Of its day, only the month's end still makes sense. */

@@ -62,7 +62,7 @@ test.each([
     const job = done(`${year}-03-01`, { id: String(year) });
     household = owning(...household.deadlines, job);
     const { candidate } = getRenewal(household, job, "2027-01-06");
-    expect(candidate.isClose || candidate.otherCount === 0).toBe(true);
+    expect(candidate.needsChoice).toBe(false);
     expect(hasCandidate(household, job)).toBe(true);
     household = linkDeadlines(household, job.id, candidate.deadline.id, "");
   }

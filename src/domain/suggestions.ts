@@ -1,6 +1,7 @@
 import { normalizeTitle } from "@/lib/title";
 import type { DeadlineType } from "@/registry/deadline-types";
 import { ALL_SUGGESTIONS, type Suggestion } from "@/registry/suggestions";
+import type { Deadline, Settings } from "@/schema/current";
 
 import type { DistanceUnit } from "./distance";
 import { MONTH_END } from "./repeat";
@@ -14,6 +15,14 @@ export function findSuggestion(type: DeadlineType, title: string): Suggestion | 
       one.type === type &&
       [one.title, one.label].some((name) => name && normalizeTitle(name) === typed),
   );
+}
+
+/** For a title typed before titles took their rule: "MOT" on the type's interval is a year late. */
+export function shortenToSuggestion(deadline: Deadline, settings: Settings): Deadline {
+  const { type, title, repeat } = deadline;
+  const months = !repeat && findSuggestion(type, title)?.months;
+  const isShorter = months && months < settings.defaultIntervalsMonths[type];
+  return isShorter ? { ...deadline, repeat: { months, from: "due" } } : deadline;
 }
 
 /** Without a suggestion, this is the type's interval. */

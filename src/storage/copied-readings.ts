@@ -1,4 +1,4 @@
-import { getJobIdsFrom } from "@/domain/readings";
+import { getJobIdsFrom, getJobReadings } from "@/domain/readings";
 import { compareStrings } from "@/lib/collections";
 import type * as v3 from "@/schema/v3";
 
@@ -15,10 +15,18 @@ export function dropCopiedReadings({ vehicles, deadlines }: v3.Household): Vehic
     ),
   );
   return vehicles.map((vehicle) => {
-    const all = [...vehicle.readings].sort((left, right) => compareStrings(left.day, right.day));
+    // A newer backup that 1.1.0 restored has a job's reading as its mileage, but not in its list.
+    const isUnlisted =
+      vehicle.readings.length > 0 && vehicle.readings.every(({ km }) => km !== vehicle.mileageKm);
+    const unlisted = getJobReadings({ deadlines }, vehicle)
+      .filter(({ km }) => isUnlisted && km === vehicle.mileageKm)
+      .map(({ day, km }) => ({ day, km }));
+    const all = [...vehicle.readings, ...unlisted].sort((left, right) =>
+      compareStrings(left.day, right.day),
+    );
     const own = all.filter(({ day, km }) => !ofJobs.has(`${vehicle.id} ${day} ${km}`));
     const newest = all.at(-1);
-    // An undated mileage was never a copy.
+    // Any other undated mileage was never a copy.
     if (newest?.km !== vehicle.mileageKm) return { ...vehicle, readings: own };
     const readings = own.length > 0 ? own : all.slice(0, 1);
     return {

@@ -1,6 +1,7 @@
 import type { z } from "zod";
 
 import { linkHistory } from "@/domain/link-history";
+import { shortenToSuggestion } from "@/domain/suggestions";
 import { plate as plateField } from "@/schema/fields";
 import type { HouseholdSchema } from "@/schema/record";
 import * as v1 from "@/schema/v1";
@@ -29,10 +30,12 @@ function joinPlateAccents(vehicles: v2.Household["vehicles"]): v2.Household["veh
 
 /** Release 1.1.0 guessed which deadline follows a job, and took a job's reading for the vehicle's. */
 function repairGuesses(household: v3.Household): v3.Household {
+  const { settings } = household;
+  const deadlines = household.deadlines.map((one) => shortenToSuggestion(one, settings));
   return {
     ...household,
     vehicles: dropCopiedReadings(household),
-    deadlines: linkHistory(household.deadlines, household.settings),
+    deadlines: linkHistory(deadlines, settings),
   };
 }
 

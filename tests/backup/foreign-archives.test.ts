@@ -224,5 +224,7 @@ test("large compressed files, Windows separators and a dangling link all restore
   );
   expect(await restore(store, archive)).toEqual([]);
   expect(contentsOf(store).attachments[0].filePath).toBe(pdf.toString("base64"));
-  expect(household(store).deadlines[1].previousDeadlineId).toBeNull();
+  // The link to nothing is dropped, and the two are then joined like any unlinked history.
+  const [first, second] = household(store).deadlines;
+  expect(second.previousDeadlineId).toBe(first.id);
 });

@@ -1,11 +1,18 @@
 import { readFileSync } from "node:fs";
 
+import { pick } from "es-toolkit/object/pick";
+import { strToU8, zipSync } from "fflate";
+
 import { getOdometer } from "@/domain/readings";
+import { selectSchedules } from "@/domain/reminder-schedule";
 import { selectWithoutNext } from "@/domain/series";
+import * as v2 from "@/schema/v2";
 import { RECORDS_KEY } from "@/storage/stored-value";
 import series from "@tests/fixtures/cases/series.json";
 import { createMemoryDevice } from "@tests/stand-ins/memory-device";
 import { backUp, restore } from "@tests/support/backups";
+import { householdWith, storedText } from "@tests/support/households";
+import { sampleDeadline, sampleVehicle } from "@tests/support/samples";
 import { contentsOf, household, launchStore, relaunch } from "@tests/support/store";
 import { unzip } from "@tests/support/unzip";
 
@@ -19,11 +26,13 @@ async function restored(archive: Buffer) {
   return store;
 }
 
-function upgraded() {
+function launchWith(text: string) {
   const device = createMemoryDevice();
-  device.values.set(RECORDS_KEY, readFileSync(`${WRITTEN}.json`, "utf8"));
+  device.values.set(RECORDS_KEY, text);
   return launchStore(device);
 }
+
+const upgraded = () => launchWith(readFileSync(`${WRITTEN}.json`, "utf8"));
 
 function find(store, plate: string) {
   const vehicle = household(store).vehicles.find((one) => one.plate === plate);
@@ -80,4 +89,51 @@ test("a backup's mileageKm is what the odometer shows, and still goes with its j
   const store = await restored(archive);
   await store.records.reopenDeadline(find(store, "COPIED").deadlines[0].id);
   expect(find(store, "COPIED").km).toBe(45_000);
+});
+
+describe("a backup with the fields of 1.1.0 alone", () => {
+  async function restoredFromOlder(vehicle, ...deadlines) {
+    const store = await launchWith(storedText(householdWith([vehicle], deadlines)));
+    const text = (await unzip(await backUp(store)))["manifest.json"].toString();
+    const { recordsVersion: _, vehicles, ...manifest } = JSON.parse(text);
+    const older = { ...manifest, vehicles: [pick(vehicles[0], Object.keys(v2.vehicle.fields))] };
+    return restored(Buffer.from(zipSync({ "manifest.json": strToU8(JSON.stringify(older)) })));
+  }
+
+  test.each(["2026-12-01", "2027-01-05"])(
+    "has a mileage that goes with its job of %s",
+    async (day) => {
+      const panda = sampleVehicle({ readings: [{ day: "2026-12-01", km: 45_000 }] });
+      const job = sampleDeadline(panda.id, { completedAt: day, completedKm: 64_200 });
+      const store = await restoredFromOlder(panda, job);
+      expect(find(store, panda.plate).km).toBe(64_200);
+      await store.records.reopenDeadline(job.id);
+      expect(find(store, panda.plate).km).toBe(45_000);
+    },
+  );
+
+  test("gives a typed MOT its year, and lengthens or replaces no rule", async () => {
+    const panda = sampleVehicle();
+    const own = { months: 36, from: "due" } as const;
+    const store = await restoredFromOlder(
+      panda,
+      sampleDeadline(panda.id, { type: "inspection", title: "Mot" }),
+      sampleDeadline(panda.id, { type: "inspection", title: "MOT", repeat: own }),
+      sampleDeadline(panda.id, { type: "inspection", title: "MOT", repeat: "never" }),
+      sampleDeadline(panda.id, { type: "maintenance", title: "Timing belt" }),
+    );
+    expect(household(store).deadlines.map(({ repeat }) => repeat)).toEqual([
+      { months: 12, from: "due" },
+      own,
+      "never",
+      null,
+    ]);
+  });
+
+  test("reminds again of a custom deadline that a sale silenced", async () => {
+    const sold = sampleVehicle({ soldOn: "2026-12-01" });
+    const licence = sampleDeadline(sold.id, { type: "custom", title: "Driving licence" });
+    const store = await restoredFromOlder(sold, sampleDeadline(sold.id), licence);
+    expect(selectSchedules(household(store))).toMatchObject([{ id: licence.id }]);
+  });
 });

@@ -111,9 +111,17 @@ describe("completing", () => {
     expect(stored().deadlines).toMatchObject([{ completedAt: "2026-12-07" }]);
   });
 
+  test("Undo brings back a next one that was removed by reopening", async () => {
+    const next = dueIn(panda, "maintenance", 300, { previousDeadlineId: oil.id, notes: "Booked" });
+    await openFirst([oil, next]);
+    for (const step of ["Reopen", "Reopen and remove it", "Undo"]) await press(step);
+    expect(stored().deadlines).toEqual([oil, next]);
+  });
+
   test("a corrected completion offers to move the next one", async () => {
     const repeat = { months: 12, from: "done", km: 15_000 };
-    const next = dueIn(panda, "maintenance", 335, { previousDeadlineId: oil.id, repeat });
+    const counted = { previousDeadlineId: oil.id, repeat, mileageThresholdKm: 60_000 };
+    const next = dueIn(panda, "maintenance", 335, counted);
     await openFirst([{ ...oil, repeat }, next]);
     for (const step of ["Reopen", "Reopen and keep it", "Mark completed"]) await press(step);
     await pickDateTime("Completion date", "2026-11-04");
@@ -302,7 +310,7 @@ describe("the form", () => {
     expect(shown()).toEqual(["MOT", "9 months"]);
   });
 
-  test("an edit shows the currency, and leaves the snooze and the rule as they are", async () => {
+  test("an edit shows the currency, leaves the rule, and ends the snooze of the old date", async () => {
     const base = householdWith([panda], [{ ...insurance, snoozedUntil: "2027-01-12" }]);
     const settings = { ...base.settings, currency: "EUR" };
     await openApp({ ...base, settings }, `/deadline/edit?id=${insurance.id}`);
@@ -310,7 +318,7 @@ describe("the form", () => {
     await pickDateTime("Due date", "2027-01-02");
     await press("Save");
     expect(stored().deadlines).toMatchObject([
-      { dueDate: "2027-01-02", snoozedUntil: "2027-01-12", repeat: null },
+      { dueDate: "2027-01-02", snoozedUntil: null, repeat: null },
     ]);
   });
 

@@ -47,7 +47,12 @@ export async function reopen(store: AppStore, { id, title }: Deadline): Promise<
         : []),
     ],
   });
-  if (choice) await store.records.reopenDeadline(id, choice === "remove" ? next.id : undefined);
+  if (choice === "keep") await store.records.reopenDeadline(id);
+  if (choice === "remove") {
+    await store.undo.offer("The next one is removed", () =>
+      store.records.reopenDeadline(id, next.id),
+    );
+  }
 }
 
 export async function confirmAndDelete(store: AppStore, { id, title }: Deadline): Promise<void> {

@@ -105,8 +105,8 @@ export async function offerRenewal(
   const { job, candidate } = plan.lead;
   if (answer === "form") return goTo.nextDeadline(job.id);
   if (answer === "link") {
-    const isClear = candidate && (candidate.isClose || candidate.otherCount === 0);
-    return isClear ? linkNext(store, job, candidate.deadline.id) : chooseNext(store, job);
+    if (!candidate || candidate.needsChoice) return chooseNext(store, job);
+    return linkNext(store, job, candidate.deadline.id);
   }
   await runOrAlert("Not renewed", async () => {
     await renew(store, plan, answer);

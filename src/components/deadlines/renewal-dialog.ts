@@ -27,7 +27,7 @@ function describeProposal(household: Household, renewal: Renewal, today: Day): s
   const unit = getVehicleFor(household.vehicles, job).distanceUnit;
   const rule = getRepeatRule(job, household.settings);
   const sentences = [`It repeats ${formatRule(rule, unit)}.`];
-  if (isPast) sentences.push(missed);
+  if (!dates.some(({ dueDate }) => dueDate === proposedDate)) sentences.push(missed);
   if (dates.length > 1) sentences.push("Either date can be right, so check your documents.");
   if (thresholdKm !== null) {
     const source = job.completedKm === null ? ", counted from another day's reading" : "";
@@ -55,7 +55,7 @@ function getButtons(household: Household, { lead, others }: RenewalPlan): Dialog
   const { dates, candidate, leads } = lead;
   const isChoice = dates.length > 1;
   const scope = others.length > 0 ? `For ${nameVehicle(household, lead.job)} only` : undefined;
-  const orOther = candidate?.otherCount && !candidate.isClose ? ", or another" : "";
+  const orOther = candidate?.needsChoice ? ", or another" : "";
   const groups: Record<Renewal["leads"], DialogButton<Answer>[]> = {
     renew: dates.map((date) => ({
       value: date,

@@ -23,7 +23,7 @@ function describeThreshold(household: Household, job: Deadline, unit: DistanceUn
   const next = getLinks(household.deadlines).next.get(job.id);
   if (next?.status !== "open" || next.mileageThresholdKm === null) return "";
   const fate = findCountedNext(household, job)
-    ? "was counted from that reading, and moves with it"
+    ? "moves with that reading"
     : "was not counted from that reading, and stays";
   return `Its next threshold, ${formatDistance(next.mileageThresholdKm, unit)}, ${fate}.`;
 }
@@ -35,7 +35,8 @@ function askAbout(
   unit: DistanceUnit,
 ): Promise<"correct" | "use" | undefined> {
   const [entered, known] = [formatDistance(km, unit), formatDistance(knownKm, unit)];
-  const source = job ? `“${job.title}” was completed at` : "the odometer showed";
+  const verb = job?.completedKm === null ? "counts as" : "was";
+  const source = job ? `“${job.title}” ${verb} completed at` : "the odometer showed";
   const advice = (job && describeThreshold(household, job, unit)) || "Check the digits.";
   const use = { value: "use", label: `Use ${entered}`, variant: "secondary" } as const;
   return showDialog<"correct" | "use">({
