@@ -42,7 +42,9 @@ test("History totals each year of completion, and a vehicle's link clears the ty
   await openTab("Vehicles");
   await press(/^Fiat Panda/);
   await press("History of this vehicle");
-  expect(visibleText()).toMatch(/2 completed deadlines \| AB123CD \| All types.*Tyres.*Insurance/);
+  expect(visibleText()).toMatch(
+    /2 completed deadlines \| Export \| AB123CD \| All types.*Tyres.*Insurance/,
+  );
   await press(/^Tyres/);
   expect(screen.queryByRole("button", { name: /Edit|Delete/ })).toBeNull();
 });
@@ -67,7 +69,7 @@ test("a sold vehicle leaves the dashboard, and stays marked in Vehicles and Hist
   expect(visibleText()).toContain("AB123CD · Sold · Fiat Panda");
   await press(/^Filter by vehicle/);
   await choose("Sold");
-  expect(visibleText()).toContain("2 completed deadlines | AB123CD (sold)");
+  expect(visibleText()).toContain("2 completed deadlines | Export | AB123CD (sold)");
   await openTab("Vehicles");
   expect(visibleText()).toMatch(/Vespa.*Sold \| Fiat Panda \| AB123CD · 2019 \| Sold 1 Dec 2026/);
   await press(/^Fiat Panda/);

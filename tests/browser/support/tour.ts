@@ -18,6 +18,10 @@ import {
 
 type Stop = (name: string) => Promise<void>;
 
+const UNTIDY_SHEET = `Reg,Make,Model,Year,Odometer,MOT due,MOT cost,Tax due
+ZZ99 ZZZ,Mercedes-Benz,Sprinter,2020,81400,03/04/2028,54.85,SORN
+ZZ98 ZZZ,Ford,,,,,,01/08/2027`;
+
 /** Walks through every screen and dialog, and stops at each. */
 export async function tour(
   page: Page,
@@ -80,6 +84,9 @@ export async function tour(
   await press(page, "Back");
   await press(page, "Open panda.jpg");
   await at("image", "panda.jpg");
+  await press(page, "Rename");
+  await at("rename", "Rename file");
+  await press(page, "Cancel");
   await press(page, "Back");
   await press(page, "Mark completed");
   await at("complete", "Completion date");
@@ -109,6 +116,26 @@ export async function tour(
   await press(page, "Back");
   await press(page, "Renewal intervals");
   await at("intervals", /^For deadlines with no repeat rule/);
+  await press(page, "Back");
+  await press(page, /^Currency/);
+  await expect(button(page, "Close")).toBeInViewport({ ratio: 1 });
+  await at("currency", "Euro (EUR)");
+  await press(page, "Close");
+  await pickFiles(page, "Import spreadsheet", {
+    name: "vans.csv",
+    mimeType: "text/csv",
+    buffer: Buffer.from(UNTIDY_SHEET),
+  });
+  await at("import", "1 vehicle, 1 deadline");
+  await press(page, "Add details of ZZ98ZZZ");
+  await at("import-details", "Details of ZZ98ZZZ");
+  await press(page, "Cancel");
+  await text(page, /^MOT · /)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await at("import-end", "To import");
+  await press(page, /^Columns/);
+  await at("import-columns", "Such as “SORN”");
   await press(page, "Back");
   await press(page, "Privacy");
   await at("privacy", "What leaves the device");
