@@ -67,7 +67,7 @@ const getDecimalMark = memoize((locale: string) =>
 /** The locale decides only "1,234" and "1.234", which could be either a thousand or decimals. */
 export function parseAmount(typed: string, locale: string): ParseResult {
   const text = normalizeDigits(typed).replace(CURRENCY_AT_EITHER_END, "").trim();
-  if (/^[-−]/.test(text)) return { problem: "An amount cannot be negative." };
+  if (/^[-−].*\d/.test(text)) return { problem: "An amount cannot be negative." };
 
   const localDecimalMark = getDecimalMark(locale);
   if (/^\d+([.,])\d{3}$/.exec(text)?.[1] === localDecimalMark) {

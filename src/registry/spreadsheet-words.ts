@@ -7,13 +7,13 @@ import type { FUELS, VehicleKind } from "./vehicle-options";
 /** The first heading of each is the one that the app shows and exports. A form's field keeps its key. */
 export const VEHICLE_HEADINGS = {
   plate:
-    "Plate, Plate number, Plate no, Number plate, Licence plate, License plate, Licence plate number, License plate number, Reg, Reg no, Reg number, Reg plate, Rego, Registration, Registration no, Registration number, Registration plate, Registration mark, Vehicle reg, Vehicle reg no, Vehicle registration, Vehicle registration number, VRM, VRN, Tag, Targa, N targa, Numero di targa, Targa veicolo, Kennzeichen, Kfz-Kennzeichen, Amtliches Kennzeichen, Amtl Kennzeichen, Nummernschild",
+    "Plate, Plate number, Plate no, Number plate, Licence plate, License plate, Licence plate number, License plate number, Reg, Reg no, Reg number, Reg plate, Rego, Registration, Registration no, Registration number, Registration plate, Registration mark, Vehicle reg, Vehicle reg no, Vehicle registration, Vehicle registration number, VRM, VRN, Tag, Tag no, Tag number, Targa, N targa, Numero di targa, Targa veicolo, Kennzeichen, Kennz, Kfz-Kennzeichen, Amtliches Kennzeichen, Amtl Kennzeichen, Nummernschild",
   nickname: "Nickname, Vehicle name, Fleet no, Fleet number, Soprannome, Spitzname",
   make: "Make, Vehicle make, Manufacturer, Brand, Marca, Marke, Hersteller",
   model: "Model, Vehicle model, Modello, Modell",
   makeAndModel:
     "Make and model, Make/model, Marca e modello, Marca/modello, Marke und Modell, Marke/Modell",
-  year: "Year, Model year, Year of manufacture, Reg year, Anno, Anno immatricolazione, Anno di immatricolazione, Baujahr, Jahr",
+  year: "Year, Model year, Year of manufacture, Reg year, Anno, Anno immatricolazione, Anno di immatricolazione, Baujahr, Bj, Jahr",
   kind: "Kind, Vehicle type, Tipo veicolo, Fahrzeugart",
   fuel: "Fuel, Fuel type, Alimentazione, Carburante, Kraftstoff, Kraftstoffart, Treibstoff",
   mileageKm:
@@ -58,7 +58,7 @@ export const TYPE_NAMES: Record<DeadlineType, string> = {
   inspection:
     "Inspection, State inspection, Safety inspection, MOT, NCT, CVRT, WOF, Revisione, HU, HU/AU, TÜV, TÜV/HU, HU/TÜV, TÜV/AU, Hauptuntersuchung",
   maintenance:
-    "Maintenance, Service, Servicing, Annual service, Oil change, Timing belt, Cambelt, Manutenzione, Tagliando, Cambio olio, Wartung, Inspektion, Kundendienst, Ölwechsel, Zahnriemen",
+    "Maintenance, Service, Servicing, Annual service, Full service, Interim service, Oil change, Timing belt, Cambelt, Manutenzione, Tagliando, Cambio olio, Wartung, Inspektion, Kundendienst, Ölwechsel, Zahnriemen",
   tyres:
     "Tyres, Tires, Tyre change, Tire change, Tire rotation, Winter tyres, Summer tyres, Gomme, Cambio gomme, Pneumatici, Reifen, Reifenwechsel, Winterreifen, Sommerreifen",
   custom: "Custom",
@@ -92,18 +92,29 @@ export const HEADING_WORDS = {
   filler: "date, on, of, at, by, in, data, di, del, della, il, Datum, am, bei",
 } as const;
 
-/** The first three letters of each month's names. */
+/** In a column of make and model, any other make is the first word. */
+export const TWO_WORD_MAKES =
+  "Alfa Romeo, Aston Martin, Harley Davidson, Land Rover, Mercedes Benz, Moto Guzzi, MV Agusta, Range Rover, Rolls Royce, Royal Enfield".split(
+    ", ",
+  );
+
 export const MONTH_NAMES = [
-  "jan gen",
-  "feb",
-  "mar mrz",
-  "apr",
-  "may mag mai",
-  "jun giu",
-  "jul lug",
-  "aug ago",
-  "sep set",
-  "oct ott okt",
-  "nov",
-  "dec dic dez",
+  "january gennaio janner",
+  "february febbraio",
+  "march marzo maerz mrz",
+  "aprile",
+  "may maggio mai",
+  "june giugno juni",
+  "july luglio juli",
+  "august agosto",
+  "september settembre",
+  "october ottobre oktober",
+  "november novembre",
+  "december dicembre dezember",
 ].map((names) => names.split(" "));
+
+export const WEEKDAY_NAMES = [
+  "monday tuesday wednesday weds thursday friday saturday sunday",
+  "lunedi martedi mercoledi giovedi venerdi sabato domenica",
+  "montag dienstag mittwoch donnerstag freitag samstag sonntag",
+].flatMap((names) => names.split(" "));

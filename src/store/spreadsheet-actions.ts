@@ -86,7 +86,7 @@ export function createSpreadsheetActions(deps: StoreDeps): SpreadsheetActions {
       const file = await device.pickers.pickAnyFile();
       if (!file) return null;
       const table = readTable(await fileQueue(() => readBytes(file)));
-      const choices = { matches: matchColumns(table.headings) };
+      const choices = { matches: matchColumns(table.headings, table.rows) };
       return (picked = { fileName: file.name, table, choices, plan: plan(table, choices) });
     },
     getPicked: () => picked,

@@ -147,6 +147,14 @@ describe("the spreadsheet", () => {
     ]);
   });
 
+  test("of two like deadlines, the one that was deleted comes back", () => {
+    const panda = sampleVehicle();
+    const [first, second] = [1, 2].map((amount) => sampleDeadline(panda.id, { amount }));
+    const csv = writeCsv(householdWith([panda], [first, second]));
+    const { records } = planSheet(csv, { household: householdWith([panda], [second]) });
+    expect(records.deadlines).toMatchObject([{ id: first.id, amount: 1 }]);
+  });
+
   test("a row that was copied and given a new date is a new deadline", () => {
     const panda = sampleVehicle();
     const household = householdWith([panda], [sampleDeadline(panda.id)]);

@@ -94,6 +94,20 @@ describe("sheets as people keep them", () => {
 
   test.each([
     ["two rows of headings", ",MOT,,Tax,\nReg,Due,Cost,Due,Cost\nAB123CD,14/09/2027,,,"],
+    [
+      "two rows, where no heading repeats",
+      ",MOT,,Tax,\nReg,Last,Due,Start,Expiry\nAB123CD,14/09/2026,14/09/2027,,",
+    ],
+    [
+      "two rows, with the plate in the first",
+      "Reg,Make,MOT,\n,,Last,Due\nAB123CD,Fiat,14/09/2026,14/09/2027",
+    ],
+    ["a dated title", "Service,,1/1/2027\nReg,Type,Due\nAB123CD,MOT (Class 4),14/09/2027"],
+    ["a date among the headings", "Reg,MOT due,1/1/2027\nAB123CD,14/09/2027,"],
+    ["the last test beside the next", "Reg,MOT date,MOT due\nAB123CD,14/09/2026,14/09/2027"],
+    ["a policy's number", "Reg,Policy #,MOT\nAB123CD,20280101,14/09/2027"],
+    ["dates under Registration", "Registration,Tag,MOT\n3/31/19,AB123CD,9/14/27"],
+    ["a vehicle without a plate", "Reg,MOT\nAB123CD,14/09/2027\nN/A,15/09/2027\nk. A.,"],
     ["a type in other words", "Reg,Type,Due\nAB123CD,MOT test renewal,14/09/2027"],
     ["tabs", "Reg\tMOT due\nAB123CD\t14/09/2027"],
     ["a title with commas", "Vans, cars, bikes\n\nReg;MOT due\n\nAB123CD;14/09/2027\n;"],
@@ -105,6 +119,69 @@ describe("sheets as people keep them", () => {
     expect(dates(plan)).toEqual(["inspection MOT 2027-09-14"]);
     expect(plan.vehicles).toHaveLength(1);
   });
+});
+
+describe("no row is lost, or read under the wrong headings", () => {
+  test("a row that holds the word Registration is no row of headings", () => {
+    const sheet =
+      "Plate,Type,Due,\nAB123CD,MOT,2027-09-14,\nAB123CD,Registration,2027-10-01,Online";
+    expect(dates(planSheet(sheet, withPanda))).toEqual([
+      "inspection MOT 2027-09-14",
+      "custom Registration 2027-10-01",
+    ]);
+  });
+
+  test("a second table with other headings is listed, until the first goes on", () => {
+    const plan = planSheet(
+      [
+        "Reg,MOT due,Tax due",
+        "AB123CD,2027-09-14,",
+        "Reg,Tax due,MOT due",
+        "AB123CD,2027-10-01,",
+        "REG,MOT DUE,TAX DUE",
+        "AB123CD,,2027-11-01",
+      ].join("\n"),
+      withPanda,
+    );
+    expect(dates(plan)).toEqual(["inspection MOT 2027-09-14", "road_tax Tax 2027-11-01"]);
+    expect(leftOut(plan)).toEqual(["Row 3", "Row 4", "Row 5"]);
+  });
+
+  test("a smaller table above the headings is listed", () => {
+    const sheet = "Reg,MOT due\nZZ99ZZZ,2027-09-14\n\nReg,MOT due,Tax due\nAB123CD,,2027-11-01";
+    expect(planSheet(sheet, withPanda).omissions).toMatchObject([
+      { place: "Row 2", cause: "It is above the headings." },
+    ]);
+  });
+});
+
+test("a sale or reading in the future is listed, and stops no reminder", () => {
+  const plan = planSheet(
+    "Reg,Make,Model,Year,Km,Sold on,Mileage date\nZZ99,Kia,Rio,2020,9,2099-01-01,2099-01-02",
+  );
+  expect(plan.records.vehicles).toMatchObject([{ soldOn: null, readings: [] }]);
+  expect(leftOut(plan)).toEqual([
+    "Row 2, Sold on: “2099-01-01”",
+    "Row 2, Mileage date: “2099-01-02”",
+  ]);
+});
+
+test("a make of two words stays whole, and Type can be the vehicle's", () => {
+  const plan = planSheet(
+    "Reg,Type,Make & model,Year,Km,Renewal\nZZ99,Motorbike,Moto Guzzi V7 Stone,2020,9,2028-01-01",
+  );
+  expect(plan.records.vehicles).toMatchObject([
+    { kind: "motorcycle", make: "Moto Guzzi", model: "V7 Stone" },
+  ]);
+  expect(dates(plan)).toEqual(["custom Renewal 2028-01-01"]);
+});
+
+test("a day's serial number and an accountant's dash are listed with their own causes", () => {
+  const sheet = "Reg,MOT due,Tax due,Tax cost\nAB123CD,46644,2028-01-01,£ -";
+  expect(planSheet(sheet, withPanda).omissions.map(({ cause }) => cause)).toEqual([
+    expect.stringContaining("format the column as dates"),
+    expect.stringContaining("Enter an amount"),
+  ]);
 });
 
 test.each([
@@ -145,6 +222,16 @@ test.each([
   ["2027/10/5", "2027-10-05"],
   ["2027-10-05T00:00:00.000Z", "2027-10-05"],
   ["5/10/2027 12:00:00 AM", "2027-10-05"],
+  ["martedì 5 ottobre 2027", "2027-10-05"],
+  ["mar 05/10/2027", "2027-10-05"],
+  ["Mar 5 2027", "2027-03-05"],
+  ["Di, 05.10.27", "2027-10-05"],
+  ["1º marzo 2027", "2027-03-01"],
+  ["5 Sept 2027 at 00:00", "2027-09-05"],
+  ["05/10/2027 0.00.00", "2027-10-05"],
+  ["05.10.27, 08:00 Uhr", "2027-10-05"],
+  ["12 maybe 27", null],
+  ["not 5/10/2027", null],
   ["31/02/2027", null],
   ["10/2027", null],
   ["Oct-27", null],

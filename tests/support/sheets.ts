@@ -20,7 +20,7 @@ export function planSheet(
   const table = readTable(Buffer.from(content));
   return planImport(
     table,
-    { matches: matchColumns(table.headings), ...choices },
+    { matches: matchColumns(table.headings, table.rows), ...choices },
     {
       household,
       locale,

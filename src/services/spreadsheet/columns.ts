@@ -5,10 +5,12 @@ import { LIMITS } from "@/registry/limits";
 import {
   DEADLINE_HEADINGS,
   HEADING_WORDS,
+  KIND_NAMES,
   TYPE_NAMES,
   VEHICLE_HEADINGS,
 } from "@/registry/spreadsheet-words";
 
+import { isDate } from "./dates";
 import { createLookup } from "./words";
 
 export type VehicleField = keyof typeof VEHICLE_HEADINGS;
@@ -31,6 +33,7 @@ const HEADINGS = { ...VEHICLE_HEADINGS, ...DEADLINE_HEADINGS };
 const findField = createLookup(HEADINGS);
 const findWord = createLookup(HEADING_WORDS);
 const findTypeName = createLookup(TYPE_NAMES);
+export const findKind = createLookup(KIND_NAMES);
 
 export const COLUMN_FIELDS = Object.keys(HEADINGS) as ColumnField[];
 export const getFieldHeading = (field: ColumnField): string => HEADINGS[field].replace(/,.*/, "");
@@ -47,6 +50,7 @@ export function getJobName(type: DeadlineType, title = ""): string {
 function splitHeading(heading: string): { kinds: Set<string>; rest: string; unit?: DistanceUnit } {
   const words = heading
     .slice(0, LIMITS.titleLength)
+    .replace(/#$/, " number")
     .replace(/(\p{Ll})(\p{Lu}\p{Ll})/gu, "$1 $2")
     .replace(
       /(\p{L}{3})(?:s?(ablauf|termin|datum|ende|kosten|beitrag)|(date|expiry))\b/giu,
@@ -64,15 +68,18 @@ function splitHeading(heading: string): { kinds: Set<string>; rest: string; unit
   };
 }
 
+/** Drops a remark such as "(EUR)" or "(dd/mm/yyyy)". */
+export const dropRemark = (heading: string): string => heading.replace(/(.)[([].*/s, "$1");
+
 /** The type that a heading or a cell names, such as "Insurance renewal" or "MOT test". */
 export const findType: typeof findTypeName = (text) =>
   findTypeName(text) ?? findTypeName(splitHeading(text).rest.replace(/ (test|certificate)$/i, ""));
 
-/** Drops a remark such as "(EUR)" or "(dd/mm/yyyy)". */
-const dropRemark = (heading: string): string => heading.replace(/(.)[([].*/s, "$1");
-
-export const namesPlates = (heading: string): boolean =>
-  findField(dropRemark(heading))?.key === "plate";
+/** One such as "Due" or "Last", which does not say of what. */
+export function isSubheading(heading: string): boolean {
+  const { kinds, rest } = splitHeading(heading);
+  return kinds.size > 0 && !rest;
+}
 
 /** The heading gives the unit, and the title if the column is of one type. */
 export function createMatch(heading: string, field: ColumnField, type?: DeadlineType): ColumnMatch {
@@ -125,19 +132,46 @@ export function groupColumns(matches: ColumnMatches): [vehicle: ColumnGroup, ...
   return [vehicle, ...dates.map(({ group }) => group)];
 }
 
+export const getUsedColumns = (matches: ColumnMatches): Set<number> =>
+  new Set(groupColumns(matches).flatMap((group) => Object.values(group)));
+
 /** In a sheet with a row per vehicle, these describe the vehicle. */
 const OF_THE_VEHICLE: Partial<Record<ColumnField, VehicleField>> = {
   type: "kind",
   notes: "vehicleNotes",
 };
+const SAMPLE_ROWS = 50;
 
-export function matchColumns(headings: readonly string[]): ColumnMatches {
-  const found = headings.map(matchHeading);
-  const isRowPerDeadline = found.some((match) => match?.field === "dueDate" && !match.type);
-  const matches = found.map((match) => {
+/** "Registration" may head plates or dates, and "Type" jobs or kinds of vehicle. The cells tell which. */
+function matchColumn(heading: string, cells: readonly string[]): ColumnMatch | null {
+  const match = matchHeading(heading);
+  const areMostly = (test: (cell: string) => unknown): boolean =>
+    cells.filter(test).length > cells.length / 2;
+  if (match?.field === "plate" && areMostly(isDate)) return null;
+  return match?.field === "type" && areMostly(findKind) ? { field: "kind" } : match;
+}
+
+export function matchColumns(
+  headings: readonly string[],
+  rows: readonly { cells: string[] }[],
+): ColumnMatches {
+  const sample = rows.slice(0, SAMPLE_ROWS);
+  const found = headings.map((heading, column) => {
+    const match = matchColumn(
+      heading,
+      sample.flatMap(({ cells }) => cells[column] || []),
+    );
+    const job = match?.field === "dueDate" && match.type && getJobName(match.type, match.title);
+    return { match, job, saysDue: splitHeading(heading).kinds.has("due") };
+  });
+  const dueJobs = new Set(found.flatMap(({ job, saysDue }) => (saysDue && job) || []));
+  const isRowPerDeadline = found.some(({ match }) => match?.field === "dueDate" && !match.type);
+  const matches = found.map(({ match, job, saysDue }) => {
+    // Beside "Service due", "Service date" is the last one, and beside "Insurance expiry", "Insurance" is the insurer.
+    if (job && !saysDue && dueJobs.has(job)) return null;
     const field = match && !isRowPerDeadline && OF_THE_VEHICLE[match.field];
     return field ? { field } : match;
   });
-  const used = new Set(groupColumns(matches).flatMap((group) => Object.values(group)));
+  const used = getUsedColumns(matches);
   return matches.map((match, column) => (used.has(column) ? match : null));
 }

@@ -1,7 +1,7 @@
 import type { Day } from "@/domain/calendar";
 import { daySchema } from "@/domain/field-rules";
 import { LIMITS } from "@/registry/limits";
-import { MONTH_NAMES } from "@/registry/spreadsheet-words";
+import { MONTH_NAMES, WEEKDAY_NAMES } from "@/registry/spreadsheet-words";
 
 import { simplify } from "./words";
 
@@ -15,14 +15,31 @@ export function getDateOrder(locale?: string): DateOrder {
   return first?.type === "month" ? "monthFirst" : "dayFirst";
 }
 
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
-const TIME_OF_DAY = /[T\s]\d\d?:\d\d[\d:.]*\s?(?:[AP]M|Z|UTC|[+-][\d:]+)?$/i;
-const ORDINAL = /(\d)(?:st|nd|rd|th)(?: of)?\b/i;
+// Italian sheets write a time with full stops, so only what follows a whole date can be one.
+const DATE_WITH_TIME =
+  /^(.*?\d\d),?(?:T|\s+(?:at |um |alle |ore )?)\d\d?[:.]\d\d[\d:.]*\s?(?:[AP]M|Z|UTC|Uhr|[+-][\d:]+)?$/i;
+const ORDINAL = /(\d)(?:st|nd|rd|th|o)(?: of)?\b/i;
+
+/** Whether a word is one of the names, or short for one. */
+function isShortFor(word: string, names: readonly string[], minLength: number): boolean {
+  const start = simplify(word);
+  return start.length >= minLength && names.some((name) => name.startsWith(start));
+}
 
 function readMonth(text: string): string {
   if (/^\d/.test(text)) return text;
-  const start = simplify(text).slice(0, 3);
-  return String(MONTH_NAMES.findIndex((names) => names.includes(start)) + 1);
+  return String(MONTH_NAMES.findIndex((names) => isShortFor(text, names, 3)) + 1);
+}
+
+/** A cell's numbers and words, without its weekday and time. */
+function splitDate(cell: string): string[] {
+  const date = cell
+    .normalize("NFKC")
+    .replace(DATE_WITH_TIME, "$1")
+    .replace(ORDINAL, "$1")
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3");
+  const [first = "", ...rest] = date.match(/\d+|\p{L}+/gu) ?? [];
+  return rest.length === 3 && isShortFor(first, WEEKDAY_NAMES, 2) ? rest : [first, ...rest];
 }
 
 function toDay(year: string, month: string, day: string): Day | null {
@@ -33,9 +50,7 @@ function toDay(year: string, month: string, day: string): Day | null {
 
 /** The day that a cell means in each order. A date with its year first means the same in both. */
 function readBothWays(cell: string): Record<DateOrder, Day | null> {
-  const text = cell.length > LIMITS.typedLength ? "" : cell.normalize("NFKC");
-  const date = text.replace(WEEKDAY, "").replace(TIME_OF_DAY, "").replace(ORDINAL, "$1");
-  const parts = date.replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3").match(/\d+|\p{L}+/gu) ?? [];
+  const parts = cell.length > LIMITS.typedLength ? [] : splitDate(cell);
   const [first = "", second = "", third = ""] = parts.length === 3 ? parts : [];
   if (/^\d\d?$/.test(first) && /^\d/.test(second)) {
     return { dayFirst: toDay(third, second, first), monthFirst: toDay(third, first, second) };
@@ -50,6 +65,15 @@ function readBothWays(cell: string): Record<DateOrder, Day | null> {
 export function readDate(cell: string, order: DateOrder): Day | null {
   const days = readBothWays(cell);
   return days[order] ?? days.dayFirst ?? days.monthFirst;
+}
+
+export const isDate = (cell: string): boolean => readDate(cell, "dayFirst") !== null;
+
+/** A spreadsheet counts days in five digits, but so do a mileage and a policy's number. */
+export function describeNonDate(cell: string): string {
+  return /^\d{5}(?:[.,]\d+)?$/.test(cell)
+    ? "A number, not a date. If it stands for one, format the column as dates and save it again."
+    : "Not a date with a day, month and year.";
 }
 
 export interface DateSurvey {

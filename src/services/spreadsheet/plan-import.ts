@@ -1,3 +1,5 @@
+import { groupBy } from "es-toolkit/array/groupBy";
+
 import type { DistanceUnit } from "@/domain/distance";
 import { EMPTY_HOUSEHOLD } from "@/domain/household";
 import { linkHistory } from "@/domain/link-history";
@@ -7,7 +9,13 @@ import { LIMITS } from "@/registry/limits";
 import { schemas, type Deadline, type Household } from "@/schema/current";
 import { getRecordBytes } from "@/schema/tables";
 
-import { getJobName, groupColumns, type ColumnGroup, type ColumnMatches } from "./columns";
+import {
+  getJobName,
+  getUsedColumns,
+  groupColumns,
+  type ColumnGroup,
+  type ColumnMatches,
+} from "./columns";
 import { surveyDates, type DateOrder, type DateSurvey } from "./dates";
 import { createDeadlineReader } from "./read-deadline";
 import { MAX_RECORDS, TOO_MANY_RECORDS, type Table, type TableRow } from "./read-table";
@@ -49,15 +57,21 @@ export interface ImportPlan {
 const getIdentity = ({ vehicleId, type, title, dueDate }: Deadline): string =>
   `${vehicleId} ${dueDate} ${getJobName(type, title)}`;
 
-/** Each deadline in the app stands for one row, so two like policies in a sheet stay two. */
-function createKnownTest(present: readonly Deadline[]): (deadline: Deadline) => boolean {
-  const counts = new Map<string, number>();
-  for (const key of present.map(getIdentity)) counts.set(key, (counts.get(key) ?? 0) + 1);
+/**
+ * Each deadline in the app stands for one row, so two like policies in a sheet stay two.
+ * One whose id the sheet has stands only for a row with that id.
+ */
+function createKnownTest(
+  present: readonly Deadline[],
+  sheetIds: ReadonlySet<string>,
+): (deadline: Deadline) => boolean {
+  const unclaimed = groupBy(
+    present,
+    (one) => `${getIdentity(one)}\n${sheetIds.has(one.id) ? one.id : ""}`,
+  );
   return (deadline) => {
-    const key = getIdentity(deadline);
-    const count = counts.get(key) ?? 0;
-    counts.set(key, count - 1);
-    return count > 0;
+    const identity = getIdentity(deadline);
+    return [deadline.id, ""].some((id) => unclaimed[`${identity}\n${id}`]?.pop());
   };
 }
 
@@ -74,7 +88,8 @@ function readDeadlines(
 ): Pick<ImportPlan, "vehicles" | "knownCount"> {
   const present = reader.household.deadlines;
   const readDeadline = createDeadlineReader(reader);
-  const isKnown = createKnownTest(present);
+  const sheetIds = groups.flatMap(({ id }) => reader.rows.map((row) => reader.getText(row, id)));
+  const isKnown = createKnownTest(present, new Set(sheetIds));
   const firstRows = new Map<string, number>();
   const ids = new Set<string>();
   let knownCount = 0;
@@ -122,7 +137,7 @@ function readDeadlines(
 }
 
 function listUnusedColumns(table: Table, matches: ColumnMatches): Omission[] {
-  const used = new Set(groupColumns(matches).flatMap((group) => Object.values(group)));
+  const used = getUsedColumns(matches);
   return matches.flatMap((match, column) => {
     if (used.has(column) || !table.rows.some(({ cells }) => cells[column])) return [];
     const cause = match

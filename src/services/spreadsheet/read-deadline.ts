@@ -1,19 +1,15 @@
 import type { z } from "zod";
 
 import type { DistanceUnit } from "@/domain/distance";
-import {
-  createCompletionSchema,
-  createDeadlineSchema,
-  type DeadlineFormValues,
-} from "@/domain/forms";
-import { integerInput } from "@/domain/number-inputs";
+import { createDeadlineSchema, type DeadlineFormValues } from "@/domain/forms";
+import { integerInput, optionalDistanceInput } from "@/domain/number-inputs";
 import { splitUnit } from "@/domain/parse-input";
 import { MONTH_END } from "@/domain/repeat";
 import { findSuggestion, toSuggestedValues } from "@/domain/suggestions";
 import { TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
 import { schemas, type Deadline } from "@/schema/current";
 
-import { findType, type ColumnGroup, type DeadlineField } from "./columns";
+import { dropRemark, findType, type ColumnGroup, type DeadlineField } from "./columns";
 import type { TableRow } from "./read-table";
 import { dropZeroDecimals, getColumnName, type SheetReader } from "./sheet-reader";
 
@@ -25,13 +21,12 @@ type ReadDeadline = (
 ) => Deadline | null;
 
 const dayInput = integerInput(1, MONTH_END, `Enter a day from 1 to ${MONTH_END}.`);
+const odometerInput = optionalDistanceInput();
 
 export function createDeadlineReader(reader: SheetReader): ReadDeadline {
-  const { household, today, now, locale, matches } = reader;
+  const { household, now, locale, matches } = reader;
   const { settings } = household;
   const deadlineSchema = createDeadlineSchema(household, locale);
-  // Each distance is given its unit as text.
-  const completionSchema = createCompletionSchema({ unit: "km" }, today, locale);
 
   return (row, columns, vehicle) => {
     const dueDate = reader.readDay(row, columns.dueDate);
@@ -43,6 +38,16 @@ export function createDeadlineReader(reader: SheetReader): ReadDeadline {
       const text = dropZeroDecimals(getText(field));
       const unit = matches[columns[field] ?? -1]?.unit ?? vehicle.distanceUnit;
       return !text || splitUnit(text)[1] ? text : `${text} ${unit}`;
+    }
+    function readCell(
+      field: DeadlineField,
+      schema: z.ZodType<number | null>,
+      typed: unknown,
+    ): number | null {
+      if (!getText(field)) return null;
+      const { data = null, error } = schema.safeParse(typed);
+      error?.issues.forEach(({ message }) => reader.leaveOut(row, message, columns[field]));
+      return data;
     }
     /** A cell that the form would refuse is left out, and the deadline is kept. */
     function parse<Data, Values extends object>(
@@ -61,14 +66,13 @@ export function createDeadlineReader(reader: SheetReader): ReadDeadline {
     }
 
     const column = matches[columns.dueDate ?? -1];
-    const named = findType(getText("type")) ?? findType(getText("title"));
+    const named = findType(dropRemark(getText("type"))) ?? findType(dropRemark(getText("title")));
     const type = column?.type ?? named?.key ?? "custom";
     const job = column?.title ?? named?.name ?? getText("type");
     const title = getText("title") || job;
     const suggestion = findSuggestion(type, title) ?? findSuggestion(type, job);
     const months = dropZeroDecimals(getWord("repeatMonths"));
-    const day = getText("repeatDay") ? dayInput.safeParse(getText("repeatDay")) : null;
-    day?.error?.issues.forEach(({ message }) => reader.leaveOut(row, message, columns.repeatDay));
+    const day = readCell("repeatDay", dayInput, getText("repeatDay"));
     const offsets = getWord("reminderOffsetsDays");
     for (const field of ["mileageThresholdKm", "repeatDistance"] as const) {
       if (!getText(field) || TYPES_WITH_MILEAGE.includes(type)) continue;
@@ -99,7 +103,7 @@ export function createDeadlineReader(reader: SheetReader): ReadDeadline {
       repeatMonths: months !== "default" && months,
       repeatDistance: getDistance("repeatDistance"),
       repeatFrom: /due|done/.exec(getWord("repeatFrom"))?.[0],
-      repeatDay: day?.data && { day: day.data, dueDate: null },
+      repeatDay: day && { day, dueDate: null },
       reminderOffsetsDays:
         offsets && (offsets === "none" ? [] : offsets.split(/[,;\s]+/).map(Number)),
       // A spreadsheet saves 09:00 as 9:00 or 09:00:00.
@@ -108,21 +112,19 @@ export function createDeadlineReader(reader: SheetReader): ReadDeadline {
         .replace(/(:\d\d):00$/, "$1"),
       reminderSound: getWord("reminderSound"),
     });
-    const completedOn = reader.readDay(row, columns.completedAt);
-    const completion = parse(
-      completionSchema,
-      { completedAt: null, amount: "", completedKm: "" },
-      { completedAt: completedOn, completedKm: getDistance("completedKm") },
-    );
-    const isCompleted = completion.completedAt === completedOn;
+    const completedAt = reader.readPastDay(row, columns.completedAt);
+    const completedKm = readCell("completedKm", odometerInput, {
+      text: getDistance("completedKm"),
+      unit: vehicle.distanceUnit,
+    });
     return {
       ...schemas.deadline.defaults,
       ...fields,
       id: getText("id"),
       previousDeadlineId: getText("previousDeadlineId") || null,
-      status: isCompleted ? "completed" : "open",
-      completedAt: isCompleted ? completedOn : null,
-      completedKm: completion.completedKm ?? null,
+      status: completedAt ? "completed" : "open",
+      completedAt,
+      completedKm,
       nextNotNeeded: getWord("nextNotNeeded") === "yes",
       createdAt: now,
       updatedAt: now,

@@ -3,8 +3,9 @@ import { parse } from "papaparse";
 import { UserFacingError } from "@/lib/errors";
 import { trimText } from "@/lib/text";
 
-import { namesPlates } from "./columns";
-import { unescapeFormula } from "./words";
+import { isDate } from "./dates";
+import { findHeadingRow, isHeadingRow, joinHeadings, MAX_COLUMNS } from "./heading-rows";
+import { simplify, unescapeFormula } from "./words";
 
 export interface TableRow {
   /** As a spreadsheet counts it, from 1. */
@@ -16,6 +17,8 @@ export interface Table {
   headings: string[];
   /** Those under the headings that hold anything. */
   rows: TableRow[];
+  /** Rows whose cells do not stand under these headings. */
+  strayRows: (TableRow & { cause: string })[];
 }
 
 export const MAX_FILE_BYTES = 5 * 2 ** 20;
@@ -24,10 +27,6 @@ export const MAX_RECORDS = 10_000;
 export const TOO_MANY_RECORDS =
   "The sheet holds more than the app has room for. Leave out old rows or long notes, and try again.";
 
-const MAX_COLUMNS = 200;
-const SEPARATORS = [",", ";", "\t", "|"];
-/** How far down the headings are looked for. */
-const TOP = { rows: 30, characters: 50_000 };
 const SAVE_AS_CSV =
   "The file is not CSV text in UTF-8. In Excel, choose File, Save As, “CSV UTF-8”. In Numbers or Google Sheets, export or download it as CSV.";
 
@@ -39,32 +38,29 @@ function decode(bytes: Uint8Array): string {
   }
 }
 
-/**
- * The headings are the fullest row that names plates, or failing that the
- * fullest of all. This finds the separator too, as a title above them misleads Papa Parse's own guess.
- */
-function findHeadings(text: string): { delimiter: string; number: number } {
-  const rows = SEPARATORS.flatMap((delimiter) =>
-    parse<string[]>(text.slice(0, TOP.characters), { delimiter, preview: TOP.rows }).data.map(
-      (cells, index) => ({
-        delimiter,
-        number: index + 1,
-        cells: cells.slice(0, MAX_COLUMNS).filter((cell) => cell.trim()),
-      }),
-    ),
-  ).sort((left, right) => right.cells.length - left.cells.length || left.number - right.number);
-  const named = rows.find(({ cells }) => cells.some(namesPlates));
-  return named ?? rows[0] ?? { delimiter: ",", number: 1 };
-}
-
-/** Headings that repeat, such as "Due" under the merged cells "MOT" and "Tax", take those names. */
-function addGroupNames(headings: string[], above: string[]): string[] {
-  if (above.filter(Boolean).length < 2) return headings;
-  return headings.map((heading, column) => {
-    const repeats = heading && headings.indexOf(heading) !== headings.lastIndexOf(heading);
-    const group = repeats && above.slice(0, column + 1).findLast(Boolean);
-    return group ? `${group} ${heading}` : heading;
+/** The rows that hold anything. */
+function readRows(text: string, delimiter: string): TableRow[] {
+  const rows: TableRow[] = [];
+  let number = 0;
+  parse<string[]>(text, {
+    delimiter,
+    step({ data, errors }) {
+      number++;
+      // An open quotation mark swallows the rows after it.
+      if (errors.length > 0) {
+        throw new UserFacingError(
+          `Row ${number} has a stray quotation mark. Remove it, and try again.`,
+        );
+      }
+      if (data.slice(MAX_COLUMNS).some(trimText)) {
+        throw new UserFacingError(`Row ${number} has more than ${MAX_COLUMNS} columns.`);
+      }
+      const cells = data.slice(0, MAX_COLUMNS).map((cell) => unescapeFormula(trimText(cell)));
+      if (cells.some(Boolean)) rows.push({ number, cells });
+      if (rows.length > MAX_RECORDS) throw new UserFacingError(TOO_MANY_RECORDS);
+    },
   });
+  return rows;
 }
 
 /** Throws a UserFacingError for a file that cannot be read whole. */
@@ -72,35 +68,33 @@ export function readTable(bytes: Uint8Array): Table {
   // A workbook, or UTF-16 without its mark, can pass for UTF-8.
   if (bytes.includes(0)) throw new UserFacingError(SAVE_AS_CSV);
   const text = decode(bytes).replace(/\r\n?/g, "\n");
-  const top = findHeadings(text);
-  const rows: TableRow[] = [];
-  let above: string[] = [];
-  let number = 0;
-  parse<string[]>(text, {
-    delimiter: top.delimiter,
-    step({ data, errors }) {
-      if (++number < top.number) {
-        above = data;
-        return;
-      }
-      // An open quotation mark swallows the rows after it.
-      if (errors.length > 0) {
-        throw new UserFacingError(
-          `Row ${number} has a stray quotation mark. Remove it, and try again.`,
-        );
-      }
-      const cells = data.map((cell) => unescapeFormula(trimText(cell)));
-      const width = cells.findLastIndex(Boolean) + 1;
-      if (width > MAX_COLUMNS) {
-        throw new UserFacingError(`Row ${number} has more than ${MAX_COLUMNS} columns.`);
-      }
-      if (width > 0) rows.push({ number, cells: cells.slice(0, MAX_COLUMNS) });
-      if (rows.length > MAX_RECORDS) throw new UserFacingError(TOO_MANY_RECORDS);
-    },
-  });
-  const headings = rows.shift()?.cells;
-  if (!headings || rows.length === 0) {
+  const top = findHeadingRow(text);
+  const all = readRows(text, top.delimiter);
+  const above = all.filter(({ number }) => number < top.number);
+  const [first, ...below] = all.slice(above.length);
+  const withNext = joinHeadings(first?.cells, below[0]?.cells);
+  if (withNext) below.shift();
+  if (!first || below.length === 0) {
     throw new UserFacingError("The sheet needs a row of headings, and at least one row under it.");
   }
-  return { headings: addGroupNames(headings, above), rows };
+
+  const headings = withNext ?? joinHeadings(above.at(-1)?.cells, first.cells) ?? first.cells;
+  const table: Table = { headings, rows: [], strayRows: [] };
+  const leaveOut = (row: TableRow, cause: string): void =>
+    void table.strayRows.push({ ...row, cause });
+  for (const row of above) if (row.cells.some(isDate)) leaveOut(row, "It is above the headings.");
+  const getWording = ({ cells }: TableRow): string => cells.map(simplify).join(" ").trimEnd();
+  let isOtherTable = false;
+  for (const row of below) {
+    const startsTable = isHeadingRow(row.cells);
+    if (startsTable) isOtherTable = getWording(row) !== getWording(first);
+    if (isOtherTable) {
+      leaveOut(row, "Its table has other headings. Import that from a file of its own.");
+    } else if (startsTable || row.cells.every((cell, column) => cell === first.cells[column])) {
+      leaveOut(row, "It repeats the headings.");
+    } else if (row.cells.slice(headings.length).some(Boolean)) {
+      leaveOut(row, "It has more cells than there are headings, so they may have shifted.");
+    } else table.rows.push(row);
+  }
+  return table;
 }

@@ -3,10 +3,10 @@ import type { DistanceUnit } from "@/domain/distance";
 import { plateSchema } from "@/domain/field-rules";
 import { createVehicleSchema, type VehicleFormValues } from "@/domain/forms";
 import { splitUnit } from "@/domain/parse-input";
-import { FUEL_NAMES, KIND_NAMES } from "@/registry/spreadsheet-words";
+import { FUEL_NAMES, TWO_WORD_MAKES } from "@/registry/spreadsheet-words";
 import { schemas, type Vehicle } from "@/schema/current";
 
-import type { ColumnGroup, VehicleField } from "./columns";
+import { findKind, type ColumnGroup, type VehicleField } from "./columns";
 import type { TableRow } from "./read-table";
 import { dropZeroDecimals, quote, type SheetReader } from "./sheet-reader";
 import { createLookup, simplify } from "./words";
@@ -29,9 +29,10 @@ export interface SheetVehicle {
   asked: NeededField[];
 }
 
-const findKind = createLookup(KIND_NAMES);
 const findFuel = createLookup(FUEL_NAMES);
 const TOTAL = /^(?:(?:sub|grand )?total[eis]?\b|summe\b|gesamt|sum$)/i;
+const NOT_APPLICABLE = /^(?:n[./] ?[ad]|k\. ?a)\.?$/i;
+const MAKE_AND_MODEL = new RegExp(`^(${TWO_WORD_MAKES.join("|")}|\\S*)([^]*)`, "i");
 
 /** A sold vehicle claims no plate, so it is told apart by the day of its sale. */
 const getKey = ({ plate, soldOn }: Pick<Vehicle, "plate" | "soldOn">): string =>
@@ -50,17 +51,11 @@ function groupByPlate(reader: SheetReader, columns: ColumnGroup): Map<string, Pl
     const { data: plate, error } = plateSchema.safeParse(text);
     const isTotal = TOTAL.test(text || (row.cells.find(Boolean) ?? ""));
     if (isTotal && !reader.getText(row, columns.model)) reader.leaveOut(row, "It is a total.");
-    else if (row.cells.every((cell, column) => cell === reader.headings[column])) {
-      reader.leaveOut(row, "It repeats the headings.");
-    } else if (row.cells.slice(reader.headings.length).some(Boolean)) {
-      reader.leaveOut(row, "It has more cells than there are headings, so they may have shifted.");
-    } else if (error) {
-      reader.leaveOut(
-        row,
-        text ? `${quote(text)}: ${error.issues[0]?.message}` : "It has no plate.",
-      );
+    else if (!text || NOT_APPLICABLE.test(text)) reader.leaveOut(row, "It has no plate.");
+    else if (error) {
+      reader.leaveOut(row, `${quote(text)}: ${error.issues[0]?.message}`);
     } else {
-      const identity = { plate, soldOn: reader.readDay(row, columns.soldOn) };
+      const identity = { plate, soldOn: reader.readPastDay(row, columns.soldOn) };
       const group = groups.get(getKey(identity)) ?? { ...identity, rows: [] };
       group.rows.push(row);
       groups.set(getKey(identity), group);
@@ -102,14 +97,14 @@ export function readVehicles(
       const row = rows.find((one) => reader.getText(one, columns[field]));
       if (row) reader.leaveOut(row, cause, columns[field]);
     }
-    const [make = "", ...model] = getText("makeAndModel").split(" ");
+    const [, make = "", model = ""] = MAKE_AND_MODEL.exec(getText("makeAndModel")) ?? [];
     const [kind, fuel] = [findKind(getText("kind")), findFuel(getText("fuel"))];
     if (!kind) leaveOut("kind", "Not a kind of vehicle that the app knows.");
     if (!fuel) leaveOut("fuel", "Not a fuel that the app knows.");
     const values: VehicleFormValues = {
       plate,
       make: getText("make") || make,
-      model: getText("model") || model.join(" "),
+      model: getText("model") || model.trim(),
       year: dropZeroDecimals(getText("year")),
       mileageKm: dropZeroDecimals(getText("mileageKm")),
       distanceUnit: splitUnit(getText("distanceUnit"))[1] ?? unit,
@@ -131,7 +126,7 @@ export function readVehicles(
     const { data } = schema.safeParse(values);
     // Unless the sheet says when the odometer was read, the mileage's age stays unknown.
     const dated = findDetail(reader, rows, columns.readOn);
-    const day = dated && reader.readDay(dated, columns.readOn);
+    const day = dated && reader.readPastDay(dated, columns.readOn);
     const readings = data && day ? [{ day, km: data.mileageKm }] : [];
     const stamps = { id: reader.newId(), soldOn, createdAt: now, updatedAt: now };
     const vehicle = data

@@ -3,7 +3,7 @@ import type { DistanceUnit } from "@/domain/distance";
 import type { Household } from "@/schema/current";
 
 import type { ColumnMatches } from "./columns";
-import { readDate, type DateOrder } from "./dates";
+import { describeNonDate, readDate, type DateOrder } from "./dates";
 import type { Table, TableRow } from "./read-table";
 
 export interface ImportContext {
@@ -33,6 +33,8 @@ export interface SheetReader extends ImportContext, Table {
   getText(row: TableRow, column: number | undefined): string;
   /** Null for an empty cell, and for one that is left out because it is no date. */
   readDay(row: TableRow, column: number | undefined): Day | null;
+  /** For a sale, a reading or a completion, which cannot lie ahead. */
+  readPastDay(row: TableRow, column: number | undefined): Day | null;
   /** Without a column, the whole row. */
   leaveOut(row: TableRow, cause: string, column?: number): void;
 }
@@ -65,8 +67,14 @@ export function createSheetReader(
     readDay(row, column) {
       const text = reader.getText(row, column);
       const day = text ? readDate(text, order) : null;
-      if (text && !day) reader.leaveOut(row, "Not a date with a day, month and year.", column);
+      if (text && !day) reader.leaveOut(row, describeNonDate(text), column);
       return day;
+    },
+    readPastDay(row, column) {
+      const day = reader.readDay(row, column);
+      if (!day || day <= context.today) return day;
+      reader.leaveOut(row, "This date cannot be in the future.", column);
+      return null;
     },
     leaveOut(row, cause, column) {
       const cell =
@@ -76,5 +84,6 @@ export function createSheetReader(
       reader.omissions.push({ row: row.number, place: `Row ${row.number}${cell}`, cause });
     },
   };
+  for (const row of table.strayRows) reader.leaveOut(row, row.cause);
   return reader;
 }
