@@ -85,3 +85,13 @@ test("a deadline cannot be ticked without its missing vehicle", () => {
   expect(setChosen(ticked, items, [deadline], false)).toEqual(new Set([vehicle.key]));
   expect(setChosen(ticked, items, [vehicle], false)).toEqual(new Set());
 });
+
+test("a series that has since got another type is not cut by the deadline that comes back", () => {
+  const backup = seriesOf(3);
+  const [, deleted] = backup.deadlines;
+  const moved = without(backup, [deleted.id]).deadlines.map((one) => ({ ...one, type: "custom" }));
+  expect(addMissing(householdWith([van], moved), backup).deadlines).toEqual([
+    ...moved,
+    { ...deleted, previousDeadlineId: null },
+  ]);
+});

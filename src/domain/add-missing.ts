@@ -2,7 +2,7 @@ import { indexById } from "@/lib/collections";
 import type { Deadline, Household, Vehicle } from "@/schema/current";
 
 import { findPlateHolder } from "./active";
-import { getLinks } from "./series";
+import { getLinks, getTypeKey } from "./series";
 
 /** Asked of a key such as "deadlines/<id>" or "photos/<vehicle id>". A file's key is that of its `FileRef`. */
 export type IsChosen = (key: string) => boolean;
@@ -31,7 +31,8 @@ function joinSeries(
     let last: string | undefined;
     let lastOnPhone: string | undefined;
     for (let id: string | undefined = first.id; id; id = theirs.next.get(id)?.id) {
-      if (!isHere(id)) continue;
+      // One that got another vehicle or type has left the series.
+      if (!isHere(id) || getTypeKey(onPhone.get(id) ?? first) !== getTypeKey(first)) continue;
       const followed = ours.previous.get(id)?.id;
       const isFree = followed === undefined || followed === lastOnPhone;
       if (last && isFree && !(onPhone.has(last) && onPhone.has(id))) {
@@ -79,9 +80,10 @@ export function addMissing(
       return vehicles.has(vehicleId) ? [{ ...record, vehicleId }] : [];
     });
 
-  const added = onVehicles(source.deadlines.filter(({ id }) => isWanted("deadlines", id)));
+  const offered = onVehicles(source.deadlines);
+  const added = offered.filter(({ id }) => isWanted("deadlines", id));
   const deadlines =
-    added.length > 0 ? joinSeries(present.deadlines, added, source.deadlines) : present.deadlines;
+    added.length > 0 ? joinSeries(present.deadlines, added, offered) : present.deadlines;
   const attachments = source.attachments.filter(
     ({ id, deadlineId }) => isWanted("attachments", id) && indexById(deadlines).has(deadlineId),
   );

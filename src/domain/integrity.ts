@@ -3,23 +3,25 @@ import { LIMITS } from "@/registry/limits";
 import type { Household } from "@/schema/current";
 
 import { findPlateHolder } from "./active";
+import { getDeadlineName, getVehicleLabel } from "./household";
 
-function findFileError<File extends { fileName: string }>(
+function findFileError<File extends { fileName: string }, Parent extends { id: string }>(
   files: readonly File[],
   getParentId: (file: File) => string,
-  parents: readonly { id: string }[],
+  parents: readonly Parent[],
+  getName: (parent: Parent) => string,
   [noun, parentNoun]: [string, string],
 ): string | null {
-  const counts = new Map<string, number>();
+  const counts = new Map<Parent, number>();
   const known = indexById(parents);
   for (const file of files) {
-    const parentId = getParentId(file);
-    if (!known.has(parentId)) return `The ${noun} “${file.fileName}” belongs to no ${parentNoun}.`;
-    const count = (counts.get(parentId) ?? 0) + 1;
+    const parent = known.get(getParentId(file));
+    if (!parent) return `The ${noun} “${file.fileName}” belongs to no ${parentNoun}.`;
+    const count = (counts.get(parent) ?? 0) + 1;
     if (count > LIMITS.filesPerRecord) {
-      return `A ${parentNoun} holds at most ${LIMITS.filesPerRecord} ${noun}s.`;
+      return `A ${parentNoun} holds at most ${LIMITS.filesPerRecord} ${noun}s. “${file.fileName}” is one too many for ${getName(parent)}.`;
     }
-    counts.set(parentId, count);
+    counts.set(parent, count);
   }
   return null;
 }
@@ -40,7 +42,16 @@ export function findIntegrityError(household: Household): string | null {
     }
   }
   return (
-    findFileError(attachments, (file) => file.deadlineId, deadlines, ["attachment", "deadline"]) ??
-    findFileError(documents, (file) => file.vehicleId, vehicles, ["document", "vehicle"])
+    findFileError(
+      attachments,
+      (file) => file.deadlineId,
+      deadlines,
+      (deadline) => getDeadlineName(household, deadline),
+      ["attachment", "deadline"],
+    ) ??
+    findFileError(documents, (file) => file.vehicleId, vehicles, getVehicleLabel, [
+      "document",
+      "vehicle",
+    ])
   );
 }

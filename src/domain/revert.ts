@@ -15,7 +15,7 @@ export interface Change {
 
 interface Reverted {
   household: Household;
-  /** False if part of the change had to stay, because a later edit builds on it. */
+  /** False if a later edit kept a record from going or from coming back. */
   isWhole: boolean;
 }
 
@@ -41,14 +41,10 @@ const getKeys = (household: Household): Set<string> =>
     ...getFileRefs(household).map(({ key }) => key),
   ]);
 
-/** Null if one of the changed fields was edited again. Fields depend on each other, so all go back or none. */
-function revertFields<Item extends object>(now: Item, before: Item, after: Item): Item | null {
-  if (before === after) return now;
-  if (now === after) return before;
-  const later = getChangedFields(after, now);
-  const changed = Object.keys(getChangedFields(before, after));
-  const isOverwritten = changed.some((field) => field !== "updatedAt" && field in later);
-  return isOverwritten ? null : { ...before, ...later };
+/** The record as it was, but for the fields that were edited after the change. */
+function revertFields<Item extends object>(now: Item, before?: Item, after?: Item): Item {
+  if (!before || !after || before === after) return now;
+  return { ...before, ...getChangedFields(after, now) };
 }
 
 /** Removes what the change added, but for a record that was edited or added to since. */
@@ -79,16 +75,10 @@ function revertChange(present: Household, change: Change): Reverted {
   const { before, after } = change;
   if (present === after) return { household: before, isWhole: true };
 
-  let areFieldsBack = true;
-  function revertRecord<Item extends object>(now: Item, was?: Item, became?: Item): Item {
-    const reverted = was && became ? revertFields(now, was, became) : now;
-    areFieldsBack &&= reverted !== null;
-    return reverted ?? now;
-  }
-  const settings = revertRecord(present.settings, before.settings, after.settings);
+  const settings = revertFields(present.settings, before.settings, after.settings);
   const withOldFields = mapTables({ ...present, settings }, (rowsOf) =>
     rowsOf(present).map((row) =>
-      revertRecord(
+      revertFields(
         row,
         indexById(rowsOf(before)).get(row.id),
         indexById(rowsOf(after)).get(row.id),
@@ -105,10 +95,10 @@ function revertChange(present: Household, change: Change): Reverted {
   });
 
   const has = getKeys(household);
-  const areRecordsBack = [...had, ...left].every(
+  const isWhole = [...had, ...left].every(
     (key) => had.has(key) === left.has(key) || had.has(key) === has.has(key),
   );
-  return { household, isWhole: areFieldsBack && areRecordsBack };
+  return { household, isWhole };
 }
 
 /** Takes any changes back, newest first, and keeps the other edits that were made since. */

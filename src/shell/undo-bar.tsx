@@ -20,9 +20,10 @@ const OFFERED_MS = 10_000;
 function UndoBar({ message }: { message: string }): ReactElement {
   const { undo } = useAppStore();
   async function takeBack(): Promise<void> {
-    // An open dialog may ask about the very thing that is taken back.
+    const isWhole = await undo.takeBack();
+    // An open dialog may ask about the very thing that was taken back.
     dismissOverlays();
-    showToast((await undo.takeBack()) ? "Undone" : "Undone, except what you changed since");
+    showToast(isWhole ? "Undone" : "Undone, except what you changed since");
   }
   return (
     <View className="w-full max-w-[420px] flex-row items-center gap-3 self-center rounded-card border-2 border-accent bg-raised py-1.5 pl-4 pr-1.5">

@@ -134,12 +134,13 @@ export function createRepository(device: Device): Repository {
       });
     },
 
-    async withUndo(action, onCommitted) {
+    withUndo(action, onCommitted) {
       onNextEdit = onCommitted;
       try {
-        return await action();
+        return action();
       } finally {
-        if (onNextEdit === onCommitted) onNextEdit = null;
+        // While the action waits, any edit could be another's.
+        onNextEdit = null;
       }
     },
 

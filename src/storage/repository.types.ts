@@ -34,7 +34,7 @@ export interface Repository {
   open(): Promise<Recovery | null>;
   subscribe(listener: (snapshot: Snapshot) => void): void;
   edit(change: (household: Household) => Household, options?: EditOptions): Promise<void>;
-  /** Runs an action that makes one edit, and hands that edit over once it is committed. */
+  /** Runs an action that starts one edit before it awaits anything, and hands that edit over once it is committed. */
   withUndo<Result>(
     action: () => Promise<Result>,
     onCommitted: (edit: UndoableEdit) => void,

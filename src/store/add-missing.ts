@@ -1,10 +1,12 @@
 import { addMissing, type IsChosen } from "@/domain/add-missing";
 import { syncFileList } from "@/domain/edits";
 import { getFileRefs, getFilesByKey, relocateFiles } from "@/domain/file-owners";
+import { getFileExtension } from "@/domain/file-type";
 import { findMissing, type MissingGroup, type MissingItem } from "@/domain/find-missing";
 import { findCopies, mendFiles } from "@/domain/mend-files";
 import { findReplacedPhotos } from "@/domain/replaced-photos";
 import { logError } from "@/lib/errors";
+import type { FileExtension } from "@/registry/file-types";
 import type { Household } from "@/schema/current";
 import { checkFile } from "@/services/backup/checked-read";
 import { CancelledError, trackProgress, type Job } from "@/services/backup/job";
@@ -84,10 +86,14 @@ function createOffer(deps: StoreDeps, source: Household): MissingOffer {
       const keys = getKeys(items);
       const places = [...getFilesByKey(source)]
         .filter(([key]) => keys.has(key))
-        .map(
-          ([key, file]) =>
-            [key, { ...file, path: newFilePath(dataSet, device.newId(), "heic") }] as const,
-        );
+        .map(([key, file]) => {
+          const path = newFilePath(
+            dataSet,
+            device.newId(),
+            getFileExtension(file.path) as FileExtension,
+          );
+          return [key, { ...file, path }] as const;
+        });
       const asStored = relocateFiles(source, new Map(places));
       checkMissingFits(selectHousehold(state.getState()), ...getAddition(deps, asStored, keys));
     },

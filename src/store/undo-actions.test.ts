@@ -42,15 +42,10 @@ const ACTIONS: Record<string, (scene: Scene) => Promise<unknown>> = {
   "deleting a vehicle": ({ store, vehicleId }) => store.records.removeVehicle(vehicleId),
   "deleting a document": ({ store }) =>
     store.files.removeDocument(household(store).documents[0].id),
-  "completing with a receipt": async ({ store, open }) =>
-    store.records.completeDeadline(
-      open,
-      TODAY,
-      { amount: 90, completedKm: 46_000 },
-      {
-        added: [await importBytes(store, "receipt.pdf", pdfBytes("receipt"))],
-      },
-    ),
+  "reopening, which removes the next one": ({ store, middle, open }) =>
+    store.records.reopenDeadline(middle, open),
+  completing: ({ store, open }) =>
+    store.records.completeDeadline(open, TODAY, { amount: 90, completedKm: 46_000 }),
   renewing: ({ store, ended }) => store.records.renewDeadline(ended),
   selling: ({ store, vehicleId }) => store.records.markSold(vehicleId),
   "Not needed": ({ store, ended }) => store.records.declineNextDeadline(ended),
@@ -94,6 +89,19 @@ describe.each(Object.entries(ACTIONS))("Undo of %s", (_name, act) => {
     expect(await store.undo.takeBack()).toBe(true);
     expect(await everythingOf(store)).toEqual(expected);
   });
+});
+
+test("Undo of a completion takes its receipt away, and gives back the file that it removed", async () => {
+  const { store, open } = await setUp();
+  const before = await everythingOf(store);
+  const added = [await importBytes(store, "receipt.pdf", pdfBytes("receipt"))];
+  const removedIds = [household(store).attachments.at(-1).id];
+  await store.undo.offer("Completed", () =>
+    store.records.completeDeadline(open, TODAY, undefined, { added, removedIds }),
+  );
+  await store.settings.edit({ currency: "CHF" });
+  expect(await store.undo.takeBack()).toBe(true);
+  expect(await everythingOf(store)).toEqual({ ...before, settings: household(store).settings });
 });
 
 test("a later edit of another field of the same record stays", async () => {
@@ -195,4 +203,38 @@ test("a restore ends the offer", async () => {
   await store.undo.offer("Deleted", () => store.records.removeDeadline(open));
   await restore(store, await archiveOf("NEW"));
   expect(store.state.getState().undoOffer).toBeNull();
+});
+
+test("a renewal is undone with its completion, although the job's amount was corrected since", async () => {
+  const scene = await setUp();
+  const { store, open } = scene;
+  const expected = structuredClone(await everythingOf(store));
+  await store.undo.offer("Completed", () =>
+    store.records.completeDeadline(open, TODAY, { amount: 90, completedKm: null }),
+  );
+  await store.undo.offer("Renewed", () => store.records.renewDeadline(open), {
+    joinsPrevious: true,
+  });
+  await store.records.editDeadline(open, { amount: 95 });
+  await store.undo.takeBack();
+  expected.deadlines.find(({ id }) => id === open).amount = 95;
+  expect(await everythingOf(store)).toEqual(expected);
+});
+
+test("an offer is never for another's edit that came while its action waited", async () => {
+  const { store } = await setUp();
+  const waiting = store.undo.offer("Done", () => store.repository.settled());
+  await Promise.all([waiting, store.settings.edit({ currency: "CHF" })]);
+  expect(store.state.getState().undoOffer).toBeNull();
+});
+
+test("a sale stays, and is still offered, while another vehicle has the plate", async () => {
+  const { store, vehicleId } = await setUp();
+  const before = await everythingOf(store);
+  await store.undo.offer("Sold", () => store.records.markSold(vehicleId));
+  const newId = await store.records.addVehicle(vehicleFields());
+  await expect(store.undo.takeBack()).rejects.toThrow("the plate AB123CD");
+  await store.records.removeVehicle(newId);
+  await store.undo.takeBack();
+  expect(await everythingOf(store)).toEqual(before);
 });

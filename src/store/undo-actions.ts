@@ -21,7 +21,7 @@ interface OfferOptions {
 }
 
 export interface UndoActions {
-  /** Runs an action that makes one commit, and then offers to take that commit back. */
+  /** Runs an action that starts one edit before it awaits anything, and then offers to take it back. */
   offer<Result>(
     message: string,
     action: () => Promise<Result>,

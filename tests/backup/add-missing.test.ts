@@ -1,12 +1,13 @@
 import { LIMITS } from "@/registry/limits";
 import { addMissing, agreeingPrompts, archiveOf, backUp, restore } from "@tests/support/backups";
-import { jpegBytes, pdfBytes } from "@tests/support/samples";
+import { jpegBytes, pdfBytes, sampleDeadline, vehicleFields } from "@tests/support/samples";
 import {
   addVehicleWithFiles,
   contentsOf,
   earlierSets,
   household,
   importBytes,
+  launchStore,
   phoneWith,
   relaunch,
   settle,
@@ -74,6 +75,20 @@ test.each([true, false])(
   },
 );
 
+test("a store that takes no new records still has its files mended", async () => {
+  const store = await phoneWith("KEPT");
+  const [archive, [{ id }]] = [await backUp(store), household(store).vehicles];
+  const long = Array.from({ length: 840 }, () => sampleDeadline(id, { notes: "x".repeat(2_000) }));
+  await store.repository.edit((all) => ({ ...all, deadlines: [...all.deadlines, ...long] }), {
+    mayUseReserve: true,
+  });
+  await expect(addVehicleWithFiles(store)).rejects.toThrow("the app's limit");
+  const { attachments } = contentsOf(store);
+  store.device.disk.contents.delete(`documents/${household(store).attachments[0].filePath}`);
+  await addMissing(store, archive);
+  expect(contentsOf(store).attachments).toEqual(attachments);
+});
+
 test("a file that is damaged in the backup is named, and backing out leaves nothing behind", async () => {
   const { store, archive } = await deleteAfterBackup();
   archive.write("X", archive.indexOf("the van's policy"));
@@ -114,7 +129,9 @@ test("a limit refuses the addition before anything is written", async () => {
   await settle(store);
   const steps = [];
   store.device.beforeWrite = (step) => void steps.push(step);
-  await expect(addMissing(store, archive)).rejects.toThrow("at most 10 attachments");
+  await expect(addMissing(store, archive)).rejects.toThrow(
+    "at most 10 attachments. “policy.pdf” is one too many for Insurance · KEPT.",
+  );
   expect(steps.filter((step) => !step.includes("cache/"))).toEqual([]);
 });
 

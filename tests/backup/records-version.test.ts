@@ -137,6 +137,18 @@ test.each([undefined, STORE_VERSION])(
   },
 );
 
+test("a hand-made manifest that names no version keeps today's fields too", async () => {
+  const store = await launchStore();
+  const added = { nickname: "Blue van", notes: "VIN 123" };
+  const archive = await editManifest((manifest) => {
+    delete manifest.recordsVersion;
+    Object.assign(manifest.vehicles[0], added, { colour: "blue" });
+  });
+  await restore(store, archive);
+  expect(household(store).vehicles).toMatchObject([added]);
+  expect(household(store).vehicles[0]).not.toHaveProperty("colour");
+});
+
 test.each([
   [
     "vehicle 1, nickname: Not a text of 0 to 40",

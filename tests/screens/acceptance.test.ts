@@ -177,6 +177,8 @@ test("check 10: a backup brings back vehicles, deadlines, attachments and remind
   await press("Delete");
   expect(visibleText()).toContain("Its 1 deadline and 2 attachments go too");
   await press("Delete vehicle");
+  // The files go when Undo is no longer offered.
+  await wait(11_000);
   expect([storedAsText(), system.upcoming()]).toEqual([[], []]);
 
   await pickFiles("Restore backup", { "backup.zip": phone.shared[0].bytes });

@@ -76,7 +76,7 @@ test("a restore compares, names damaged files, asks for permission and can be un
   await pickBackup("damaged-file.zip");
   expect(screen.getByLabelText("Deadlines: 3 in the backup, 10 now")).toBeOnTheScreen();
   expect(visibleText()).toMatch(
-    /Created 2 Jan 2027, 11:00.*will go \| GF482KL, EX40917.*newer changes/,
+    /Created 2 Jan 2027, 11:00.*will go if you replace \| GF482KL, EX40917.*newer changes/,
   );
   await press("Replace my data");
   expect(visibleText()).toContain("scan.pdf (Insurance · AB123CD) is damaged.");
@@ -88,7 +88,8 @@ test("a restore compares, names damaged files, asks for permission and can be un
   await pickBackup("damaged-file.zip");
   await press("Replace my data");
   await press("Restore the rest");
-  expect(visibleText()).toMatch(/Backup restored.*6 reminders scheduled \| Done/);
+  // Six are for the due dates, and one is for a threshold that has been reached.
+  expect(visibleText()).toMatch(/Backup restored.*7 reminders scheduled \| Done/);
   expect(phone.prompts).toBe(1);
   await press("Done");
 
@@ -97,7 +98,7 @@ test("a restore compares, names damaged files, asks for permission and can be un
   await press("Undo restore");
   await press("Bring it back");
   expect(system.upcomingTimes()).toEqual(reminders);
-  await press("Discard AB123CD, TÖLAB123");
+  await press(/^Discard AB123CD, TÖLAB123, as of 2 Jan 2027/);
   await press("Discard for good");
   expect(screen.queryByRole("button", { name: "Undo restore" })).toBeNull();
 });

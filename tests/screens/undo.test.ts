@@ -46,3 +46,14 @@ test("Undo stays in reach under the renewal dialog, and closes it", async () => 
   expect(visibleText()).not.toContain("Renew for");
   expect([household(phone.store), system.upcomingTimes()]).toEqual([family, reminders]);
 });
+
+test("a renewal through the form can be undone, which brings the notice back", async () => {
+  await openInsurance();
+  for (const step of ["Mark completed", "Confirm", "Prepare next"]) await press(step);
+  const completed = [household(phone.store), system.upcomingTimes()];
+  await press("Save");
+  expect(visibleText()).toContain("Renewed for 12 Jan 2028");
+  await press("Undo");
+  expect([household(phone.store), system.upcomingTimes()]).toEqual(completed);
+  expect(visibleText()).toContain("No next date for Insurance · AB123CD");
+});

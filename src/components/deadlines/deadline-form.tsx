@@ -6,6 +6,7 @@ import { AttachmentEditor } from "@/components/attachments/attachment-editor";
 import { FormScreen, type NavigateAway } from "@/components/forms/form-screen";
 import { useFormFiles } from "@/components/forms/use-form-files";
 import { showToast } from "@/components/ui/toast";
+import { formatDay } from "@/domain/calendar";
 import { selectAttachments } from "@/domain/documents";
 import { getChangedFields } from "@/domain/edits";
 import {
@@ -32,7 +33,7 @@ interface DeadlineFormProps {
 }
 
 export function DeadlineForm({ household, params }: DeadlineFormProps): ReactElement {
-  const { records, reminders } = useAppStore();
+  const { records, reminders, undo } = useAppStore();
   const original = indexById(household.deadlines).get(params.id);
   const previous = indexById(household.deadlines).get(params.after);
   const basis = original ?? previous;
@@ -62,15 +63,15 @@ export function DeadlineForm({ household, params }: DeadlineFormProps): ReactEle
         removedIds: removedAttachmentIds,
       });
     } else {
-      await records.addDeadline(
-        { ...fields, previousDeadlineId: previous?.id ?? null },
-        added,
-        others,
+      const add = (): Promise<string> =>
+        records.addDeadline({ ...fields, previousDeadlineId: previous?.id ?? null }, added, others);
+      await (previous ? undo.offer(`Renewed for ${formatDay(fields.dueDate)}`, add) : add());
+    }
+    if (!previous) {
+      showToast(
+        others.length > 0 ? `${pluralize(others.length + 1, "deadline")} saved` : "Deadline saved",
       );
     }
-    showToast(
-      others.length > 0 ? `${pluralize(others.length + 1, "deadline")} saved` : "Deadline saved",
-    );
     void reminders.askOnce();
     return previous ? returnToTabs : goBack;
   }

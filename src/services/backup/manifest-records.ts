@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { Pacer } from "@/lib/pacer";
 import { schemas } from "@/schema/current";
 import { kilometres, optional } from "@/schema/fields";
-import { record, type HouseholdSchema } from "@/schema/record";
+import { record, type HouseholdSchema, type RecordSchema } from "@/schema/record";
 
 import { InvalidBackupError } from "./job";
 
@@ -36,18 +36,25 @@ export function check<Value>(rule: z.ZodType<Value>, value: unknown, ...place: s
 // Rows are checked one by one, since a schema for the whole list would collect every mistake in it.
 const rows = z.custom<unknown[]>(Array.isArray, "Not a list.");
 
-/** Gives the household with absent fields at their defaults, and without unknown ones. */
+/**
+ * Gives the household with absent fields at their defaults. Only today's schema drops unknown
+ * fields, since a hand-made manifest may hold today's and name no version.
+ */
 export async function readWithinLimits(
-  { tables, settings }: HouseholdSchema,
+  schema: HouseholdSchema,
   json: Json,
   pace: Pacer,
 ): Promise<Json> {
-  const household: Json = { settings: check(settings.limits, json.settings, "settings") };
-  for (const [table, { limits }] of Object.entries(tables)) {
+  function read({ limits }: RecordSchema, row: unknown, place: string): object {
+    const checked = check(limits, row, place);
+    return schema === schemas.household ? checked : { ...(row as Json), ...checked };
+  }
+  const household: Json = { settings: read(schema.settings, json.settings, "settings") };
+  for (const [table, rowSchema] of Object.entries(schema.tables)) {
     const checked: object[] = (household[table] = []);
     for (const row of check(rows, json[table], table)) {
       const place = `${table.slice(0, -1)} ${checked.length + 1}`;
-      if (checked.push(check(limits, row, place)) % ROWS_PER_STEP === 0) await pace();
+      if (checked.push(read(rowSchema, row, place)) % ROWS_PER_STEP === 0) await pace();
     }
   }
   return household;
