@@ -2,7 +2,7 @@ import type { Deadline, Household, Vehicle } from "@/schema/current";
 
 import type { Day } from "./calendar";
 import { countThreshold } from "./completion";
-import { fromKm, toKm, type DistanceUnit } from "./distance";
+import { fromKm, getRepeatKm, toKm, type DistanceUnit } from "./distance";
 import { patchDeadline, patchVehicle, requireById } from "./edits";
 import {
   canFollow,
@@ -41,11 +41,12 @@ function findLateThreshold(
   entered: DatedReading,
 ): Reading | undefined {
   for (const job of household.deadlines) {
-    const day = job.vehicleId === vehicle.id && job.completedAt;
-    const next = day && day <= entered.day && findCountedNext(household, job);
-    const interval = next && countThreshold(household, { ...job, completedKm: 0 }, next);
-    if (!day || !next || !interval) continue;
-    const km = job.completedKm ?? Number(next.mileageThresholdKm) - interval;
+    const day = job.completedAt;
+    if (job.vehicleId !== vehicle.id || !day || day > entered.day) continue;
+    const next = findCountedNext(household, job);
+    const intervalKm = next && (getRepeatKm(next) ?? getRepeatKm(job));
+    if (!next?.mileageThresholdKm || !intervalKm) continue;
+    const km = job.completedKm ?? next.mileageThresholdKm - intervalKm;
     if (km > entered.km && !canFollow(entered, { ...entered, km })) return { day, km, job };
   }
   return undefined;

@@ -70,6 +70,18 @@ test.each([[READINGS], [{ [TODAY]: 45_000 }], [{}]])(
   },
 );
 
+test("a job that was reopened counts from the day on which it is really done", () => {
+  const byMistake = read({ "2027-03-01": 42_000 }, complete(read({}), "2027-03-01", 42_000));
+  const reopened = reopenDeadline(byMistake, service.id, undefined, "");
+  expect(conflictOf(reopened, { day: TODAY, km: 46_000, job: service })).toBeUndefined();
+  expect(odometerOf(complete(reopened, TODAY, 46_000)).mileageKm).toBe(46_000);
+});
+
+test("a job that a wrong clock dated ahead does not hold the mileage back", () => {
+  const ahead = complete(read(READINGS), "2030-01-01", 45_500);
+  expect(odometerOf(read({ [TODAY]: 46_000 }, ahead)).mileageKm).toBe(46_000);
+});
+
 describe.each([TODAY, "2027-05-25"])("a reading that contradicts a job of %s", (day) => {
   const renewed = renew(complete(read(READINGS), day, 64_200));
   const fixes = { corrections: [{ id: service.id, km: 46_200 }] };

@@ -70,11 +70,14 @@ export function orderReadings(vehicle: Vehicle, ofJobs: readonly JobReading[]): 
   const own = [...vehicle.readings].sort(byDay);
   const latest: Reading = (own.at(-1)?.km === km && own.pop()) || { day: null, km };
   const jobs = [...ofJobs].sort(byDay);
-  const enteredBefore = new Set(vehicle.readAfterJobIds);
+  // One that is both later and higher has been reopened and done since.
+  const wasEnteredBefore = (reading: JobReading): boolean =>
+    vehicle.readAfterJobIds.includes(reading.job.id) &&
+    (reading.day === latest.day || reading.km <= km);
   const lastLower = jobs.findLast((reading) => reading.km < km);
   const [later, earlier] = partition(jobs, (reading) =>
     latest.day
-      ? reading.day >= latest.day && !enteredBefore.has(reading.job.id)
+      ? reading.day >= latest.day && !wasEnteredBefore(reading)
       : !lastLower || byDay(lastLower, reading) < 0,
   );
   return [...[...own, ...earlier].sort(byDay), latest, ...later];

@@ -48,6 +48,22 @@ test("miles are chosen by typing, kept exact, questioned when lower, and the nex
   expect(screen.getByRole("radio", { name: "miles" })).toBeChecked();
 });
 
+test("a threshold counted from a mistyped mileage is named when that is put right", async () => {
+  const mistyped = { ...panda, mileageKm: 64_200, readings: [{ day: "2026-12-06", km: 64_200 }] };
+  const repeat = { months: 12, from: "done", km: 15_000 } as const;
+  const counted = { repeat, previousDeadlineId: oil.id, mileageThresholdKm: 79_200 };
+  const jobs = [{ ...oil, repeat }, dueIn(panda, "maintenance", 335, counted)];
+  await openApp(householdWith([mistyped], jobs), `/vehicle?id=${panda.id}`);
+  await press("Update mileage");
+  fill({ Mileage: "46500" });
+  await press("Save");
+  expect(visibleText()).toMatch(/“Oil change” counts as completed at 64,200 km.*79,200 km/);
+  await press("Correct that job's reading");
+  fill({ "Odometer at completion": "46200" });
+  await press("Save");
+  expect(visibleText()).toMatch(/46,500 km.*14,700 km to go/);
+});
+
 describe("a vehicle whose mileage is a job's", () => {
   const jobs = [
     { ...oil, completedKm: 46_000 },
@@ -98,5 +114,6 @@ test("a sale silences a vehicle and frees its plate, and is reversed once that i
   await press("OK");
   await act(() => phone.store.records.removeVehicle(stored().vehicles[1].id));
   await press("Undo sale");
-  expect(system.upcoming()).toHaveLength(3);
+  const remindedOf = system.upcoming().map(({ content }) => content.data.deadlineId);
+  expect(remindedOf).toEqual([insurance.id, insurance.id, insurance.id, oil.id]);
 });

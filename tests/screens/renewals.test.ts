@@ -8,7 +8,6 @@ import { TODAY } from "@tests/support/now";
 import { jpegBytes, pdfBytes, sampleVehicle } from "@tests/support/samples";
 import {
   choose,
-  currentPath,
   fill,
   openApp,
   pickDateTime,
@@ -231,6 +230,13 @@ describe("the form", () => {
       dueDate: "2028-01-06",
       repeat: { from: "done" },
     });
+  });
+
+  test("after an early test, the other way is the date that Renew offered", async () => {
+    await openNextForm(dueIn(panda, "inspection", 55, { completedAt: TODAY }));
+    await press("Count from the completion date: 5 Jan 2029");
+    await press("Save");
+    expect(stored().deadlines[1]).toMatchObject({ dueDate: "2029-01-05", repeat: null });
   });
 
   test("the proposed date and threshold follow the rule, and the owner's own do not", async () => {

@@ -149,8 +149,8 @@ function CompletionDialog({ deadline, vehicle, close }: CompletionDialogProps): 
       const otherIds = shared
         .filter(({ vehicleId }) => otherVehicleIds?.includes(vehicleId))
         .map((other) => other.id);
-      const count = otherIds.length > 0 ? ` for ${pluralize(otherIds.length + 1, "vehicle")}` : "";
-      await store.undo.offer(`Marked completed${count}`, () =>
+      const message = otherIds.length > 0 ? `${otherIds.length + 1} completed` : "Marked completed";
+      await store.undo.offer(message, () =>
         store.records.completeDeadline(id, day, details, attachments, { fixes, otherIds }),
       );
       close([id, ...otherIds]);

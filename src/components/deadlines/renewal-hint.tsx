@@ -6,7 +6,9 @@ import { formatDay } from "@/domain/calendar";
 import { daySchema } from "@/domain/field-rules";
 import {
   applyRule,
+  countFromDayDone,
   countOtherWay,
+  countsEitherWay,
   formatInterval,
   getMovedInterval,
   getStartDay,
@@ -32,7 +34,13 @@ export function RenewalHint({ form, previous }: RenewalHintProps): ReactElement 
   if (!rule) return null;
 
   const { dueDate } = values;
-  const ways = [rule, countOtherWay(rule)].map((way) => ({ way, day: applyRule(previous, way) }));
+  const other = countOtherWay(rule);
+  // Where Renew offers two dates, the form offers the same two, unless the rule ends a month.
+  const countOther = countsEitherWay(previous, rule) && !other.day ? countFromDayDone : applyRule;
+  const ways = [
+    { way: rule, day: applyRule(previous, rule) },
+    { way: other, day: countOther(previous, other) },
+  ];
   const used = ways.find(({ day }) => day === dueDate)?.way;
   const others = ways.filter(({ day }, index) => day !== dueDate && day !== ways[index - 1]?.day);
   const movedMonths =

@@ -10,6 +10,7 @@ import { Card, DetailRow } from "@/components/ui/card";
 import { TextField } from "@/components/ui/field";
 import { MileageField } from "@/components/vehicles/mileage-field";
 import { VehicleLabel } from "@/components/vehicles/vehicle-label";
+import { isSold } from "@/domain/active";
 import { formatDay, type Day } from "@/domain/calendar";
 import { formatDistance } from "@/domain/distance";
 import { createVehicleSchema, type VehicleFormValues } from "@/domain/forms";
@@ -71,7 +72,7 @@ function describe({ vehicle, values, asked }: PlannedVehicle): string {
   if (!vehicle) return `Needs its ${asked.map(getFieldHeading).join(", ").toLowerCase()}`;
   if (!values) return "Already in the app, and keeps its details";
   const mileage = formatDistance(vehicle.mileageKm, vehicle.distanceUnit);
-  return `${getVehicleName(vehicle)} · ${vehicle.year} · ${mileage}${vehicle.soldOn ? " · Sold" : ""}`;
+  return `${getVehicleName(vehicle)} · ${vehicle.year} · ${mileage}${isSold(vehicle) ? " · Sold" : ""}`;
 }
 
 interface PlannedVehicleCardProps {
