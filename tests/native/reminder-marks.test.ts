@@ -131,7 +131,8 @@ describe("the repeating reminder to open the app", () => {
     jest.setSystemTime(date + DAY);
     system.deliver();
     await store.reminders.refresh();
-    expect(standby().date).toBe(date + 6 * DAY);
+    // The second deadline's is on 21 February at 08:00.
+    expect(standby().date).toBe(Date.parse("2027-02-20T10:00Z"));
     await keepReminding(store, false);
     expect(standby()).toBeUndefined();
   });

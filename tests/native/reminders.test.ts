@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { selectRemindersOffReason } from "@/store/reminder-status";
 import { system } from "@tests/stand-ins/native/notifications";
 import { isAndroid, phone } from "@tests/stand-ins/native/phone";
+import { TODAY } from "@tests/support/now";
 import { launchOnPhone } from "@tests/support/phone-store";
 import {
   callsDuring,
@@ -37,7 +38,26 @@ describe("text", () => {
       "Insurance 1 day overdue · NEW1 | Fiat Panda. Was due Tue 15 Jun.",
       "Insurance 7 days overdue · NEW1 | Fiat Panda. Was due Tue 15 Jun.",
       "Insurance 30 days overdue · NEW1 | Fiat Panda. Was due Tue 15 Jun.",
+      "Open the app to keep your reminders coming | More reminders are waiting. The first is for Insurance · NEW1, due 15 Jun 2027.",
     ]);
+  });
+
+  test("every kind has the vehicle's nickname beside its plate, and none has its notes", async () => {
+    const service = { type: "maintenance", title: "Service", dueDate: "2027-12-01" };
+    const store = await withDeadlines(
+      { dueDate: TODAY },
+      { ...service, mileageThresholdKm: 40_000 },
+      { ...service, mileageThresholdKm: 60_000 },
+    );
+    await store.records.completeDeadline(store.ids[0], TODAY);
+    await store.settings.edit({ remindWhenOverdue: true });
+    await settle(store);
+    await store.records.editVehicle(store.vehicleId, { nickname: "Blue van", notes: "Secret" });
+    await settle(store);
+    const texts = system.upcoming().map(({ content }) => `${content.title} ${content.body}`);
+    expect(texts.join()).toMatch(/mileage reached.*Check the odometer.*due in.*no next date/);
+    expect(texts.filter((text) => !text.includes("AB123CD · Blue van"))).toEqual([]);
+    expect(JSON.stringify(system.upcoming())).not.toContain("Secret");
   });
 
   test.each([
