@@ -60,6 +60,7 @@ test("changed defaults are offered once to the open deadlines that had the old o
   const done = dueIn(panda, "tyres", -9, { completedAt: "2027-01-01", repeat: "never" });
   await openApp(householdWith([panda], [insurance, own, done]), "/settings");
   for (const label of ["7 days", "1 day"]) await tick(label);
+  expect(visibleText()).toMatch(/Other \| Apply to.*Time of day/);
   await pickDateTime("Time of day", "18:30");
   expect(visibleText()).toContain("Apply to 1 open deadline with the old defaults?");
   await press("Apply");

@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { DateTimeField } from "@/components/forms/date-time-field";
@@ -16,6 +16,8 @@ const PRESET_OFFSETS = [60, 30, 14, 7, 3, 1, 0];
 const earliestFirst = (offsets: readonly number[]): number[] =>
   [...new Set(offsets)].sort((left, right) => right - left);
 
+export type ReminderField = "offsets" | "time" | "sound";
+
 interface ReminderFieldsProps {
   offsets: readonly number[];
   time: string;
@@ -24,6 +26,8 @@ interface ReminderFieldsProps {
   onOffsets(change: (offsets: number[]) => number[]): void;
   onTime(time: string): void;
   onSound(sound: Sound): void;
+  /** What to show under a field. */
+  notes?: Partial<Record<ReminderField, ReactNode>>;
 }
 
 export function ReminderFields({
@@ -33,6 +37,7 @@ export function ReminderFields({
   onOffsets,
   onTime,
   onSound,
+  notes,
 }: ReminderFieldsProps): ReactElement {
   const [wasRefused, setRefused] = useState(false);
   const isFull = offsets.length >= LIMITS.offsetsPerDeadline;
@@ -83,7 +88,9 @@ export function ReminderFields({
           <Chip role="button" label="Other" icon={Plus} onPress={() => ifRoom(promptForOther)} />
         </View>
       </Field>
+      {notes?.offsets}
       <DateTimeField mode="time" label="Time of day" value={time} onChange={onTime} />
+      {notes?.time}
       <ChipGroup
         label="Sound"
         options={SOUNDS}
@@ -91,6 +98,7 @@ export function ReminderFields({
         value={sound}
         onChange={onSound}
       />
+      {notes?.sound}
     </>
   );
 }

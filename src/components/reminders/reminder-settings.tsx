@@ -17,7 +17,7 @@ import { goTo } from "@/navigation/routes";
 import type { Settings } from "@/schema/current";
 import { selectHousehold } from "@/store/state";
 
-import { ReminderFields } from "./reminder-fields";
+import { ReminderFields, type ReminderField } from "./reminder-fields";
 import { ReminderSummary } from "./reminder-summary";
 
 export function NotificationsCard(): ReactElement {
@@ -59,40 +59,47 @@ function ApplyOffer({ old, onClose }: { old: Settings; onClose(): void }): React
   );
 }
 
+const NO_NOTICE = (
+  <Callout
+    isAlert
+    tone="warning"
+    icon={BellOff}
+    title="New deadlines will get no advance notice"
+    detail="Choose at least one, or you will not be reminded in time."
+  />
+);
+
 export function ReminderDefaultsCard(): ReactElement {
   const { edit } = useAppStore().settings;
   const settings = useStoreState((state) => selectHousehold(state).settings);
   const save = (change: Parameters<typeof edit>[0]): void =>
     void runOrAlert("Not saved", () => edit(change));
-  // Each tap is saved, so the offer goes by the settings from before the first.
-  const [old, setOld] = useState<Settings | null>(null);
-  const saveDefaults: typeof save = (change) => {
-    setOld((first) => first ?? settings);
+  // Each tap is saved, so the offer goes by the settings from before the first. It stands under
+  // the field that was changed last, since the card is taller than a small screen.
+  const [offer, setOffer] = useState<{ old: Settings; field: ReminderField } | null>(null);
+  const saveDefaults = (field: ReminderField, change: Parameters<typeof save>[0]): void => {
+    setOffer((first) => ({ old: first?.old ?? settings, field }));
     save(change);
   };
-  const hasNotice = settings.defaultOffsetsDays.length > 0;
+  const notes =
+    settings.defaultOffsetsDays.length === 0
+      ? { offsets: NO_NOTICE }
+      : offer && { [offer.field]: <ApplyOffer old={offer.old} onClose={() => setOffer(null)} /> };
   return (
     <Card title="Default reminders" className="gap-3">
       <ReminderFields
         offsets={settings.defaultOffsetsDays}
         time={settings.defaultTime}
         sound={settings.defaultSound}
+        notes={notes ?? undefined}
         onOffsets={(change) =>
-          saveDefaults((latest) => ({ defaultOffsetsDays: change(latest.defaultOffsetsDays) }))
+          saveDefaults("offsets", (latest) => ({
+            defaultOffsetsDays: change(latest.defaultOffsetsDays),
+          }))
         }
-        onTime={(defaultTime) => saveDefaults({ defaultTime })}
-        onSound={(defaultSound) => saveDefaults({ defaultSound })}
+        onTime={(defaultTime) => saveDefaults("time", { defaultTime })}
+        onSound={(defaultSound) => saveDefaults("sound", { defaultSound })}
       />
-      {old && hasNotice && <ApplyOffer old={old} onClose={() => setOld(null)} />}
-      {!hasNotice && (
-        <Callout
-          isAlert
-          tone="warning"
-          icon={BellOff}
-          title="New deadlines will get no advance notice"
-          detail="Choose at least one, or you will not be reminded in time."
-        />
-      )}
       <Toggle
         label="Keep reminding me"
         detail="After 1 and 7 days, then monthly, while a job is overdue or has no next date."
