@@ -38,6 +38,19 @@ test("ties have the same order however the records are stored", () => {
   expect(upcomingOf(ties.toReversed())).toEqual(upcomingOf(ties));
 });
 
+test("a job due today by both date and mileage is counted once", () => {
+  const both = dueIn(panda, "tyres", 0, { mileageThresholdKm: 40_000 });
+  const { elsewhere } = getAgenda(householdWith([panda, vespa], [both]), TODAY, vespa.id);
+  expect(elsewhere).toEqual({ overdue: 0, reached: 0, dueToday: 1 });
+});
+
+test("a fleet's deadlines of one day are in the order of their plates", () => {
+  const vans = ["VAN3", "VAN1", "VAN4", "VAN2"].map((plate) => sampleVehicle({ plate }));
+  const policy = vans.map((van) => dueIn(van, "insurance", 3, { title: van.plate }));
+  const { upcoming } = getAgenda(householdWith(vans, policy), TODAY, null);
+  expect(upcoming.map(({ title }) => title)).toEqual(["VAN1", "VAN2", "VAN3", "VAN4"]);
+});
+
 test("a filter counts what is overdue or due today on the other vehicles", () => {
   const deadlines = [
     dueIn(vespa, "tyres", -2),

@@ -1,8 +1,8 @@
 import { groupBy } from "es-toolkit/array/groupBy";
 
-import { compareStrings, memoizeByRef } from "@/lib/collections";
+import { compareStrings, indexById, memoizeByRef } from "@/lib/collections";
 import { pluralize } from "@/lib/format";
-import type { Deadline, Household } from "@/schema/current";
+import type { Deadline, Household, Vehicle } from "@/schema/current";
 
 import { selectActiveDeadlines } from "./active";
 import { daysBetween, formatDay, shiftDays, type Day } from "./calendar";
@@ -50,11 +50,25 @@ export function countDueBefore(inDateOrder: readonly Deadline[], day: Day): numb
   return firstNotBefore === -1 ? inDateOrder.length : firstNotBefore;
 }
 
+/** Date order for a list on screen, where a fleet's rows of one day are looked up by plate. */
+export function sortByDateAndPlate<Item extends Pick<Deadline, "dueDate" | "vehicleId">>(
+  items: readonly Item[],
+  vehicles: readonly Vehicle[],
+): Item[] {
+  const byId = indexById(vehicles);
+  const getPlate = ({ vehicleId }: Item): string => byId.get(vehicleId)?.plate ?? "";
+  return [...items].sort(
+    (left, right) =>
+      compareStrings(left.dueDate, right.dueDate) ||
+      compareStrings(getPlate(left), getPlate(right)),
+  );
+}
+
 export interface Agenda {
   /** All the sections, in date order. */
   open: Deadline[];
   overdue: Deadline[];
-  /** Their mileage threshold is reached. Only a date makes a deadline overdue. */
+  /** Their mileage threshold is reached before their date. Only a date makes a deadline overdue. */
   reached: Deadline[];
   upcoming: Deadline[];
   later: Deadline[];
@@ -65,7 +79,7 @@ export interface Agenda {
 /** Sold vehicles are left out. A null vehicle means all the others. */
 export function getAgenda(household: Household, today: Day, vehicleId: string | null): Agenda {
   const active = selectActiveDeadlines(household);
-  const open = selectOpenDeadlines(active, vehicleId);
+  const open = sortByDateAndPlate(selectOpenDeadlines(active, vehicleId), household.vehicles);
   const upcomingFrom = countDueBefore(open, today);
   const laterFrom = countDueBefore(
     open,
@@ -75,7 +89,7 @@ export function getAgenda(household: Household, today: Day, vehicleId: string | 
     countDueBefore(sortOpenDeadlines(active), day) - countDueBefore(open, day);
   const thresholds = selectThresholds(household);
   const isReached = ({ id, dueDate }: Deadline): boolean =>
-    thresholds.get(id)?.isReached === true && dueDate >= today;
+    thresholds.get(id)?.isReached === true && dueDate > today;
   const isByDate = (deadline: Deadline): boolean => !isReached(deadline);
   const reached = open.filter(isReached);
   return {

@@ -129,3 +129,38 @@ test("repeats follow the filter, and a sold vehicle has none", () => {
   expect(yearOf([panda, vespa], vespa.id)).toBe(20);
   expect(yearOf([panda, { ...vespa, soldOn: TODAY }], null)).toBe(2);
 });
+
+describe("a date that the owner entered without linking it is not expected as well", () => {
+  const job = (dueDate: string, months: number, changes = {}) =>
+    sampleDeadline(panda.id, {
+      dueDate,
+      amount: 100,
+      repeat: { months, from: "due" },
+      completedAt: dueDate < TODAY ? dueDate : null,
+      ...changes,
+    });
+  const yearly = (...days: string[]) => days.map((day) => job(day, 12));
+
+  test.each([
+    ["last year's policy and this year's", yearly("2026-03-01", "2027-03-10"), 100],
+    ["a policy renewed a little early", yearly("2026-03-01", "2027-02-10"), 100],
+    ["three years of history", yearly("2024-03-01", "2025-03-01", "2026-03-01"), 100],
+    ["history with years missing", yearly("2023-03-01", "2027-03-01"), 100],
+    [
+      "a policy that is overdue now",
+      yearly("2025-12-20").concat(job("2026-12-20", 12, { completedAt: null })),
+      100,
+    ],
+    ["both tyre changes", [job("2027-04-15", 6), job("2027-10-20", 6)], 200],
+    ["three instalments", ["01", "02", "03"].map((month) => job(`2027-${month}-15`, 1)), 1_200],
+  ])("%s", (_, deadlines, total) => expect(forecastOf(deadlines).year.amount).toBe(total));
+
+  test.each([
+    ["two policies of one title", yearly("2026-06-05", "2027-01-15"), 200],
+    ["two monthly ones", [job("2027-01-10", 1), job("2027-01-31", 1)], 2_400],
+    ["two of one day", [job("2027-01-10", 1), job("2027-01-10", 1)], 2_400],
+    ["another title", [job("2026-03-01", 12), job("2027-03-01", 12, { title: "Breakdown" })], 200],
+  ])("but %s count apart", (_, deadlines, total) =>
+    expect(forecastOf(deadlines).year.amount).toBe(total),
+  );
+});

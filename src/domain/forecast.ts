@@ -16,6 +16,7 @@ const MONTHS_AHEAD = 12;
 /** A date that a job's rule leads to. It is never stored or reminded of. */
 export interface ExpectedRepeat extends Cost {
   id: string;
+  vehicleId: string;
   /** The newest deadline of its job. */
   source: Deadline;
 }
@@ -48,7 +49,8 @@ function listRepeats(source: Deadline, settings: Settings, today: Day): Expected
   for (; months < elapsed + MONTHS_AHEAD; months += rule.months) {
     const dueDate = shiftMonths(start, months, rule.day);
     if (dueDate < today) continue;
-    repeats.push({ id: `${source.id} ${dueDate}`, dueDate, amount: source.amount, source });
+    const { id, vehicleId, amount } = source;
+    repeats.push({ id: `${id} ${dueDate}`, vehicleId, dueDate, amount, source });
   }
   return repeats;
 }

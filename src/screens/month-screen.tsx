@@ -11,16 +11,16 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenSectionList, type ListSection } from "@/components/ui/screen-section-list";
+import { sortByDateAndPlate } from "@/domain/agenda";
 import type { ExpectedRepeat, MonthSummary } from "@/domain/forecast";
 import { getVehicleLabel } from "@/domain/household";
 import { formatMonth, formatTotal, getTotal, type Month } from "@/domain/totals";
 import { useCurrency } from "@/hooks/use-currency";
 import { useForecast } from "@/hooks/use-forecast";
-import { useRecord } from "@/hooks/use-store";
-import { compareStrings } from "@/lib/collections";
+import { useHousehold, useRecord } from "@/hooks/use-store";
 import { formatCount } from "@/lib/format";
 import { goBack } from "@/navigation/routes";
-import type { Deadline } from "@/schema/current";
+import type { Deadline, Household } from "@/schema/current";
 
 const showMonth = (month: Month): void => router.setParams({ month });
 
@@ -67,19 +67,18 @@ function MonthStepper({ shown, months }: MonthStepperProps): ReactElement {
 
 function getSections(
   { overdue, deadlines, expected }: MonthSummary,
-  currency: string | null,
+  { vehicles, settings: { currency } }: Household,
 ): ListSection<Deadline | ExpectedRepeat>[] {
-  const repeats = [...expected].sort((left, right) => compareStrings(left.dueDate, right.dueDate));
   const parts = Object.entries({
     Overdue: overdue,
     Due: deadlines,
-    "Expected repeats": repeats,
+    "Expected repeats": expected,
   }).filter(([, data]) => data.length > 0);
   // A month's only part has its total above it already.
   const hasSubtotals = parts.length > 1 || overdue.length > 0;
   return parts.map(([title, data]) => ({
     key: title,
-    data,
+    data: sortByDateAndPlate<Deadline | ExpectedRepeat>(data, vehicles),
     ...(hasSubtotals && { title, summary: formatTotal(getTotal(data), currency) }),
   }));
 }
@@ -88,7 +87,7 @@ function getSections(
 export function MonthScreen(): ReactElement {
   const params = useLocalSearchParams<{ month?: string; vehicle?: string }>();
   const vehicle = useRecord("vehicles", params.vehicle);
-  const currency = useCurrency();
+  const household = useHousehold();
   const forecast = useForecast(vehicle?.id ?? null);
   const { months } = forecast;
   const shown = months.find(({ month }) => month === params.month) ?? months[0]!;
@@ -109,7 +108,7 @@ export function MonthScreen(): ReactElement {
             <MonthStepper shown={shown} months={months} />
           </>
         }
-        sections={getSections(shown, currency)}
+        sections={getSections(shown, household)}
         renderItem={(item) =>
           "source" in item ? <ExpectedRow repeat={item} /> : renderDeadlineRow(item)
         }

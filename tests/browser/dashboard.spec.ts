@@ -5,9 +5,11 @@ import {
   dueIn,
   familyHousehold,
   generatedHousehold,
+  householdWith,
   quietHousehold,
 } from "@tests/support/households";
 import { TODAY } from "@tests/support/now";
+import { sampleVehicle } from "@tests/support/samples";
 
 import { doubleTextSize, findAccessProblems, findOverflow } from "./support/access";
 import { seed } from "./support/site";
@@ -47,6 +49,24 @@ test.describe("on a 360 by 640 screen, the first row shows without scrolling", (
 
   test.describe("with reminders off", () => {
     test.use({ permissions: [] });
+
+    test("for a fleet with nicknames, a notice and a job due by mileage", async ({ page }) => {
+      const fleet = Array.from({ length: 12 }, (_, index) =>
+        sampleVehicle({ plate: `WM${71 + index}VAN`, nickname: "Refrigerated long wheelbase" }),
+      );
+      await seed(
+        page,
+        householdWith(fleet, [
+          ...fleet.map((van) => dueIn(van, "insurance", 0, { amount: 1284.5 })),
+          dueIn(fleet[0], "maintenance", 200, { mileageThresholdKm: 40_000 }),
+          dueIn(fleet[1], "tyres", -9, { completedAt: TODAY }),
+        ]),
+      );
+      await page.goto("/");
+      await expect(text(page, "12 deadlines due today")).toBeVisible();
+      await expect(text(page, "Reminders are off")).toBeVisible();
+      await expect(button(page, /^Insurance.*WM71VAN/)).toBeInViewport({ ratio: 1 });
+    });
 
     test("whatever else wants room", async ({ page }) => {
       const family = familyHousehold();

@@ -151,7 +151,7 @@ test("updating the odometer raises Mileage reached, which is not overdue", async
   await press("Update mileage");
   fill({ Mileage: "46.700 km" });
   await press("Save");
-  expect(visibleText()).toContain("500 km over");
+  expect(visibleText()).toMatch(/Due by mileage \| 300 days left.*500 km over/);
   await press("Back");
   expect(visibleText()).toMatch(
     /1 due by mileage.*Mileage reached \| Maintenance.*500 km over.*Upcoming/,
@@ -176,7 +176,9 @@ test("an old reading is asked about once, one tap from the field", async () => {
 test("an expected repeat counts in its month, and opens the deadline that it comes from", async () => {
   await openApp(inEuros(householdWith([panda], [dueIn(panda, "tyres", 9, { amount: 110 })])));
   await press("July 2027: 1 deadline · €110.00");
-  await press(/^Tyres.*Expected.*15 Jul 2027/);
+  await drawWholeLists();
+  expect(visibleText()).toContain("Tyres | Expected | AB123CD | 15 Jul 2027 | €110.00");
+  await press("Expected");
   expect(visibleText()).toContain("Due date | 15 Jan 2027");
 });
 

@@ -1,6 +1,6 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { renderDeadlineRow } from "@/components/deadlines/deadline-row";
@@ -34,27 +34,33 @@ interface DashboardListProps {
   onClearFilter(): void;
 }
 
-/** Everything that asks for the owner's attention, in its one place. Null if there is nothing. */
+/**
+ * Everything that asks for the owner's attention. On a short screen the checklist gives way to
+ * notices, and is `deferred` to stand with the overview.
+ */
 function useMessages(
   { agenda, vehicleId, onClearFilter }: DashboardListProps,
   isShort: boolean,
-): ReactElement | null {
+): { messages: ReactNode; deferred: ReactNode } {
   const warning = useReminderWarning();
   const steps = useSetupSteps();
   const needsSetup = steps.length > 0 && agenda.open.length > 0;
   const notices = useNotices(needsSetup);
   const hasElsewhere = Object.values(agenda.elsewhere).some((count) => count > 0);
   const hasNotices = warning !== null || hasElsewhere || notices.length > 0;
-  const hasChecklist = needsSetup && vehicleId === null;
-  if (!hasNotices && !hasChecklist) return null;
-  return (
+  const checklist = needsSetup && vehicleId === null && (
+    <SetupChecklist steps={steps} hasRoom={!isShort && !hasNotices} />
+  );
+  const isCrowded = isShort && hasNotices;
+  const messages = (hasNotices || checklist) && (
     <>
       {warning && <ReminderBanner warning={warning} />}
       {hasElsewhere && <ElsewhereBanner counts={agenda.elsewhere} onPress={onClearFilter} />}
       <NoticeList notices={notices} />
-      {hasChecklist && <SetupChecklist steps={steps} hasRoom={!isShort && !hasNotices} />}
+      {!isCrowded && checklist}
     </>
   );
+  return { messages, deferred: isCrowded && checklist };
 }
 
 /** Answers in order: is anything wrong, what will it cost, and what is next. */
@@ -63,7 +69,7 @@ export function DashboardList(props: DashboardListProps): ReactElement {
   const { settings } = useHousehold();
   const [isUnfolded, setUnfolded] = useState(false);
   const isShort = useWindowDimensions().height / useTextScale() < SHORT_SCREEN_HEIGHT;
-  const messages = useMessages(props, isShort);
+  const { messages, deferred } = useMessages(props, isShort);
   const forecast = useForecast(vehicleId);
   const [first] = agenda.open;
 
@@ -72,6 +78,7 @@ export function DashboardList(props: DashboardListProps): ReactElement {
   const later = getLaterSections(agenda, settings, canUnfold && isUnfolded);
   const overview = (first || forecast.year.count > 0) && (
     <>
+      {deferred}
       <ToPayTile total={forecast.toPay} />
       <YearAhead forecast={forecast} onSelect={(month) => goTo.month(month, vehicleId)} />
     </>

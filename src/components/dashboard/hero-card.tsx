@@ -1,6 +1,7 @@
 import Bell from "lucide-react-native/icons/bell";
 import BellOff from "lucide-react-native/icons/bell-off";
 import Gauge from "lucide-react-native/icons/gauge";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -19,7 +20,7 @@ import { selectThresholds } from "@/domain/thresholds";
 import { formatWallTime } from "@/domain/wall-clock";
 import { useNextReminder } from "@/hooks/use-next-reminder";
 import { useHousehold, useRecord, useStoreState } from "@/hooks/use-store";
-import { formatCount, pluralize } from "@/lib/format";
+import { formatCount } from "@/lib/format";
 import { goTo } from "@/navigation/routes";
 import type { Deadline } from "@/schema/current";
 import { mergeClasses } from "@/theme/merge-classes";
@@ -36,7 +37,7 @@ const LARGE_TEXT = 1.3;
 const UNREMINDED = {
   waiting: "Its reminder is not scheduled yet",
   off: "You will not be reminded",
-  none: "You will not be reminded",
+  none: "No reminder to come",
 };
 
 function NextReminder({ deadline }: { deadline: Deadline }): ReactElement {
@@ -83,7 +84,7 @@ export function HeroCard({ agenda }: { agenda: Agenda }): ReactElement | null {
   const isStacked = useTextScale() >= LARGE_TEXT;
   if (!text || !vehicle) return null;
 
-  const { lead, needsAttention, title, details, vehicles } = text;
+  const { lead, needsAttention, title, subject, others, vehicles } = text;
   const reached = lead === agenda.reached[0] && thresholds.get(lead.id);
   const { tone } = getDeadlineStatus(lead, today);
   const color = reached ? "warning" : tone === "neutral" ? "accent" : tone;
@@ -93,14 +94,15 @@ export function HeroCard({ agenda }: { agenda: Agenda }): ReactElement | null {
         {needsAttention ? "Needs attention" : "Next deadline"}
       </AppText>
       <AppText variant={tone === "danger" ? "banner" : "headline"}>{title}</AppText>
-      {details.map((detail) => (
-        <AppText key={detail} color="ink">
-          {detail}
-        </AppText>
-      ))}
+      {subject && <AppText color="ink">{subject}</AppText>}
     </>
   );
-  const reminder = !needsAttention && <NextReminder deadline={lead} />;
+  const note =
+    others.length > 0 ? (
+      <IconNote icon={TriangleAlert} color="warning">{`Also ${others.join(" and ")}`}</IconNote>
+    ) : (
+      !needsAttention && <NextReminder deadline={lead} />
+    );
   return (
     <Touchable
       className={mergeClasses(CARD_CLASSES, "gap-0.5 rounded-hero px-4 py-3")}
@@ -115,9 +117,13 @@ export function HeroCard({ agenda }: { agenda: Agenda }): ReactElement | null {
               ? formatKmRemaining(reached.kmRemaining, vehicle.distanceUnit)
               : formatDay(lead.dueDate)}
             {" · "}
-            {vehicles > 1 ? pluralize(vehicles, "vehicle") : <VehicleLabel vehicle={vehicle} />}
+            {vehicles > 1 ? (
+              `${formatCount(vehicles)}\u00a0vehicles`
+            ) : (
+              <VehicleLabel vehicle={vehicle} />
+            )}
           </AppText>
-          {!isStacked && reminder}
+          {!isStacked && note}
         </View>
         {reached ? (
           <ProgressRing progress={1} color="warning">
@@ -127,7 +133,7 @@ export function HeroCard({ agenda }: { agenda: Agenda }): ReactElement | null {
           <Countdown days={daysBetween(today, lead.dueDate)} color={color} />
         )}
       </View>
-      {isStacked && reminder}
+      {isStacked && note}
     </Touchable>
   );
 }

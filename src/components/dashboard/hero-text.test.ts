@@ -14,11 +14,16 @@ test.each([
   ["Road tax", 1, [tax(3), ...policy(4)]],
   ["12 deadlines due today | Insurance", 12, [tax(3), ...policy(0)]],
   ["13 deadlines due in 3 days", 12, [tax(3), ...policy(3)]],
-  ["12 overdue | Oldest: Insurance", 12, policy(-1)],
+  ["12 overdue | Insurance", 12, policy(-1)],
+  ["13 overdue | Oldest: Insurance", 12, [tax(-1), ...policy(-2)]],
+  ["12 deadlines due today | Insurance | 1 due by mileage", 12, [service, ...policy(0)]],
   ["1 due by mileage | Maintenance", 1, [tax(3), service]],
-  ["1 overdue | 1 due by mileage, 12 due today | Road tax", 1, [tax(-3), service, ...policy(0)]],
+  ["1 overdue | Road tax | 12 due today | 1 due by mileage", 1, [tax(-3), service, ...policy(0)]],
 ])("the large card says “%s”, of %i vehicles", (expected, count, deadlines) => {
   const agenda = getAgenda(householdWith(vans, deadlines), TODAY, null);
-  const { title, details, vehicles } = getHeroText(agenda, TODAY);
-  expect([[title, ...details].join(" | "), vehicles]).toEqual([expected, count]);
+  const { title, subject, others, vehicles } = getHeroText(agenda, TODAY);
+  expect([[title, subject, ...others].filter(Boolean).join(" | "), vehicles]).toEqual([
+    expected,
+    count,
+  ]);
 });

@@ -22,6 +22,7 @@ import { selectAttachments } from "@/domain/documents";
 import { getVehicleLabel } from "@/domain/household";
 import { formatRule, getRepeatRule } from "@/domain/repeat";
 import { getLinks } from "@/domain/series";
+import { selectThresholds } from "@/domain/thresholds";
 import { useOdometer } from "@/hooks/use-odometer";
 import { useHousehold, useStoreState } from "@/hooks/use-store";
 import { formatAmount, pluralize } from "@/lib/format";
@@ -37,7 +38,8 @@ interface Props {
 }
 
 export function DeadlineDetails({ deadline, vehicle }: Props): ReactElement {
-  const { deadlines, settings } = useHousehold();
+  const household = useHousehold();
+  const { deadlines, settings } = household;
   const today = useStoreState((state) => state.today);
   const { id, type, title, amount, notes, completedKm, mileageThresholdKm } = deadline;
   const isOpen = deadline.status === "open";
@@ -53,7 +55,12 @@ export function DeadlineDetails({ deadline, vehicle }: Props): ReactElement {
         <View className="flex-1 items-start gap-1.5">
           <AppText variant="eyebrow">Due date</AppText>
           <AppText variant="banner">{formatDay(deadline.dueDate)}</AppText>
-          <Tag tone={tone}>{label}</Tag>
+          <View className="max-w-full flex-row flex-wrap gap-1.5">
+            {selectThresholds(household).get(id)?.isReached && (
+              <Tag tone="warning">Due by mileage</Tag>
+            )}
+            <Tag tone={tone}>{label}</Tag>
+          </View>
         </View>
         <IconTile icon={DEADLINE_ICONS[type]} hue={DEADLINE_HUES[type]} />
       </View>
