@@ -1,3 +1,4 @@
+import { takeWhile } from "es-toolkit/array/takeWhile";
 import { memoize } from "es-toolkit/function/memoize";
 
 import { memoizeByRef } from "@/lib/collections";
@@ -6,12 +7,15 @@ import type { Deadline, Household, Settings } from "@/schema/current";
 import { selectActiveDeadlines } from "./active";
 import { countDueBefore, selectOpenDeadlines } from "./agenda";
 import { monthsBetween, shiftDays, shiftMonths, type Day } from "./calendar";
-import { getRepeatRule, getStartDay } from "./repeat";
+import { hasNamesakeNear } from "./candidates";
+import { applyRule, getRepeatRule, getStartDay } from "./repeat";
 import { getLinks, selectWithoutNext } from "./series";
 import { getTotal, groupByDueMonth, type Cost, type Month, type Total } from "./totals";
 
 export const PAYMENT_WINDOW_DAYS = 90;
 const MONTHS_AHEAD = 12;
+/** Two dates are one repeat within a twelfth of its interval, which is a month for a yearly job. */
+const SAME_REPEAT_DAYS_PER_MONTH = 31 / 12;
 
 /** A date that a job's rule leads to. It is never stored or reminded of. */
 export interface ExpectedRepeat extends Cost {
@@ -60,6 +64,24 @@ const getRepeatLister = memoizeByRef((settings: Settings) =>
   memoize((today: Day) => memoizeByRef((source: Deadline) => listRepeats(source, settings, today))),
 );
 
+/**
+ * A date that the owner has entered and not yet linked would count twice. The repeats end there,
+ * since that deadline brings its own. This decides a total only, and never ends a job.
+ */
+function listUnentered(
+  household: Household,
+  source: Deadline,
+  repeats: ExpectedRepeat[],
+): ExpectedRepeat[] {
+  if (repeats.length === 0) return repeats;
+  const rule = getRepeatRule(source, household.settings);
+  const isEntered = (day: Day): boolean =>
+    hasNamesakeNear(household, source, day, rule.months * SAME_REPEAT_DAYS_PER_MONTH);
+  // The date after a job of long ago is past, so it is not among the repeats.
+  if (source.completedAt && isEntered(applyRule(source, rule))) return [];
+  return takeWhile(repeats, ({ dueDate }) => !isEntered(dueDate));
+}
+
 /** What the vehicles in use will cost. A null vehicle means all of them. */
 export function getForecast(household: Household, today: Day, vehicleId: string | null): Forecast {
   const active = selectActiveDeadlines(household);
@@ -70,7 +92,8 @@ export function getForecast(household: Household, today: Day, vehicleId: string 
     ...open.filter(({ id, repeat }) => repeat !== "never" && !next.has(id)),
     ...selectWithoutNext(active).filter((job) => !vehicleId || job.vehicleId === vehicleId),
   ];
-  const repeats = newestOfJobs.flatMap(getRepeatLister(household.settings)(today));
+  const getRepeats = getRepeatLister(household.settings)(today);
+  const repeats = newestOfJobs.flatMap((job) => listUnentered(household, job, getRepeats(job)));
 
   const getOpenBefore = (day: Day): Deadline[] => open.slice(0, countDueBefore(open, day));
   const overdue = getOpenBefore(today);
