@@ -15,10 +15,15 @@ const keysUnder = (prefix: string): IDBKeyRange => IDBKeyRange.bound(prefix, `${
 /** A blob is a file of its own on disk, and costs about eight times more to store than small bytes. */
 const INLINE_BYTES = 64 * 2 ** 10;
 
-type StoredValue = Blob | ArrayBuffer;
+type Bytes = Blob | ArrayBuffer;
 
-const getLength = (value: StoredValue): number =>
-  value instanceof Blob ? value.size : value.byteLength;
+/** Text stays a string, since encoding a large store's spare copy would hold up the screen after each save. */
+type StoredValue = Bytes | string;
+
+const toBytes = (value: StoredValue): Bytes =>
+  typeof value === "string" ? new Blob([value]) : value;
+
+const getLength = (value: Bytes): number => (value instanceof Blob ? value.size : value.byteLength);
 
 /** Reads several small blobs in one round trip. */
 const readTogether = createBatcher(async (blobs: Blob[]) => {
@@ -31,7 +36,7 @@ const readTogether = createBatcher(async (blobs: Blob[]) => {
 const readWhole = async (blob: Blob): Promise<ArrayBuffer> =>
   (await readTogether(blob).catch(() => undefined)) ?? blob.arrayBuffer();
 
-function openValue(value: StoredValue): FileSource {
+function openValue(value: Bytes): FileSource {
   const size = getLength(value);
   let ahead = { start: 0, end: 0, buffer: Promise.resolve(new ArrayBuffer(0)) };
   return {
@@ -73,11 +78,11 @@ function volumeNamed(name: string): Volume {
       );
       return [...new Set(keys.map((key) => String(key).slice(prefix.length).replace(/\/.*/, "")))];
     },
-    getSize: (path) => find(path).then((value) => (value ? getLength(value) : null)),
-    openSource: async (path) => openValue(await existing(path)),
+    getSize: (path) => find(path).then((value) => (value ? getLength(toBytes(value)) : null)),
+    openSource: async (path) => openValue(toBytes(await existing(path))),
     async openSink(path) {
       // The browser keeps blobs outside the page's memory, on disk once they are large.
-      const parts: StoredValue[] = [];
+      const parts: Bytes[] = [];
       return {
         async write(bytes) {
           const isSmall = bytes.length <= INLINE_BYTES;
@@ -86,8 +91,11 @@ function volumeNamed(name: string): Volume {
         close: () => put([path, (parts.length === 1 && parts[0]) || new Blob(parts)]),
       };
     },
-    readText: async (path) => new Blob([await existing(path)]).text(),
-    writeText: (path, text) => put([path, new Blob([text])]),
+    async readText(path) {
+      const value = await existing(path);
+      return typeof value === "string" ? value : new Blob([value]).text();
+    },
+    writeText: (path, text) => put([path, text]),
     copyIn: async (uri, path) => put([path, await fetchBlob(uri)]),
     md5: null,
     remove: (path) =>
