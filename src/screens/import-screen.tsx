@@ -1,4 +1,5 @@
 import { chunk } from "es-toolkit/array/chunk";
+import { countBy } from "es-toolkit/array/countBy";
 import { Redirect } from "expo-router";
 import { useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
@@ -34,6 +35,12 @@ const toCards = (vehicles: PlannedVehicle[]): Item[] =>
       (deadlines, index) => ({ ...one, deadlines, id: `${one.key} ${index}` }),
     ),
   );
+
+/** The list itself can start below the screen, while Import is in view. */
+function describeOmissions(omissions: Omission[]): string {
+  const counts = Object.entries(countBy(omissions, ({ kind }) => kind));
+  return `Left out: ${counts.map(([kind, count]) => pluralize(count, kind)).join(", ")}`;
+}
 
 function Preview({ picked }: { picked: ImportPreview }): ReactElement {
   const { spreadsheets, undo, reminders } = useAppStore();
@@ -102,6 +109,9 @@ function Preview({ picked }: { picked: ImportPreview }): ReactElement {
               <AppText variant="headline" role="status">
                 {`${pluralize(vehicleCount, "vehicle")}, ${pluralize(deadlineCount, "deadline")}`}
               </AppText>
+              {omissions.length > 0 && (
+                <AppText color="warning">{describeOmissions(omissions)}</AppText>
+              )}
               {knownCount > 0 && (
                 <AppText>{`The app already has ${pluralize(knownCount, "deadline")} of this sheet.`}</AppText>
               )}

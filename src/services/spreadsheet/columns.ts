@@ -140,7 +140,8 @@ const OF_THE_VEHICLE: Partial<Record<ColumnField, VehicleField>> = {
   type: "kind",
   notes: "vehicleNotes",
 };
-const SAMPLE_ROWS = 50;
+/** How many rows show what a column holds. */
+export const SAMPLE_ROWS = 50;
 
 /** "Registration" may head plates or dates, and "Type" jobs or kinds of vehicle. The cells tell which. */
 function matchColumn(heading: string, cells: readonly string[]): ColumnMatch | null {

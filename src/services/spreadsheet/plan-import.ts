@@ -13,10 +13,11 @@ import {
   getJobName,
   getUsedColumns,
   groupColumns,
+  SAMPLE_ROWS,
   type ColumnGroup,
   type ColumnMatches,
 } from "./columns";
-import { surveyDates, type DateOrder, type DateSurvey } from "./dates";
+import { isDate, surveyDates, type DateOrder, type DateSurvey } from "./dates";
 import { createDeadlineReader } from "./read-deadline";
 import { MAX_RECORDS, TOO_MANY_RECORDS, type Table, type TableRow } from "./read-table";
 import { readVehicles, type SheetVehicle, type VehicleAnswers } from "./read-vehicles";
@@ -140,10 +141,16 @@ function listUnusedColumns(table: Table, matches: ColumnMatches): Omission[] {
   const used = getUsedColumns(matches);
   return matches.flatMap((match, column) => {
     if (used.has(column) || !table.rows.some(({ cells }) => cells[column])) return [];
+    const hasDates = table.rows
+      .slice(0, SAMPLE_ROWS)
+      .some(({ cells }) => isDate(cells[column] ?? ""));
+    const unmatched = hasDates
+      ? "If these dates are deadlines, match this column under Columns."
+      : "This column is not matched.";
     const cause = match
       ? "Another column holds the same, or no column holds its due date."
-      : "This column is not matched.";
-    return { row: 0, place: getColumnName(table, column), cause };
+      : unmatched;
+    return { kind: "column", row: 0, place: getColumnName(table, column), cause };
   });
 }
 

@@ -18,8 +18,9 @@ export interface ImportContext {
   newId(): string;
 }
 
-/** A column, row or cell that is not imported. */
+/** A part of the sheet that is not imported. */
 export interface Omission {
+  kind: "column" | "row" | "cell";
   /** 0 for a whole column. */
   row: number;
   place: string;
@@ -81,7 +82,12 @@ export function createSheetReader(
         column === undefined
           ? ""
           : `, ${getColumnName(table, column)}: ${quote(reader.getText(row, column))}`;
-      reader.omissions.push({ row: row.number, place: `Row ${row.number}${cell}`, cause });
+      reader.omissions.push({
+        kind: cell ? "cell" : "row",
+        row: row.number,
+        place: `Row ${row.number}${cell}`,
+        cause,
+      });
     },
   };
   for (const row of table.strayRows) reader.leaveOut(row, row.cause);
