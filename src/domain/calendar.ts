@@ -15,7 +15,7 @@ function toLocalNoon(day: Day): Date {
 }
 
 /** Days since 1970-01-01. */
-function dayNumber(day: Day): number {
+export function dayNumber(day: Day): number {
   return Date.parse(day) / MS_PER_DAY;
 }
 

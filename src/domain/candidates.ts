@@ -16,9 +16,6 @@ import { byDueDate, getJobKey, getLinks, getTypeKey, hasSameTitle, indexOfDay } 
 /** A little under a month, so that a job done early still counts as a whole interval away. */
 const SHORT_MONTH_DAYS = 24;
 
-/** How many to each side of a day are looked at, so that a crowded day costs no more. */
-const NEIGHBOURS = 8;
-
 const getIndex = memoizeByRef((deadlines: readonly Deadline[]) => {
   const { previous } = getLinks(deadlines);
   const [linked, firsts] = partition(
@@ -59,26 +56,6 @@ export function selectCandidates(household: Household, job: Deadline): Deadline[
 export function hasCandidate(household: Household, job: Deadline): boolean {
   const { firsts, gapEnd } = getPools(household, job);
   return [...firsts.slice(-2), ...gapEnd].some((other) => canBeNext(household, job, other));
-}
-
-/** Whether a candidate with the job's title is due within some days of this one. */
-export function hasNamesakeNear(
-  household: Household,
-  job: Deadline,
-  day: Day,
-  maxDays: number,
-): boolean {
-  const firsts = getIndex(selectActiveDeadlines(household)).firsts[getTypeKey(job)] ?? [];
-  const place = indexOfDay(firsts, day);
-  return firsts
-    .slice(Math.max(0, place - NEIGHBOURS), place + NEIGHBOURS)
-    .some(
-      (other) =>
-        other.dueDate > job.dueDate &&
-        Math.abs(daysBetween(day, other.dueDate)) <= maxDays &&
-        hasSameTitle(job, other) &&
-        canBeNext(household, job, other),
-    );
 }
 
 export interface Candidate {

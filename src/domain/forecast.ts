@@ -1,4 +1,4 @@
-import { takeWhile } from "es-toolkit/array/takeWhile";
+import { groupBy } from "es-toolkit/array/groupBy";
 import { memoize } from "es-toolkit/function/memoize";
 
 import { memoizeByRef } from "@/lib/collections";
@@ -6,16 +6,16 @@ import type { Deadline, Household, Settings } from "@/schema/current";
 
 import { selectActiveDeadlines } from "./active";
 import { countDueBefore, selectOpenDeadlines } from "./agenda";
-import { monthsBetween, shiftDays, shiftMonths, type Day } from "./calendar";
-import { hasNamesakeNear } from "./candidates";
-import { applyRule, getRepeatRule, getStartDay } from "./repeat";
-import { getLinks, selectWithoutNext } from "./series";
+import { dayNumber, monthsBetween, shiftDays, shiftMonths, type Day } from "./calendar";
+import { getRepeatRule, getStartDay } from "./repeat";
+import { getJobKey, getLinks, selectWithoutNext } from "./series";
 import { getTotal, groupByDueMonth, type Cost, type Month, type Total } from "./totals";
 
 export const PAYMENT_WINDOW_DAYS = 90;
 const MONTHS_AHEAD = 12;
-/** Two dates are one repeat within a twelfth of its interval, which is a month for a yearly job. */
-const SAME_REPEAT_DAYS_PER_MONTH = 31 / 12;
+const DAYS_PER_MONTH = 365.25 / 12;
+/** Two dates are one repeat within this share of its interval, which is a month for a yearly job. */
+const SAME_REPEAT_SHARE = 1 / 12;
 
 /** A date that a job's rule leads to. It is never stored or reminded of. */
 export interface ExpectedRepeat extends Cost {
@@ -42,8 +42,17 @@ export interface Forecast {
   year: Total;
 }
 
-/** Those of the year ahead. An open job is taken to be done when due, or else today. */
-function listRepeats(source: Deadline, settings: Settings, today: Day): ExpectedRepeat[] {
+interface Projection {
+  /** Those of the year ahead. */
+  repeats: ExpectedRepeat[];
+  /** As day numbers: the date after the job, which can be past, and then each repeat's. */
+  days: number[];
+  toleranceDays: number;
+}
+
+/** An open job is taken to be done when due, or else today. */
+function project(source: Deadline, settings: Settings, today: Day): Projection {
+  const { id, vehicleId, amount } = source;
   const repeats: ExpectedRepeat[] = [];
   const rule = getRepeatRule(source, settings);
   const completedAt = source.completedAt ?? (source.dueDate < today ? today : source.dueDate);
@@ -53,33 +62,49 @@ function listRepeats(source: Deadline, settings: Settings, today: Day): Expected
   for (; months < elapsed + MONTHS_AHEAD; months += rule.months) {
     const dueDate = shiftMonths(start, months, rule.day);
     if (dueDate < today) continue;
-    const { id, vehicleId, amount } = source;
     repeats.push({ id: `${id} ${dueDate}`, vehicleId, dueDate, amount, source });
   }
-  return repeats;
+  const intervalDays = rule.months * DAYS_PER_MONTH;
+  return {
+    repeats,
+    days: [dayNumber(start) + intervalDays, ...repeats.map(({ dueDate }) => dayNumber(dueDate))],
+    toleranceDays: Math.ceil(intervalDays * SAME_REPEAT_SHARE),
+  };
 }
 
-// An edit replaces only the records that it changes, so the others keep their repeats.
-const getRepeatLister = memoizeByRef((settings: Settings) =>
-  memoize((today: Day) => memoizeByRef((source: Deadline) => listRepeats(source, settings, today))),
+// An edit replaces only the records that it changes, so the others keep what was worked out.
+const getProjector = memoizeByRef((settings: Settings) =>
+  memoize((today: Day) => memoizeByRef((source: Deadline) => project(source, settings, today))),
 );
+const getEntry = memoizeByRef((deadline: Deadline) => ({
+  job: getJobKey(deadline),
+  day: dayNumber(deadline.dueDate),
+}));
 
 /**
- * A date that the owner has entered and not yet linked would count twice. The repeats end there,
- * since that deadline brings its own. This decides a total only, and never ends a job.
+ * A date that the owner has entered under the same title and not linked would count twice. A job's
+ * repeats end there, since that deadline brings its own. This decides a total, and never a reminder.
  */
-function listUnentered(
+function listRepeats(
   household: Household,
-  source: Deadline,
-  repeats: ExpectedRepeat[],
+  sources: readonly Deadline[],
+  today: Day,
 ): ExpectedRepeat[] {
-  if (repeats.length === 0) return repeats;
-  const rule = getRepeatRule(source, household.settings);
-  const isEntered = (day: Day): boolean =>
-    hasNamesakeNear(household, source, day, rule.months * SAME_REPEAT_DAYS_PER_MONTH);
-  // The date after a job of long ago is past, so it is not among the repeats.
-  if (source.completedAt && isEntered(applyRule(source, rule))) return [];
-  return takeWhile(repeats, ({ dueDate }) => !isEntered(dueDate));
+  const active = selectActiveDeadlines(household);
+  const { previous } = getLinks(active);
+  const unlinked = active.filter(({ id, repeat }) => repeat !== "never" && !previous.has(id));
+  const entriesByJob = groupBy(unlinked.map(getEntry), ({ job }) => job);
+  const getProjection = getProjector(household.settings)(today);
+  return sources.flatMap((source) => {
+    const { repeats, days, toleranceDays } = getProjection(source);
+    const own = getEntry(source);
+    const entries = entriesByJob[own.job];
+    if (!entries || repeats.length === 0) return repeats;
+    const entered = days.findIndex((expected) =>
+      entries.some(({ day }) => day > own.day && Math.abs(day - expected) <= toleranceDays),
+    );
+    return entered === -1 ? repeats : repeats.slice(0, Math.max(0, entered - 1));
+  });
 }
 
 /** What the vehicles in use will cost. A null vehicle means all of them. */
@@ -92,8 +117,7 @@ export function getForecast(household: Household, today: Day, vehicleId: string 
     ...open.filter(({ id, repeat }) => repeat !== "never" && !next.has(id)),
     ...selectWithoutNext(active).filter((job) => !vehicleId || job.vehicleId === vehicleId),
   ];
-  const getRepeats = getRepeatLister(household.settings)(today);
-  const repeats = newestOfJobs.flatMap((job) => listUnentered(household, job, getRepeats(job)));
+  const repeats = listRepeats(household, newestOfJobs, today);
 
   const getOpenBefore = (day: Day): Deadline[] => open.slice(0, countDueBefore(open, day));
   const overdue = getOpenBefore(today);

@@ -3,7 +3,7 @@ import Constants from "expo-constants";
 import { Linking } from "react-native";
 
 import { isAndroid, phone } from "@tests/stand-ins/native/phone";
-import { familyHousehold } from "@tests/support/households";
+import { familyHousehold, quietHousehold } from "@tests/support/households";
 import { openApp, openTab, press, toggle, visibleText } from "@tests/support/screens";
 
 jest.mock("expo-constants", () => {
@@ -68,7 +68,7 @@ test("someone who declined to be kept reminded in version 1.0.0 is not asked aga
 });
 
 test("a dismissed checklist stays away, and leaves the missing backup to its notice", async () => {
-  await openApp(familyHousehold());
+  await openApp(quietHousehold());
   await press("Dismiss the checklist");
   await openApp();
   expect(visibleText()).not.toContain("Finish setting up");
