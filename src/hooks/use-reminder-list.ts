@@ -1,8 +1,9 @@
 import { useMemo } from "react";
 
-import { getDeadlineName } from "@/domain/household";
+import { getVehicleFor } from "@/domain/household";
 import { planReminders } from "@/domain/reminder-plan";
 import { getSchedule, selectSchedules, type ReminderSchedule } from "@/domain/reminder-schedule";
+import type { Vehicle } from "@/schema/current";
 import { getReminderId } from "@/services/reminders/reminder-data";
 import { selectIsSilenced, type Delivery } from "@/store/reminder-status";
 import { selectHousehold } from "@/store/state";
@@ -14,7 +15,7 @@ const MAX_LISTED = 200;
 
 export interface ReminderEntry {
   id: string;
-  name: string;
+  vehicle: Vehicle;
   schedule: ReminderSchedule;
   offsetDays: number;
   fireAt: number;
@@ -31,7 +32,7 @@ export function useReminderList(): { entries: ReminderEntry[]; unlisted: number 
     const { planned, waiting } = planReminders(selectSchedules(household), moment, MAX_LISTED);
     const entries = new Map<string, ReminderEntry>();
     function add(
-      reminder: Omit<ReminderEntry, "id" | "name" | "delivery">,
+      reminder: Omit<ReminderEntry, "id" | "vehicle" | "delivery">,
       delivery: Delivery,
     ): void {
       const id = getReminderId(reminder.schedule.id, reminder.offsetDays);
@@ -40,7 +41,7 @@ export function useReminderList(): { entries: ReminderEntry[]; unlisted: number 
       entries.set(id, {
         ...reminder,
         id,
-        name: getDeadlineName(household, deadline),
+        vehicle: getVehicleFor(household.vehicles, deadline),
         delivery: selectIsSilenced(state, deadline) ? "off" : delivery,
       });
     }

@@ -12,6 +12,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Screen, ScreenTitle } from "@/components/ui/screen";
 import { ScreenSectionList } from "@/components/ui/screen-section-list";
 import { showToast } from "@/components/ui/toast";
+import { VehicleLabel } from "@/components/vehicles/vehicle-label";
 import { describeReminder } from "@/domain/reminder-schedule";
 import { formatWallTime, wallTimeAt } from "@/domain/wall-clock";
 import { useClockReading } from "@/hooks/use-clock-reading";
@@ -47,16 +48,19 @@ function StatusCard(): ReactElement {
 }
 
 function ReminderRow({ entry }: { entry: ReminderEntry }): ReactElement {
-  const { schedule, offsetDays, fireAt, delivery, name } = entry;
+  const { schedule, offsetDays, fireAt, delivery, vehicle } = entry;
   const { deadline } = schedule;
   const time = formatWallTime(wallTimeAt(fireAt, useClockReading().zone));
   const hue = delivery === "coming" ? DEADLINE_HUES[deadline.type] : undefined;
   return (
     <ListRow
       leading={<IconTile icon={DEADLINE_ICONS[deadline.type]} hue={hue} />}
-      title={name}
+      title={deadline.title}
       onPress={() => goTo.deadline(deadline.id)}
     >
+      <AppText variant="caption" color="ink-soft">
+        <VehicleLabel vehicle={vehicle} />
+      </AppText>
       <AppText variant="caption">{`${time} · ${describeReminder(schedule, offsetDays)}`}</AppText>
     </ListRow>
   );

@@ -19,6 +19,16 @@ import { test } from "./support/test";
 const SMALL = { width: 360, height: 640 };
 const vans = () => generatedHousehold({ seed: 3, vehicles: 12, deadlines: 120, attachments: 30 });
 
+function fleetDueToday() {
+  const fleet = Array.from({ length: 12 }, (_, index) =>
+    sampleVehicle({ plate: `WM${71 + index}VAN`, nickname: "Refrigerated long wheelbase" }),
+  );
+  return householdWith(
+    fleet,
+    fleet.map((van) => dueIn(van, "insurance", 0, { amount: 1284.5 })),
+  );
+}
+
 const firstRow = (page: Page) => button(page, /(days? (left|overdue)|Due today)/).first();
 
 /** Text that is cut off with an ellipsis. */
@@ -47,21 +57,23 @@ test.describe("on a 360 by 640 screen, the first row shows without scrolling", (
     });
   }
 
+  test("under a large card that speaks for twelve vans", async ({ page }) => {
+    await seed(page, fleetDueToday());
+    await page.goto("/");
+    await press(page, "Dismiss the checklist");
+    await press(page, "Dismiss");
+    await expect(button(page, "Dismiss")).toHaveCount(0);
+    await expect(button(page, /^Insurance.*WM71VAN/)).toBeInViewport({ ratio: 1 });
+  });
+
   test.describe("with reminders off", () => {
     test.use({ permissions: [] });
 
     test("for a fleet with nicknames, a notice and a job due by mileage", async ({ page }) => {
-      const fleet = Array.from({ length: 12 }, (_, index) =>
-        sampleVehicle({ plate: `WM${71 + index}VAN`, nickname: "Refrigerated long wheelbase" }),
-      );
-      await seed(
-        page,
-        householdWith(fleet, [
-          ...fleet.map((van) => dueIn(van, "insurance", 0, { amount: 1284.5 })),
-          dueIn(fleet[0], "maintenance", 200, { mileageThresholdKm: 40_000 }),
-          dueIn(fleet[1], "tyres", -9, { completedAt: TODAY }),
-        ]),
-      );
+      const { vehicles, deadlines } = fleetDueToday();
+      const service = dueIn(vehicles[0], "maintenance", 200, { mileageThresholdKm: 40_000 });
+      const ended = dueIn(vehicles[1], "tyres", -9, { completedAt: TODAY });
+      await seed(page, householdWith(vehicles, [...deadlines, service, ended]));
       await page.goto("/");
       await expect(text(page, "12 deadlines due today")).toBeVisible();
       await expect(text(page, "Reminders are off")).toBeVisible();

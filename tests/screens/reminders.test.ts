@@ -156,7 +156,7 @@ test("the banner leads to the system's settings, and goes once permission is giv
   await press("Send a test reminder");
   expect([phone.shown.size, phone.pending.size]).toEqual([1, 3]);
   expect(visibleText()).toMatch(
-    /3 reminders scheduled.*Insurance · AB123CD \| 9 Jan 2027, 09:00 · 7 days before/,
+    /3 reminders scheduled.*Insurance \| AB123CD \| 9 Jan 2027, 09:00 · 7 days before/,
   );
   await press("Not getting reminders?");
   expect(visibleText()).toMatch(isAndroid ? /Pause app activity.*Battery savers/ : /Focus/);

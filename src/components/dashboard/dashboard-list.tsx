@@ -1,7 +1,7 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { renderDeadlineRow } from "@/components/deadlines/deadline-row";
 import { ReminderBanner, useReminderWarning } from "@/components/reminders/reminder-banner";
@@ -27,6 +27,9 @@ import { ToPayTile } from "./to-pay-tile";
 import { useNotices } from "./use-notices";
 import { useSetupSteps } from "./use-setup-steps";
 import { YearAhead } from "./year-ahead";
+
+/** In points. The hero card is taller once its text outgrows the ring. */
+const COMPACT_HERO_HEIGHT = 124;
 
 interface DashboardListProps {
   agenda: Agenda;
@@ -68,6 +71,7 @@ export function DashboardList(props: DashboardListProps): ReactElement {
   const { agenda, vehicleId } = props;
   const { settings } = useHousehold();
   const [isUnfolded, setUnfolded] = useState(false);
+  const [isHeroTall, setHeroTall] = useState(false);
   const isShort = useWindowDimensions().height / useTextScale() < SHORT_SCREEN_HEIGHT;
   const { messages, deferred } = useMessages(props, isShort);
   const forecast = useForecast(vehicleId);
@@ -84,9 +88,9 @@ export function DashboardList(props: DashboardListProps): ReactElement {
     </>
   );
   // The first row must show without scrolling, so on a short screen the overview gives way to
-  // messages. It then follows what is due, or the whole list if nothing is.
+  // messages and to a tall hero card. It then follows what is due, or the whole list if nothing is.
   const overviewPlace =
-    first && (!isShort || !messages)
+    first && !(isShort && (messages || isHeroTall))
       ? "header"
       : agenda.later.length < agenda.open.length
         ? "due"
@@ -103,7 +107,15 @@ export function DashboardList(props: DashboardListProps): ReactElement {
       renderItem={renderDeadlineRow}
       header={
         <>
-          <HeroCard agenda={agenda} />
+          {first && (
+            <View
+              onLayout={({ nativeEvent }) =>
+                setHeroTall(nativeEvent.layout.height > COMPACT_HERO_HEIGHT)
+              }
+            >
+              <HeroCard agenda={agenda} />
+            </View>
+          )}
           {messages}
           {overviewPlace === "header" && overview}
           {!first && <DashboardEmpty vehicleId={vehicleId} />}
