@@ -6,7 +6,7 @@ import { unzip } from "@tests/support/unzip";
 import { findAccessProblems } from "./support/access";
 import { seed, storedHousehold } from "./support/site";
 import { button, choose, dialog, openTab, pickFiles, press, text } from "./support/steps";
-import { test } from "./support/test";
+import { storedFiles, test } from "./support/test";
 
 // The picker is the browser's own window. The handle that it gives here is a real one.
 const PICKER = `
@@ -80,9 +80,17 @@ test("backups make themselves, also after an interruption, and restore", async (
   await expect(page.getByRole("radio", { name: "Bell" })).toBeChecked();
 });
 
-test("a deleted vehicle's last backup stays for weeks, and the list brings it back", async ({
+test("a deleted vehicle's last backup stays for weeks, and five taps bring it back", async ({
   page,
+  uploads,
 }) => {
+  await openTab(page, "Vehicles");
+  await press(page, /Fiat Panda/);
+  await pickFiles(page, "Choose file", [uploads.pdf, uploads.photo]);
+  await expect(button(page, /panda\.jpg/)).toBeVisible();
+  const files = await storedFiles(page);
+  await page.goto("/settings");
+  await expectUpToDate(page);
   await openTab(page, "Vehicles");
   for (const step of [/Fiat Panda/, "Edit", "Delete", "Delete vehicle"]) await press(page, step);
   await openTab(page, "Settings");
@@ -93,14 +101,18 @@ test("a deleted vehicle's last backup stays for weeks, and the list brings it ba
     await expectUpToDate(page);
   }
   expect(await soundsInFolder(page)).toEqual(["default", "chime", "bell", "chime"]);
+  expect([files.length, await storedFiles(page)]).toEqual([2, []]);
 
+  await page.goto("/");
+  await openTab(page, "Settings");
   await press(page, /^Kept backups/);
-  await expect(text(page, "Only copy of AB123CD and 4 deadlines.")).toBeVisible();
+  await expect(text(page, "Only copy of AB123CD, 4 deadlines and 2 files.")).toBeVisible();
   expect(await findAccessProblems(page, "kept backups")).toEqual([]);
   for (const step of [/^Restore the backup of 6 Jan/, "Add what is missing", "Add"])
     await press(page, step);
   await expect.poll(async () => (await storedHousehold(page)).deadlines).toHaveLength(10);
   expect((await storedHousehold(page)).settings.defaultSound).toBe("chime");
+  expect(await storedFiles(page)).toEqual(files);
 
   await page.reload();
   await expect.poll(() => soundsInFolder(page).catch(() => [])).toEqual(["chime", "bell", "chime"]);

@@ -4,7 +4,7 @@ import { familyHousehold } from "@tests/support/households";
 
 import { findAccessProblems } from "./support/access";
 import { seed, storedHousehold } from "./support/site";
-import { button, dialog, pickFiles, press, text } from "./support/steps";
+import { button, choose, dialog, openTab, pickFiles, press, text } from "./support/steps";
 import { storedFiles, test } from "./support/test";
 
 const family = familyHousehold();
@@ -57,4 +57,24 @@ test("a deleted document's file goes when the offer ends", async ({ page }) => {
   await page.clock.runFor(10_000);
   await expect(button(page, "Undo")).toBeHidden();
   await expect.poll(() => storedFiles(page)).toEqual([]);
+});
+
+test("Undo keeps what another tab did meanwhile, and that tab's launch sweeps no file", async ({
+  page,
+  context,
+}) => {
+  const [before, files] = [await storedHousehold(page), await storedFiles(page)];
+  await pressAll(page, ["Edit", "Delete", "Delete vehicle"]);
+  // The offer waits while a sheet is open.
+  await press(page, /^Filter by vehicle/);
+  const other = await context.newPage();
+  await other.goto("/settings");
+  await choose(other, "Bell");
+  await expect(other.getByRole("radio", { name: "Bell" })).toBeChecked();
+  await press(page, "Undo");
+  await openTab(other, "Vehicles");
+  await expect(button(other, /Fiat Panda/)).toBeVisible();
+  const settings = { ...before.settings, defaultSound: "bell" };
+  expect(await storedHousehold(page)).toEqual({ ...before, settings });
+  expect(await storedFiles(page)).toEqual(files);
 });

@@ -160,6 +160,8 @@ export function wordyHousehold(): Household {
       make: "Mercedes-Benz Nutzfahrzeuge Sondermodell",
       model: "Sprinter316CDIHochdachLangerRadstandEuro",
       plate: `WWMMWW000${index}`,
+      nickname: "The long white refrigerated delivery van",
+      notes: "VIN WDB9066351S123456, https://insurer.example/policies/2027/0123456789",
       mileageKm: 2_000_000,
     })),
     deadlines.map((deadline) => ({

@@ -2,7 +2,6 @@ import { confirm, showDialog } from "@/components/ui/dialog";
 import { selectAttachments } from "@/domain/documents";
 import { getVehicleFor } from "@/domain/household";
 import { getLinks } from "@/domain/series";
-import { indexById } from "@/lib/collections";
 import { pluralize } from "@/lib/format";
 import { goBack } from "@/navigation/routes";
 import type { Deadline, Household } from "@/schema/current";

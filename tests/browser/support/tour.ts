@@ -112,7 +112,14 @@ export async function tour(
   await press(page, "Done");
   await expect(dialog(page)).toBeHidden();
   await press(page, /^Earlier data/);
-  await at("earlier-data", "Undo restore");
+  await at("earlier-data", /^Only in this set/);
+  await press(page, "Undo restore");
+  await at("bring-back", "Bring it back");
+  await press(page, "Cancel");
+  await press(page, /^Add what is missing from/);
+  await press(page, /^Choose among them/);
+  await at("add-missing", "Untick all");
+  await press(page, "Cancel");
   await press(page, "Back");
   await press(page, "Renewal intervals");
   await at("intervals", /^For deadlines with no repeat rule/);
