@@ -1,10 +1,12 @@
-import { z } from "zod";
-
 /** A vehicle, deadline or file that a backup holds. Its key is the same in every backup. */
-export const backupItemSchema = z.object({
-  kind: z.enum(["vehicle", "deadline", "file"]),
-  key: z.string(),
-  label: z.string(),
-});
+export interface BackupItem {
+  kind: "vehicle" | "deadline" | "file";
+  key: string;
+  label: string;
+}
 
-export type BackupItem = z.infer<typeof backupItemSchema>;
+export interface BackupOutline {
+  at: string;
+  size: number;
+  items: BackupItem[];
+}

@@ -1,11 +1,14 @@
 import { logError, UserFacingError } from "@/lib/errors";
-import { createSerialQueue } from "@/lib/serial-queue";
+import { createSerialQueue, type SerialQueue } from "@/lib/serial-queue";
 import type { Device } from "@/platform/platform.types";
 import { deviceStateSchema, INITIAL_DEVICE_STATE, type DeviceState } from "@/schema/device-state";
 
+import { hasBackupIndexes } from "./backup-index";
 import { mapDiskFullError } from "./free-space";
+import { PADDED_LENGTH } from "./snapshot";
 
 export const DEVICE_STATE_KEY = "vehicle-deadlines/device";
+const MARKER_KEY = "vehicle-deadlines/device-saved";
 
 export interface DeviceStateStore {
   /** False if the state could not be read. Nothing is written over it until `reset`. */
@@ -24,30 +27,44 @@ export function createDeviceStateStore(
 ): DeviceStateStore {
   const queue = createSerialQueue();
   let stored = INITIAL_DEVICE_STATE;
+  let storedText: string | null = null;
   /** The quiet changes that no write has carried yet. */
   let unsaved: Partial<DeviceState> = {};
   let isUnreadable = false;
+  let isIndexed = false;
 
   const publish = (): void =>
     onChange({ local: { ...stored, ...unsaved }, isLocalUnreadable: isUnreadable });
 
   async function read(): Promise<boolean> {
     try {
-      stored = deviceStateSchema.parse(JSON.parse((await keyValue.read(DEVICE_STATE_KEY)) ?? "{}"));
+      const text = await keyValue.read(DEVICE_STATE_KEY);
+      // Taking a lost value for a fresh install would turn automatic backup off without a word.
+      if (text === null && (await hasBackupIndexes(disk.documents))) throw new Error("It is gone.");
+      // Parsing the same text again would make every screen that shows a part of it draw again.
+      if (text !== storedText) stored = deviceStateSchema.parse(JSON.parse(text ?? "{}"));
+      storedText = text;
       isUnreadable = false;
     } catch (error) {
       logError("Reading the device state", error);
       isUnreadable = true;
     }
-    publish();
     return !isUnreadable;
   }
+
+  const enqueue: SerialQueue = (task) => queue(() => task().finally(publish));
 
   async function overwrite(changes: Partial<DeviceState>): Promise<void> {
     const carried = unsaved;
     const next = { ...stored, ...carried, ...changes };
-    await mapDiskFullError(disk, () => keyValue.write(DEVICE_STATE_KEY, JSON.stringify(next)));
-    stored = next;
+    const text = JSON.stringify(next).padEnd(PADDED_LENGTH);
+    await mapDiskFullError(disk, async () => {
+      await keyValue.write(DEVICE_STATE_KEY, text);
+      // iOS forgets a long value unless its index has been written, which a short one makes sure of.
+      if (!isIndexed) await keyValue.write(MARKER_KEY, "1");
+      isIndexed = true;
+    });
+    [stored, storedText] = [next, text];
     // Only what changed during the write is still unsaved.
     unsaved = Object.fromEntries(
       Object.entries(unsaved).filter(
@@ -57,45 +74,41 @@ export function createDeviceStateStore(
     isUnreadable = false;
   }
 
-  async function write(changes: Partial<DeviceState>): Promise<void> {
-    if (isUnreadable && !(await read())) {
-      throw new UserFacingError(
-        "This device's settings cannot be read. Reset them from the notice on the dashboard first.",
-      );
-    }
-    await overwrite(changes);
+  /** A browser tab that was asleep has not heard of the others' writes, so it reads first. */
+  async function requireLatest(): Promise<void> {
+    if ((!isUnreadable && !otherTabs) || (await read())) return;
+    throw new UserFacingError(
+      "This device's settings cannot be read. Reset them from the notice on the dashboard first.",
+    );
   }
 
-  const writeQuietly = (): Promise<void> =>
-    write({}).catch((error: unknown) => logError("Saving the device state", error));
+  const logUnsaved = (error: unknown): void => logError("Saving the device state", error);
 
   otherTabs?.onWrite((key) => {
-    if (key === DEVICE_STATE_KEY) void queue(read);
+    if (key === DEVICE_STATE_KEY) void enqueue(read);
   });
 
   return {
-    load: () => queue(read),
+    load: () => enqueue(read),
     save: (changes) =>
-      queue(async () => {
+      enqueue(async () => {
+        await requireLatest();
         try {
-          await write(changes);
+          await overwrite(changes);
         } catch (error) {
           // A write that reports failure may have taken effect, so it is undone.
-          await writeQuietly();
+          await overwrite({}).catch(logUnsaved);
           throw error;
         }
-        publish();
       }),
     saveQuietly(changes) {
       unsaved = { ...unsaved, ...changes };
       publish();
-      return queue(writeQuietly);
+      return enqueue(() => requireLatest().then(() => overwrite({}))).catch(logUnsaved);
     },
     reset: () =>
-      queue(async () => {
-        if (await read()) return;
-        await overwrite({});
-        publish();
+      enqueue(async () => {
+        if (!(await read())) await overwrite({});
       }),
   };
 }

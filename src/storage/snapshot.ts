@@ -8,7 +8,7 @@ import { decodeTables, encodeHousehold, noteLoadedFrom } from "@/schema/tables";
 import { decodeHeader, decodeHousehold } from "./decode";
 
 /** iOS keeps values of up to 1,024 characters elsewhere, and can lose one while moving it there. */
-const PADDED_LENGTH = 1_100;
+export const PADDED_LENGTH = 1_100;
 
 /** The one value that holds all records. Writing it is the only commit. */
 export interface Snapshot extends SnapshotHeader {

@@ -1,13 +1,13 @@
-import { getErrorMessage, logError } from "@/lib/errors";
+import { getErrorMessage, logError, UserFacingError } from "@/lib/errors";
 import type { BackupFolder } from "@/platform/backup-folders.types";
 import type { PickedFile } from "@/platform/disk.types";
 import { CancelledError } from "@/services/backup/job";
-import { removeOtherBackupIndexes } from "@/storage/backup-index";
+import { openBackupIndex } from "@/storage/backup-index";
 import { DiskFullError } from "@/storage/free-space";
 
 import { withFolderFile, type BackupCatalog } from "./backup-catalog";
 import { createFolderAccess, setBackupState } from "./backup-folder-access";
-import { findOtherFiles, listBackups, type FoundFile } from "./backup-listing";
+import { findOtherFiles, listBackups, type ListCandidate } from "./backup-listing";
 import { pruneBackups } from "./backup-pruning";
 import {
   INITIAL_AUTOMATIC_BACKUP,
@@ -24,6 +24,8 @@ import type { StoreDeps } from "./state";
 
 /** Writing a backup takes twice its size, so with less than this the one after it would fail. */
 const SHORT_BELOW_BACKUPS = 3;
+
+const SLOW_AFTER_TICKS = 3;
 
 export interface AutomaticBackupActions {
   /** False in browsers that cannot pick a folder, and in Expo Go on iOS. */
@@ -47,8 +49,10 @@ export interface AutomaticBackupActions {
     backup: ListedBackup,
     task: (picked: PickedFile) => Promise<Result>,
   ): Promise<Result>;
-  /** Deletes backups at the owner's word. */
+  /** Deletes backups at the owner's word, unless they hold more last copies than the list said. */
   remove(backups: readonly ListedBackup[]): Promise<void>;
+  /** Stops waiting for the folder. */
+  cancel(): Promise<void>;
   /** Silences the notice of many last copies until there are as many again. */
   dismissListPrompt(): Promise<void>;
 }
@@ -65,6 +69,26 @@ async function describeFailure(
   return { cause: isFull ? "full" : "failed", message: getErrorMessage(error) };
 }
 
+/** A cloud or a card can fail one read and pass the next. */
+async function recheckDamaged(catalog: BackupCatalog): Promise<void> {
+  for (const backup of catalog.list().filter(({ isDamaged }) => isDamaged)) {
+    await catalog.verify(backup).catch((error: unknown) => logError("Checking a backup", error));
+  }
+}
+
+/** The list calls a thing safe if a newer backup has it, which holds only while that one is whole. */
+async function requireOtherCopies(
+  catalog: BackupCatalog,
+  going: readonly ListedBackup[],
+): Promise<void> {
+  const staying = new Set(going.flatMap(({ reliesOn }) => reliesOn));
+  for (const { name } of going) staying.delete(name);
+  if (await catalog.verifyAll(catalog.list().filter(({ name }) => staying.has(name)))) return;
+  throw new UserFacingError(
+    "A newer backup is damaged, so this one may hold more last copies. See what the list says now.",
+  );
+}
+
 export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
   const { device, deviceState, state } = deps;
   const { backupFolders, disk } = device;
@@ -75,7 +99,10 @@ export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
   let hasWritten = false;
   let stampVerified: string | undefined;
   let stateReviewed: string | undefined;
-  let found: FoundFile[] = [];
+  let found: ListCandidate[] = [];
+  let filesInUse = 0;
+  let runsUnderWay = 0;
+  let ticksWaited = 0;
 
   /** Reading it all takes a while, so that happens once in a launch, and when the file seems changed. */
   async function verifyNewest(catalog: BackupCatalog): Promise<void> {
@@ -107,7 +134,7 @@ export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
   async function updateList(catalog: BackupCatalog, readsOthers = hasSystemFolder): Promise<void> {
     const { folder, job } = catalog;
     const isGranted = (await folder.getAccess()) === "granted";
-    const others = isGranted && readsOthers ? await findOtherFiles(catalog, found) : found;
+    const others = isGranted && readsOthers ? await findOtherFiles(deps, catalog) : found;
     const listed = isGranted ? await listBackups(deps, catalog, others) : [];
     const free = folder.isOnAppDisk ? await disk.freeBytes() : null;
     const size = selectLastFolderBackup(state.getState())?.size ?? 0;
@@ -123,30 +150,42 @@ export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
   ): Promise<void> {
     function describeState(): string {
       const { revision, earlier, hasLeftovers } = state.getState().snapshot ?? {};
-      return JSON.stringify([catalog.list(), revision, earlier, hasLeftovers, failure]);
+      return JSON.stringify([catalog.list(), revision, earlier, hasLeftovers, failure, filesInUse]);
     }
     if (describeState() === stateReviewed) return;
-    if (!failure) {
+    // A full folder is pruned too, since that may be what makes room.
+    if (filesInUse === 0 && (await catalog.folder.getAccess()) === "granted") {
+      if (stateReviewed === undefined) await recheckDamaged(catalog);
       await pruneBackups(deps, catalog).catch((error: unknown) => logError("Pruning", error));
     }
     const reviewed = describeState();
     await updateList(catalog);
     if (catalog.job.signal.aborted || state.getState().isLocalUnreadable) return;
-    const names = catalog.list().map(({ name }) => name);
-    await removeOtherBackupIndexes(disk.documents, names);
+    await catalog.index.keepOnly(catalog.list().map(({ name }) => name));
     stateReviewed = reviewed;
   }
 
-  const run = (): Promise<void> =>
-    access.withCatalog(async (catalog) => {
-      const { local, snapshot } = state.getState();
-      revisionTried = snapshot?.revision;
-      const failure =
-        local.backupFolder &&
-        (await backUp(catalog).catch((error: unknown) => describeFailure(catalog.folder, error)));
-      await review(catalog, failure).catch((error: unknown) => logError("Listing backups", error));
-      if (!catalog.job.signal.aborted) setBackupState(deps, { isRunning: false, failure });
-    });
+  async function backUpAndReview(catalog: BackupCatalog): Promise<void> {
+    const { local, snapshot } = state.getState();
+    revisionTried = snapshot?.revision;
+    const failure =
+      local.backupFolder &&
+      (await backUp(catalog).catch((error: unknown) => describeFailure(catalog.folder, error)));
+    if (catalog.job.signal.aborted) return;
+    setBackupState(deps, { failure });
+    await review(catalog, failure).catch((error: unknown) => logError("Listing backups", error));
+  }
+
+  async function run(): Promise<void> {
+    runsUnderWay++;
+    try {
+      await access.withCatalog(backUpAndReview);
+    } finally {
+      runsUnderWay--;
+      ticksWaited = 0;
+      if (state.getState().backup.isSlow) setBackupState(deps, { isSlow: false });
+    }
+  }
 
   /** The next tick makes up for a backup that this cuts short. */
   function interrupt(change?: () => Promise<void>): Promise<void> {
@@ -171,9 +210,11 @@ export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
         listed: hasSystemFolder ? backup.listed : [],
       });
       if (isSame) return;
-      await removeOtherBackupIndexes(disk.documents, []).catch((error: unknown) =>
-        logError("Deleting the index of backups", error),
-      );
+      for (const kind of ["own", "found"] as const) {
+        await openBackupIndex(disk.documents, kind)
+          .keepOnly([])
+          .catch((error: unknown) => logError("Deleting the index of backups", error));
+      }
     });
 
   const dismissListPrompt = (): Promise<void> =>
@@ -187,8 +228,12 @@ export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
       const revision = state.getState().snapshot?.revision;
       const isIdle = revision === revisionAtLastCall;
       revisionAtLastCall = revision;
+      if (runsUnderWay > 0) {
+        if (++ticksWaited === SLOW_AFTER_TICKS) setBackupState(deps, { isSlow: true });
+        return;
+      }
       // After a failure, the next try comes with a change, a return to the app or the owner's tap.
-      if (isIdle && revision !== revisionTried && !state.getState().backup.isRunning) await run();
+      if (isIdle && revision !== revisionTried) await run();
     },
     async chooseFolder() {
       const picked = await backupFolders?.pick(state.getState().local.backupFolder?.id ?? null);
@@ -204,7 +249,10 @@ export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
     refreshList: () =>
       access
         .withCatalog(async (catalog) => {
-          if ((await catalog.folder.getAccess()) === "granted") await catalog.forgetMissing();
+          if ((await catalog.folder.getAccess()) === "granted") {
+            await catalog.forgetMissing();
+            await recheckDamaged(catalog);
+          }
           revisionTried = undefined;
           await updateList(catalog, true);
         })
@@ -212,13 +260,16 @@ export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
     async withFile(backup, task) {
       const folder = access.open();
       if (!folder) throw new Error("No backup folder is chosen.");
-      return withFolderFile(folder, backup, task);
+      filesInUse++;
+      return withFolderFile(folder, backup, task).finally(() => filesInUse--);
     },
     async remove(backups) {
       await interrupt();
       await access.withCatalog(async (catalog) => {
         try {
+          await requireOtherCopies(catalog, backups);
           for (const backup of backups) {
+            await catalog.advance();
             await catalog.folder.remove(backup);
             found = found.filter(({ address }) => address !== backup.address);
             await catalog.forget(backup);
@@ -230,6 +281,7 @@ export function createAutomaticBackup(deps: StoreDeps): AutomaticBackupActions {
       const after = state.getState();
       if (selectLastCopyCount(after) < after.local.lastCopiesSeen) await dismissListPrompt();
     },
+    cancel: () => interrupt(),
     dismissListPrompt,
   };
 }

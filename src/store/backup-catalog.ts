@@ -1,7 +1,7 @@
 import { logError } from "@/lib/errors";
 import type { BackupFolder } from "@/platform/backup-folders.types";
 import type { FileSource, PickedFile } from "@/platform/disk.types";
-import type { BackupItem } from "@/schema/backup-item";
+import type { BackupItem, BackupOutline } from "@/schema/backup-item";
 import type { FolderBackup } from "@/schema/device-state";
 import {
   CancelledError,
@@ -10,13 +10,16 @@ import {
   type Job,
   type ReportProgress,
 } from "@/services/backup/job";
-import { hasWholeFiles, readOutline, type BackupOutline } from "@/services/backup/read-backup";
-import { readBackupIndex, writeBackupIndex } from "@/storage/backup-index";
+import { hasWholeFiles, readOutline } from "@/services/backup/read-backup";
+import { openBackupIndex, type BackupIndex } from "@/storage/backup-index";
 import { withFileUri } from "@/storage/file-store";
 import { openPickedFile } from "@/storage/picked-file";
 
 import { isUsableBackup, type UsableBackup } from "./backup-status";
 import type { StoreDeps } from "./state";
+
+/** The list is in the device state, which Android cannot read once it passes 2 MiB. */
+const MAX_LISTED = 400;
 
 type FileInFolder = Omit<PickedFile, "uri"> & { address: string };
 
@@ -38,9 +41,12 @@ const logUnread =
 /** The backups that this installation wrote to a folder. Once its job is cancelled, it saves nothing. */
 export interface BackupCatalog {
   folder: BackupFolder;
+  index: BackupIndex;
   job: Job;
+  advance: ReportProgress;
   /** In the order of writing, newest first. */
   list(): FolderBackup[];
+  /** In a full list it takes the oldest one's place. That file stays, as a found one. */
   add(backup: FolderBackup): Promise<void>;
   /** Notes that a backup has just read back whole. */
   confirm(name: string, copy: { address: string; checksum: string }): Promise<void>;
@@ -50,8 +56,10 @@ export interface BackupCatalog {
   forgetMissing(): Promise<void>;
   /** A file that cannot be deleted stays listed, and is tried again after the next backup. */
   removeQuietly(backup: FolderBackup): Promise<void>;
-  /** Reads the whole file. A damaged one is marked so, and one that cannot be read now rejects. */
-  verify(backup: UsableBackup): Promise<boolean>;
+  /** Reads the whole file. One that differs or cannot be read counts as damaged until it passes. */
+  verify(backup: FolderBackup): Promise<boolean>;
+  /** Stops at the first that fails. */
+  verifyAll(backups: Iterable<FolderBackup>): Promise<boolean>;
   /** These two give null for what cannot be read. */
   readItems(backup: FolderBackup): Promise<BackupItem[] | null>;
   readOutline(file: FileInFolder): Promise<BackupOutline | null>;
@@ -62,7 +70,7 @@ export function openCatalog(
   folder: BackupFolder,
   signal: Job["signal"],
 ): BackupCatalog {
-  const { documents } = device.disk;
+  const index = openBackupIndex(device.disk.documents, "own");
   const job: Job = { signal, onProgress: () => undefined };
   const advance = trackProgress(device.clock, job, 0);
   const verified = new Set<string>();
@@ -103,17 +111,29 @@ export function openCatalog(
 
   async function indexFromManifest(backup: UsableBackup): Promise<BackupItem[] | null> {
     const outline = await read(backup, readOutline);
-    await (outline ? writeBackupIndex(documents, backup.name, outline.items) : markDamaged(backup));
+    await (outline ? index.write(backup.name, outline) : markDamaged(backup));
     return outline?.items ?? null;
+  }
+
+  /** Gives null if the fault is this file's alone. */
+  async function readChecksum(file: FileInFolder): Promise<string | null> {
+    try {
+      return await folder.getChecksum(file.address);
+    } catch (error) {
+      if ((await folder.getAccess()) !== "granted") throw error;
+      return logUnread(file)(error);
+    }
   }
 
   const catalog: BackupCatalog = {
     folder,
+    index,
     job,
+    advance,
     list,
-    add: (backup) => save([backup, ...list()]),
+    add: (backup) => save([backup, ...list()].slice(0, MAX_LISTED)),
     async confirm(name, copy) {
-      await save(withChanges(name, copy));
+      await save(withChanges(name, { ...copy, isDamaged: false }));
       verified.add(name);
     },
     forget({ name, at }) {
@@ -134,20 +154,28 @@ export function openCatalog(
         .catch((error: unknown) => logError(`Deleting ${backup.name}`, error)),
     async verify(backup) {
       const { name, address } = backup;
-      if (verified.has(name)) return true;
-      const checksum = await folder.getChecksum(address);
-      if (checksum === backup.checksum) verified.add(name);
+      if (verified.has(name) || address === null) return verified.has(name);
+      await advance();
+      const file = { ...backup, address };
+      const checksum = await readChecksum(file);
       // Release 1.1.0 noted no checksum.
-      else if (!backup.checksum && (await read(backup, hasWholeFiles))) {
-        await catalog.confirm(name, { address, checksum });
-      } else await markDamaged(backup);
+      const isWhole =
+        checksum !== null &&
+        (backup.checksum ? checksum === backup.checksum : await read(file, hasWholeFiles));
+      if (!isWhole) await markDamaged(backup);
+      else if (backup.checksum && !backup.isDamaged) verified.add(name);
+      else await catalog.confirm(name, { address, checksum });
       return verified.has(name);
+    },
+    async verifyAll(backups) {
+      for (const backup of backups) if (!(await catalog.verify(backup))) return false;
+      return true;
     },
     async readItems(backup) {
       await advance();
       if (backup.isDamaged) return null;
-      const indexed = await readBackupIndex(documents, backup.name);
-      if (indexed || !isUsableBackup(backup)) return indexed;
+      const indexed = await index.read(backup.name);
+      if (indexed || !isUsableBackup(backup)) return indexed?.items ?? null;
       return indexFromManifest(backup).catch(logUnread(backup));
     },
     async readOutline(file) {

@@ -1,5 +1,6 @@
 import { createSerialQueue } from "@/lib/serial-queue";
 import type { BackupFolder } from "@/platform/backup-folders.types";
+import type { Job } from "@/services/backup/job";
 
 import { openCatalog, type BackupCatalog } from "./backup-catalog";
 import type { AutomaticBackupState } from "./backup-status";
@@ -22,8 +23,20 @@ export function createFolderAccess(deps: StoreDeps): FolderAccess {
   let signal = { aborted: false };
   let releaseLock = (): void => undefined;
 
+  const getChosenId = (): string | undefined => state.getState().local.backupFolder?.id;
+
+  /** Another browser tab can change the folder too, which ends the task here. */
+  function watchTask(): Job["signal"] {
+    const [own, id] = [signal, getChosenId()];
+    return {
+      get aborted() {
+        return own.aborted || getChosenId() !== id;
+      },
+    };
+  }
+
   function open(): BackupFolder | undefined {
-    const id = state.getState().local.backupFolder?.id ?? backupFolders?.systemFolderId;
+    const id = getChosenId() ?? backupFolders?.systemFolderId;
     return id ? backupFolders?.open(id) : undefined;
   }
 
@@ -36,14 +49,15 @@ export function createFolderAccess(deps: StoreDeps): FolderAccess {
         const folder = open();
         if (!folder || signal.aborted) return;
         const released = new Promise<void>((resolve) => (releaseLock = resolve));
-        await Promise.race([task(openCatalog(deps, folder, signal)), released]);
+        await Promise.race([task(openCatalog(deps, folder, watchTask())), released]).finally(() =>
+          setBackupState(deps, { isRunning: false }),
+        );
       });
     },
     interrupt: (change) =>
       interruptions(async () => {
         signal.aborted = true;
         releaseLock();
-        setBackupState(deps, { isRunning: false });
         try {
           await change?.();
         } finally {

@@ -44,9 +44,7 @@ export async function pruneBackups(deps: StoreDeps, catalog: BackupCatalog): Pro
 
   const needless = verdicts.filter(({ keptAs }) => keptAs === null);
   for (const { backup, coveredBy } of needless) {
-    for (const newer of [newest, ...coveredBy].filter(isUsableBackup)) {
-      if (!(await catalog.verify(newer))) return pruneBackups(deps, catalog);
-    }
+    if (!(await catalog.verifyAll([newest, ...coveredBy]))) return pruneBackups(deps, catalog);
     if (catalog.job.signal.aborted) return;
     await catalog.removeQuietly(backup);
   }

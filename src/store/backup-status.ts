@@ -21,11 +21,15 @@ export interface ListedBackup extends Pick<Verdict<unknown>, "keptAs"> {
   /** What neither the device nor a newer backup has, in words, by whether an older backup has it. */
   onlyCopyOf: string;
   newestCopyOf: string;
+  /** Names the newer backups that hold the rest. */
+  reliesOn: readonly string[];
 }
 
 /** What the automatic backup is doing. */
 export interface AutomaticBackupState {
   isRunning: boolean;
+  /** True once a run has lasted half a minute, as with a stalled folder. */
+  isSlow: boolean;
   failure: AutomaticBackupFailure | null;
   /** Newest first, and the found ones last. */
   listed: readonly ListedBackup[];
@@ -34,6 +38,7 @@ export interface AutomaticBackupState {
 
 export const INITIAL_AUTOMATIC_BACKUP: AutomaticBackupState = {
   isRunning: false,
+  isSlow: false,
   failure: null,
   listed: [],
   isSpaceShort: false,
@@ -97,6 +102,10 @@ export function selectNeedsFolderBackup(state: StoreState): boolean {
 export function selectIsFolderBackupIncomplete(state: StoreState): boolean {
   const last = selectLastFolderBackup(state);
   return last !== undefined && last.leftOut !== null && last.revision === state.snapshot?.revision;
+}
+
+export function selectIsFolderBackupLate(state: StoreState): boolean {
+  return state.backup.isSlow && state.local.backupFolder !== null && selectNeedsFolderBackup(state);
 }
 
 export type AutomaticStatus = "running" | "stopped" | "empty" | "due" | "incomplete" | "current";

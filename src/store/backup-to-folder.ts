@@ -1,9 +1,7 @@
 import { UserFacingError } from "@/lib/errors";
-import { formatCount } from "@/lib/format";
 import { removeBackupFile, withOutgoingFile } from "@/services/backup/create-backup";
 import { CancelledError, trackProgress } from "@/services/backup/job";
 import { readOutline } from "@/services/backup/read-backup";
-import { writeBackupIndex } from "@/storage/backup-index";
 import { withSource } from "@/storage/file-store";
 import { DiskFullError, mapDiskFullError, requireFreeSpace } from "@/storage/free-space";
 
@@ -11,9 +9,6 @@ import { createArchive, type CreatedBackup } from "./backup-archive";
 import type { BackupCatalog } from "./backup-catalog";
 import { selectLastFolderBackup, type LastBackup } from "./backup-status";
 import { selectHousehold, type StoreDeps, type StoreState } from "./state";
-
-/** Their list is in the device state, which Android cannot read once it passes 2 MiB. */
-const MAX_BACKUPS = 400;
 
 /** Deleting backups from the folder would mend it. */
 export class FolderFullError extends UserFacingError {}
@@ -37,10 +32,10 @@ async function copyToFolder(
   if (!isWorthCopying(state.getState(), record)) throw new CancelledError();
   // Filling the phone would make the owner's next save fail.
   if (folder.isOnAppDisk) await requireFreeSpace(disk, size);
-  const { items } = await withSource(disk.cache, path, (source) =>
+  const outline = await withSource(disk.cache, path, (source) =>
     readOutline(source, trackProgress(clock, job, 0)),
   );
-  await writeBackupIndex(disk.documents, name, items);
+  await catalog.index.write(name, outline);
 
   // It is listed first, so that a part left by a kill is known to be the app's own.
   const entry = { name, size, ...record, address: null, checksum: null, isDamaged: false };
@@ -60,11 +55,6 @@ async function copyToFolder(
 
 export async function backUpToFolder(deps: StoreDeps, catalog: BackupCatalog): Promise<void> {
   const { device } = deps;
-  if (catalog.list().length >= MAX_BACKUPS) {
-    throw new FolderFullError(
-      `${formatCount(MAX_BACKUPS)} backups are kept, which is the limit. Delete some that you no longer need.`,
-    );
-  }
   const backup = await createArchive(
     deps,
     { withProgress: (_title, task) => task(catalog.job), acceptProblems: async () => true },

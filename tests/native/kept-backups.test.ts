@@ -8,51 +8,22 @@ import {
 } from "@/store/backup-status";
 import { DOCUMENTS, isAndroid, phone, resetPhone } from "@tests/stand-ins/native/phone";
 import {
+  addThenDelete,
+  backUp,
   BACKUP_FOLDER,
+  editAndBackUp,
   openBackupList,
   restoreListed,
+  startWithBackups,
   turnOnAutomaticBackup,
   zipsInFolder,
 } from "@tests/support/backup-folder";
 import { agreeingPrompts } from "@tests/support/backups";
 import { launchOnPhone } from "@tests/support/phone-store";
 import { pdfBytes } from "@tests/support/samples";
-import {
-  addVehicleWithFiles,
-  contentsOf,
-  household,
-  settle,
-  storedPaths,
-} from "@tests/support/store";
+import { addVehicleWithFiles, contentsOf, household, storedPaths } from "@tests/support/store";
 
 const select = (store, selector) => selector(store.state.getState());
-
-async function backUp(store, afterMs = 60_000) {
-  jest.setSystemTime(Date.now() + afterMs);
-  await store.backups.automatic.run();
-  await settle(store);
-}
-
-async function editAndBackUp(store, afterMs?: number) {
-  await store.settings.edit({
-    upcomingWindowDays: household(store).settings.upcomingWindowDays + 1,
-  });
-  await backUp(store, afterMs);
-}
-
-async function start() {
-  const store = await launchOnPhone();
-  await addVehicleWithFiles(store);
-  await turnOnAutomaticBackup(store);
-  return store;
-}
-
-async function addThenDelete(store, plate: string) {
-  const { vehicleId } = await addVehicleWithFiles(store, plate);
-  await backUp(store);
-  await store.records.removeVehicle(vehicleId);
-  await backUp(store);
-}
 
 /** Changes a byte of the last PDF in place, so that the size, the date and the manifest stay. */
 function damage(uri: string) {
@@ -86,7 +57,7 @@ async function relaunchAsUpgraded({ device: { keyValue } }) {
 }
 
 test("a deleted deadline's only backup outlasts years, until the owner deletes it", async () => {
-  const store = await start();
+  const store = await startWithBackups();
   const [first] = zipsInFolder();
   await store.records.removeDeadline(household(store).deadlines[0].id);
   for (const days of [0, 1, 1, 40, 4_000, -9_000])
@@ -105,7 +76,7 @@ test("a deleted deadline's only backup outlasts years, until the owner deletes i
 });
 
 test("the notice comes with the sixth last copy or with little space, and can be dismissed", async () => {
-  const store = await start();
+  const store = await startWithBackups();
   const prompts = [];
   for (let van = 1; van <= 6; van++) {
     await addThenDelete(store, `VAN${van}`);
@@ -140,22 +111,23 @@ test("the notice comes before the phone is too full for the next backup", async 
   ]);
 });
 
-test("at 400 kept backups it stops and says so, rather than prune one or overfill the device state", async () => {
-  const store = await start();
+test("past 400 kept backups it goes on, and the oldest stays as a found one", async () => {
+  const store = await startWithBackups();
+  await addThenDelete(store, "VAN1");
   const { backupFolder } = store.state.getState().local;
-  const files = Array.from({ length: 400 }, () => backupFolder.files[0]);
+  const [newest, oldest] = backupFolder.files;
+  const files = [...Array.from({ length: 399 }, () => newest), oldest];
   await store.deviceState.save({ backupFolder: { ...backupFolder, files } });
-  const before = zipsInFolder();
   await editAndBackUp(store);
-  expect(store.state.getState().backup.failure).toMatchObject({
-    cause: "full",
-    message: expect.stringMatching(/^400 backups/),
+  expect(select(store, selectAutomaticStatus)).toBe("current");
+  expect((await openBackupList(store)).at(-1)).toMatchObject({
+    isFound: true,
+    onlyCopyOf: "VAN1, 1 deadline and 2 files",
   });
-  expect(zipsInFolder()).toEqual(before);
 });
 
 test("the device state does not grow with the records", async () => {
-  const store = await start();
+  const store = await startWithBackups();
   const getLength = () => JSON.stringify(store.state.getState().local.backupFolder).length;
   const before = getLength();
   for (let van = 0; van < 10; van++) await addVehicleWithFiles(store, `VAN${van}`);
@@ -171,7 +143,7 @@ test.each([
     (store) => store,
   ],
 ])("a backup overwritten with zeros is noticed %s, and made again", async (_when, zero, reopen) => {
-  const first = await start();
+  const first = await startWithBackups();
   zero(zipsInFolder()[0]);
   const store = await reopen(first);
   phone.freeBytes = 0;
@@ -187,7 +159,7 @@ test.each([
 });
 
 test("the newest backup is checked before anything is pruned on its account", async () => {
-  const store = await start();
+  const store = await startWithBackups();
   phone.beforeWrite = (step) => {
     if (step.startsWith(`delete ${BACKUP_FOLDER}`)) throw new Error("Busy");
   };
@@ -202,7 +174,7 @@ test("the newest backup is checked before anything is pruned on its account", as
 });
 
 test("once the automatic backup is gone, the last one made by hand counts again", async () => {
-  const store = await start();
+  const store = await startWithBackups();
   jest.setSystemTime(Date.now() + 1_000);
   await store.backups.create(agreeingPrompts());
   const byHand = select(store, selectLastBackup);
@@ -216,7 +188,7 @@ test("once the automatic backup is gone, the last one made by hand counts again"
 });
 
 test("after Turn off the last backup still counts, and turning on lists the old ones unpruned", async () => {
-  const store = await start();
+  const store = await startWithBackups();
   await addThenDelete(store, "VAN1");
   await store.backups.automatic.turnOff();
   expect(select(store, selectIsBackupCurrent)).toBe(true);
@@ -230,7 +202,7 @@ test("after Turn off the last backup still counts, and turning on lists the old 
 });
 
 test("a whole copy that a kill left unconfirmed stays while it holds a last copy", async () => {
-  const store = await start();
+  const store = await startWithBackups();
   const { vehicleId } = await addVehicleWithFiles(store, "VAN1");
   let isKilled = false;
   phone.beforeWrite = (step) => {
@@ -250,7 +222,7 @@ if (isAndroid) {
     ["1.1.0", relaunchAsUpgraded],
   ])("of two backups by %s that hold a deleted van", (_version, relaunch) => {
     async function deleteVan(meanwhile = (_newer: string) => {}) {
-      const first = await start();
+      const first = await startWithBackups();
       const { vehicleId } = await addVehicleWithFiles(first, "VAN1");
       await backUp(first);
       await editAndBackUp(first, MS_PER_DAY);
@@ -269,7 +241,7 @@ if (isAndroid) {
   });
 
   test("a backup is not pruned while its manifest cannot be read", async () => {
-    const store = await relaunchAsUpgraded(await start());
+    const store = await relaunchAsUpgraded(await startWithBackups());
     Object.assign(phone.provider, { streams: true, serve: () => Buffer.alloc(0) });
     await editAndBackUp(store);
     expect(zipsInFolder()).toHaveLength(2);
@@ -286,7 +258,7 @@ if (isAndroid) {
   });
 
   test("a new iPhone finds the backups, restores from them and never prunes them", async () => {
-    const old = await start();
+    const old = await startWithBackups();
     await addThenDelete(old, "VAN1");
     const [contents, zips] = [
       contentsOf(old),

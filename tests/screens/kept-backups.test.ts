@@ -37,7 +37,7 @@ test("a full folder leads to the list, which names what deleting a backup would 
 });
 
 if (!isAndroid) {
-  test("a new iPhone offers the backup that came with it", async () => {
+  test("a new iPhone offers the backup that came with it, and then the switch", async () => {
     await deleteBackedUpVehicle();
     const zips = new Map(zipsInFolder().map((uri) => [uri, phone.files.get(uri)]));
     resetPhone();
@@ -47,17 +47,20 @@ if (!isAndroid) {
     await press("Restore it");
     await press("Restore");
     expect(visibleText()).toContain("2 vehicles and 6 deadlines");
+    await press("Done");
+    await press("Include it");
+    expect(zipsInFolder()).toHaveLength(zips.size + 1);
   });
 
   test("turning the switch off asks what becomes of the backups", async () => {
     await deleteBackedUpVehicle();
     await toggle(SWITCH);
     expect(visibleText()).toContain("They hold the last copy of AB123CD and 4 deadlines.");
-    await press("Turn off and keep them");
+    await press("Keep them");
     expect(visibleText()).toContain("It still includes 2 kept backups.");
     await toggle(SWITCH);
     await toggle(SWITCH);
-    await press("Turn off and delete them");
+    await press("Delete for good");
     expect([zipsInFolder(), visibleText()]).toEqual([[], expect.stringContaining("Never")]);
   });
 }

@@ -47,6 +47,7 @@ function StatusTag({ backup }: { backup: ListedBackup }): ReactElement | null {
 export function ListedBackupCard({ backup }: { backup: ListedBackup }): ReactElement {
   const store = useAppStore();
   const zone = useStoreState((state) => state.zone);
+  const { automatic } = store.backups;
   const { at, size, keptAs } = backup;
   const title = at ? formatInstant(at, zone) : backup.name;
   const facts = [size && formatBytes(size), keptAs && KEPT_AS[keptAs]].filter(Boolean).join(" · ");
@@ -60,12 +61,12 @@ export function ListedBackupCard({ backup }: { backup: ListedBackup }): ReactEle
     });
     if (!isConfirmed) return;
     // Until the list is judged again, another backup may be an only copy without saying so.
-    await withProgress(
-      "Deleting the backup",
-      () => store.backups.automatic.remove([backup]),
-      false,
-    );
-    showToast("Backup deleted");
+    const isDeleted = await withProgress("Deleting the backup", async ({ signal }) => {
+      signal.addEventListener("abort", () => void automatic.cancel());
+      await automatic.remove([backup]);
+      return !signal.aborted;
+    });
+    if (isDeleted) showToast("Backup deleted");
   }
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { confirm, runOrAlert, showDialog } from "@/components/ui/dialog";
+import { confirm, runOrAlert } from "@/components/ui/dialog";
 import { Toggle } from "@/components/ui/toggle";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
 import { pluralize } from "@/lib/format";
@@ -23,22 +23,20 @@ export async function offerSystemBackup(store: AppStore): Promise<void> {
 }
 
 async function turnOff({ backups: { automatic }, state }: AppStore): Promise<void> {
+  await automatic.turnOff();
+  // The question must name what was deleted a moment ago too.
+  await automatic.refreshList();
   const { listed } = state.getState().backup;
-  if (listed.length === 0) return automatic.turnOff();
+  if (listed.length === 0) return;
   const lastCopies = listed.flatMap(({ onlyCopyOf, newestCopyOf }) => [onlyCopyOf, newestCopyOf]);
   const lost = lastCopies.filter(Boolean).join("; ");
-  const answer = await showDialog<"keep" | "delete">({
-    title: "Turn it off?",
-    body: `The backups made so far stay in this iPhone’s backup until you delete them.${lost && ` They hold the last copy of ${lost}.`}`,
-    buttons: [
-      { value: "keep", label: "Turn off and keep them", variant: "secondary" },
-      { value: "delete", label: "Turn off and delete them", variant: "danger" },
-    ],
+  const isConfirmed = await confirm({
+    title: "Delete the backups made so far?",
+    body: `No new ones are made. These stay in this iPhone’s backup until you delete them.${lost && ` They hold the last copy of ${lost}.`}`,
+    confirmLabel: "Delete for good",
+    cancelLabel: "Keep them",
   });
-  if (!answer) return;
-  await automatic.turnOff();
-  await automatic.refreshList();
-  if (answer === "delete") await automatic.remove(state.getState().backup.listed);
+  if (isConfirmed) await automatic.remove(listed);
 }
 
 export function SystemBackupSwitch(): ReactElement {

@@ -9,6 +9,7 @@ import {
   selectIsBackupDue,
   selectIsCopyElsewhereDue,
   selectIsFolderBackupIncomplete,
+  selectIsFolderBackupLate,
   selectLastBackup,
   selectLastCopyCount,
 } from "@/store/backup-status";
@@ -22,6 +23,15 @@ const INCOMPLETE: Notice = {
   icon: Archive,
   title: "The last backup lacks a missing or damaged file",
   detail: "Settings names it. Remove it from its deadline or vehicle, and add it again.",
+  actions: [{ label: "See Settings", onPress: goTo.settings }],
+};
+
+const LATE: Notice = {
+  kind: "backup late",
+  tone: "warning",
+  icon: Archive,
+  title: "Your latest changes are not backed up yet",
+  detail: "The backup is taking long. Keep the app open until it ends.",
   actions: [{ label: "See Settings", onPress: goTo.settings }],
 };
 
@@ -56,6 +66,7 @@ export function useBackupNotices(): Notice[] {
   const isBackupDue = useStoreState(selectIsBackupDue);
   const isCopyDue = useStoreState(selectIsCopyElsewhereDue);
   const isIncomplete = useStoreState(selectIsFolderBackupIncomplete);
+  const isLate = useStoreState(selectIsFolderBackupLate);
   const listNotice = useBackupListNotice();
   const lacksSpace = useStoreState(selectBackupListPrompt) === "space";
   const { dismissNotice, dismissCopySuggestion } = store.backups;
@@ -75,6 +86,7 @@ export function useBackupNotices(): Notice[] {
     return [{ ...failure, actions: [SEE_BACKUPS, ...(failure.actions ?? [])] }];
   if (failure) return [failure];
   const notices: Notice[] = isIncomplete ? [INCOMPLETE] : [];
+  if (isLate) notices.push(LATE);
   if (listNotice) notices.push(listNotice);
   if (isCopyDue) {
     notices.push(

@@ -2,17 +2,11 @@ import { buf as crc32 } from "crc-32";
 
 import { listBackupItems } from "@/domain/backup-contents";
 import type { FileSource } from "@/platform/disk.types";
-import type { BackupItem } from "@/schema/backup-item";
+import type { BackupOutline } from "@/schema/backup-item";
 
 import type { ReportProgress } from "./job";
 import { openArchive } from "./open-archive";
 import { DamagedEntryError, openZipEntry } from "./zip-entry";
-
-export interface BackupOutline {
-  at: string;
-  size: number;
-  items: BackupItem[];
-}
 
 /** What a backup holds, by its manifest. */
 export async function readOutline(

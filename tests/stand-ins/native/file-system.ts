@@ -143,6 +143,8 @@ function prepareTarget(source: File, destination: File | Directory, overwrite: b
 export class File extends Entry {
   get content() {
     if (!this.exists) throw nativeError(`No such file: ${this.uri}`, "Il file non esiste.");
+    if (phone.unreadable.includes(this.uri))
+      throw nativeError("read failed: EIO (I/O error)", "Impossibile aprire il file.");
     return phone.files.get(this.uri);
   }
 
@@ -152,13 +154,14 @@ export class File extends Entry {
 
   get size() {
     if (!this.exists) return null;
-    return hidesDetails(this.uri) ? 0 : this.content.length;
+    return hidesDetails(this.uri) ? 0 : phone.files.get(this.uri).length;
   }
 
   get lastModified() {
     if (!this.exists) return null;
-    if (!writeTimes.has(this.content)) writeTimes.set(this.content, ++lastWriteTime);
-    return hidesDetails(this.uri) ? 0 : writeTimes.get(this.content);
+    const bytes = phone.files.get(this.uri);
+    if (!writeTimes.has(bytes)) writeTimes.set(bytes, ++lastWriteTime);
+    return hidesDetails(this.uri) ? 0 : writeTimes.get(bytes);
   }
 
   /** iOS refuses bytes that are not UTF-8. */

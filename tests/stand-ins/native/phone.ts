@@ -44,6 +44,8 @@ const freshPhone = () => ({
     serve: (bytes: Buffer) => bytes,
     store: (bytes: Buffer) => bytes,
   },
+  /** Files that are listed as usual and fail to read, as on a worn card. */
+  unreadable: [] as string[],
   /** Picked folders whose grant was withdrawn. */
   revoked: [] as string[],
   /** What AsyncStorage holds in memory on iOS. */

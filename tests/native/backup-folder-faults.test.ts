@@ -1,0 +1,182 @@
+import { MS_PER_DAY } from "@/domain/calendar";
+import { DEVICE_STATE_KEY } from "@/storage/device-state-store";
+import { selectAutomaticStatus, selectIsFolderBackupLate } from "@/store/backup-status";
+import { fullDiskError, isAndroid, phone, saveDisk } from "@tests/stand-ins/native/phone";
+import {
+  addThenDelete,
+  backUp,
+  BACKUP_FOLDER,
+  editAndBackUp,
+  openBackupList,
+  restoreListed,
+  startWithBackups,
+  turnOnAutomaticBackup,
+  zipsInFolder,
+} from "@tests/support/backup-folder";
+import { FAULTS, injectFault } from "@tests/support/faults";
+import { launchOnPhone } from "@tests/support/phone-store";
+import { addVehicleWithFiles, household, settle } from "@tests/support/store";
+
+const statusOf = (store) => selectAutomaticStatus(store.state.getState());
+const isOn = (store) => store.state.getState().local.backupFolder !== null;
+
+test("a newest backup that cannot be read is made again, and counts again once it reads", async () => {
+  await startWithBackups();
+  const [first] = zipsInFolder();
+  phone.unreadable = [first];
+  const store = await launchOnPhone();
+  await backUp(store);
+  expect(await openBackupList(store)).toMatchObject([
+    { keptAs: "recent" },
+    { keptAs: "unreadable" },
+  ]);
+  phone.unreadable = [];
+  await backUp(await launchOnPhone());
+  expect(zipsInFolder()).toEqual([expect.not.stringMatching(first)]);
+});
+
+test("a backup is not deleted on the word of a newer one that turns out to be damaged", async () => {
+  const store = await startWithBackups();
+  const van = await addVehicleWithFiles(store, "VAN1");
+  await addThenDelete(store, "VAN2");
+  await store.records.removeVehicle(van.vehicleId);
+  await backUp(store);
+  const before = zipsInFolder();
+  phone.files.get(before[1]).fill(0);
+
+  const oldest = (await openBackupList(store)).at(-1);
+  expect(oldest.onlyCopyOf).toMatch(/^VAN2, 1 deadline/);
+  await expect(store.backups.automatic.remove([oldest])).rejects.toThrow("is damaged");
+  expect(zipsInFolder()).toEqual(before);
+  expect(store.state.getState().backup.listed.at(-1).onlyCopyOf).toMatch(/^VAN1, VAN2/);
+});
+
+test("a backup is not pruned while it is being restored", async () => {
+  const store = await startWithBackups();
+  const [[uri], [backup]] = [zipsInFolder(), await openBackupList(store)];
+  async function confirmRestore() {
+    await editAndBackUp(store);
+    expect(zipsInFolder()).toContain(uri);
+    return true;
+  }
+  await restoreListed(store, backup, { confirmRestore });
+  await backUp(store);
+  expect(zipsInFolder()).not.toContain(uri);
+});
+
+function fillFolder() {
+  const room = zipsInFolder().length;
+  phone.beforeWrite = (step) => {
+    if (step.startsWith(`write ${BACKUP_FOLDER}`) && zipsInFolder().length > room)
+      throw fullDiskError(step);
+  };
+}
+
+test("a folder that needless backups have filled is pruned, so that trying again works", async () => {
+  const store = await startWithBackups();
+  phone.beforeWrite = (step) => {
+    if (step.startsWith(`delete ${BACKUP_FOLDER}`)) throw new Error("Busy");
+  };
+  await editAndBackUp(store);
+  fillFolder();
+  await editAndBackUp(store);
+  await backUp(store);
+  expect([statusOf(store), zipsInFolder().length]).toEqual(["current", 1]);
+});
+
+test("a part left by a kill can be deleted from the list when it fills the folder", async () => {
+  const first = await startWithBackups();
+  let isKilled = false;
+  phone.beforeWrite = (step) => {
+    if ((isKilled ||= step.startsWith(`write ${BACKUP_FOLDER}`))) throw new Error("Killed");
+  };
+  await editAndBackUp(first);
+  const store = await launchOnPhone();
+  fillFolder();
+  await backUp(store);
+  const parts = (await openBackupList(store)).filter(({ keptAs }) => keptAs === "unreadable");
+  await store.backups.automatic.remove(parts);
+  await backUp(store);
+  expect([statusOf(store), zipsInFolder().length]).toEqual(["current", 1]);
+});
+
+test("a backup that stalls is reported until it ends", async () => {
+  const store = await startWithBackups();
+  await store.settings.edit({ defaultSound: "bell" });
+  let running;
+  const resume = await new Promise<() => void>((onStall) => {
+    phone.duringCopy = () => new Promise<void>((resolve) => onStall(resolve));
+    running = store.backups.automatic.run();
+  });
+  const isLate = [];
+  for (let ticks = 0; ticks < 3; ticks++) {
+    await store.backups.tick();
+    isLate.push(selectIsFolderBackupLate(store.state.getState()));
+  }
+  resume();
+  await running;
+  isLate.push(selectIsFolderBackupLate(store.state.getState()));
+  expect(isLate).toEqual([false, false, true, false]);
+});
+
+test("a device state that the system lost is reported, since it held the folder", async () => {
+  await startWithBackups();
+  delete phone.index[DEVICE_STATE_KEY];
+  await backUp(await launchOnPhone());
+  const store = await launchOnPhone();
+  expect(store.state.getState().isLocalUnreadable).toBe(true);
+  await store.startup.resetDeviceState();
+  expect((await launchOnPhone()).state.getState().isLocalUnreadable).toBe(false);
+});
+
+// iOS stores short and long values in different ways, and can lose one on its way between them.
+describe.each(Object.keys(FAULTS))("when %s", (fault) => {
+  const setLength = (store, length: number) =>
+    store.deviceState.saveQuietly({ lastSnoozed: "x".repeat(length), scheduled: [] });
+
+  test.each([0, 1])("at step %i of the state's shrinking, the folder stays", async (step) => {
+    const store = await startWithBackups();
+    await settle(store);
+    await setLength(store, 2_000);
+    injectFault(FAULTS[fault], step);
+    await setLength(store, 0);
+    expect(isOn(await launchOnPhone())).toBe(true);
+  });
+
+  test.each([0, 1])("at step %i of its growing, a folder chosen later stays", async (step) => {
+    await launchOnPhone();
+    phone.index[DEVICE_STATE_KEY] = "{}";
+    saveDisk()();
+    const store = await launchOnPhone();
+    injectFault(FAULTS[fault], step);
+    await setLength(store, 2_000);
+    phone.beforeWrite = () => {};
+    await turnOnAutomaticBackup(store);
+    expect(isOn(await launchOnPhone())).toBe(true);
+  });
+});
+
+if (isAndroid) {
+  test("a provider that serves a good backup late does not make it look lost", async () => {
+    await startWithBackups();
+    phone.provider.lateReads = 1;
+    const store = await launchOnPhone();
+    await backUp(store, MS_PER_DAY);
+    expect((await openBackupList(store)).map(({ keptAs }) => keptAs)).not.toContain("unreadable");
+  });
+
+  test("a found backup is copied to be read once, and again only when it has changed", async () => {
+    const first = await startWithBackups();
+    await addThenDelete(first, "VAN1");
+    await first.backups.automatic.turnOff();
+    await turnOnAutomaticBackup(first);
+    const listed = await openBackupList(first);
+
+    const store = await launchOnPhone();
+    phone.duringCopy = jest.fn();
+    expect(await openBackupList(store)).toEqual(listed);
+    expect(phone.duringCopy).not.toHaveBeenCalled();
+    phone.files.set(zipsInFolder()[0], Buffer.alloc(listed.at(-1).size));
+    expect((await openBackupList(store)).at(-1).keptAs).toBe("unreadable");
+  });
+}
