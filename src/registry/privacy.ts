@@ -20,14 +20,15 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
       "An attachment or document leaves when you share it: a photo without its location, a PDF unchanged. A vehicle’s PDF sheet leaves when you export it, without its photo’s location.",
       "A spreadsheet or a calendar file leaves when you export it. The spreadsheet has amounts and notes, and the calendar has neither.",
       "A backup leaves when you create one. It holds the original files, with their locations.",
-      "Automatic backups go only into a folder that you chose, until you turn them off. If another app syncs that folder to a cloud, they go there too.",
+      "Automatic backups go only where you chose, until you turn them off: into a folder, or into an iPhone’s own backup. If another app syncs that folder to a cloud, they go there too.",
       "Reminders show a deadline’s title, vehicle and date on the lock screen.",
     ],
   },
   {
     title: "The system’s backup",
     paragraphs: [
-      "Cloud backup is off for the app’s data on Android and iOS, so a backup file is the only way to a new phone. Some Android phones still copy app data in a direct phone-to-phone transfer; do not rely on it.",
+      "The app keeps its data out of the system’s backup. Some Android phones still copy app data in a direct phone-to-phone transfer; do not rely on it.",
+      "If you turn on “Include in this iPhone’s backup”, a copy of your records and files goes wherever that backup goes: iCloud, a computer or your next iPhone. Copies that you keep after turning it off still go there.",
     ],
   },
   {
@@ -46,8 +47,9 @@ export const PRIVACY_SECTIONS: readonly PrivacySection[] = [
       "Deleting a record deletes its files, but some copies last longer.",
       "The app keeps two spare copies of its records against damage. The previous one holds a deleted record until the next save.",
       "Data that a restore or a recovery replaced stays, with its files, until you discard it under Earlier data.",
+      "An automatic backup that holds the last copy of something stays until you delete it under Kept backups. The app notes the names of what each one holds.",
       "Shared copies and the pickers’ copies are cleared at the next launch.",
-      "Uninstalling deletes all of this, but not the backups that you saved outside the app.",
+      "Uninstalling deletes all of this, with an iPhone’s kept backups. It leaves those outside the app, and what the iPhone’s backup has already taken.",
     ],
   },
 ];
