@@ -60,10 +60,10 @@ export function BackupListScreen(): ReactElement {
     { key: "found", title: "Found here, kept until you delete them", data: found },
   ]
     .filter(({ data }) => data.length > 0)
-    .map((section) => ({
-      ...section,
-      summary: formatBytes(section.data.reduce((sum, { size }) => sum + (size ?? 0), 0)),
-    }));
+    .map((section) => {
+      const bytes = section.data.reduce((sum, { size }) => sum + (size ?? 0), 0);
+      return { ...section, summary: bytes > 0 ? formatBytes(bytes) : undefined };
+    });
   return (
     <Screen header={<ScreenTitle title="Kept backups" caption={folder?.name} onBack={goBack} />}>
       <ScreenSectionList

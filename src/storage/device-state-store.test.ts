@@ -1,4 +1,5 @@
 import { createMemoryDevice } from "@tests/stand-ins/memory-device";
+import { createMemoryFolders } from "@tests/stand-ins/memory-folders";
 import { launchStore, phoneWith, relaunch, storedPaths } from "@tests/support/store";
 
 import { DEVICE_STATE_KEY } from "./device-state-store";
@@ -87,6 +88,36 @@ test.each(['{"backupFolder":{"id":"fol', '{"backupFolder":{"id":7}}'])(
     expect(folderOf(await relaunch(store)).name).toBe("Backups");
   },
 );
+
+/** A second browser tab, which hears of no write. */
+function openOtherTab({ device }) {
+  const otherTabs = { exclusively: (task) => task(), onWrite() {}, anyOpen: async () => true };
+  const backupFolders = createMemoryFolders(device.disk.folder);
+  return launchStore({ ...device, otherTabs, backupFolders });
+}
+
+test("a tab that has not heard of the chosen folder does not write it away", async () => {
+  const store = await phoneWith();
+  const other = await openOtherTab(store);
+  await store.backups.automatic.chooseFolder();
+  await other.backups.dismissNotice();
+  expect(folderOf(await relaunch(store))?.files).toHaveLength(1);
+});
+
+test("a tab's backup to the old folder does not count for one that another tab chose meanwhile", async () => {
+  const store = await phoneWithFolder();
+  const other = await openOtherTab(store);
+  const { backupFolders } = other.device;
+  const folder = backupFolders.open("folder");
+  const getAccess = jest.fn(folder.getAccess).mockImplementationOnce(async () => {
+    await store.deviceState.save({ backupFolder: { id: "new", name: "New", files: [] } });
+    await other.deviceState.load();
+    return "granted";
+  });
+  backupFolders.open = () => ({ ...folder, getAccess });
+  await other.backups.automatic.run();
+  expect([folderOf(other).files, other.state.getState().backup.isRunning]).toEqual([[], false]);
+});
 
 test("the backups that 1.1.0 listed keep their data set", async () => {
   const backup = {

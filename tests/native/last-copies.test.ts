@@ -12,7 +12,7 @@ import {
 import { FAULTS, injectFault, NO_FAULT } from "@tests/support/faults";
 import { launchOnPhone } from "@tests/support/phone-store";
 import { createRandom } from "@tests/support/random";
-import { deadlineFields, jpegBytes, pdfBytes } from "@tests/support/samples";
+import { deadlineFields, jpegBytes, pdfBytes, vehicleFields } from "@tests/support/samples";
 import { addVehicleWithFiles, household, importBytes, settle } from "@tests/support/store";
 
 // A model of the promise that whatever reached a backup can be had back, until the owner deletes
@@ -63,7 +63,9 @@ function giveUp(address: string) {
   const elsewhere = zipsInFolder()
     .filter((uri) => !uri.endsWith(address))
     .flatMap(thingsIn);
+  const lost = lacking(elsewhere);
   owed = new Set([...owed].filter((thing) => elsewhere.includes(thing)));
+  return lost;
 }
 
 async function wholeBackups(store) {
@@ -79,6 +81,19 @@ const addBack = (store, backup) =>
     if (!(error instanceof CancelledError)) throw error;
   });
 
+/** The owner insists, but must have been told if anything goes for good. */
+async function deleteFromList(store, address: string) {
+  const lost = giveUp(address).filter((thing) => !thingsOnPhone(store).includes(thing));
+  for (;;) {
+    const backup = store.state.getState().backup.listed.find((one) => one.address === address);
+    const refusal = await store.backups.automatic.remove([backup]).catch((error) => error);
+    if (refusal?.message.startsWith("A newer backup is damaged")) continue;
+    if (refusal) throw refusal;
+    if (!backup.onlyCopyOf && !backup.newestCopyOf) expect(lost).toEqual([]);
+    return;
+  }
+}
+
 const edit = (store, turn: number) => store.settings.edit({ upcomingWindowDays: turn + 1 });
 
 /** `pick` makes the same choice each time that a turn is replayed. A backup follows each operation. */
@@ -93,12 +108,22 @@ const OPERATIONS: Record<string, (store, pick, turn: number) => Promise<unknown>
     await store.files.addDocuments(pick(household(store).vehicles).id, [pdf]);
   },
   async "replace a photo"(store, pick, turn) {
-    const { file } = await importBytes(store, "new.jpg", jpegBytes(`turn ${turn}`));
+    const { file } = await importBytes(store, "new.jpg", jpegBytes(`turn ${100 + turn}`));
     await store.records.editVehicle(
       pick(household(store).vehicles).id,
       { photoPath: file.path },
       file,
     );
+  },
+  "add a bare vehicle": (store) => store.records.addVehicle(vehicleFields({ plate: "BARE" })),
+  "add a bare deadline": (store, pick) =>
+    store.records.addDeadline(deadlineFields(pick(household(store).vehicles).id)),
+  "delete the last vehicle": (store) =>
+    store.records.removeVehicle(household(store).vehicles.at(-1).id),
+  "delete the last deadline": (store) =>
+    store.records.removeDeadline(household(store).deadlines.at(-1).id),
+  async "delete the documents"(store) {
+    for (const { id } of household(store).documents) await store.files.removeDocument(id);
   },
   "delete a deadline": (store, pick) =>
     store.records.removeDeadline(pick(household(store).deadlines).id),
@@ -129,12 +154,22 @@ const OPERATIONS: Record<string, (store, pick, turn: number) => Promise<unknown>
   },
   "add back": async (store) => addBack(store, (await wholeBackups(store)).at(-1)),
   restore: async (store, pick) => restoreListed(store, pick(await wholeBackups(store))),
-  async "delete from the list"(store, pick) {
-    const backup = pick(await openBackupList(store));
-    giveUp(backup.address);
-    await store.backups.automatic.remove([backup]);
-  },
+  "delete from the list": async (store, pick) =>
+    deleteFromList(store, pick(await openBackupList(store)).address),
 };
+
+/** Each of these leaves one kind of thing as all that sets a backup apart, on the day it was made. */
+const SLIPS = [
+  ["add a bare vehicle", "delete the last vehicle"],
+  ["add a bare deadline", "delete the last deadline"],
+  ["add a document", "delete the documents"],
+  ["replace a photo", "replace a photo"],
+];
+
+const EPISODES = [
+  ...SLIPS,
+  ...Object.keys(OPERATIONS).flatMap((name) => (SLIPS.flat().includes(name) ? [] : [[name]])),
+];
 
 /** Takes everything back through the list, in both ways, and leaves the disk as it found it. */
 async function expectAllComesBack(scene: string) {
@@ -174,15 +209,18 @@ test.each(SEEDS)("seed %i: all that reached a backup comes back byte for byte", 
   await turnOnAutomaticBackup(owner);
   await backUp(owner);
 
-  const unordered = Object.keys(OPERATIONS);
-  const names = [...unordered].flatMap(() =>
+  const unordered = [...EPISODES];
+  const shuffled = EPISODES.flatMap(() =>
     unordered.splice(random.between(0, unordered.length - 1), 1),
   );
-  let now = Date.now();
   // By the end there is surely something to add back.
-  for (const [turn, name] of [...names, "delete a vehicle", "add back"].entries()) {
-    const choice = random.between(0, 1_000);
-    now += random.pick([0, 0, 1, 1, 35]) * MS_PER_DAY + 60_000;
+  const turns = [...shuffled, ["delete a vehicle"], ["add back"]].flatMap((names) => {
+    const [choice, days] = [random.between(0, 1_000), random.pick([0, 0, 1, 1, 35])];
+    return names.map((name, index) => ({ name, choice, days: index === 0 ? days : 0 }));
+  });
+  let now = Date.now();
+  for (const [turn, { name, choice, days }] of turns.entries()) {
+    now += days * MS_PER_DAY + 60_000;
     const [rewind, owedBefore] = [saveDisk(), owed];
 
     async function play(faultName: string, step: number) {
