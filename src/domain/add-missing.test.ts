@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { householdWith } from "@tests/support/households";
 import { sampleDeadline, sampleVehicle } from "@tests/support/samples";

@@ -1,13 +1,12 @@
 import { LIMITS } from "@/registry/limits";
 import { addMissing, agreeingPrompts, archiveOf, backUp, restore } from "@tests/support/backups";
-import { jpegBytes, pdfBytes, sampleDeadline, vehicleFields } from "@tests/support/samples";
+import { jpegBytes, pdfBytes, sampleDeadline } from "@tests/support/samples";
 import {
   addVehicleWithFiles,
   contentsOf,
   earlierSets,
   household,
   importBytes,
-  launchStore,
   phoneWith,
   relaunch,
   settle,

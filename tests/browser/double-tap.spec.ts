@@ -4,7 +4,7 @@ import { dueIn, householdWith } from "@tests/support/households";
 import { TODAY } from "@tests/support/now";
 import { sampleVehicle } from "@tests/support/samples";
 
-import { seed } from "./support/site";
+import { seed, storedHousehold } from "./support/site";
 import { button, dialog, field, pickFiles, press, text } from "./support/steps";
 import { test } from "./support/test";
 
@@ -41,7 +41,7 @@ test("a second tap confirms no dialog", async ({ page }) => {
   await press(page, "Replace my data");
   await press(page, "Done");
   await press(page, /^Earlier data/);
-  await doubleTap(page, button(page, "Discard AB123CD"), button(page, "Discard for good"));
+  await doubleTap(page, button(page, /^Discard AB123CD/), button(page, "Discard for good"));
   await expect(dialog(page)).toContainText("Discard this data?");
 });
 
@@ -88,4 +88,17 @@ test("a second tap removes no second attachment, and the first can be undone", a
   await press(page, "Remove panda.jpg");
   await press(page, "Save");
   await expect(button(page, /^Open .*\.(pdf|jpg)$/)).toHaveText([/policy\.pdf/]);
+});
+
+test("a second tap on Undo leaves the step before it alone", async ({ page }) => {
+  const done = [-9, -19].map((days) => dueIn(panda, "insurance", days, { completedAt: TODAY }));
+  await seed(page, householdWith([panda], done));
+  await page.goto("/");
+  const countDeclined = async () =>
+    (await storedHousehold(page)).deadlines.filter(({ nextNotNeeded }) => nextNotNeeded).length;
+  await press(page, "Not needed");
+  await press(page, "Not needed");
+  await expect.poll(countDeclined).toBe(2);
+  await doubleTap(page, button(page, "Undo"), button(page, "Undo"));
+  expect(await countDeclined()).toBe(1);
 });
