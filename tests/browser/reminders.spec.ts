@@ -1,11 +1,12 @@
 import { expect } from "@playwright/test";
 
 import { dueIn, householdWith } from "@tests/support/households";
+import { TODAY } from "@tests/support/now";
 import { sampleVehicle } from "@tests/support/samples";
 
 import { findAccessProblems } from "./support/access";
 import { seed } from "./support/site";
-import { press, text } from "./support/steps";
+import { fill, press, text } from "./support/steps";
 import { shownNotifications, test } from "./support/test";
 
 const panda = sampleVehicle();
@@ -38,4 +39,30 @@ test("a snoozed reminder arrives on its day, after a reload too", async ({ page 
   await page.clock.pauseAt("2027-01-07T07:59:00Z");
   await page.clock.runFor(61_000);
   expect(await shownNotifications(page)).toEqual(["Road tax 3 days overdue · AB123CD"]);
+});
+
+test("an old reading's reminder opens the field, and passing the threshold brings another", async ({
+  page,
+}) => {
+  const car = sampleVehicle({ nickname: "Nonna", readings: [{ day: TODAY, km: 45_000 }] });
+  await seed(
+    page,
+    householdWith([car], [dueIn(car, "maintenance", 300, { mileageThresholdKm: 50_000 })]),
+  );
+  await page.goto("/reminders");
+  await expect(text(page, "5 reminders scheduled")).toBeVisible();
+  await page.clock.setSystemTime("2027-04-06T07:00:00Z");
+  await page.clock.runFor(31_000);
+  expect(await shownNotifications(page)).toEqual(["Check the odometer · AB123CD · Nonna"]);
+  await page.evaluate("shownNotifications[0].onclick()");
+  await fill(page, { Mileage: "55,500" });
+  await press(page, "Save");
+  await expect(text(page, "5,500 km over")).toBeVisible();
+  await press(page, "Back");
+  await expect(text(page, "7 Apr 2027, 09:00 · Mileage reached")).toBeVisible();
+  await page.clock.setSystemTime("2027-04-07T07:00:00Z");
+  await page.clock.runFor(31_000);
+  expect((await shownNotifications(page)).slice(1)).toEqual([
+    "Maintenance: mileage reached · AB123CD · Nonna",
+  ]);
 });

@@ -1,5 +1,6 @@
 import { shiftDays } from "@/domain/calendar";
 import { EMPTY_HOUSEHOLD } from "@/domain/household";
+import { linkHistory } from "@/domain/link-history";
 import { DEADLINE_TYPE_LABELS, DEADLINE_TYPES, type DeadlineType } from "@/registry/deadline-types";
 import type { Attachment, Deadline, Household, Vehicle } from "@/schema/current";
 import { newFilePath } from "@/storage/file-store";
@@ -66,18 +67,21 @@ export function familyHousehold(): Household {
   const done = (days: number, amount: number) => ({ completedAt: shiftDays(TODAY, days), amount });
   return householdWith(
     [panda, octavia, vespa],
-    [
-      dueIn(vespa, "road_tax", -3, { amount: 64.2 }),
-      dueIn(panda, "insurance", 6, { amount: 412.5, notes: "Ask about the no-claims discount." }),
-      dueIn(octavia, "maintenance", 24, { mileageThresholdKm: 60_000 }),
-      dueIn(octavia, "inspection", 51),
-      dueIn(panda, "tyres", 99),
-      dueIn(octavia, "insurance", 210),
-      dueIn(panda, "insurance", -359, done(-362, 398)),
-      dueIn(panda, "tyres", -83, done(-80, 45)),
-      dueIn(octavia, "insurance", -155, done(-160, 655)),
-      dueIn(octavia, "maintenance", -341, done(-340, 289.9)),
-    ],
+    linkHistory(
+      [
+        dueIn(vespa, "road_tax", -3, { amount: 64.2 }),
+        dueIn(panda, "insurance", 6, { amount: 412.5, notes: "Ask about the no-claims discount." }),
+        dueIn(octavia, "maintenance", 24, { mileageThresholdKm: 60_000 }),
+        dueIn(octavia, "inspection", 51),
+        dueIn(panda, "tyres", 99),
+        dueIn(octavia, "insurance", 210),
+        dueIn(panda, "insurance", -359, done(-362, 398)),
+        dueIn(panda, "tyres", -83, done(-80, 45)),
+        dueIn(octavia, "insurance", -155, done(-160, 655)),
+        dueIn(octavia, "maintenance", -341, done(-340, 289.9)),
+      ],
+      EMPTY_HOUSEHOLD.settings,
+    ),
   );
 }
 

@@ -3,7 +3,6 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { Card } from "@/components/ui/card";
