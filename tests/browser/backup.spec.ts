@@ -4,15 +4,10 @@ import { familyHousehold } from "@tests/support/households";
 import { unzip } from "@tests/support/unzip";
 
 import { findAccessProblems } from "./support/access";
+import { FOLDER_PICKER } from "./support/folder-picker";
 import { seed, storedHousehold } from "./support/site";
 import { button, choose, dialog, openTab, pickFiles, press, text } from "./support/steps";
 import { storedFiles, test } from "./support/test";
-
-// The picker is the browser's own window. The handle that it gives here is a real one.
-const PICKER = `
-  window.getBackupFolder = async (create) =>
-    (await navigator.storage.getDirectory()).getDirectoryHandle("Backups", { create });
-  window.showDirectoryPicker = () => getBackupFolder(true);`;
 
 // An origin-private folder is always allowed, unlike one that the owner picked.
 const ASK_AGAIN = `
@@ -44,7 +39,7 @@ async function changeSound(page: Page, sound: string) {
 const expectUpToDate = (page: Page) => expect(text(page, "Up to date")).toBeVisible();
 
 test.beforeEach(async ({ page, context }) => {
-  await context.addInitScript(PICKER);
+  await context.addInitScript(FOLDER_PICKER);
   await seed(page, familyHousehold());
   await page.goto("/");
   await openTab(page, "Settings");
@@ -147,7 +142,7 @@ test("a lost folder and a withdrawn permission show on the dashboard", async ({ 
   await expect(text(page, "Nothing changed")).toBeHidden();
   await openTab(page, "Dashboard");
   await press(page, "Choose folder");
-  await expect(text(page, "Automatic backup has stopped")).toBeHidden();
+  await expect(text(page, "Automatic backup has stopped")).toHaveCount(0);
   await expect.poll(() => soundsInFolder(page).catch(() => [])).toEqual(["default"]);
 
   await page.addInitScript(ASK_AGAIN);

@@ -3,6 +3,7 @@ import { expect, type Page } from "@playwright/test";
 import type { Household } from "@/schema/current";
 import { RECORDS_KEY } from "@/storage/stored-value";
 
+import { FOLDER_PICKER } from "./folder-picker";
 import { seed } from "./site";
 import {
   button,
@@ -38,6 +39,7 @@ export async function tour(
     await stop(name);
   }
 
+  await page.addInitScript(FOLDER_PICKER);
   await seed(page, household);
   await page.goto(`/vehicle/edit?id=${vehicle.id}`);
   await at("vehicle-form", "Edit vehicle");
@@ -100,6 +102,11 @@ export async function tour(
   await at("history", "All types");
   await openTab(page, "Settings");
   await at("settings", "Last backup");
+  await press(page, /^Kept backups/);
+  await at("no-kept-backups", "No backups here yet");
+  await press(page, "Choose folder");
+  await text(page, "Newest").waitFor();
+  await press(page, "Back");
   await press(page, "Create backup");
   await at("backup", "Did you keep the backup?");
   await press(page, "Yes, it is saved");
@@ -149,6 +156,15 @@ export async function tour(
   await press(page, "Back");
   await text(page, /^Version/).scrollIntoViewIfNeeded();
   await at("settings-end", /^Version/);
+
+  await page.evaluate(`getBackupFolder().then((folder) =>
+    folder.getFileHandle("vehicle-deadlines-2026-01-01-1200-auto-0000feed.zip", { create: true }))`);
+  await page.goto("/settings/backups");
+  await at("kept-backups", /^Only copy of/);
+  await press(page, /^Delete the backup of vehicle-deadlines/);
+  await at("delete-backup", "Delete for good");
+  await press(page, "Cancel");
+  await at("kept-backups-end", "Unreadable");
 
   await page.goto("/deadline?id=gone");
   await at("dead-end", "This deadline is not here");
