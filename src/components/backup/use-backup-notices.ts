@@ -17,13 +17,15 @@ import {
 import { startBackup } from "./backup-flow";
 import { useBackupFailure } from "./use-backup-failure";
 
+const SEE_BACKUPS = { label: "See backups", onPress: (): void => goTo.settingsPage("backups") };
+
 const INCOMPLETE: Notice = {
   kind: "backup incomplete",
   tone: "warning",
   icon: Archive,
   title: "The last backup lacks a missing or damaged file",
-  detail: "Settings names it. Remove it from its deadline or vehicle, and add it again.",
-  actions: [{ label: "See Settings", onPress: goTo.settings }],
+  detail: "Settings names it. Mend it from an older backup, with Restore and Add what is missing.",
+  actions: [SEE_BACKUPS, { label: "See Settings", onPress: goTo.settings }],
 };
 
 const LATE: Notice = {
@@ -34,8 +36,6 @@ const LATE: Notice = {
   detail: "The backup is taking long. Keep the app open until it ends.",
   actions: [{ label: "See Settings", onPress: goTo.settings }],
 };
-
-const SEE_BACKUPS = { label: "See backups", onPress: (): void => goTo.settingsPage("backups") };
 
 function useBackupListNotice(): Notice | null {
   const { dismissListPrompt } = useAppStore().backups.automatic;
