@@ -51,8 +51,14 @@ function useMessages(
   const notices = useNotices(needsSetup);
   const hasElsewhere = Object.values(agenda.elsewhere).some((count) => count > 0);
   const hasNotices = warning !== null || hasElsewhere || notices.length > 0;
+  // It is kept here, since a step can clear a notice and so move the checklist.
+  const [isExpanded, setExpanded] = useState<boolean | null>(null);
   const checklist = needsSetup && vehicleId === null && (
-    <SetupChecklist steps={steps} hasRoom={!isShort && !hasNotices} />
+    <SetupChecklist
+      steps={steps}
+      isExpanded={isExpanded ?? (!isShort && !hasNotices)}
+      onExpand={setExpanded}
+    />
   );
   const isCrowded = isShort && hasNotices;
   const messages = (hasNotices || checklist) && (

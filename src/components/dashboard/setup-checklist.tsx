@@ -2,7 +2,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import X from "lucide-react-native/icons/x";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -47,15 +47,13 @@ function Progress({ done, total }: { done: number; total: number }): ReactElemen
 
 interface SetupChecklistProps {
   steps: readonly SetupStep[];
-  /** Whether the screen can spare the room for the steps before the owner asks for them. */
-  hasRoom: boolean;
+  isExpanded: boolean;
+  onExpand(isExpanded: boolean): void;
 }
 
 /** Lists only what is left to do. A finished step becomes a segment of the bar. */
-export function SetupChecklist({ steps, hasRoom }: SetupChecklistProps): ReactElement {
+export function SetupChecklist({ steps, isExpanded, onExpand }: SetupChecklistProps): ReactElement {
   const { setup } = useAppStore();
-  const [choice, setChoice] = useState<boolean | null>(null);
-  const isExpanded = choice ?? hasRoom;
   const left = steps.filter(({ isDone }) => !isDone);
   const done = steps.length - left.length;
   return (
@@ -64,7 +62,7 @@ export function SetupChecklist({ steps, hasRoom }: SetupChecklistProps): ReactEl
         <Touchable
           aria-expanded={isExpanded}
           className="flex-1 gap-1.5 pb-3 pl-4 pt-2"
-          onPress={() => setChoice(!isExpanded)}
+          onPress={() => onExpand(!isExpanded)}
         >
           <View className="flex-row flex-wrap items-center gap-x-2">
             <AppText variant="control" className="max-w-full">
