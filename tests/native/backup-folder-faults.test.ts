@@ -15,7 +15,7 @@ import {
 } from "@tests/support/backup-folder";
 import { FAULTS, injectFault } from "@tests/support/faults";
 import { launchOnPhone } from "@tests/support/phone-store";
-import { addVehicleWithFiles, household, settle } from "@tests/support/store";
+import { addVehicleWithFiles, settle } from "@tests/support/store";
 
 const statusOf = (store) => selectAutomaticStatus(store.state.getState());
 const isOn = (store) => store.state.getState().local.backupFolder !== null;

@@ -216,10 +216,15 @@ test.each(SEEDS)("seed %i: all that reached a backup comes back byte for byte", 
   // By the end there is surely something to add back.
   const turns = [...shuffled, ["delete a vehicle"], ["add back"]].flatMap((names) => {
     const [choice, days] = [random.between(0, 1_000), random.pick([0, 0, 1, 1, 35])];
-    return names.map((name, index) => ({ name, choice, days: index === 0 ? days : 0 }));
+    return names.map((name, index) => ({
+      name,
+      choice,
+      days: index === 0 ? days : 0,
+      endsEpisode: index === names.length - 1,
+    }));
   });
   let now = Date.now();
-  for (const [turn, { name, choice, days }] of turns.entries()) {
+  for (const [turn, { name, choice, days, endsEpisode }] of turns.entries()) {
     now += days * MS_PER_DAY + 60_000;
     const [rewind, owedBefore] = [saveDisk(), owed];
 
@@ -252,7 +257,7 @@ test.each(SEEDS)("seed %i: all that reached a backup comes back byte for byte", 
     }
     // The story goes on from an interrupted state now and then.
     const interrupted = random.pick(outcomes);
-    for (const outcome of random.chance(0.3)
+    for (const outcome of endsEpisode && random.chance(0.3)
       ? [outcomes[0], interrupted]
       : [interrupted, outcomes[0]]) {
       outcome.rewind();

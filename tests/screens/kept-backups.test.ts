@@ -1,5 +1,6 @@
 import { act } from "@testing-library/react-native";
 
+import { backupFolders } from "@/platform/backup-folders";
 import { selectHousehold } from "@/store/state";
 import { isAndroid, phone, resetPhone } from "@tests/stand-ins/native/phone";
 import { BACKUP_FOLDER, zipsInFolder } from "@tests/support/backup-folder";
@@ -43,12 +44,24 @@ test("the dashboard says when a stalled folder holds up a backup", async () => {
   await act(() => phone.store.settings.edit({ defaultSound: "bell" }));
   await wait(90_000);
   await openTab("Dashboard");
-  await press(/^Show \d+ more notice/);
   const whileStalled = visibleText();
   resume();
   await wait(1_000);
   expect(whileStalled).toContain("Your latest changes are not backed up yet");
   expect(visibleText()).not.toContain("not backed up yet");
+});
+
+test("a deletion that stalls can be cancelled, and is not reported as done", async () => {
+  await deleteBackedUpVehicle();
+  await press(/^Kept backups/);
+  const folder = backupFolders.open(phone.store.state.getState().local.backupFolder.id);
+  const stalled = { ...folder, remove: () => new Promise<void>(() => {}) };
+  jest.spyOn(backupFolders, "open").mockReturnValueOnce(stalled);
+  for (const step of [/^Delete the backup/, "Delete for good"]) await press(step);
+  expect(visibleText()).toContain("Deleting the backup");
+  await press("Cancel");
+  expect(visibleText()).not.toMatch(/Deleting the backup|Backup deleted/);
+  expect(visibleText()).toContain("Only copy of AB123CD");
 });
 
 if (!isAndroid) {
