@@ -238,6 +238,22 @@ test.each([
   ["46665", null],
 ])("the date %s is %s", (cell, day) => expect(readDate(cell, "dayFirst")).toBe(day));
 
+test.each(["03/2028", "03.28", "Mrz 28", "marzo 2028", "2028-03"])(
+  "the month %s is left out with what to write, and that is then taken",
+  (month) => {
+    const [{ cause }] = planSheet(`Plate;HU\nAB123CD;${month}`, withPanda).omissions;
+    const [, advised] = /write its last day, such as (\S+) for March 2028/.exec(cause);
+    const { deadlines } = planSheet(`Plate;HU\nAB123CD;${advised}`, withPanda).records;
+    expect(deadlines).toMatchObject([{ dueDate: "2028-03-31" }]);
+  },
+);
+
+test("dates under Reminder are no titles", () => {
+  const plan = planSheet("Plate,Type,Due,Reminder\nAB123CD,MOT,19/02/2028,19/01/2028", withPanda);
+  expect(plan.records.deadlines).toMatchObject([{ title: "MOT", dueDate: "2028-02-19" }]);
+  expect(leftOut(plan)).toEqual(["Reminder"]);
+});
+
 test("a bad cell is listed and costs no deadline, and a shifted row is not read", () => {
   const plan = planSheet(
     [
@@ -305,6 +321,25 @@ describe("through the store", () => {
     expect(household(store)).toMatchObject({ vehicles: [], deadlines: [] });
     expect(await store.device.notifications.listPending()).toEqual([]);
   });
+
+  test.each(["Paid on,Expiry", "Date completed,Next due", "Data pagamento,Scadenza"])(
+    "under %s, a date that is still ahead gets its reminders",
+    async (headings) => {
+      const store = await launchStore();
+      const preview = await pick(
+        store,
+        `Plate,Make,Model,Year,Km,Type,${headings}\nAB1,Kia,Rio,2020,1,Insurance,2026-08-01,2027-08-01`,
+      );
+      await store.spreadsheets.commit(preview);
+      await settle(store);
+      expect(store.device.notifications.scheduled.map(({ title }) => title)).toContain(
+        "Insurance due in 30 days · AB1",
+      );
+      expect(preview.plan.omissions).toMatchObject([
+        { cause: expect.stringMatching(/stays open/) },
+      ]);
+    },
+  );
 
   const longNotes = Array.from(
     { length: 1_000 },

@@ -143,12 +143,12 @@ const OF_THE_VEHICLE: Partial<Record<ColumnField, VehicleField>> = {
 /** How many rows show what a column holds. */
 export const SAMPLE_ROWS = 50;
 
-/** "Registration" may head plates or dates, and "Type" jobs or kinds of vehicle. The cells tell which. */
+/** "Registration" and "Reminder" may head dates, and "Type" kinds of vehicle. The cells tell. */
 function matchColumn(heading: string, cells: readonly string[]): ColumnMatch | null {
   const match = matchHeading(heading);
   const areMostly = (test: (cell: string) => unknown): boolean =>
     cells.filter(test).length > cells.length / 2;
-  if (match?.field === "plate" && areMostly(isDate)) return null;
+  if ((match?.field === "plate" || match?.field === "title") && areMostly(isDate)) return null;
   return match?.field === "type" && areMostly(findKind) ? { field: "kind" } : match;
 }
 

@@ -69,10 +69,13 @@ export function readDate(cell: string, order: DateOrder): Day | null {
 
 export const isDate = (cell: string): boolean => readDate(cell, "dayFirst") !== null;
 
-/** A spreadsheet counts days in five digits, but so do a mileage and a policy's number. */
 export function describeNonDate(cell: string): string {
-  return /^\d{5}(?:[.,]\d+)?$/.test(cell)
-    ? "A number, not a date. If it stands for one, format the column as dates and save it again."
+  // A spreadsheet counts days in five digits, but so do a mileage and a policy's number.
+  if (/^\d{5}(?:[.,]\d+)?$/.test(cell)) {
+    return "A number, not a date. If it stands for one, format the column as dates and save it again.";
+  }
+  return isDate(`1 ${cell}`) || isDate(`${cell} 1`)
+    ? "A date needs its day, month and year. For a whole month, write its last day, such as 2028-03-31 for March 2028."
     : "Not a date with a day, month and year.";
 }
 

@@ -1,5 +1,6 @@
 import type { z } from "zod";
 
+import type { Day } from "@/domain/calendar";
 import type { DistanceUnit } from "@/domain/distance";
 import { createDeadlineSchema, type DeadlineFormValues } from "@/domain/forms";
 import { integerInput, optionalDistanceInput } from "@/domain/number-inputs";
@@ -22,6 +23,23 @@ type ReadDeadline = (
 
 const dayInput = integerInput(1, MONTH_END, `Enter a day from 1 to ${MONTH_END}.`);
 const odometerInput = optionalDistanceInput();
+
+/**
+ * Beside a date that is still ahead, "Paid on" is usually when the running period was paid for.
+ * Only a row that the app exported, which has an id, surely means that this one was done early.
+ */
+function readCompletion(
+  reader: SheetReader,
+  row: TableRow,
+  columns: ColumnGroup,
+  dueDate: Day,
+): Day | null {
+  const day = reader.readPastDay(row, columns.completedAt);
+  if (!day || dueDate < reader.today || reader.getText(row, columns.id)) return day;
+  const cause = "The due date has not passed, so it stays open. If it is done, mark it completed.";
+  reader.leaveOut(row, cause, columns.completedAt);
+  return null;
+}
 
 export function createDeadlineReader(reader: SheetReader): ReadDeadline {
   const { household, now, locale, matches } = reader;
@@ -112,7 +130,7 @@ export function createDeadlineReader(reader: SheetReader): ReadDeadline {
         .replace(/(:\d\d):00$/, "$1"),
       reminderSound: getWord("reminderSound"),
     });
-    const completedAt = reader.readPastDay(row, columns.completedAt);
+    const completedAt = readCompletion(reader, row, columns, dueDate);
     const completedKm = readCell("completedKm", odometerInput, {
       text: getDistance("completedKm"),
       unit: vehicle.distanceUnit,
