@@ -9,7 +9,7 @@ import { sampleDeadline, sampleVehicle } from "@tests/support/samples";
 import { shiftDays } from "./calendar";
 import { planReminders } from "./reminder-plan";
 import { selectSchedules } from "./reminder-schedule";
-import { listReminders } from "./reminder-timing";
+import { getReminderMinute, listReminders } from "./reminder-timing";
 
 const panda = sampleVehicle();
 const MOMENT = { now: Date.parse(NOW), zone: "Europe/Rome" };
@@ -36,6 +36,16 @@ test.each(reminders.cases)("$name", ({ zone, now, dueDate, offsets, time, fireAt
   expect(
     listReminders(schedulesOf([deadline])[0], moment).filter(({ hasPassed }) => !hasPassed),
   ).toHaveLength(fireAt.length);
+});
+
+test("a reminder that came further east holds back no other deadline's of that minute", () => {
+  const schedules = schedulesOf(
+    ["insurance", "tyres"].map((type) => dueIn(panda, type, 1, { reminderOffsetsDays: [0] })),
+  );
+  const [came, other] = schedules;
+  const delivered = [{ deadlineId: came.id, minute: getReminderMinute(came, 0) }];
+  const { planned } = planReminders(schedules, { ...MOMENT, delivered });
+  expect(planned.map(({ schedule }) => schedule)).toEqual([other]);
 });
 
 test("the plan equals the oracle's earliest reminders around clock changes", () => {

@@ -70,11 +70,12 @@ test.each([
   expect(years.map((year) => Number(next.get(String(year)).id) - year)).toEqual([1, 1, 1, 1]);
 });
 
-test("a link holds whatever the date and title, but not across vehicles", () => {
+test("a link holds whatever the date and title, but not across vehicles or types", () => {
   const first = done("2026-03-01");
   const next = open({ title: "New policy", dueDate: "2026-01-01", previousDeadlineId: first.id });
   expect(selectWithoutNext([first, next])).toEqual([]);
   expect(selectWithoutNext([first, { ...next, vehicleId: "vespa" }])).toEqual([first]);
+  expect(selectWithoutNext([first, { ...next, type: "tyres" }])).toEqual([first]);
 });
 
 test("a deadline that never repeats, or needs no next, raises no notice", () => {

@@ -23,6 +23,7 @@ test("a failed write that took effect and cannot be undone keeps the files that 
   };
   const fields = deadlineFields(household(store).vehicles[0].id);
   await expect(store.records.addDeadline(fields, [added])).rejects.toThrow("Not enough storage");
+  await expect(store.records.addDeadline(fields)).rejects.toThrow("Not enough storage");
   await store.repository.abandon([added.file.path]);
   expect(contentsOf(await relaunch(store)).attachments[1]).toMatchObject({
     filePath: pdfBytes("new").toString("base64"),

@@ -20,8 +20,14 @@ import {
 } from "@tests/support/backup-folder";
 import { agreeingPrompts } from "@tests/support/backups";
 import { launchOnPhone } from "@tests/support/phone-store";
-import { pdfBytes } from "@tests/support/samples";
-import { addVehicleWithFiles, contentsOf, household, storedPaths } from "@tests/support/store";
+import { jpegBytes, pdfBytes } from "@tests/support/samples";
+import {
+  addVehicleWithFiles,
+  contentsOf,
+  household,
+  importBytes,
+  storedPaths,
+} from "@tests/support/store";
 
 const select = (store, selector) => selector(store.state.getState());
 
@@ -73,6 +79,15 @@ test("a deleted deadline's only backup outlasts years, until the owner deletes i
   await backUp(store);
   expect(zipsInFolder()).not.toContain(first);
   expect(storedPaths(store, "documents/backup-index/")).toHaveLength(listed.length - 1);
+});
+
+test("the only backup of a photo that was replaced stays", async () => {
+  const store = await startWithBackups();
+  const [first] = zipsInFolder();
+  const { file } = await importBytes(store, "new.jpg", jpegBytes("ZZ999ZZ"));
+  await store.records.editVehicle(household(store).vehicles[0].id, { photoPath: file.path }, file);
+  await backUp(store);
+  expect(zipsInFolder()).toEqual([first, expect.any(String)]);
 });
 
 test("the notice comes with the sixth last copy or with little space, and can be dismissed", async () => {
