@@ -3,7 +3,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 
 import { BackupCard } from "@/components/backup/backup-card";
-import { NotificationsCard, ReminderDefaultsCard } from "@/components/reminders/reminder-settings";
+import { NotificationsCard, ReminderDefaults } from "@/components/reminders/reminder-settings";
 import { CurrencyRow } from "@/components/settings/currency-row";
 import { StorageWarning } from "@/components/settings/storage-warning";
 import { SpreadsheetMenu } from "@/components/spreadsheets/spreadsheet-buttons";
@@ -23,8 +23,8 @@ export function AppSettingsScreen(): ReactElement {
         <StorageWarning />
         <NotificationsCard />
         <BackupCard />
-        <ReminderDefaultsCard />
-        <MenuGroup title="Deadlines">
+        <MenuGroup title="Defaults">
+          <ReminderDefaults />
           <MenuRow
             icon={Repeat}
             label="Renewal intervals"

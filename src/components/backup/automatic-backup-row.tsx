@@ -61,9 +61,6 @@ function ChosenFolder({ name }: { name: string }): ReactElement {
     <>
       <Status folderName={name} />
       {failure && <Callout {...failure} />}
-      <AppText variant="caption">
-        A folder on this device is lost with it, so keep a copy elsewhere too.
-      </AppText>
       <View className="flex-row flex-wrap gap-2.5">
         <Button
           label="Change folder"
@@ -110,7 +107,7 @@ export function AutomaticBackupRow(): ReactElement {
   const { hasSystemFolder } = useAppStore().backups.automatic;
   const picked = name === undefined ? <ChooseFolder /> : <ChosenFolder name={name} />;
   return (
-    <View className="gap-2 py-3">
+    <View className="gap-2 py-2">
       {hasSystemFolder ? <SystemFolder isOn={name !== undefined} /> : picked}
     </View>
   );

@@ -30,14 +30,21 @@ export function BackupCard(): ReactElement {
   const hasStopped = useStoreState((state) => state.backup.failure !== null);
   const none = hasStopped ? "None found" : "Never";
   const earlierSets = useStoreState((state) => state.earlierSets.length);
-  const { isSupported } = store.backups.automatic;
+  const { isSupported, hasSystemFolder } = store.backups.automatic;
+  const isAutomatic = useStoreState((state) => state.local.backupFolder !== null);
+  // While automatic backup works, its own row says whether the data has changed.
+  const showsChanges = (!isAutomatic || hasStopped) && !(isCurrent && last?.leftOut);
+  const advice =
+    isAutomatic && !hasSystemFolder
+      ? "A folder on this device is lost with it, so keep a copy elsewhere."
+      : "A backup takes your data to a new phone.";
   const keptBackups = useStoreState((state) => state.backup.listed.length);
   return (
     <MenuGroup title="Backup">
-      <View className="gap-2.5 pb-3 pt-4">
+      <View className="gap-2 py-3">
         <DetailRow label="Last backup">{last ? formatInstant(last.at, zone) : none}</DetailRow>
         {last?.leftOut && <LeftOutFiles {...last.leftOut} />}
-        {last && !(isCurrent && last.leftOut) && (
+        {last && showsChanges && (
           <DetailRow label="Since then">
             {isCurrent ? (
               <Tag tone="success">Nothing changed</Tag>
@@ -50,9 +57,7 @@ export function BackupCard(): ReactElement {
           <Button label="Create backup" variant="primary" onPress={() => startBackup(store)} />
           <Button label="Restore backup" onPress={() => startRestore(store)} />
         </Columns>
-        <AppText variant="caption">
-          A backup takes your data to a new phone. Anyone who holds the file can read it.
-        </AppText>
+        <AppText variant="caption">{`${advice} Anyone who holds the file can read it.`} </AppText>
       </View>
       <AutomaticBackupRow />
       {isSupported && (

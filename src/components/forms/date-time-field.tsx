@@ -11,6 +11,7 @@ import { use24HourClock } from "@/hooks/use-24-hour-clock";
 import { useStoreState } from "@/hooks/use-store";
 import { getErrorMessage } from "@/lib/errors";
 import { formatTime } from "@/lib/format";
+import { mergeClasses } from "@/theme/merge-classes";
 
 import type { DateTimeFieldProps } from "./date-time-field.types";
 
@@ -66,7 +67,7 @@ export function DateTimeField({
     >
       {isExpanded && (
         // The picker has a fixed width of about 330 points, so it also takes the padding around it.
-        <View className="-mx-4 items-center">
+        <View className={mergeClasses("-mx-4 items-center", field.isInline && "w-full grow")}>
           <DateTimePicker {...picker} display={isDate ? "inline" : "spinner"} />
         </View>
       )}

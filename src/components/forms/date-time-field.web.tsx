@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { Field, inputClasses } from "@/components/ui/field";
+import { Field, INLINE_BOX_CLASSES, inputClasses } from "@/components/ui/field";
 import { LIMITS } from "@/registry/limits";
 
 import type { DateTimeFieldProps } from "./date-time-field.types";
@@ -20,7 +20,7 @@ export function DateTimeField({
         type={mode}
         aria-label={field.label}
         aria-invalid={Boolean(field.error)}
-        className={inputClasses(field.error)}
+        className={inputClasses(field.error, field.isInline ? INLINE_BOX_CLASSES : undefined)}
         style={{ colorScheme: "light dark" }}
         max={mode === "date" ? latest : undefined}
         value={typed ?? value}

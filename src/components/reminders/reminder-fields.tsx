@@ -71,7 +71,7 @@ export function ReminderFields({
             : undefined
         }
       >
-        <View role="group" aria-label="Advance notice" className="flex-row flex-wrap gap-2">
+        <View role="group" aria-label="Advance notice" className="flex-row flex-wrap gap-1.5">
           {earliestFirst([...PRESET_OFFSETS, ...offsets]).map((days) => (
             <Chip
               key={days}
@@ -89,9 +89,10 @@ export function ReminderFields({
         </View>
       </Field>
       {notes?.offsets}
-      <DateTimeField mode="time" label="Time of day" value={time} onChange={onTime} />
+      <DateTimeField isInline mode="time" label="Time of day" value={time} onChange={onTime} />
       {notes?.time}
       <ChipGroup
+        isInline
         label="Sound"
         options={SOUNDS}
         labels={SOUND_LABELS}

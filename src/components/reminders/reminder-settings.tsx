@@ -21,10 +21,15 @@ import { ReminderSummary } from "./reminder-summary";
 
 export function NotificationsCard(): ReactElement {
   return (
-    <Card title="Notifications" className="gap-2 pb-1">
+    <Card title="Notifications" className="gap-1.5 pb-0 pt-3">
       <ReminderSummary />
       <View className="flex-row flex-wrap justify-between gap-x-2">
-        <Button variant="link" label="See all reminders" onPress={goTo.reminders} />
+        <Button
+          variant="link"
+          label="See all"
+          accessibilityLabel="See all reminders"
+          onPress={goTo.reminders}
+        />
         <Button
           variant="link"
           label="Not getting reminders?"
@@ -68,7 +73,7 @@ const NO_NOTICE = (
   />
 );
 
-export function ReminderDefaultsCard(): ReactElement {
+export function ReminderDefaults(): ReactElement {
   const { edit } = useAppStore().settings;
   const settings = useStoreState((state) => selectHousehold(state).settings);
   const save = (change: Parameters<typeof edit>[0]): void =>
@@ -85,7 +90,7 @@ export function ReminderDefaultsCard(): ReactElement {
       ? { offsets: NO_NOTICE }
       : offer && { [offer.field]: <ApplyOffer old={offer.old} onClose={() => setOffer(null)} /> };
   return (
-    <Card title="Default reminders" className="gap-3">
+    <View className="gap-2.5 py-3">
       <ReminderFields
         offsets={settings.defaultOffsetsDays}
         time={settings.defaultTime}
@@ -105,6 +110,6 @@ export function ReminderDefaultsCard(): ReactElement {
         isOn={settings.remindWhenOverdue}
         onChange={(remindWhenOverdue) => save({ remindWhenOverdue })}
       />
-    </Card>
+    </View>
   );
 }

@@ -35,7 +35,7 @@ export function Chip({
       aria-checked={isSelected}
       onPress={onPress}
       className={mergeClasses(
-        "max-w-full flex-row items-center justify-center gap-1.5 rounded-control border px-2.5",
+        "max-w-full flex-row items-center justify-center gap-1.5 rounded-control border px-2",
         isSelected ? "border-accent bg-accent/tint" : "border-edge bg-raised",
       )}
     >
@@ -65,7 +65,11 @@ export function ChipGroup<Value extends string>({
 }: ChipGroupProps<Value>): ReactElement {
   return (
     <Field {...field}>
-      <View role="radiogroup" aria-label={field.label} className="flex-row flex-wrap gap-2">
+      <View
+        role="radiogroup"
+        aria-label={field.label}
+        className="max-w-full flex-row flex-wrap gap-1.5"
+      >
         {options.map((option) => (
           <Chip
             key={option}

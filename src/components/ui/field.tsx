@@ -15,7 +15,12 @@ export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
+  /** The label stands beside the control where both fit. */
+  isInline?: boolean;
 }
+
+/** The box of an inline field takes the rest of its line. */
+export const INLINE_BOX_CLASSES = "w-36 grow";
 
 const boxClasses = (error: string | undefined, more: string): string =>
   mergeClasses(
@@ -37,13 +42,19 @@ export function Field({
   label,
   hint,
   error,
+  isInline,
   inputRef,
   children,
 }: FieldProps & { inputRef?: InvalidField["input"]; children: ReactNode }): ReactElement {
   const ref = useInvalidField(Boolean(error), inputRef);
   useAnnouncement(error && `${label}: ${error}`);
   return (
-    <View ref={ref} className="gap-1.5">
+    <View
+      ref={ref}
+      className={
+        isInline ? "flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5" : "gap-1.5"
+      }
+    >
       <AppText variant="tag">{label}</AppText>
       {children}
       {error ? (
@@ -113,7 +124,10 @@ export function PickerField({
     <Field {...field}>
       <Touchable
         aria-label={value ? `${field.label}: ${value}` : field.label}
-        className={boxClasses(field.error, "flex-row items-center gap-2")}
+        className={boxClasses(
+          field.error,
+          mergeClasses("flex-row items-center gap-2", field.isInline && INLINE_BOX_CLASSES),
+        )}
         onPress={onPress}
       >
         <AppText color={value ? "ink" : "ink-faint"} className="flex-1 text-input">
