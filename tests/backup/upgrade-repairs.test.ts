@@ -55,15 +55,18 @@ describe.each([
     );
   });
 
-  test("keeps each mileage but a reopened job's, and a copied one now follows its job", async () => {
+  test("keeps each mileage, and a copied one now follows its job", async () => {
     const store = await open();
     const plates = ["COPIED", "REOPENED", "READAFTER", "SAMEDAY"];
     const mileages = () => plates.map((plate) => find(store, plate).km);
-    expect(mileages()).toEqual([64_200, 45_000, 46_500, 64_200]);
+    expect(mileages()).toEqual([64_200, 64_200, 46_500, 64_200]);
     await store.records.removeDeadline(find(store, "COPIED").deadlines[0].id);
-    const [{ id, completedAt }] = find(store, "SAMEDAY").deadlines;
-    await store.records.completeDeadline(id, completedAt, { amount: null, completedKm: 46_200 });
-    expect(mileages()).toEqual([45_000, 45_000, 46_500, 46_200]);
+    for (const plate of ["REOPENED", "SAMEDAY"]) {
+      const [{ id, completedAt, lastCompletedAt }] = find(store, plate).deadlines;
+      const details = { amount: null, completedKm: 46_200 };
+      await store.records.completeDeadline(id, completedAt ?? lastCompletedAt, details);
+    }
+    expect(mileages()).toEqual([45_000, 46_200, 46_500, 46_200]);
   });
 
   test("is not repaired again by a later launch or restore", async () => {
@@ -111,6 +114,20 @@ describe("a backup with the fields of 1.1.0 alone", () => {
       expect(find(store, panda.plate).km).toBe(45_000);
     },
   );
+
+  test("keeps a mileage that overruled a mistyped job of the same day", async () => {
+    const day = "2027-01-05";
+    const readings = [
+      { day: "2026-12-01", km: 45_000 },
+      { day, km: 46_200 },
+    ];
+    const panda = sampleVehicle({ mileageKm: 46_200, readings });
+    const jobs = [64_200, 46_200].map((completedKm) =>
+      sampleDeadline(panda.id, { completedAt: day, completedKm }),
+    );
+    const shown = { ...panda, readAfterJobIds: jobs.map(({ id }) => id) };
+    expect(find(await restoredFromOlder(shown, ...jobs), panda.plate).km).toBe(46_200);
+  });
 
   test("gives a typed MOT its year, and lengthens or replaces no rule", async () => {
     const panda = sampleVehicle();
