@@ -126,8 +126,13 @@ export function getNextCorrection(
   ];
   const way = countDates(withRuleOf(before, next)).indexOf(next.dueDate);
   const dueDate = countDates(withRuleOf(after, next))[way] ?? next.dueDate;
-  const [oldKm, km] = [before, after].map((job) => countThreshold(household, job, next));
+  const oldKm = countThreshold(household, before, next);
+  const km = countThreshold(household, after, next);
   const movesDate = dueDate !== next.dueDate && dueDate <= LIMITS.lastDay;
-  const movesKm = oldKm === next.mileageThresholdKm && km !== oldKm && km !== null;
+  const { mileageThresholdKm: savedKm } = next;
+  // The reading that stood in for the job's own may be gone, so a lower threshold is always offered.
+  const gotReading = before.completedKm === null && after.completedKm !== null;
+  const movesKm =
+    km !== null && km !== savedKm && (oldKm === savedKm || (gotReading && km < (savedKm ?? 0)));
   return { ...(movesDate && { dueDate }), ...(movesKm && { mileageThresholdKm: km }) };
 }

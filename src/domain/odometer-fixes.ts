@@ -34,6 +34,9 @@ export function findCountedNext(household: Household, job: Deadline): Deadline |
   return isCounted ? next : undefined;
 }
 
+const isWellBelow = (reading: DatedReading, km: number): boolean =>
+  reading.km < km && !canFollow(reading, { ...reading, km });
+
 /** A job whose next threshold was counted from well above this later reading, and so is late. */
 function findLateThreshold(
   household: Household,
@@ -47,7 +50,13 @@ function findLateThreshold(
     const intervalKm = next && (getRepeatKm(next) ?? getRepeatKm(job));
     if (!next?.mileageThresholdKm || !intervalKm) continue;
     const km = job.completedKm ?? next.mileageThresholdKm - intervalKm;
-    if (km > entered.km && !canFollow(entered, { ...entered, km })) return { day, km, job };
+    // After a job without a reading, the owner may have set it. An earlier update has asked them.
+    const wasKept =
+      job.completedKm === null &&
+      vehicle.readings.some(
+        (own) => own.day > day && own.day > job.updatedAt && isWellBelow(own, km),
+      );
+    if (isWellBelow(entered, km) && !wasKept) return { day, km, job };
   }
   return undefined;
 }

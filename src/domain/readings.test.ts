@@ -3,7 +3,7 @@ import { nextId } from "@tests/support/ids";
 import { sampleDeadline, sampleVehicle } from "@tests/support/samples";
 
 import { shiftDays } from "./calendar";
-import { completeDeadline, reopenDeadline } from "./completion";
+import { completeDeadline, getNextCorrection, reopenDeadline } from "./completion";
 import { fromKm } from "./distance";
 import { editVehicle, patchDeadline, removeDeadlines } from "./edits";
 import { applyFixes, findConflict } from "./odometer-fixes";
@@ -117,7 +117,7 @@ describe("a threshold that was counted without a reading of its own job", () => 
   const besideTyres = renewBlind({ ...read(READINGS), deadlines: [service, tyres] });
   const reading = { day: TODAY, km: 46_500 };
 
-  test.each([
+  const sources = [
     ["the owner's mistyped one", renewBlind(read({ ...READINGS, "2027-05-24": 64_200 }))],
     ["another job's mistyped one", besideTyres],
     [
@@ -125,13 +125,47 @@ describe("a threshold that was counted without a reading of its own job", () => 
       patchDeadline(besideTyres, tyres.id, { completedKm: 46_200 }, ""),
     ],
     ["one that is deleted since", removeDeadlines(besideTyres, ({ id }) => id === tyres.id)],
-  ])("from %s is named by the next reading, and moves", (_name, household) => {
+  ] as const;
+
+  test.each(sources)("from %s is named by the next reading, and moves", (_name, household) => {
     expect(household.deadlines.at(-1).mileageThresholdKm).toBe(79_200);
     expect(conflictOf(household, reading)?.job?.id).toBe(service.id);
     const corrections = [{ id: service.id, km: 46_200 }];
     const fixed = applyFixes(household, panda.id, { corrections }, "");
     expect(fixed.deadlines.at(-1).mileageThresholdKm).toBe(61_200);
     expect(conflictOf(fixed, reading)?.job?.id).not.toBe(service.id);
+  });
+
+  test.each(sources)("from %s moves once the job is completed with its reading", (_name, late) => {
+    const fixed = complete(late, "2027-05-25", 46_200);
+    const [before, after, next] = [late.deadlines[0], fixed.deadlines[0], late.deadlines.at(-1)];
+    expect(getNextCorrection(fixed, before, after, next)).toEqual({ mileageThresholdKm: 61_200 });
+    expect(getNextCorrection(late, before, before, next)).toEqual({});
+  });
+
+  test("is questioned only once when the owner has set it far ahead", () => {
+    const renewed = renewBlind(read(READINGS));
+    const own = patchDeadline(renewed, renewed.deadlines[1].id, { mileageThresholdKm: 75_000 }, "");
+    expect(conflictOf(own, reading).job.id).toBe(service.id);
+    const kept = read({ [TODAY]: reading.km }, own);
+    expect(conflictOf(kept, { day: "2027-07-01", km: 47_500 })).toBeUndefined();
+    expect(conflictOf(kept, { day: "2027-07-01", km: 4_750 })).toEqual(reading);
+  });
+
+  test("is still questioned once a later job's reading is corrected", () => {
+    const later = patchDeadline(besideTyres, tyres.id, { completedAt: "2027-05-28" }, "");
+    const fixed = applyFixes(later, panda.id, { corrections: [{ id: tyres.id, km: 46_300 }] }, "");
+    expect(conflictOf(fixed, reading).job.id).toBe(service.id);
+  });
+
+  test("is still questioned after a reading that came while its job was reopened", () => {
+    const corrected = read(
+      { [TODAY]: reading.km },
+      reopenDeadline(besideTyres, service.id, "", ""),
+    );
+    const time = { now: "2027-06-02T10:00:00.000Z", today: "2027-06-02" };
+    const again = completeDeadline(corrected, service.id, { completedAt: "2027-05-25" }, time);
+    expect(conflictOf(again, { day: "2027-07-01", km: 47_500 }).job.id).toBe(service.id);
   });
 
   test("is not questioned when it is rounded up, nor by an older job's reading", () => {

@@ -57,11 +57,35 @@ test("a threshold counted from a mistyped mileage is named when that is put righ
   await press("Update mileage");
   fill({ Mileage: "46500" });
   await press("Save");
-  expect(visibleText()).toMatch(/“Oil change” counts as completed at 64,200 km.*79,200 km/);
+  expect(visibleText()).toContain(
+    "the threshold after “Oil change” is 79,200 km, as if that was done at 64,200 km on 7 Dec 2026.",
+  );
   await press("Correct that job's reading");
   fill({ "Odometer at completion": "46200" });
   await press("Save");
   expect(visibleText()).toMatch(/46,500 km.*14,700 km to go/);
+});
+
+test("a threshold that the owner set far ahead stays, after one question", async () => {
+  const repeat = { months: 12, from: "done", km: 15_000 } as const;
+  const own = { repeat, previousDeadlineId: oil.id, mileageThresholdKm: 75_000 };
+  const jobs = [{ ...oil, repeat }, dueIn(panda, "maintenance", 335, own)];
+  await openApp(householdWith([panda], jobs), `/vehicle?id=${panda.id}`);
+  await press("Update mileage");
+  fill({ Mileage: "46500" });
+  for (const step of ["Save", "Both are right", "Update mileage"]) await press(step);
+  fill({ Mileage: "46600" });
+  await press("Save");
+  expect(visibleText()).toMatch(/46,600 km.*28,400 km to go/);
+});
+
+test("deleting a mistyped job names the threshold that stays behind", async () => {
+  const repeat = { months: 12, from: "done", km: 15_000 } as const;
+  const counted = { repeat, previousDeadlineId: oil.id, mileageThresholdKm: 79_200 };
+  const jobs = [{ ...oil, repeat, completedKm: 64_200 }, dueIn(panda, "maintenance", 335, counted)];
+  await openApp(householdWith([panda], jobs), `/deadline?id=${oil.id}`);
+  for (const step of ["Reopen", "Reopen and keep it", /^Delete/]) await press(step);
+  expect(visibleText()).toContain("The next threshold, 79,200 km, was counted from its reading");
 });
 
 describe("a vehicle whose mileage is a job's", () => {

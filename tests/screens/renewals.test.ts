@@ -132,6 +132,9 @@ describe("completing", () => {
       dueDate: "2027-11-04",
       mileageThresholdKm: 58_000,
     });
+    expect(visibleText()).toContain("The next one is moved");
+    await press("Undo");
+    expect(stored().deadlines).toMatchObject([{ status: "open" }, next]);
   });
 
   test("a renewal that would lose the threshold says so, and leads with the form", async () => {
@@ -190,6 +193,8 @@ describe("series", () => {
     await press("Already entered");
     await choose(/^Service/);
     expect(visibleText()).not.toContain("No next date");
+    await press("Undo");
+    expect(visibleText()).toContain("No next date for Oil change");
   });
 
   test("a link to another job can be taken back, and that job stays", async () => {

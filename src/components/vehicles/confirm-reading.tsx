@@ -28,20 +28,33 @@ function describeThreshold(household: Household, job: Deadline, unit: DistanceUn
   return `Its next threshold, ${formatDistance(next.mileageThresholdKm, unit)}, ${fate}.`;
 }
 
+function describeConflict(
+  household: Household,
+  { job, day, km }: Reading,
+  unit: DistanceUnit,
+): string {
+  const known = `${formatDistance(km, unit)}${day ? ` on ${formatDay(day)}` : ""}`;
+  if (!job) return `the odometer showed ${known}. Check the digits.`;
+  const thresholdKm = findCountedNext(household, job)?.mileageThresholdKm;
+  if (job.completedKm === null && thresholdKm) {
+    return `the threshold after “${job.title}” is ${formatDistance(thresholdKm, unit)}, as if that was done at ${known}. Correcting its reading moves the threshold.`;
+  }
+  return `“${job.title}” was completed at ${known}. ${describeThreshold(household, job, unit) || "Check the digits."}`;
+}
+
 function askAbout(
   household: Household,
   km: number,
-  { job, day, km: knownKm }: Reading,
+  conflict: Reading,
   unit: DistanceUnit,
 ): Promise<"correct" | "use" | undefined> {
-  const [entered, known] = [formatDistance(km, unit), formatDistance(knownKm, unit)];
-  const verb = job?.completedKm === null ? "counts as" : "was";
-  const source = job ? `“${job.title}” ${verb} completed at` : "the odometer showed";
-  const advice = (job && describeThreshold(household, job, unit)) || "Check the digits.";
-  const use = { value: "use", label: `Use ${entered}`, variant: "secondary" } as const;
+  const { job } = conflict;
+  const entered = formatDistance(km, unit);
+  const label = job?.completedKm === null ? "Both are right" : `Use ${entered}`;
+  const use = { value: "use", label, variant: "secondary" } as const;
   return showDialog<"correct" | "use">({
-    title: km < knownKm ? "Lower than expected" : "Higher than expected",
-    body: `You entered ${entered}, and ${source} ${known}${day ? ` on ${formatDay(day)}` : ""}. ${advice}`,
+    title: km < conflict.km ? "Lower than expected" : "Higher than expected",
+    body: `You entered ${entered}, and ${describeConflict(household, conflict, unit)}`,
     buttons: job ? [{ value: "correct", label: "Correct that job's reading" }, use] : [use],
     cancelLabel: job ? "Change what I entered" : "Correct it",
   });
