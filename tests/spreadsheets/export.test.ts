@@ -121,6 +121,14 @@ const readRows = (csv: string) =>
   parse<Record<string, string>>(csv, { header: true, skipEmptyLines: true }).data;
 
 describe("the spreadsheet", () => {
+  test("gives back a mileage that was entered after a job of the same day", () => {
+    const vehicle = sampleVehicle({ mileageKm: 46_300, readings: [{ day: TODAY, km: 46_300 }] });
+    const job = sampleDeadline(vehicle.id, { completedAt: TODAY, completedKm: 46_000 });
+    const csv = writeCsv(householdWith([{ ...vehicle, readAfterJobIds: [job.id] }], [job]));
+    const { records } = planSheet(csv);
+    expect(getOdometer(records, records.vehicles[0]).mileageKm).toBe(46_300);
+  });
+
   test("imports as the same records, adds nothing where it came from, and holds no formula", () => {
     fc.assert(
       fc.property(anyHousehold, fc.constantFrom("en-US", "it-IT"), (household, locale) => {

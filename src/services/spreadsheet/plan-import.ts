@@ -127,6 +127,12 @@ function readDeadlines(
     if (values && vehicle?.soldOn && reader.getText(row, columns.isStopped) === "yes") {
       vehicle.stoppedDeadlineIds.push(added.id);
     }
+    // The sheet's mileage is what the odometer shows, so no job of its day may replace it.
+    const { completedAt, completedKm } = added;
+    const differs = vehicle?.readings.some(
+      ({ day, km }) => day === completedAt && km !== (completedKm ?? km),
+    );
+    if (values && differs) vehicle?.readAfterJobIds.push(added.id);
     return [added];
   }
 

@@ -129,9 +129,8 @@ export function readVehicles(
     const day = dated && reader.readPastDay(dated, columns.readOn);
     const readings = data && day ? [{ day, km: data.mileageKm }] : [];
     const stamps = { id: reader.newId(), soldOn, createdAt: now, updatedAt: now };
-    const vehicle = data
-      ? { ...schemas.vehicle.defaults, ...data, readings, stoppedDeadlineIds: [], ...stamps }
-      : null;
+    const lists = { readings, readAfterJobIds: [], stoppedDeadlineIds: [] };
+    const vehicle = data ? { ...schemas.vehicle.defaults, ...data, ...lists, ...stamps } : null;
     return { key, rows, values, vehicle, asked };
   });
 }
