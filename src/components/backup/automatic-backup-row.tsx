@@ -8,7 +8,6 @@ import { DetailRow } from "@/components/ui/card";
 import { confirm, runOrAlert } from "@/components/ui/dialog";
 import { Tag } from "@/components/ui/tag";
 import type { Tone } from "@/components/ui/tone";
-import { formatInstant } from "@/domain/wall-clock";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
 import { selectAutomaticStatus, type AutomaticStatus } from "@/store/backup-status";
 
