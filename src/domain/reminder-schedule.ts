@@ -7,21 +7,10 @@ import type { Deadline, Household, Settings } from "@/schema/current";
 
 import { selectActiveDeadlines } from "./active";
 import { daysBetween, shiftDays, type Day } from "./calendar";
-import {
-  FIRST_FOLLOW_UPS,
-  getReminderMinute,
-  isReachedReminder,
-  type ReminderTiming,
-} from "./reminder-timing";
+import { FIRST_FOLLOW_UPS, isReachedReminder, type ReminderTiming } from "./reminder-timing";
 import { getEarliestNextDate } from "./repeat";
 import { selectWithoutNext } from "./series";
 import { selectThresholds, type Threshold } from "./thresholds";
-import { MAX_OFFSET_MINUTES, MINUTES_PER_DAY, MS_PER_MINUTE } from "./wall-clock";
-
-/** A job with no next date is asked about on the first of these that its completion left ahead. */
-const NEXT_DATE_OFFSETS = [30, 7, 1, 0];
-/** With none of them left, it is asked about this long after its completion was entered. */
-const NEXT_DATE_GRACE_DAYS = 7;
 
 /** When one deadline's reminders come. For a completed one, `dueDate` is the proposed next date. */
 export interface ReminderSchedule extends ReminderTiming {
@@ -47,6 +36,7 @@ function createSchedule(
     followUps,
     snoozeOffset: null,
     reachedOffset: null,
+    lacksNextDate: deadline.status !== "open",
     estimateOffset: null,
     oldReadingOffset: null,
   };
@@ -82,23 +72,13 @@ function scheduleOpen(household: Household, deadline: Deadline): ReminderSchedul
   return threshold ? withThreshold(schedule, threshold) : schedule;
 }
 
-function getNextDateOffset({ reminderTime: time, updatedAt }: Deadline, dueDate: Day): number {
-  // The zone of that moment is not stored, so this is the latest time that any clock showed.
-  const enteredMinute = Date.parse(updatedAt) / MS_PER_MINUTE + MAX_OFFSET_MINUTES;
-  const daysLeft = (getReminderMinute({ dueDate, time }, 0) - enteredMinute) / MINUTES_PER_DAY;
-  return (
-    NEXT_DATE_OFFSETS.find((offset) => offset <= daysLeft) ??
-    Math.ceil(daysLeft) - NEXT_DATE_GRACE_DAYS
-  );
-}
-
 /** What "Keep reminding me" adds is all follow-ups, so that it takes no other reminder's place. */
 function scheduleNextDate(settings: Settings, deadline: Deadline): ReminderSchedule {
   const dueDate = getEarliestNextDate(deadline, settings);
   const followUps = settings.remindWhenOverdue
     ? [...deadline.reminderOffsetsDays, ...FIRST_FOLLOW_UPS].sort((left, right) => right - left)
     : null;
-  return createSchedule(deadline, dueDate, [getNextDateOffset(deadline, dueDate)], followUps);
+  return createSchedule(deadline, dueDate, [], followUps);
 }
 
 const getNextDateScheduler = memoizeByRef((settings: Settings) =>

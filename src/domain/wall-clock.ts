@@ -17,7 +17,7 @@ export const MINUTES_PER_DAY = 1_440;
 export const MS_PER_MINUTE = 60_000;
 
 /** No zone is further than this from UTC. */
-export const MAX_OFFSET_MINUTES = 15 * 60;
+const MAX_OFFSET_MINUTES = 15 * 60;
 
 /** Android reports a zone that was set by hand or by a network like this, and Intl can reject it. */
 const FIXED_OFFSET = /^(?:GMT|UTC)?([+-])(\d{1,2}):?(\d{2})?$/;

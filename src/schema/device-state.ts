@@ -56,7 +56,7 @@ export const deviceStateSchema = z.object({
   permissionAsked: z.boolean().catch(false),
   /** The saved copy of `reminders.scheduled`, which starts from it at the next launch. */
   scheduled: z.array(scheduledNotification).catch([]),
-  /** Those whose time has come lately, so that none comes again in a zone further west. */
+  /** Those whose time has come, for as long as one could otherwise come again. */
   passedReminders: z.array(scheduledNotification).catch([]),
   /** Deadlines that lost a reminder to a change of zone, until the owner has seen that. */
   skippedByZone: z.array(z.string()).catch([]),

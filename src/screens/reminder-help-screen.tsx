@@ -21,7 +21,7 @@ const TIPS = Platform.select<Tip[]>({
     ],
     [
       "After a force stop or travel",
-      "Open the app once, and it schedules everything again. A reminder that falls while the phone is off is lost.",
+      "Open the app once, and it schedules everything again. A reminder that falls while the phone is off, or not yet unlocked after a restart, is lost.",
     ],
   ],
   ios: [

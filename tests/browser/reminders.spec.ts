@@ -66,3 +66,17 @@ test("an old reading's reminder opens the field, and passing the threshold bring
     "Maintenance: mileage reached · AB123CD · Nonna",
   ]);
 });
+
+test("a job found with no next date three weeks ahead is asked about once", async ({ page }) => {
+  const done = { dueDate: "2026-01-27", completedAt: "2026-01-27" };
+  const job = dueIn(panda, "insurance", 0, { ...done, updatedAt: "2026-01-27T10:00:00.000Z" });
+  await seed(page, householdWith([panda], [job]));
+  await page.goto("/reminders");
+  await expect(text(page, "20 Jan 2027, 09:00 · No next date")).toBeVisible();
+  await page.clock.setSystemTime("2027-01-20T07:59:50Z");
+  await page.clock.runFor(61_000);
+  expect(await shownNotifications(page)).toEqual(["Insurance has no next date · AB123CD"]);
+  await expect(text(page, "0 reminders scheduled")).toBeVisible();
+  await page.reload();
+  await expect(text(page, "0 reminders scheduled")).toBeVisible();
+});

@@ -1,10 +1,9 @@
 import { differenceBy } from "es-toolkit/array/differenceBy";
-import { inRange } from "es-toolkit/math/inRange";
 
 import { MS_PER_DAY, shiftDays, type Day } from "@/domain/calendar";
 import { planReminders, type ReminderPlan } from "@/domain/reminder-plan";
 import { getSchedule, selectSchedules } from "@/domain/reminder-schedule";
-import { getReminderMinute, hasReminderAt } from "@/domain/reminder-timing";
+import { createOutlook, getReminderMinute, hasReminderAt } from "@/domain/reminder-timing";
 import { createFutureCheck, wallTimeAt, type ClockReading } from "@/domain/wall-clock";
 import { indexById } from "@/lib/collections";
 import { logError } from "@/lib/errors";
@@ -31,7 +30,7 @@ const PASSED_KEPT_MS = 2 * MS_PER_DAY;
 export interface SyncOutcome {
   /** The future reminders that the system holds, earliest first. */
   scheduled: ScheduledNotification[];
-  /** Those that it held, whose time has come lately. */
+  /** Those that it held, whose time has come, for as long as the plan depends on them. */
   passed: ScheduledNotification[];
   /** When reminders wait beyond the cap, the day by which the app must be opened to schedule them. */
   openBy: Day | null;
@@ -145,8 +144,18 @@ function listScheduled(pending: readonly Pending[], now: number): ScheduledNotif
     }));
 }
 
-function keepLatelyPassed(held: ScheduledNotification[], now: number): ScheduledNotification[] {
-  return held.filter(({ fireAt }) => inRange(now - Date.parse(fireAt), PASSED_KEPT_MS));
+function keepPassed(
+  held: ScheduledNotification[],
+  household: Household,
+  { now, zone }: ClockReading,
+): ScheduledNotification[] {
+  const delivered = held.filter(({ fireAt }) => Date.parse(fireAt) <= now);
+  const outlook = createOutlook({ now, zone, delivered });
+  return delivered.filter((reminder) => {
+    if (now - Date.parse(reminder.fireAt) < PASSED_KEPT_MS) return true;
+    const schedule = getSchedule(household, reminder.deadlineId);
+    return schedule && outlook.findLastWarning(schedule) === reminder;
+  });
 }
 
 /**
@@ -162,9 +171,12 @@ export async function syncReminders(
   everything: boolean,
 ): Promise<SyncOutcome> {
   let pending = await readPending(scheduler);
-  const now = clock.now();
-  const gone = known.filter(({ systemId }) => !indexById(pending).has(systemId));
-  const moment = { now, zone: clock.zone(), delivered: keepLatelyPassed(gone, now) };
+  const reading = { now: clock.now(), zone: clock.zone() };
+  const isFuture = createFutureCheck(reading);
+  const isArriving = ({ minute, fireAt }: ScheduledNotification): boolean =>
+    !isFuture(minute) && Date.parse(fireAt) + scheduler.lateDeliveryMs > reading.now;
+  const sent = known.filter((one) => !indexById(pending).has(one.systemId) || isArriving(one));
+  const moment = { ...reading, delivered: keepPassed(sent, household, reading) };
   const plan = planReminders(selectSchedules(household), moment);
   const wanted = [
     ...buildNotifications(plan, household, scheduler.setBadge !== null),
@@ -190,10 +202,12 @@ export async function syncReminders(
   if (stale.length + outdated.length > 0) pending = await readPending(scheduler);
   const checkedAt = clock.now();
   const scheduled = listScheduled(pending, checkedAt);
-  const notScheduled = differenceBy(known, scheduled, ({ systemId }) => systemId);
+  // One that had to be cancelled never came, as after a force stop.
+  const notCancelled = known.filter(({ systemId }) => !stale.includes(systemId));
+  const notScheduled = differenceBy(notCancelled, scheduled, ({ systemId }) => systemId);
   return {
     scheduled,
-    passed: keepLatelyPassed(notScheduled, checkedAt),
+    passed: keepPassed(notScheduled, household, { ...reading, now: checkedAt }),
     openBy: getOpenBy(plan, moment.zone),
     hasFailed: hasFailed || expected.some((one) => one.fireAt > checkedAt && !isHeld(one)),
     staleAt: Math.min(plan.planned[0]?.fireAt ?? Infinity, ...lateUntil),
