@@ -145,6 +145,12 @@ describe("a date that the owner entered without linking it is not expected as we
     ["last year's policy and this year's", yearly("2026-03-01", "2027-03-10"), 100],
     ["a policy renewed a little early", yearly("2026-03-01", "2027-02-10"), 100],
     ["three years of history", yearly("2024-03-01", "2025-03-01", "2026-03-01"), 100],
+    [
+      "services at uneven gaps",
+      yearly("2022-03-11", "2023-06-01", "2025-08-20", "2027-04-10"),
+      100,
+    ],
+    ["a policy started after a lapse", yearly("2025-10-01", "2027-12-15"), 100],
     ["history with years missing", yearly("2023-03-01", "2027-03-01"), 100],
     [
       "a policy that is overdue now",

@@ -45,8 +45,10 @@ export interface Forecast {
 interface Projection {
   /** Those of the year ahead. */
   repeats: ExpectedRepeat[];
-  /** As day numbers: the date after the job, which can be past, and then each repeat's. */
+  /** The same, as day numbers. */
   days: number[];
+  /** Whether the date after the job is past. */
+  hasLapsed: boolean;
   toleranceDays: number;
 }
 
@@ -64,11 +66,11 @@ function project(source: Deadline, settings: Settings, today: Day): Projection {
     if (dueDate < today) continue;
     repeats.push({ id: `${id} ${dueDate}`, vehicleId, dueDate, amount, source });
   }
-  const intervalDays = rule.months * DAYS_PER_MONTH;
   return {
     repeats,
-    days: [dayNumber(start) + intervalDays, ...repeats.map(({ dueDate }) => dayNumber(dueDate))],
-    toleranceDays: Math.ceil(intervalDays * SAME_REPEAT_SHARE),
+    days: repeats.map(({ dueDate }) => dayNumber(dueDate)),
+    hasLapsed: elapsed >= rule.months && shiftMonths(start, rule.months, rule.day) < today,
+    toleranceDays: Math.ceil(rule.months * DAYS_PER_MONTH * SAME_REPEAT_SHARE),
   };
 }
 
@@ -83,7 +85,8 @@ const getEntry = memoizeByRef((deadline: Deadline) => ({
 
 /**
  * A date that the owner has entered under the same title and not linked would count twice. A job's
- * repeats end there, since that deadline brings its own. This decides a total, and never a reminder.
+ * repeats end there, since that deadline brings its own. Once a job has lapsed, any later date is
+ * taken for it, as real history has uneven gaps. This decides a total, and never a reminder.
  */
 function listRepeats(
   household: Household,
@@ -96,14 +99,16 @@ function listRepeats(
   const entriesByJob = groupBy(unlinked.map(getEntry), ({ job }) => job);
   const getProjection = getProjector(household.settings)(today);
   return sources.flatMap((source) => {
-    const { repeats, days, toleranceDays } = getProjection(source);
+    const { repeats, days, hasLapsed, toleranceDays } = getProjection(source);
     const own = getEntry(source);
     const entries = entriesByJob[own.job];
     if (!entries || repeats.length === 0) return repeats;
     const entered = days.findIndex((expected) =>
-      entries.some(({ day }) => day > own.day && Math.abs(day - expected) <= toleranceDays),
+      entries.some(
+        ({ day }) => day > own.day && (hasLapsed || Math.abs(day - expected) <= toleranceDays),
+      ),
     );
-    return entered === -1 ? repeats : repeats.slice(0, Math.max(0, entered - 1));
+    return entered === -1 ? repeats : repeats.slice(0, entered);
   });
 }
 
