@@ -1,9 +1,8 @@
-import { TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
 import { LIMITS } from "@/registry/limits";
 import type { Deadline, Household } from "@/schema/current";
 
 import { daysBetween, type Day } from "./calendar";
-import { addDistances, getRepeatKm } from "./distance";
+import { countThreshold } from "./counted-thresholds";
 import {
   patchDeadline,
   removeDeadlines,
@@ -11,8 +10,6 @@ import {
   type DeadlineFields,
   type EditTime,
 } from "./edits";
-import { getVehicleFor } from "./household";
-import { getKmNear, getOdometer, type Odometer, type Reading } from "./readings";
 import { countFromDayDone, getEarliestNextDate, getNextDueDate, getRepeatRule } from "./repeat";
 
 /** A wrong year is seldom exactly a year out, since jobs are done some weeks early or late. */
@@ -66,22 +63,8 @@ export function getYearsFromDue({ dueDate }: Deadline, day: Day): number {
   return Math.abs(days) < DAYS_NEARLY_A_YEAR ? 0 : Math.round(days / 365);
 }
 
-/** Null if no reading is from around the completion, since a guess could put the threshold far out. */
-export function getNextThreshold(
-  { id, completedKm, completedAt, dueDate }: Deadline,
-  { readings, distanceUnit }: Odometer,
-  intervalKm: number,
-): number | null {
-  const others = (): Reading[] => readings.filter(({ job }) => job?.id !== id);
-  const km = completedKm ?? getKmNear(others(), completedAt ?? dueDate);
-  if (km === null) return null;
-  return Math.min(addDistances(km, intervalKm, distanceUnit), LIMITS.mileageKm);
-}
-
 /** What is proposed for the deadline after this one. Notes and attachments stay behind. */
 export function getNextFields(household: Household, previous: Deadline): DeadlineFields {
-  const vehicle = getVehicleFor(household.vehicles, previous);
-  const km = TYPES_WITH_MILEAGE.includes(previous.type) && getRepeatKm(previous);
   return {
     vehicleId: previous.vehicleId,
     type: previous.type,
@@ -90,7 +73,7 @@ export function getNextFields(household: Household, previous: Deadline): Deadlin
     repeat: previous.repeat,
     amount: previous.amount,
     notes: null,
-    mileageThresholdKm: km ? getNextThreshold(previous, getOdometer(household, vehicle), km) : null,
+    mileageThresholdKm: countThreshold(household, previous),
     reminderOffsetsDays: previous.reminderOffsetsDays,
     reminderTime: previous.reminderTime,
     reminderSound: previous.reminderSound,
@@ -103,11 +86,6 @@ export type NextCorrection = Partial<Pick<Deadline, "dueDate" | "mileageThreshol
 /** The owner may have changed the rule when they prepared the next one. */
 const withRuleOf = (job: Deadline, next: Deadline): Deadline =>
   next.repeat === "never" ? job : { ...job, repeat: next.repeat };
-
-/** The threshold that a job gives the deadline after it. */
-export function countThreshold(household: Household, job: Deadline, next: Deadline): number | null {
-  return getNextFields(household, withRuleOf(job, next)).mileageThresholdKm;
-}
 
 /**
  * How the next deadline follows a corrected completion. A value moves only if it is still the one
@@ -130,9 +108,8 @@ export function getNextCorrection(
   const km = countThreshold(household, after, next);
   const movesDate = dueDate !== next.dueDate && dueDate <= LIMITS.lastDay;
   const { mileageThresholdKm: savedKm } = next;
-  // The reading that stood in for the job's own may be gone, so a lower threshold is always offered.
-  const gotReading = before.completedKm === null && after.completedKm !== null;
-  const movesKm =
-    km !== null && km !== savedKm && (oldKm === savedKm || (gotReading && km < (savedKm ?? 0)));
+  const isCounted = next.thresholdFrom !== null || savedKm === oldKm;
+  const isCorrected = km !== oldKm || after.completedKm !== before.completedKm;
+  const movesKm = isCounted && isCorrected && km !== null && km !== savedKm;
   return { ...(movesDate && { dueDate }), ...(movesKm && { mileageThresholdKm: km }) };
 }

@@ -13,6 +13,7 @@ import {
 
 import { findPlateHolder } from "./active";
 import type { Day } from "./calendar";
+import { noteThresholdStart } from "./counted-thresholds";
 import { getFilePaths } from "./file-owners";
 import { getVehicleName } from "./household";
 import { addReading } from "./readings";
@@ -43,6 +44,7 @@ export type DeadlineFields = Omit<
   | "completedKm"
   | "snoozedUntil"
   | "lastCompletedAt"
+  | "thresholdFrom"
 >;
 
 /** When an edit is made: the instant in ISO 8601, and the owner's calendar day. */
@@ -160,14 +162,16 @@ export function addDeadlines(
   now: string,
 ): Household {
   const previousIds = entries.flatMap(({ previousDeadlineId }) => previousDeadlineId ?? []);
-  const added = entries.map((fields): Deadline => ({
-    ...schemas.deadline.defaults,
-    ...fields,
-    status: "open",
-    completedAt: null,
-    createdAt: now,
-    updatedAt: now,
-  }));
+  const added = entries.map((fields) =>
+    noteThresholdStart(household, {
+      ...schemas.deadline.defaults,
+      ...fields,
+      status: "open",
+      completedAt: null,
+      createdAt: now,
+      updatedAt: now,
+    }),
+  );
   return {
     ...household,
     deadlines: [...continueJobs(household, previousIds, now).deadlines, ...added],
@@ -212,10 +216,13 @@ export function patchDeadline(
   changes: Partial<Deadline>,
   now: string,
 ): Household {
+  const before = requireById(household.deadlines, id);
   // A snooze answers the reminders of one due date.
-  const isMoved =
-    changes.dueDate && changes.dueDate !== requireById(household.deadlines, id).dueDate;
-  const patch = isMoved ? { snoozedUntil: null, ...changes } : changes;
+  const isMoved = changes.dueDate && changes.dueDate !== before.dueDate;
+  const after = { ...before, ...(isMoved && { snoozedUntil: null }), ...changes };
+  const isNewThreshold =
+    after.mileageThresholdKm !== before.mileageThresholdKm || after.vehicleId !== before.vehicleId;
+  const patch = isNewThreshold ? { ...noteThresholdStart(household, after), ...changes } : after;
   return { ...household, deadlines: patchById(household.deadlines, id, patch, now) };
 }
 

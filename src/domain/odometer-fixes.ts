@@ -1,8 +1,8 @@
+import { LIMITS } from "@/registry/limits";
 import type { Deadline, Household, Vehicle } from "@/schema/current";
 
 import type { Day } from "./calendar";
-import { countThreshold } from "./completion";
-import { fromKm, getRepeatKm, toKm, type DistanceUnit } from "./distance";
+import { addDistances, fromKm, toKm, type DistanceUnit } from "./distance";
 import { patchDeadline, patchVehicle, requireById } from "./edits";
 import {
   canFollow,
@@ -18,45 +18,39 @@ import { getLinks } from "./series";
 export interface OdometerFixes {
   /** The unit that the vehicle's numbers were really typed in. */
   typedIn?: DistanceUnit;
-  /** The right readings of completed jobs. */
+  /** The right reading of a completed job, or for the threshold of an open one to count from. */
   corrections?: readonly { id: string; km: number }[];
 }
 
-/**
- * The open deadline after a job, if its threshold is the one counted from that job's reading.
- * Without a reading it was counted from some other, which may be gone by now.
- */
-export function findCountedNext(household: Household, job: Deadline): Deadline | undefined {
-  const next = getLinks(household.deadlines).next.get(job.id);
-  if (next?.status !== "open" || next.mileageThresholdKm === null) return undefined;
-  const isCounted =
-    job.completedKm === null || countThreshold(household, job, next) === next.mileageThresholdKm;
-  return isCounted ? next : undefined;
+/** A known reading, with the open deadline whose threshold was counted from it. */
+export interface Conflict extends Reading {
+  counted?: Deadline;
 }
 
-const isWellBelow = (reading: DatedReading, km: number): boolean =>
-  reading.km < km && !canFollow(reading, { ...reading, km });
+function isCountedFrom({ status, thresholdFrom: from }: Deadline, job: Deadline): boolean {
+  if (!from || status !== "open" || job.status !== "completed") return false;
+  return from.km === job.completedKm || from.day === job.completedAt;
+}
 
-/** A job whose next threshold was counted from well above this later reading, and so is late. */
+function findCountedNext(household: Household, job: Deadline): Deadline | undefined {
+  const next = getLinks(household.deadlines).next.get(job.id);
+  return next && isCountedFrom(next, job) ? next : undefined;
+}
+
+/** A threshold that was counted from well above a later reading is late, even if its job is gone. */
 function findLateThreshold(
-  household: Household,
+  { deadlines }: Household,
   vehicle: Vehicle,
   entered: DatedReading,
-): Reading | undefined {
-  for (const job of household.deadlines) {
-    const day = job.completedAt;
-    if (job.vehicleId !== vehicle.id || !day || day > entered.day) continue;
-    const next = findCountedNext(household, job);
-    const intervalKm = next && (getRepeatKm(next) ?? getRepeatKm(job));
-    if (!next?.mileageThresholdKm || !intervalKm) continue;
-    const km = job.completedKm ?? next.mileageThresholdKm - intervalKm;
-    // After a job without a reading, the owner may have set it. An earlier update has asked them.
-    const wasKept =
-      job.completedKm === null &&
-      vehicle.readings.some(
-        (own) => own.day > day && own.day > job.updatedAt && isWellBelow(own, km),
-      );
-    if (isWellBelow(entered, km) && !wasKept) return { day, km, job };
+): Conflict | undefined {
+  for (const counted of deadlines) {
+    const { thresholdFrom: from, vehicleId, status } = counted;
+    if (!from || vehicleId !== vehicle.id || status !== "open" || from.day > entered.day) continue;
+    if (from.km <= entered.km || canFollow(entered, { ...entered, km: from.km })) continue;
+    const job = getLinks(deadlines).previous.get(counted.id);
+    // Completing that job again offers the move itself.
+    if (job && job.id === entered.job?.id) continue;
+    return { ...from, counted, job: job && isCountedFrom(counted, job) ? job : undefined };
   }
   return undefined;
 }
@@ -67,9 +61,9 @@ export function findConflict(
   vehicle: Vehicle,
   { day, km, job }: DatedReading,
   today: Day,
-): Reading | undefined {
+): Conflict | undefined {
   const entered = { day, km };
-  const late = findLateThreshold(household, vehicle, entered);
+  const late = findLateThreshold(household, vehicle, { day, km, job });
   if (late) return late;
 
   const ofJobs = getJobReadings(household, vehicle).filter((other) => other.job.id !== job?.id);
@@ -84,9 +78,12 @@ export function findConflict(
   const isBelieved = (reading: Reading): boolean => believed.has(getKey(reading));
 
   const before = all.slice(0, place).findLast(isBelieved);
-  if (before && !canFollow(before, entered)) return before;
   const after = all.slice(place + 1).find(isBelieved);
-  return after && !canFollow(entered, { ...after, day: after.day ?? today }) ? after : undefined;
+  const known =
+    (before && !canFollow(before, entered) && before) ||
+    (after && !canFollow(entered, { ...after, day: after.day ?? today }) && after);
+  if (!known) return undefined;
+  return { ...known, counted: known.job && findCountedNext(household, known.job) };
 }
 
 /** Keeps every number of a vehicle as it is shown, and changes the unit that it stands for. */
@@ -99,11 +96,12 @@ function relabelDistances(
   const relabel = (km: number): number => relabelKm(km, vehicle.distanceUnit, unit);
   const deadlines = household.deadlines.map((deadline) => {
     if (deadline.vehicleId !== vehicle.id) return deadline;
-    const { completedKm, mileageThresholdKm, repeat } = deadline;
+    const { completedKm, mileageThresholdKm, thresholdFrom, repeat } = deadline;
     return {
       ...deadline,
       completedKm: completedKm && relabel(completedKm),
       mileageThresholdKm: mileageThresholdKm && relabel(mileageThresholdKm),
+      thresholdFrom: thresholdFrom && { ...thresholdFrom, km: relabel(thresholdFrom.km) },
       repeat: repeat !== "never" && repeat?.km ? { ...repeat, km: relabel(repeat.km) } : repeat,
       updatedAt: now,
     };
@@ -121,12 +119,18 @@ export function relabelKm(km: number, shownIn: DistanceUnit, typedIn: DistanceUn
 }
 
 function correctReading(household: Household, id: string, km: number, now: string): Household {
-  const job = requireById(household.deadlines, id);
-  const next = findCountedNext(household, job);
-  const corrected = patchDeadline(household, id, { completedKm: km }, now);
-  const mileageThresholdKm = next && countThreshold(household, { ...job, completedKm: km }, next);
-  if (!next || !mileageThresholdKm) return corrected;
-  return patchDeadline(corrected, next.id, { mileageThresholdKm }, now);
+  const target = requireById(household.deadlines, id);
+  const isJob = target.status === "completed";
+  const corrected = isJob ? patchDeadline(household, id, { completedKm: km }, now) : household;
+  const counted = isJob ? findCountedNext(household, target) : target;
+  if (!counted?.thresholdFrom || counted.mileageThresholdKm === null) return corrected;
+  const unit = requireById(household.vehicles, target.vehicleId).distanceUnit;
+  const intervalKm = addDistances(counted.mileageThresholdKm, -counted.thresholdFrom.km, unit);
+  const moved = {
+    mileageThresholdKm: Math.min(addDistances(km, intervalKm, unit), LIMITS.mileageKm),
+    thresholdFrom: { ...counted.thresholdFrom, km },
+  };
+  return patchDeadline(corrected, counted.id, moved, now);
 }
 
 export function applyFixes(

@@ -22,7 +22,11 @@ export const vehicle = record({
   stoppedDeadlineIds: deadlineIds,
 });
 
-export const deadline = record({ ...v2.deadline.fields });
+export const deadline = record({
+  ...v2.deadline.fields,
+  /** The reading that its threshold was counted from, on the day of the job before it. Null if the owner set it. */
+  thresholdFrom: field.optional(record({ day: field.day, km: field.kilometres })),
+});
 
 export const settings = record({ ...v2.settings.fields });
 

@@ -1,5 +1,6 @@
 import type { z } from "zod";
 
+import { noteThresholdStarts } from "@/domain/counted-thresholds";
 import { linkHistory } from "@/domain/link-history";
 import { shortenToSuggestion } from "@/domain/suggestions";
 import { plate as plateField } from "@/schema/fields";
@@ -32,11 +33,11 @@ function joinPlateAccents(vehicles: v2.Household["vehicles"]): v2.Household["veh
 function repairGuesses(household: v3.Household): v3.Household {
   const { settings } = household;
   const deadlines = household.deadlines.map((one) => shortenToSuggestion(one, settings));
-  return {
-    ...household,
+  const records = {
     vehicles: dropCopiedReadings(household),
     deadlines: linkHistory(deadlines, settings),
   };
+  return { ...household, ...records, deadlines: noteThresholdStarts(records) };
 }
 
 /** In order: the first entry turns version 1 into version 2. */

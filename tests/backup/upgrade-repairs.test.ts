@@ -129,6 +129,26 @@ describe("a backup with the fields of 1.1.0 alone", () => {
     expect(find(await restoredFromOlder(shown, ...jobs), panda.plate).km).toBe(46_200);
   });
 
+  test.each([
+    [79_200, { day: "2026-12-01", km: 64_200 }],
+    [80_000, null],
+  ])("tells whether the threshold %d was counted from its job", async (km, thresholdFrom) => {
+    const panda = sampleVehicle();
+    const service = { type: "tyres", repeat: { months: 12, from: "done", km: 15_000 } } as const;
+    const job = sampleDeadline(panda.id, {
+      ...service,
+      completedAt: "2026-12-01",
+      completedKm: 64_200,
+    });
+    const next = sampleDeadline(panda.id, {
+      ...service,
+      previousDeadlineId: job.id,
+      mileageThresholdKm: km,
+    });
+    const store = await restoredFromOlder(panda, job, next);
+    expect(household(store).deadlines[1]).toEqual({ ...next, thresholdFrom });
+  });
+
   test("gives a typed MOT its year, and lengthens or replaces no rule", async () => {
     const panda = sampleVehicle();
     const own = { months: 36, from: "due" } as const;

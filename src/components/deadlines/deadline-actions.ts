@@ -1,8 +1,6 @@
 import { confirm, showDialog } from "@/components/ui/dialog";
-import { formatDistance } from "@/domain/distance";
 import { selectAttachments } from "@/domain/documents";
 import { getVehicleFor } from "@/domain/household";
-import { findCountedNext } from "@/domain/odometer-fixes";
 import { getLinks } from "@/domain/series";
 import { pluralize } from "@/lib/format";
 import { goBack } from "@/navigation/routes";
@@ -56,20 +54,10 @@ export async function reopen(store: AppStore, { id, title }: Deadline): Promise<
   }
 }
 
-/** Deleting a job for its mistyped reading does not mend the threshold that was counted from it. */
-function describeCountedThreshold(household: Household, job: Deadline): string {
-  const km = job.completedKm !== null && findCountedNext(household, job)?.mileageThresholdKm;
-  if (!km) return "";
-  const unit = getVehicleFor(household.vehicles, job).distanceUnit;
-  return ` The next threshold, ${formatDistance(km, unit)}, was counted from its reading, and stays.`;
-}
-
-export async function confirmAndDelete(store: AppStore, deadline: Deadline): Promise<void> {
-  const { id, title } = deadline;
-  const household = getHousehold(store);
+export async function confirmAndDelete(store: AppStore, { id, title }: Deadline): Promise<void> {
   const confirmed = await confirm({
     title: `Delete ${title}?`,
-    body: `Its reminders${describeAttachments(household, id)} go too.${describeCountedThreshold(household, deadline)}`,
+    body: `Its reminders${describeAttachments(getHousehold(store), id)} go too.`,
     confirmLabel: "Delete deadline",
   });
   if (!confirmed) return;

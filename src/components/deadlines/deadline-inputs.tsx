@@ -12,7 +12,7 @@ import { showOptionSheet } from "@/components/ui/option-sheet";
 import { OtherVehicles } from "@/components/vehicles/other-vehicles";
 import { toVehicleOption } from "@/components/vehicles/vehicle-filter";
 import { selectActiveVehicles } from "@/domain/active";
-import { getNextThreshold } from "@/domain/completion";
+import { getNextThreshold } from "@/domain/counted-thresholds";
 import { formatDistance } from "@/domain/distance";
 import { daySchema } from "@/domain/field-rules";
 import { getVehicleLabel, getVehicleName } from "@/domain/household";

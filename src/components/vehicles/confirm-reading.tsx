@@ -9,63 +9,46 @@ import { distanceInput, formatDistanceInput, type TypedDistance } from "@/domain
 import {
   applyFixes,
   findConflict,
-  findCountedNext,
+  type Conflict,
   type OdometerFixes,
 } from "@/domain/odometer-fixes";
 import type { Reading } from "@/domain/readings";
-import { getLinks } from "@/domain/series";
-import type { Deadline, Household, Vehicle } from "@/schema/current";
+import type { Deadline, Vehicle } from "@/schema/current";
 import type { AppStore } from "@/store/create-store";
 import { selectHousehold } from "@/store/state";
 
-/** Says what correcting a job's reading does to the threshold after it. */
-function describeThreshold(household: Household, job: Deadline, unit: DistanceUnit): string {
-  const next = getLinks(household.deadlines).next.get(job.id);
-  if (next?.status !== "open" || next.mileageThresholdKm === null) return "";
-  const fate = findCountedNext(household, job)
-    ? "moves with that reading"
-    : "was not counted from that reading, and stays";
-  return `Its next threshold, ${formatDistance(next.mileageThresholdKm, unit)}, ${fate}.`;
-}
-
-function describeConflict(
-  household: Household,
-  { job, day, km }: Reading,
-  unit: DistanceUnit,
-): string {
+function describeConflict({ job, counted, day, km }: Conflict, unit: DistanceUnit): string {
   const known = `${formatDistance(km, unit)}${day ? ` on ${formatDay(day)}` : ""}`;
-  if (!job) return `the odometer showed ${known}. Check the digits.`;
-  const thresholdKm = findCountedNext(household, job)?.mileageThresholdKm;
-  if (job.completedKm === null && thresholdKm) {
-    return `the threshold after “${job.title}” is ${formatDistance(thresholdKm, unit)}, as if that was done at ${known}. Correcting its reading moves the threshold.`;
-  }
-  return `“${job.title}” was completed at ${known}. ${describeThreshold(household, job, unit) || "Check the digits."}`;
+  const isJobReading = job?.completedKm === km;
+  const source = isJobReading ? `“${job.title}” was completed at` : "the odometer showed";
+  if (!counted?.mileageThresholdKm) return `${source} ${known}. Check the digits.`;
+  const threshold = formatDistance(counted.mileageThresholdKm, unit);
+  return isJobReading
+    ? `${source} ${known}. Its next threshold, ${threshold}, moves with that reading.`
+    : `the threshold of “${counted.title}”, ${threshold}, was counted from ${known}. It moves with that reading.`;
 }
 
 function askAbout(
-  household: Household,
   km: number,
-  conflict: Reading,
+  conflict: Conflict,
   unit: DistanceUnit,
 ): Promise<"correct" | "use" | undefined> {
-  const { job } = conflict;
+  const canCorrect = Boolean(conflict.job ?? conflict.counted);
   const entered = formatDistance(km, unit);
-  const label = job?.completedKm === null ? "Both are right" : `Use ${entered}`;
-  const use = { value: "use", label, variant: "secondary" } as const;
+  const use = { value: "use", label: `Use ${entered}`, variant: "secondary" } as const;
   return showDialog<"correct" | "use">({
     title: km < conflict.km ? "Lower than expected" : "Higher than expected",
-    body: `You entered ${entered}, and ${describeConflict(household, conflict, unit)}`,
-    buttons: job ? [{ value: "correct", label: "Correct that job's reading" }, use] : [use],
-    cancelLabel: job ? "Change what I entered" : "Correct it",
+    body: `You entered ${entered}, and ${describeConflict(conflict, unit)}`,
+    buttons: canCorrect ? [{ value: "correct", label: "Correct that job's reading" }, use] : [use],
+    cancelLabel: canCorrect ? "Change what I entered" : "Correct it",
   });
 }
 
 async function promptForJobReading(
-  household: Household,
   job: Deadline,
+  storedKm: number,
   unit: DistanceUnit,
 ): Promise<number | undefined> {
-  const storedKm = job.completedKm;
   const initial: TypedDistance = { text: formatDistanceInput(storedKm, unit), unit, storedKm };
   let corrected: number | undefined;
   await promptForValue({
@@ -81,7 +64,6 @@ async function promptForJobReading(
         selectTextOnFocus
         inputMode="numeric"
         label="Odometer at completion"
-        hint={describeThreshold(household, job, unit) || undefined}
         error={error}
         value={value.text}
         trailing={<AppText>{unit}</AppText>}
@@ -108,11 +90,12 @@ export async function confirmReading(
   const vehicle = requireById(household.vehicles, target.id);
   const conflict = findConflict(household, vehicle, reading, state.today);
   if (!conflict) return fixes;
-  const choice = await askAbout(household, reading.km, conflict, target.distanceUnit);
+  const choice = await askAbout(reading.km, conflict, target.distanceUnit);
   if (choice === "use") return fixes;
-  if (!choice || !conflict.job) return null;
-  const km = await promptForJobReading(household, conflict.job, target.distanceUnit);
+  const job = conflict.job ?? conflict.counted;
+  if (!choice || !job) return null;
+  const km = await promptForJobReading(job, conflict.km, target.distanceUnit);
   if (km === undefined) return null;
-  const corrections = [...(fixes.corrections ?? []), { id: conflict.job.id, km }];
+  const corrections = [...(fixes.corrections ?? []), { id: job.id, km }];
   return confirmReading(store, target, reading, { ...fixes, corrections });
 }
