@@ -2,6 +2,7 @@ import { groupBy } from "es-toolkit/array/groupBy";
 
 import type { DistanceUnit } from "@/domain/distance";
 import { EMPTY_HOUSEHOLD } from "@/domain/household";
+import { noteThresholdStarts } from "@/domain/counted-thresholds";
 import { linkHistory } from "@/domain/link-history";
 import { indexById } from "@/lib/collections";
 import { UserFacingError } from "@/lib/errors";
@@ -188,10 +189,14 @@ export function planImport(
 
   const deadlines = vehicles.flatMap((one) => (one.vehicle ? one.deadlines : []));
   const hasLinks = groups.some((group) => "previousDeadlineId" in group);
+  const newVehicles = found.flatMap(({ values, vehicle }) => (values && vehicle) ?? []);
   const records = {
     ...EMPTY_HOUSEHOLD,
-    vehicles: found.flatMap(({ values, vehicle }) => (values && vehicle) ?? []),
-    deadlines: hasLinks ? deadlines : linkHistory(deadlines, household.settings),
+    vehicles: newVehicles,
+    deadlines: noteThresholdStarts({
+      vehicles: [...household.vehicles, ...newVehicles],
+      deadlines: hasLinks ? deadlines : linkHistory(deadlines, household.settings),
+    }),
   };
   const addedBytes = getRecordBytes(records) - getRecordBytes(EMPTY_HOUSEHOLD);
   if (addedBytes > 0 && getRecordBytes(household) + addedBytes > LIMITS.storeBytes)
