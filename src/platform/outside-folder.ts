@@ -6,10 +6,6 @@ import { logError, UserFacingError } from "@/lib/errors";
 
 import { computeMd5 } from "./disk";
 
-/** Without a place to start, the picker can open at the top of the storage, which Android refuses. */
-const ANDROID_DOCUMENTS =
-  "content://com.android.externalstorage.documents/document/primary%3ADocuments";
-
 /** A cloud provider may serve a new file only once it has taken it in. */
 const WAITS_MS = [0, 1_000, 3_000, 9_000];
 
@@ -18,9 +14,8 @@ const NOT_WHOLE = "The folder did not take the whole file.";
 /** Gives null if the owner cancels. */
 export async function pickDirectory(): Promise<Directory | null> {
   try {
-    return await Directory.pickDirectoryAsync(
-      Platform.OS === "android" ? ANDROID_DOCUMENTS : undefined,
-    );
+    // Given a place to start, Expo crashes if Android destroys the activity behind the picker.
+    return await Directory.pickDirectoryAsync();
   } catch (error) {
     // Both systems report a cancelled picker as an error, with different codes.
     if (String(error).includes("cancelled by the user")) return null;

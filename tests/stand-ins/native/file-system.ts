@@ -83,7 +83,10 @@ class Entry {
 }
 
 export class Directory extends Entry {
-  static async pickDirectoryAsync() {
+  static async pickDirectoryAsync(initialUri?: string) {
+    // If Android destroys the activity behind the picker, Expo serialises its options. A Uri cannot be.
+    if (isAndroid && initialUri)
+      throw new Error("java.io.NotSerializableException: android.net.Uri");
     if (!phone.pickedFolder) {
       throw nativeError(
         "The file picker was cancelled by the user",
