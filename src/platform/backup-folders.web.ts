@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { createStore, get, set } from "idb-keyval";
+import { createStore, del, entries, set, values } from "idb-keyval";
 
 import { UserFacingError } from "@/lib/errors";
 
@@ -23,11 +23,16 @@ interface DirectoryHandle extends FileSystemDirectoryHandle {
 
 declare const showDirectoryPicker: (options: typeof READ_WRITE) => Promise<DirectoryHandle>;
 
-const handles = createStore("vehicle-deadlines-folder", "handles");
-const HANDLE_KEY = "backups";
+interface SavedHandle {
+  id: string;
+  handle: DirectoryHandle;
+}
 
-const loadHandle = (): Promise<{ id: string; handle: DirectoryHandle } | undefined> =>
-  get(HANDLE_KEY, handles);
+const handles = createStore("vehicle-deadlines-folder", "handles");
+
+/** Release 1.1.0 did not use the id as the key. */
+const loadHandle = async (id: string | null): Promise<SavedHandle | undefined> =>
+  (await values<SavedHandle>(handles)).find((saved) => saved.id === id);
 
 /** Turns one kind of DOMException into null. */
 const nullOn =
@@ -45,7 +50,7 @@ const computeBlobChecksum = (blob: Blob): Promise<string> =>
   });
 
 function openFolder(id: string): BackupFolder {
-  const found = loadHandle().then((saved) => (saved?.id === id ? saved.handle : null));
+  const found = loadHandle(id).then((saved) => saved?.handle);
   async function getHandle(): Promise<DirectoryHandle> {
     const handle = await found;
     if (!handle) throw new Error("The folder is not known.");
@@ -104,10 +109,13 @@ function openFolder(id: string): BackupFolder {
 async function pick(currentId: string | null): ReturnType<BackupFolders["pick"]> {
   const handle = await showDirectoryPicker(READ_WRITE).catch(nullOn("AbortError"));
   if (!handle) return null;
-  const saved = await loadHandle();
-  const isSame = saved?.id === currentId && (await handle.isSameEntry(saved.handle));
-  const id = isSame ? saved.id : randomUUID();
-  await set(HANDLE_KEY, { id, handle }, handles);
+  const current = await loadHandle(currentId);
+  const id = current && (await handle.isSameEntry(current.handle)) ? current.id : randomUUID();
+  // The current handle stays, since saving the choice can still fail.
+  for (const [key, saved] of await entries<string, SavedHandle>(handles)) {
+    if (saved.id !== currentId) await del(key, handles);
+  }
+  await set(id, { id, handle }, handles);
   return { id, name: handle.name };
 }
 

@@ -151,6 +151,21 @@ test("a lost folder and a withdrawn permission show on the dashboard", async ({ 
   await expect(button(page, "Allow access")).toBeHidden();
 });
 
+test("a change of folder that cannot be saved leaves the old folder in use", async ({ page }) => {
+  await page.evaluate(`
+    window.showDirectoryPicker = async () =>
+      (await navigator.storage.getDirectory()).getDirectoryHandle("Other", { create: true });
+    Storage.prototype.setItem = () => { throw new DOMException("", "QuotaExceededError"); };
+    null`);
+  await press(page, "Change folder");
+  await expect(dialog(page)).toContainText("The folder was not chosen");
+  await page.reload();
+  await changeSound(page, "Bell");
+  await page.clock.runFor(45_000);
+  await expectUpToDate(page);
+  expect(await soundsInFolder(page)).toEqual(["bell"]);
+});
+
 test("two tabs write one backup for one change", async ({ page, context }) => {
   const other = await context.newPage();
   await other.goto("/");
