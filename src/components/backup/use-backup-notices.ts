@@ -24,7 +24,8 @@ const INCOMPLETE: Notice = {
   tone: "warning",
   icon: Archive,
   title: "The last backup lacks a missing or damaged file",
-  detail: "Settings names it. Mend it from an older backup, with Restore and Add what is missing.",
+  detail:
+    "Settings names it. If an older backup has it, tap Restore and Add what is missing. If none has, remove it.",
   actions: [SEE_BACKUPS, { label: "See Settings", onPress: goTo.settings }],
 };
 
