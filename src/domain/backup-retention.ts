@@ -7,6 +7,8 @@ export interface RetentionCandidate {
   day: Day | null;
   /** Names the set of earlier data that it is a backup of, if any. */
   earlierSet: string | null;
+  /** True for one that stays whatever its verdict, since this installation did not write it. */
+  isFound?: boolean;
   /** Gives null if the backup cannot be read. */
   readItems(): Promise<readonly BackupItem[] | null>;
 }
@@ -57,7 +59,7 @@ export async function judgeBackups<Backup extends RetentionCandidate>(
       days.add(day);
       keptAs = "recent";
     }
-    if (keptAs) for (const { item } of covered) item.hasOlderCopy = true;
+    if (keptAs || backup.isFound) for (const { item } of covered) item.hasOlderCopy = true;
     const coveredBy = new Set(covered.map((copy) => copy.backup));
     verdicts.push({ backup, keptAs, lastCopies, coveredBy });
   }

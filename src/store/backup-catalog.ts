@@ -60,6 +60,8 @@ export interface BackupCatalog {
   verify(backup: FolderBackup): Promise<boolean>;
   /** Stops at the first that fails. */
   verifyAll(backups: Iterable<FolderBackup>): Promise<boolean>;
+  /** A cloud or a card can fail one read and pass the next. */
+  recheckDamaged(): Promise<void>;
   /** These two give null for what cannot be read. */
   readItems(backup: FolderBackup): Promise<BackupItem[] | null>;
   readOutline(file: FileInFolder): Promise<BackupOutline | null>;
@@ -170,6 +172,13 @@ export function openCatalog(
     async verifyAll(backups) {
       for (const backup of backups) if (!(await catalog.verify(backup))) return false;
       return true;
+    },
+    async recheckDamaged() {
+      for (const backup of list().filter(({ isDamaged }) => isDamaged)) {
+        await catalog
+          .verify(backup)
+          .catch((error: unknown) => logError("Checking a backup", error));
+      }
     },
     async readItems(backup) {
       await advance();

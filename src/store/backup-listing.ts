@@ -9,38 +9,45 @@ import type { BackupOutline } from "@/schema/backup-item";
 import { openBackupIndex } from "@/storage/backup-index";
 
 import type { BackupCatalog } from "./backup-catalog";
+import { setBackupState } from "./backup-folder-access";
 import { toCandidate } from "./backup-pruning";
-import type { ListedBackup } from "./backup-status";
+import { selectLastFolderBackup, type ListedBackup } from "./backup-status";
 import { selectHousehold, type StoreDeps } from "./state";
 
-export type ListCandidate = RetentionCandidate &
+type ListCandidate = RetentionCandidate &
   Pick<ListedBackup, "name" | "address" | "at" | "size" | "isFound">;
 
+type FolderEntry = Pick<ListedBackup, "name" | "address"> & Partial<Pick<ListedBackup, "keptAs">>;
+
+/** Writing a backup takes twice its size, so with less than this the one after it would fail. */
+const SHORT_BELOW_BACKUPS = 3;
+
 /** The files that the catalog does not vouch for, such as another phone's or a part left by a kill. */
-export async function findOtherFiles(
+async function findOtherFiles(
   { device }: StoreDeps,
   catalog: BackupCatalog,
-): Promise<ListCandidate[]> {
-  const { folder } = catalog;
+  entries: readonly FolderEntry[],
+): Promise<(ListCandidate & { key: string })[]> {
   const index = openBackupIndex(device.disk.documents, "found");
   const own = new Set(catalog.list().map(({ address }) => address));
-  const found: ListCandidate[] = [];
-  const keys: string[] = [];
-  for (const { name, address } of await folder.list()) {
-    if (own.has(address)) continue;
+  const found = [];
+  for (const { name, address, keptAs } of entries) {
+    const stamp = own.has(address) ? null : await catalog.folder.getStamp(address);
+    if (stamp === null) continue;
     // An address is no file name, and a file that has changed must be read again.
-    const key = [address, `${await folder.getStamp(address)}`].map((text) => crc32(text)).join("_");
-    keys.push(key);
+    const key = [address, stamp].map((text) => crc32(text)).join("_");
     const readOutline = async (): Promise<BackupOutline | null> => {
       await catalog.advance();
       const indexed = await index.read(key);
-      const outline = indexed ?? (await catalog.readOutline({ name, address, size: null }));
-      if (outline && !indexed) await index.write(key, outline);
+      if (indexed || keptAs === "unreadable") return indexed;
+      const outline = await catalog.readOutline({ name, address, size: null });
+      if (outline) await index.write(key, outline);
       return outline;
     };
     const { at = null, size = null } = (await readOutline()) ?? {};
     if (at === null && !isBackupName(name)) continue;
     found.push({
+      key,
       name,
       address,
       at,
@@ -51,16 +58,25 @@ export async function findOtherFiles(
       readItems: async () => (at === null ? null : ((await readOutline())?.items ?? null)),
     });
   }
-  await index.keepOnly(keys);
   return found.sort((left, right) => compareStrings(right.at ?? "", left.at ?? ""));
 }
 
+async function searchFolder(deps: StoreDeps, catalog: BackupCatalog): Promise<ListCandidate[]> {
+  const found = await findOtherFiles(deps, catalog, await catalog.folder.list());
+  await openBackupIndex(deps.device.disk.documents, "found").keepOnly(found.map(({ key }) => key));
+  return found;
+}
+
 /** Each backup with why it is kept and what would go with it. */
-export async function listBackups(
+async function judgeFolder(
   deps: StoreDeps,
   catalog: BackupCatalog,
-  found: readonly ListCandidate[],
+  searches: boolean,
 ): Promise<ListedBackup[]> {
+  const known = deps.state.getState().backup.listed.filter(({ isFound }) => isFound);
+  const found = await (searches
+    ? searchFolder(deps, catalog)
+    : findOtherFiles(deps, catalog, known));
   const own = catalog.list().flatMap((backup): ListCandidate[] => {
     const { address } = backup;
     return address ? [{ ...toCandidate(deps, catalog, backup), address, isFound: false }] : [];
@@ -79,4 +95,22 @@ export async function listBackups(
     const reliesOn = [...coveredBy].map((newer) => newer.name);
     return { name, address, at, size, isFound, keptAs, onlyCopyOf, newestCopyOf, reliesOn };
   });
+}
+
+/**
+ * Brings `state.backup.listed` up to date. Android must copy a file to read it, so a picked folder
+ * is searched for more backups only on request.
+ */
+export async function updateList(
+  deps: StoreDeps,
+  catalog: BackupCatalog,
+  { searches = Boolean(deps.device.backupFolders?.systemFolderId) } = {},
+): Promise<void> {
+  const { folder, job } = catalog;
+  const isGranted = (await folder.getAccess()) === "granted";
+  const listed = isGranted ? await judgeFolder(deps, catalog, searches) : [];
+  const free = folder.isOnAppDisk ? await deps.device.disk.freeBytes() : null;
+  const size = selectLastFolderBackup(deps.state.getState())?.size ?? 0;
+  if (job.signal.aborted) return;
+  setBackupState(deps, { listed, isSpaceShort: (free ?? Infinity) < SHORT_BELOW_BACKUPS * size });
 }

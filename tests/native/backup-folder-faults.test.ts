@@ -51,6 +51,57 @@ test("a backup is not deleted on the word of a newer one that turns out to be da
   expect(store.state.getState().backup.listed.at(-1).onlyCopyOf).toMatch(/^VAN1, VAN2/);
 });
 
+test("a backup that is made while the owner confirms does not stop a deletion", async () => {
+  const store = await startWithBackups();
+  await addThenDelete(store, "VAN1");
+  const shown = (await openBackupList(store)).at(-1);
+  await editAndBackUp(store);
+  await store.backups.automatic.remove([shown]);
+  expect(zipsInFolder()).toHaveLength(1);
+});
+
+describe("of two found backups that hold a deleted van", () => {
+  const VAN = "VAN1, 1 deadline and 2 files";
+  const listedOf = (store) => store.state.getState().backup.listed;
+
+  async function findBoth() {
+    const store = await startWithBackups();
+    const { vehicleId } = await addVehicleWithFiles(store, "VAN1");
+    await backUp(store);
+    await store.backups.automatic.turnOff();
+    jest.setSystemTime(Date.now() + 60_000);
+    await turnOnAutomaticBackup(store);
+    await store.backups.automatic.turnOff();
+    await store.records.removeVehicle(vehicleId);
+    await turnOnAutomaticBackup(store);
+    await openBackupList(store);
+    return store;
+  }
+
+  test("neither is called the only copy", async () => {
+    expect(listedOf(await findBoth()).slice(1)).toMatchObject([
+      { onlyCopyOf: "", newestCopyOf: VAN },
+      { onlyCopyOf: "", newestCopyOf: "" },
+    ]);
+  });
+
+  test("the older is called so once the newer is deleted from the list", async () => {
+    const store = await findBoth();
+    await store.backups.automatic.remove([listedOf(store)[1]]);
+    expect(listedOf(store)).toMatchObject([{ isFound: false }, { onlyCopyOf: VAN }]);
+  });
+
+  test("the older is not deleted on the word of a newer one that is gone", async () => {
+    const store = await findBoth();
+    const [older, newer] = zipsInFolder();
+    const shown = listedOf(store)[2];
+    phone.files.delete(newer);
+    await expect(store.backups.automatic.remove([shown])).rejects.toThrow("more last copies");
+    expect(zipsInFolder()).toContain(older);
+    expect(listedOf(store)).toMatchObject([{ isFound: false }, { onlyCopyOf: VAN }]);
+  });
+});
+
 test("a backup is not pruned while it is being restored", async () => {
   const store = await startWithBackups();
   const [[uri], [backup]] = [zipsInFolder(), await openBackupList(store)];
