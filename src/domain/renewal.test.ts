@@ -11,6 +11,7 @@ import {
 import { household as stored, importBytes, launchStore } from "@tests/support/store";
 
 import { getNextCorrection } from "./completion";
+import { planReminders } from "./reminder-plan";
 import { selectSchedules } from "./reminder-schedule";
 import {
   followChoice,
@@ -42,9 +43,9 @@ test.each(nextDates.cases)("$name", ({ name: _, months, completedOn, renewFor, .
 test.each(nextDates.cases)("after Not now, $name is asked about before its earlier date", (one) => {
   const { type, dueDate, months, completedOn: completedAt, renewFor } = one;
   const { job } = renewalOf({ type, dueDate, completedAt, repeat: { months, from: "due" } });
-  expect(selectSchedules(householdWith([panda], [job]))).toMatchObject([
-    { dueDate: renewFor[0], offsets: [30] },
-  ]);
+  const moment = { now: Date.parse(completedAt), zone: "UTC" };
+  const { planned } = planReminders(selectSchedules(householdWith([panda], [job])), moment);
+  expect(planned).toMatchObject([{ schedule: { dueDate: renewFor[0] }, offsetDays: 30 }]);
 });
 
 test.each([
