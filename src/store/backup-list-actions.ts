@@ -34,7 +34,10 @@ async function requireOtherCopies(
   catalog: BackupCatalog,
   backups: readonly ListedBackup[],
 ): Promise<void> {
-  if ((await catalog.folder.getAccess()) === "granted") await catalog.forgetMissing();
+  if ((await catalog.folder.getAccess()) !== "granted") {
+    throw new UserFacingError("The backup folder cannot be reached.");
+  }
+  await catalog.forgetMissing();
   await updateList(deps, catalog);
   const shown = new Map(backups.map((backup) => [backup.address, backup]));
   const going = deps.state.getState().backup.listed.filter(({ address }) => shown.has(address));

@@ -208,6 +208,15 @@ describe.each(Object.keys(FAULTS))("when %s", (fault) => {
 });
 
 if (isAndroid) {
+  test("a backup on a card that was taken out is not reported as deleted", async () => {
+    const store = await startWithBackups();
+    const listed = await openBackupList(store);
+    phone.revoked = [BACKUP_FOLDER];
+    await expect(store.backups.automatic.remove(listed)).rejects.toThrow("cannot be reached");
+    phone.revoked = [];
+    expect(await openBackupList(store)).toEqual(listed);
+  });
+
   test("a provider that serves a good backup late does not make it look lost", async () => {
     await startWithBackups();
     phone.provider.lateReads = 1;
