@@ -3,7 +3,13 @@ import { memoizeByRef } from "@/lib/collections";
 import { schemas, TABLE_NAMES, type Household, type TableName } from "./current";
 
 // A table is stored as { fields, rows }. With the field names given once, about twice as many
-// records fit into the size limit.
+// records fit into the size limit. An id is given once too, and after that as the number of id cells
+// back to its last use. That saves more than version 3 adds, so a full older store still fits.
+
+interface StoredTable {
+  fields: string[];
+  rows: unknown[][];
+}
 
 interface Json {
   text: string;
@@ -17,14 +23,45 @@ function toJson(value: object): Json {
   return { text, bytes: countBytes(text) };
 }
 
+const findIdColumns = (fields: readonly string[]): number[] =>
+  fields.flatMap((name, column) => (name === "id" || name.endsWith("Id") ? column : []));
+
+function shortenIds({ fields, rows }: StoredTable): void {
+  const columns = findIdColumns(fields);
+  const lastUses = new Map<unknown, number>();
+  let cell = 0;
+  for (const values of rows) {
+    for (const column of columns) {
+      const id = values[column];
+      const lastUse = lastUses.get(id);
+      if (id !== null && lastUse !== undefined) values[column] = cell - lastUse;
+      lastUses.set(id, cell++);
+    }
+  }
+}
+
+function expandIds({ fields, rows }: StoredTable): void {
+  const columns = findIdColumns(fields);
+  const ids: unknown[] = [];
+  for (const values of rows) {
+    for (const column of columns) {
+      const stored = values[column];
+      if (typeof stored === "number") values[column] = ids[ids.length - stored];
+      ids.push(values[column]);
+    }
+  }
+}
+
 // Most edits leave most tables as they are, so a table is encoded only when it is replaced.
 const ENCODERS = TABLE_NAMES.map((name): [TableName, (rows: readonly object[]) => Json] => {
   const fields = Object.keys(schemas.household.tables[name].fields) as (keyof object)[];
   return [
     name,
-    memoizeByRef((rows: readonly object[]) =>
-      toJson({ fields, rows: rows.map((row) => fields.map((field) => row[field])) }),
-    ),
+    memoizeByRef((rows: readonly object[]) => {
+      const table = { fields, rows: rows.map((row) => fields.map((field) => row[field])) };
+      shortenIds(table);
+      return toJson(table);
+    }),
   ];
 });
 
@@ -65,7 +102,8 @@ export function estimateRecordBytes(household: Household): number {
   return text ? countBytes(text) + getMd5Room(household) : getRecordBytes(household);
 }
 
-function decodeTable({ fields, rows }: { fields: string[]; rows: unknown[][] }): object[] {
+function decodeTable({ fields, rows }: StoredTable): object[] {
+  expandIds({ fields, rows });
   // Copying a template is quicker than adding each field to an empty object.
   const template: Record<string, unknown> = Object.fromEntries(fields.map((name) => [name, null]));
   return rows.map((values) => {
@@ -81,7 +119,7 @@ function decodeTable({ fields, rows }: { fields: string[]; rows: unknown[][] }):
 export function decodeTables({ settings, ...tables }: Record<string, unknown>): unknown {
   const lists = Object.entries(tables).map(([name, table]): [string, object[]] => [
     name,
-    decodeTable(table as Parameters<typeof decodeTable>[0]),
+    decodeTable(table as StoredTable),
   ]);
   return { ...Object.fromEntries(lists), settings };
 }

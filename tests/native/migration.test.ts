@@ -1,12 +1,27 @@
+import { readFileSync } from "node:fs";
+
+import { pick } from "es-toolkit/object/pick";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+
+import { LIMITS } from "@/registry/limits";
 import { STORE_VERSION } from "@/schema/current";
 import { RECORDS_KEY } from "@/storage/stored-value";
 import { system } from "@tests/stand-ins/native/notifications";
 import { phone, resetPhone } from "@tests/stand-ins/native/phone";
 import { backUp, restore } from "@tests/support/backups";
 import { FAULTS, injectFault, NO_FAULT } from "@tests/support/faults";
+import { TODAY } from "@tests/support/now";
 import { launchOnPhone } from "@tests/support/phone-store";
+import { sampleDeadline, sampleVehicle } from "@tests/support/samples";
 import { installOnPhone, readSavedState } from "@tests/support/saved-states";
-import { contentsOf, earlierSets, launchStore, settle, undoRestore } from "@tests/support/store";
+import {
+  contentsOf,
+  earlierSets,
+  household,
+  launchStore,
+  settle,
+  undoRestore,
+} from "@tests/support/store";
 
 const storedText = () => phone.index[RECORDS_KEY] ?? phone.largeValues.get(RECORDS_KEY);
 
@@ -102,3 +117,59 @@ describe("a spare copy that was cut inside a character", () => {
     expect(earlierSets(store)).toHaveLength(2);
   });
 });
+
+/** As many vans as 1.1.0 had room for. The upgrade adds a link, and a rule or a reading, to their jobs. */
+function fillOlderStore() {
+  const stored = JSON.parse(readFileSync("tests/fixtures/states-of-1.1.0/guesses.json", "utf8"));
+  const records = { vehicles: [], deadlines: [] };
+  for (const name in records) stored.household[name].rows = [];
+  let room = LIMITS.storeBytesWithReserve - JSON.stringify(stored.household).length;
+  function add(name: string, record) {
+    const { fields, rows } = stored.household[name];
+    const row = fields.map((field) => record[field]);
+    room -= JSON.stringify(row).length + 1;
+    if (room < 0) return;
+    rows.push(row);
+    records[name].push(pick(record, fields));
+  }
+  while (room > 0) {
+    const van = sampleVehicle({ plate: `VAN${records.vehicles.length}`, mileageKm: 140_000 });
+    add("vehicles", van);
+    for (let year = 1; year <= 10; year++) {
+      const dueDate = `${2017 + year}-02-01`;
+      const completedAt = dueDate < TODAY ? dueDate : null;
+      const km = year * 15_000;
+      const repeat = { months: 12, from: "done", km: 15_000 } as const;
+      for (const job of [
+        { type: "inspection", title: "MOT" },
+        { type: "tyres", repeat, mileageThresholdKm: km, completedKm: completedAt ? km : null },
+      ] as const) {
+        add("deadlines", sampleDeadline(van.id, { ...job, dueDate, completedAt }));
+      }
+    }
+  }
+  return { text: JSON.stringify(stored), records };
+}
+
+test("a full store of 1.1.0 opens twice, renews and backs up, and its old backup restores", async () => {
+  const { text, records } = fillOlderStore();
+  installOnPhone({ values: { [RECORDS_KEY]: text }, files: {}, pending: [] });
+  const upgraded = contentsOf(await launchOnPhone());
+  expect(upgraded.deadlines).toHaveLength(records.deadlines.length);
+  const store = await launchOnPhone();
+  expect(household(store).deadlines).toHaveLength(records.deadlines.length);
+  expect(contentsOf(store)).toEqual(upgraded);
+
+  const { id } = records.deadlines.find(({ status }) => status === "open");
+  await store.records.completeDeadline(id, TODAY);
+  await store.records.renewDeadline(id);
+  const archive = await backUp(store);
+  const other = await launchStore();
+  await restore(other, archive);
+  expect(household(other).deadlines.at(-1).previousDeadlineId).toBe(id);
+
+  const manifest = JSON.parse(strFromU8(unzipSync(archive)["manifest.json"]));
+  const older = JSON.stringify({ ...manifest, ...records, recordsVersion: undefined });
+  await restore(other, zipSync({ "manifest.json": strToU8(older) }, { level: 0 }));
+  expect(household(other).deadlines).toEqual(upgraded.deadlines);
+}, 60_000);
