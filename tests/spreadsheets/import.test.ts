@@ -248,6 +248,33 @@ test.each(["03/2028", "03.28", "Mrz 28", "marzo 2028", "2028-03"])(
   },
 );
 
+test.each([
+  ["Insurance", "2026-01-02", "open"],
+  ["MOT", "2026-01-20", "open"],
+  ["Road tax", "2026-07-02", "open"],
+  ["Insurance", "2026-11-20", "completed"],
+  ["Insurance", "2027-01-04", "completed"],
+])("%s that ran out on 2027-01-02 and was paid on %s is %s", (type, paidOn, status) => {
+  const plan = planSheet(
+    `Plate,Type,Paid on,Expiry\nAB123CD,${type},${paidOn},2027-01-02`,
+    withPanda,
+  );
+  expect(plan.records.deadlines).toMatchObject([{ status }]);
+  expect(plan.omissions).toHaveLength(status === "open" ? 1 : 0);
+});
+
+test("the reading of the time before is left out with its day", () => {
+  const plan = planSheet(
+    "Plate,Type,Done on,Odometer when done,Next due\nAB123CD,Service,2026-08-01,45000,2027-08-01",
+    withPanda,
+  );
+  expect(plan.records.deadlines).toMatchObject([{ status: "open", completedKm: null }]);
+  expect(leftOut(plan)).toEqual([
+    "Row 2, Done on: “2026-08-01”",
+    "Row 2, Odometer when done: “45000”",
+  ]);
+});
+
 test("dates under Reminder are no titles", () => {
   const plan = planSheet("Plate,Type,Due,Reminder\nAB123CD,MOT,19/02/2028,19/01/2028", withPanda);
   expect(plan.records.deadlines).toMatchObject([{ title: "MOT", dueDate: "2028-02-19" }]);
