@@ -161,6 +161,12 @@ describe("a date that the owner entered without linking it is not expected as we
     ["three instalments", ["01", "02", "03"].map((month) => job(`2027-${month}-15`, 1)), 1_200],
   ])("%s", (_, deadlines, total) => expect(forecastOf(deadlines).year.amount).toBe(total));
 
+  test("an extra service between two that are linked", () => {
+    const [first, extra] = yearly("2025-03-01", "2025-09-10");
+    const next = job("2026-03-01", 12, { previousDeadlineId: first.id });
+    expect(forecastOf([first, extra, next]).year.amount).toBe(100);
+  });
+
   test.each([
     ["two policies of one title", yearly("2026-06-05", "2027-01-15"), 200],
     ["two monthly ones", [job("2027-01-10", 1), job("2027-01-31", 1)], 2_400],

@@ -79,6 +79,7 @@ const getProjector = memoizeByRef((settings: Settings) =>
   memoize((today: Day) => memoizeByRef((source: Deadline) => project(source, settings, today))),
 );
 const getEntry = memoizeByRef((deadline: Deadline) => ({
+  id: deadline.id,
   job: getJobKey(deadline),
   day: dayNumber(deadline.dueDate),
 }));
@@ -95,18 +96,17 @@ function listRepeats(
 ): ExpectedRepeat[] {
   const active = selectActiveDeadlines(household);
   const { previous } = getLinks(active);
-  const unlinked = active.filter(({ id, repeat }) => repeat !== "never" && !previous.has(id));
-  const entriesByJob = groupBy(unlinked.map(getEntry), ({ job }) => job);
+  const repeating = active.filter(({ repeat }) => repeat !== "never");
+  const entriesByJob = groupBy(repeating.map(getEntry), ({ job }) => job);
   const getProjection = getProjector(household.settings)(today);
   return sources.flatMap((source) => {
     const { repeats, days, hasLapsed, toleranceDays } = getProjection(source);
     const own = getEntry(source);
-    const entries = entriesByJob[own.job];
-    if (!entries || repeats.length === 0) return repeats;
+    const later = entriesByJob[own.job]?.filter(({ day }) => day > own.day) ?? [];
+    if (later.length === 0) return repeats;
+    if (hasLapsed) return [];
     const entered = days.findIndex((expected) =>
-      entries.some(
-        ({ day }) => day > own.day && (hasLapsed || Math.abs(day - expected) <= toleranceDays),
-      ),
+      later.some(({ id, day }) => Math.abs(day - expected) <= toleranceDays && !previous.has(id)),
     );
     return entered === -1 ? repeats : repeats.slice(0, entered);
   });
