@@ -1,4 +1,5 @@
 import { minBy } from "es-toolkit/array/minBy";
+import { partition } from "es-toolkit/array/partition";
 
 import { compareStrings, memoizeByRef } from "@/lib/collections";
 import { LIMITS } from "@/registry/limits";
@@ -39,6 +40,8 @@ export interface ReminderPlan {
   waiting: number;
   /** The earliest of all that are not planned, follow-ups included. */
   firstLeftOut: PlannedReminder | undefined;
+  /** The jobs whose proposed next date is past. The first one's reminders stand for them all. */
+  lapsed: ReminderSchedule[];
 }
 
 /** The earliest candidates, one more than the limit, and those that could tie with the last. */
@@ -152,7 +155,17 @@ function planFollowUps(
   };
 }
 
-/** The deadlines' own reminders take the places first, earliest first. Follow-ups take what is left. */
+function byLastChanged(left: ReminderSchedule, right: ReminderSchedule): number {
+  return (
+    compareStrings(right.deadline.updatedAt, left.deadline.updatedAt) ||
+    compareStrings(right.dueDate, left.dueDate)
+  );
+}
+
+/**
+ * The deadlines' own reminders take the places first, earliest first. Old history can hold hundreds
+ * of lapsed jobs, so they count as one, which comes next. Follow-ups take what is left.
+ */
 export function planReminders(
   schedules: readonly ReminderSchedule[],
   moment: ReminderMoment,
@@ -161,17 +174,27 @@ export function planReminders(
   const outlook = createOutlook(moment);
   const getOwn = (schedule: ReminderSchedule): readonly number[] =>
     getOwnOffsets(schedule, outlook);
-  const { candidates, total } = gather(schedules, getOwn, outlook, limit);
+  const [lapsed, current] = partition(
+    schedules,
+    (schedule) =>
+      schedule.lacksNextDate && !outlook.isAhead(schedule, getReminderMinute(schedule, 0)),
+  );
+  const history = lapsed.sort(byLastChanged).slice(0, 1);
+  const { candidates, total } = gather(current, getOwn, outlook, limit);
   const ordered = putInOrder(candidates, moment.zone, limit);
   const own = ordered.slice(0, limit);
   const nextWaiting = ordered
     .slice(limit)
     .filter(({ fireAt }) => fireAt === ordered[limit]?.fireAt);
-  const followUps = planFollowUps(schedules, outlook, moment.zone, limit - own.length);
+  const shared = putInOrder(gather(history, getOwn, outlook, 1).candidates, moment.zone, 1);
+  const placed = [...own, ...shared].slice(0, limit);
+  const room = limit - placed.length;
+  const followUps = planFollowUps(current.concat(history), outlook, moment.zone, room);
   return {
-    planned: [...own, ...followUps.planned].sort(byTimeAndUrgency),
+    planned: [...placed, ...followUps.planned].sort(byTimeAndUrgency),
     nextWaiting,
     waiting: total - own.length,
     firstLeftOut: minBy([...nextWaiting, ...followUps.leftOut], ({ fireAt }) => fireAt),
+    lapsed,
   };
 }

@@ -8,7 +8,7 @@ import type { Deadline, Household, Settings } from "@/schema/current";
 import { selectActiveDeadlines } from "./active";
 import { daysBetween, shiftDays, type Day } from "./calendar";
 import { FIRST_FOLLOW_UPS, isReachedReminder, type ReminderTiming } from "./reminder-timing";
-import { getEarliestNextDate } from "./repeat";
+import { getEarliestNextDate, getFirstDateFrom, getRepeatRule } from "./repeat";
 import { selectWithoutNext } from "./series";
 import { selectThresholds, type Threshold } from "./thresholds";
 
@@ -72,9 +72,16 @@ function scheduleOpen(household: Household, deadline: Deadline): ReminderSchedul
   return threshold ? withThreshold(schedule, threshold) : schedule;
 }
 
+/** The earliest date that Renew offered on the day done. */
+function getProposedDate(job: Deadline, settings: Settings): Day {
+  const earliest = getEarliestNextDate(job, settings);
+  const doneOn = job.completedAt ?? earliest;
+  return earliest < doneOn ? getFirstDateFrom(job, getRepeatRule(job, settings), doneOn) : earliest;
+}
+
 /** What "Keep reminding me" adds is all follow-ups, so that it takes no other reminder's place. */
 function scheduleNextDate(settings: Settings, deadline: Deadline): ReminderSchedule {
-  const dueDate = getEarliestNextDate(deadline, settings);
+  const dueDate = getProposedDate(deadline, settings);
   const followUps = settings.remindWhenOverdue
     ? [...deadline.reminderOffsetsDays, ...FIRST_FOLLOW_UPS].sort((left, right) => right - left)
     : null;

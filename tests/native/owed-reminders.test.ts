@@ -1,12 +1,13 @@
 import { shiftDays } from "@/domain/calendar";
+import { selectWithoutNext } from "@/domain/series";
 import { system } from "@tests/stand-ins/native/notifications";
 import { isAndroid, phone, resetPhone } from "@tests/stand-ins/native/phone";
 import { backUp, restore } from "@tests/support/backups";
 import { TODAY } from "@tests/support/now";
 import { launchOnPhone } from "@tests/support/phone-store";
-import { moveClockTo, withDeadlines } from "@tests/support/reminders";
+import { many, moveClockTo, status, withDeadlines } from "@tests/support/reminders";
 import { deadlineFields } from "@tests/support/samples";
-import { settle } from "@tests/support/store";
+import { household, settle } from "@tests/support/store";
 
 // "No next date" and "Mileage reached" can be called for when their own day is already past.
 
@@ -118,6 +119,74 @@ describe("No next date", () => {
     system.forceStop();
     await openOn("2027-12-20");
     expect(await daysAskedAfter("2027-12-20")).toEqual(isAndroid ? ["2027-12-30"] : []);
+  });
+});
+
+describe("old history", () => {
+  /** Four services of each of 20 vans, too far apart to be linked. */
+  async function importHistory(store) {
+    const rows = Array.from({ length: 80 }, (_, index) => {
+      const day = shiftDays("2019-01-01", (index % 4) * 500 + index);
+      return `VAN${Math.floor(index / 4)},Ford,Transit,2018,90000,Maintenance,${day},${day}`;
+    });
+    const headings = "Plate,Make,Model,Year,Mileage,Type,Due date,Completed on";
+    const sheet = Buffer.from([headings, ...rows].join("\n"));
+    const { pickers, pickedFile } = store.device;
+    jest.spyOn(pickers, "pickAnyFile").mockResolvedValueOnce(pickedFile("vans.csv", sheet));
+    await store.spreadsheets.commit(await store.spreadsheets.pick());
+    await settle(store);
+    expect(selectWithoutNext(household(store).deadlines)).toHaveLength(80);
+  }
+
+  /** A monthly job that is months behind. */
+  async function leaveAtNotNow(store, vehicleId: string, doneOn: string) {
+    const fields = { dueDate: "2026-10-10", repeat: { months: 1, from: "due" } } as const;
+    const id = await store.records.addDeadline(deadlineFields(vehicleId, fields));
+    await store.records.completeDeadline(id, doneOn);
+    await settle(store);
+  }
+
+  const listPending = () => [...phone.pending.keys()].sort();
+
+  test("it takes no place from an open deadline", async () => {
+    const store = await withDeadlines(...many(15));
+    const before = listPending();
+    await importHistory(store);
+    expect([listPending(), status(store).openBy]).toEqual([before, null]);
+  });
+
+  test("it has one reminder in all, and the phone keeps one note of that", async () => {
+    await importHistory(await withDeadlines());
+    expect(system.upcoming().map(({ content }) => content.body)).toEqual([
+      expect.stringContaining("and 79 more on several dates"),
+    ]);
+    expect(await daysAskedAfter(TODAY, 21)).toHaveLength(1);
+    expect((await launchOnPhone()).state.getState().local.passedReminders).toHaveLength(1);
+  });
+
+  test("with Keep reminding me, it is followed up as one job", async () => {
+    const store = await withDeadlines({ dueDate: "2027-01-01" });
+    await store.settings.edit({ remindWhenOverdue: true });
+    await settle(store);
+    const before = listPending();
+    await importHistory(store);
+    expect(listPending()).toEqual(expect.arrayContaining(before));
+    expect(listPending()).toHaveLength(before.length + 4);
+  });
+
+  test("a job that is later left with a past date still gets its reminder", async () => {
+    const store = await withDeadlines();
+    await importHistory(store);
+    await leaveAtNotNow(await openOn("2027-02-01"), store.vehicleId, "2026-10-10");
+    expect(system.upcoming()[0].content.title).toBe("Insurance has no next date · AB123CD");
+    expect(await daysAskedAfter("2027-02-01", 21)).toEqual(["2027-02-02"]);
+  });
+
+  test("a job done months late is not history, and has a place in a full list", async () => {
+    const store = await withDeadlines(...many(16));
+    await leaveAtNotNow(store, store.vehicleId, TODAY);
+    expect(system.upcoming()[0].content.body).toContain("The next one would be due Sun 10 Jan.");
+    expect(await daysAskedAfter(TODAY, 21)).toEqual(["2027-01-09"]);
   });
 });
 

@@ -43,7 +43,10 @@ export function buildNotifications(
 ): DatedNotification[] {
   const asking = findAsking(plan);
   const last = plan.planned.at(-1);
-  const leftOut = plan.nextWaiting.filter(({ fireAt }) => fireAt === last?.fireAt);
+  const leftOut = plan.nextWaiting
+    .filter(({ fireAt }) => fireAt === last?.fireAt)
+    .map(({ schedule }) => schedule);
+  const [firstLapsed, ...otherLapsed] = plan.lapsed;
   const badges: Record<Day, number> = {};
   return plan.planned.map((reminder) => {
     const { schedule, offsetDays, fireAt } = reminder;
@@ -58,7 +61,7 @@ export function buildNotifications(
         vehicle: getVehicleFor(household.vehicles, deadline),
         isLast,
         asksToOpen: asking.includes(reminder),
-        speaksFor: reminder === last ? leftOut : [],
+        speaksFor: schedule === firstLapsed ? otherLapsed : reminder === last ? leftOut : [],
       }),
       sound: deadline.reminderSound,
       hasButtons: isOpen,

@@ -2,7 +2,7 @@ import { DAYS_WITHOUT_YEAR, formatDay, formatWeekday } from "@/domain/calendar";
 import { formatDistance } from "@/domain/distance";
 import { getVehicleLabel, getVehicleName } from "@/domain/household";
 import type { PlannedReminder } from "@/domain/reminder-plan";
-import { getDistanceReason } from "@/domain/reminder-schedule";
+import { getDistanceReason, type ReminderSchedule } from "@/domain/reminder-schedule";
 import { formatCount, pluralize } from "@/lib/format";
 import type { Vehicle } from "@/schema/current";
 
@@ -12,8 +12,8 @@ interface TextContext {
   vehicle: Vehicle;
   isLast: boolean;
   asksToOpen: boolean;
-  /** Reminders of the same minute that the cap leaves out. */
-  speaksFor: readonly PlannedReminder[];
+  /** The other lapsed jobs, or those whose reminder of the same minute the cap leaves out. */
+  speaksFor: readonly ReminderSchedule[];
 }
 
 function describeTiming(offsetDays: number): string {
@@ -21,8 +21,8 @@ function describeTiming(offsetDays: number): string {
   return offsetDays === 0 ? "due today" : `due in ${pluralize(offsetDays, "day")}`;
 }
 
-function describeOthers(others: readonly PlannedReminder[]): string {
-  const [dueDate, ...otherDates] = new Set(others.map(({ schedule }) => schedule.dueDate));
+function describeOthers(others: readonly ReminderSchedule[]): string {
+  const [dueDate, ...otherDates] = new Set(others.map((schedule) => schedule.dueDate));
   if (!dueDate) return "";
   const when = otherDates.length === 0 ? `due ${formatDay(dueDate, "d MMM")}` : "on several dates";
   return `, and ${formatCount(others.length)} more ${when}`;
