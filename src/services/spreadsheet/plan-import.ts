@@ -1,8 +1,8 @@
 import { groupBy } from "es-toolkit/array/groupBy";
 
+import { noteThresholdStarts } from "@/domain/counted-thresholds";
 import type { DistanceUnit } from "@/domain/distance";
 import { EMPTY_HOUSEHOLD } from "@/domain/household";
-import { noteThresholdStarts } from "@/domain/counted-thresholds";
 import { linkHistory } from "@/domain/link-history";
 import { indexById } from "@/lib/collections";
 import { UserFacingError } from "@/lib/errors";
