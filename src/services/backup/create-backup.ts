@@ -17,7 +17,7 @@ import { FORMAT_VERSION } from "./manifest";
 import { toManifestVehicles } from "./manifest-mileage";
 import { MANIFEST_FILE } from "./manifest-records";
 import { openArchive } from "./open-archive";
-import { createZipWriter, READ_BYTES, type ZipWriter } from "./zip-writer";
+import { createZipWriter, type ZipWriter } from "./zip-writer";
 
 export interface BackupFile {
   /** In the cache, alone in a folder. */
