@@ -43,8 +43,8 @@ test("one that cannot be read stays, and takes no other's place", async () => {
 test("a last copy is an only copy unless an older one that stays has it too", async () => {
   const backups = ["a", "abc", "ac", "abd"].map((letters) => backup("2027-01-06", letters));
   expect((await judgeBackups(backups, 3))[1].lastCopies).toMatchObject([
-    { key: "b", hasOlderCopy: true },
-    { key: "c", hasOlderCopy: false },
+    { key: "b", olderCopy: backups[3] },
+    { key: "c", olderCopy: undefined },
   ]);
 });
 

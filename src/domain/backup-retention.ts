@@ -17,8 +17,8 @@ export interface Verdict<Backup> {
   backup: Backup;
   /** Null if it may be pruned. */
   keptAs: "unreadable" | "recent" | "earlier data" | "last copy" | null;
-  /** What it holds and no newer kept backup does. */
-  lastCopies: (BackupItem & { hasOlderCopy: boolean })[];
+  /** What it holds and no newer kept backup does, each with the next older one that stays and has it. */
+  lastCopies: (BackupItem & { olderCopy?: Backup })[];
   /** The newer backups that hold the rest. Pruning it is safe only while they are whole. */
   coveredBy: Set<Backup>;
 }
@@ -33,7 +33,7 @@ export async function judgeBackups<Backup extends RetentionCandidate>(
   daysKept: number,
 ): Promise<Verdict<Backup>[]> {
   const verdicts: Verdict<Backup>[] = [];
-  const newestCopies = new Map<string, { backup: Backup; item: { hasOlderCopy: boolean } }>();
+  const newestCopies = new Map<string, { backup: Backup; item: { olderCopy?: Backup } }>();
   const days = new Set<Day>();
   const sets = new Set<string>();
 
@@ -46,7 +46,7 @@ export async function judgeBackups<Backup extends RetentionCandidate>(
     const covered = items.flatMap(({ key }) => newestCopies.get(key) ?? []);
     const lastCopies = items
       .filter(({ key }) => !newestCopies.has(key))
-      .map((item) => ({ ...item, hasOlderCopy: false }));
+      .map((item) => ({ ...item, olderCopy: undefined }));
     for (const item of lastCopies) newestCopies.set(item.key, { backup, item });
 
     const { day, earlierSet } = backup;
@@ -59,7 +59,7 @@ export async function judgeBackups<Backup extends RetentionCandidate>(
       days.add(day);
       keptAs = "recent";
     }
-    if (keptAs || backup.isFound) for (const { item } of covered) item.hasOlderCopy = true;
+    if (keptAs || backup.isFound) for (const { item } of covered) item.olderCopy ??= backup;
     const coveredBy = new Set(covered.map((copy) => copy.backup));
     verdicts.push({ backup, keptAs, lastCopies, coveredBy });
   }

@@ -13,6 +13,7 @@ import {
 import { hasWholeFiles, readOutline } from "@/services/backup/read-backup";
 import { openBackupIndex, type BackupIndex } from "@/storage/backup-index";
 import { withFileUri } from "@/storage/file-store";
+import { DiskFullError } from "@/storage/free-space";
 import { openPickedFile } from "@/storage/picked-file";
 
 import { isUsableBackup, type UsableBackup } from "./backup-status";
@@ -62,6 +63,8 @@ export interface BackupCatalog {
   verifyAll(backups: Iterable<FolderBackup>): Promise<boolean>;
   /** A cloud or a card can fail one read and pass the next. */
   recheckDamaged(): Promise<void>;
+  /** Checks a found backup by the checksums inside it. Rejects if there is no room to read it. */
+  hasWholeFiles(file: FileInFolder): Promise<boolean>;
   /** These two give null for what cannot be read. */
   readItems(backup: FolderBackup): Promise<BackupItem[] | null>;
   readOutline(file: FileInFolder): Promise<BackupOutline | null>;
@@ -179,6 +182,13 @@ export function openCatalog(
           .verify(backup)
           .catch((error: unknown) => logError("Checking a backup", error));
       }
+    },
+    async hasWholeFiles(file) {
+      const isWhole = await read(file, hasWholeFiles).catch((error: unknown) => {
+        if (error instanceof DiskFullError || error instanceof CancelledError) throw error;
+        return logUnread(file)(error);
+      });
+      return isWhole === true;
     },
     async readItems(backup) {
       await advance();

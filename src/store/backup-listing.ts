@@ -24,7 +24,7 @@ const SHORT_BELOW_BACKUPS = 3;
 
 /** The files that the catalog does not vouch for, such as another phone's or a part left by a kill. */
 async function findOtherFiles(
-  { device }: StoreDeps,
+  { device, state }: StoreDeps,
   catalog: BackupCatalog,
   entries: readonly FolderEntry[],
 ): Promise<(ListCandidate & { key: string })[]> {
@@ -46,6 +46,7 @@ async function findOtherFiles(
     };
     const { at = null, size = null } = (await readOutline()) ?? {};
     if (at === null && !isBackupName(name)) continue;
+    const isReadable = at !== null && !state.getState().backup.damagedFound.includes(address);
     found.push({
       key,
       name,
@@ -55,7 +56,7 @@ async function findOtherFiles(
       isFound: true,
       day: null,
       earlierSet: null,
-      readItems: async () => (at === null ? null : ((await readOutline())?.items ?? null)),
+      readItems: async () => (isReadable ? ((await readOutline())?.items ?? null) : null),
     });
   }
   return found.sort((left, right) => compareStrings(right.at ?? "", left.at ?? ""));
@@ -90,9 +91,10 @@ async function judgeFolder(
     const { name, address, at, size, isFound } = backup;
     // A file that the device names and the newest backup lacks is a damaged one.
     const gone = lastCopies.filter(({ key }) => backup !== newest || !onDevice.has(key));
-    const [shared, only] = partition(gone, ({ hasOlderCopy }) => hasOlderCopy);
+    const [shared, only] = partition(gone, ({ olderCopy }) => olderCopy !== undefined);
     const [onlyCopyOf, newestCopyOf] = [describeBackupItems(only), describeBackupItems(shared)];
-    const reliesOn = [...coveredBy].map((newer) => newer.name);
+    const others = new Set([...coveredBy, ...shared.flatMap(({ olderCopy }) => olderCopy ?? [])]);
+    const reliesOn = [...others].map((other) => other.address);
     return { name, address, at, size, isFound, keptAs, onlyCopyOf, newestCopyOf, reliesOn };
   });
 }

@@ -21,7 +21,7 @@ export interface ListedBackup extends Pick<Verdict<unknown>, "keptAs"> {
   /** What neither the device nor a newer backup has, in words, by whether an older backup has it. */
   onlyCopyOf: string;
   newestCopyOf: string;
-  /** Names the newer backups that hold the rest. */
+  /** The addresses of the backups that hold the rest, or an older copy. */
   reliesOn: readonly string[];
 }
 
@@ -33,6 +33,8 @@ export interface AutomaticBackupState {
   failure: AutomaticBackupFailure | null;
   /** Newest first, and the found ones last. */
   listed: readonly ListedBackup[];
+  /** The addresses of the found backups that failed their last check. */
+  damagedFound: readonly string[];
   isSpaceShort: boolean;
 }
 
@@ -41,6 +43,7 @@ export const INITIAL_AUTOMATIC_BACKUP: AutomaticBackupState = {
   isSlow: false,
   failure: null,
   listed: [],
+  damagedFound: [],
   isSpaceShort: false,
 };
 

@@ -6,6 +6,7 @@ import {
   addThenDelete,
   backUp,
   BACKUP_FOLDER,
+  damage,
   editAndBackUp,
   openBackupList,
   restoreListed,
@@ -89,6 +90,32 @@ describe("of two found backups that hold a deleted van", () => {
     const store = await findBoth();
     await store.backups.automatic.remove([listedOf(store)[1]]);
     expect(listedOf(store)).toMatchObject([{ isFound: false }, { onlyCopyOf: VAN }]);
+  });
+
+  test.each([
+    ["older", "newer"],
+    ["newer", "older"],
+  ])("the %s is named as the only copy before it goes, if the %s is damaged", async (going) => {
+    const store = await findBoth();
+    const [older, newer] = zipsInFolder();
+    const [row, good, bad] = going === "older" ? [2, older, newer] : [1, newer, older];
+    const remove = () => store.backups.automatic.remove([listedOf(store)[row]]);
+    damage(bad);
+    await expect(remove()).rejects.toThrow("is damaged");
+    await editAndBackUp(store);
+    expect((await openBackupList(store))[row].onlyCopyOf).toBe(VAN);
+    await remove();
+    expect([phone.files.has(good), phone.files.has(bad)]).toEqual([false, true]);
+  });
+
+  test("one that fails to read stops a deletion, and counts again once it reads", async () => {
+    const store = await findBoth();
+    const shown = listedOf(store);
+    phone.unreadable = [zipsInFolder()[1]];
+    await expect(store.backups.automatic.remove([shown[2]])).rejects.toThrow("cannot be read");
+    expect(listedOf(store).slice(1)).toMatchObject([{ keptAs: "unreadable" }, { onlyCopyOf: VAN }]);
+    phone.unreadable = [];
+    expect(await openBackupList(store)).toEqual(shown);
   });
 
   test("the older is not deleted on the word of a newer one that is gone", async () => {

@@ -11,6 +11,7 @@ import {
   addThenDelete,
   backUp,
   BACKUP_FOLDER,
+  damage,
   editAndBackUp,
   openBackupList,
   restoreListed,
@@ -30,12 +31,6 @@ import {
 } from "@tests/support/store";
 
 const select = (store, selector) => selector(store.state.getState());
-
-/** Changes a byte of the last PDF in place, so that the size, the date and the manifest stay. */
-function damage(uri: string) {
-  const bytes = phone.files.get(uri);
-  bytes[bytes.lastIndexOf("%PDF") + 9] ^= 1;
-}
 
 function loseIndex() {
   for (const uri of phone.files.keys()) {

@@ -87,7 +87,7 @@ async function deleteFromList(store, address: string) {
   for (;;) {
     const backup = store.state.getState().backup.listed.find((one) => one.address === address);
     const refusal = await store.backups.automatic.remove([backup]).catch((error) => error);
-    if (refusal?.message.startsWith("A newer backup is damaged")) continue;
+    if (refusal?.message.includes("may hold more last copies")) continue;
     if (refusal) throw refusal;
     if (!backup.onlyCopyOf && !backup.newestCopyOf) expect(lost).toEqual([]);
     return;

@@ -64,7 +64,26 @@ test("a deletion that stalls can be cancelled, and is not reported as done", asy
   expect(visibleText()).toContain("Only copy of AB123CD");
 });
 
-if (!isAndroid) {
+if (isAndroid) {
+  test("a phone too full to check a found backup asks before it deletes another", async () => {
+    await deleteBackedUpVehicle();
+    // Both backups hold this vehicle, and both are found ones after Turn off.
+    const [second] = selectHousehold(phone.store.state.getState()).vehicles;
+    await act(() => phone.store.records.removeVehicle(second.id));
+    for (const step of [/^Turn off/, "Turn it off", "Choose folder", /^Kept backups/])
+      await press(step);
+    phone.freeBytes = 2 ** 20;
+    const zipsLeft = [];
+    for (const answer of ["Cancel", "Delete anyway"]) {
+      for (const step of [/^Delete the backup/, "Delete for good"]) await press(step);
+      expect(visibleText()).toContain("No room to check the other backups");
+      await press(answer);
+      zipsLeft.push(zipsInFolder().length);
+    }
+    expect(zipsLeft).toEqual([3, 2]);
+    expect(visibleText()).not.toContain("Unreadable");
+  });
+} else {
   test("a new iPhone offers the backup that came with it, and then the switch", async () => {
     await deleteBackedUpVehicle();
     const zips = new Map(zipsInFolder().map((uri) => [uri, phone.files.get(uri)]));

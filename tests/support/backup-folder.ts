@@ -10,6 +10,12 @@ export const BACKUP_FOLDER = isAndroid ? "content://provider/tree/backups" : APP
 export const zipsInFolder = () =>
   [...phone.files.keys()].filter((uri) => uri.startsWith(BACKUP_FOLDER));
 
+/** Changes a byte of the last PDF in place, so that the size, the date and the manifest stay. */
+export function damage(uri: string) {
+  const bytes = phone.files.get(uri);
+  bytes[bytes.lastIndexOf("%PDF") + 9] ^= 1;
+}
+
 export async function turnOnAutomaticBackup(store: TestStore) {
   phone.folders.add((phone.pickedFolder = BACKUP_FOLDER));
   await store.backups.automatic.chooseFolder();

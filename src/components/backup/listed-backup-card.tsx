@@ -11,6 +11,7 @@ import { showToast } from "@/components/ui/toast";
 import { formatInstant } from "@/domain/wall-clock";
 import { useAppStore, useStoreState } from "@/hooks/use-store";
 import { formatBytes } from "@/lib/format";
+import { NoRoomToVerifyError } from "@/store/backup-list-actions";
 import { selectLastFolderBackup, type ListedBackup } from "@/store/backup-status";
 import type { AppStore } from "@/store/create-store";
 
@@ -25,6 +26,28 @@ export function restoreListedBackup(store: AppStore, backup: ListedBackup): Prom
   return runOrAlert("Nothing was restored", () =>
     store.backups.automatic.withFile(backup, (picked) => startRestore(store, picked)),
   );
+}
+
+async function deleteBackup(store: AppStore, backup: ListedBackup, verifies = true): Promise<void> {
+  const { automatic } = store.backups;
+  try {
+    // Until the list is judged again, another backup may be an only copy without saying so.
+    const isDeleted = await withProgress("Deleting the backup", async ({ signal }) => {
+      signal.addEventListener("abort", () => void automatic.cancel());
+      await automatic.remove([backup], { verifies });
+      return !signal.aborted;
+    });
+    if (isDeleted) showToast("Backup deleted");
+  } catch (error) {
+    if (!(error instanceof NoRoomToVerifyError)) throw error;
+    // Deleting a backup may be the owner's only way to make room.
+    const isConfirmed = await confirm({
+      title: "No room to check the other backups",
+      body: "If one of them is damaged, this one holds more last copies than the list says.",
+      confirmLabel: "Delete anyway",
+    });
+    if (isConfirmed) await deleteBackup(store, backup, false);
+  }
 }
 
 function describeContents({ keptAs, onlyCopyOf, newestCopyOf }: ListedBackup): string {
@@ -47,7 +70,6 @@ function StatusTag({ backup }: { backup: ListedBackup }): ReactElement | null {
 export function ListedBackupCard({ backup }: { backup: ListedBackup }): ReactElement {
   const store = useAppStore();
   const zone = useStoreState((state) => state.zone);
-  const { automatic } = store.backups;
   const { at, size, keptAs } = backup;
   const title = at ? formatInstant(at, zone) : backup.name;
   const facts = [size && formatBytes(size), keptAs && KEPT_AS[keptAs]].filter(Boolean).join(" · ");
@@ -59,14 +81,7 @@ export function ListedBackupCard({ backup }: { backup: ListedBackup }): ReactEle
       body: [`${title}.`, contents, "This cannot be undone."].filter(Boolean).join(" "),
       confirmLabel: "Delete for good",
     });
-    if (!isConfirmed) return;
-    // Until the list is judged again, another backup may be an only copy without saying so.
-    const isDeleted = await withProgress("Deleting the backup", async ({ signal }) => {
-      signal.addEventListener("abort", () => void automatic.cancel());
-      await automatic.remove([backup]);
-      return !signal.aborted;
-    });
-    if (isDeleted) showToast("Backup deleted");
+    if (isConfirmed) await deleteBackup(store, backup);
   }
 
   return (
