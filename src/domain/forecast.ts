@@ -6,9 +6,9 @@ import type { Deadline, Household, Settings } from "@/schema/current";
 
 import { selectActiveDeadlines } from "./active";
 import { countDueBefore, selectOpenDeadlines } from "./agenda";
-import { dayNumber, monthsBetween, shiftDays, shiftMonths, type Day } from "./calendar";
+import { daysBetween, monthsBetween, shiftDays, shiftMonths, type Day } from "./calendar";
 import { getRepeatRule, getStartDay } from "./repeat";
-import { getJobKey, getLinks, selectWithoutNext } from "./series";
+import { byDueDate, getJobKey, getLinks, indexOfDay, selectWithoutNext } from "./series";
 import { getTotal, groupByDueMonth, type Cost, type Month, type Total } from "./totals";
 
 export const PAYMENT_WINDOW_DAYS = 90;
@@ -45,8 +45,6 @@ export interface Forecast {
 interface Projection {
   /** Those of the year ahead. */
   repeats: ExpectedRepeat[];
-  /** The same, as day numbers. */
-  days: number[];
   /** Whether the date after the job is past. */
   hasLapsed: boolean;
   toleranceDays: number;
@@ -68,7 +66,6 @@ function project(source: Deadline, settings: Settings, today: Day): Projection {
   }
   return {
     repeats,
-    days: repeats.map(({ dueDate }) => dayNumber(dueDate)),
     hasLapsed: elapsed >= rule.months && shiftMonths(start, rule.months, rule.day) < today,
     toleranceDays: Math.ceil(rule.months * DAYS_PER_MONTH * SAME_REPEAT_SHARE),
   };
@@ -78,11 +75,7 @@ function project(source: Deadline, settings: Settings, today: Day): Projection {
 const getProjector = memoizeByRef((settings: Settings) =>
   memoize((today: Day) => memoizeByRef((source: Deadline) => project(source, settings, today))),
 );
-const getEntry = memoizeByRef((deadline: Deadline) => ({
-  id: deadline.id,
-  job: getJobKey(deadline),
-  day: dayNumber(deadline.dueDate),
-}));
+const getJob = memoizeByRef((deadline: Deadline) => ({ key: getJobKey(deadline) }));
 
 /**
  * A date that the owner has entered under the same title and not linked would count twice. A job's
@@ -97,17 +90,23 @@ function listRepeats(
   const active = selectActiveDeadlines(household);
   const { previous } = getLinks(active);
   const repeating = active.filter(({ repeat }) => repeat !== "never");
-  const entriesByJob = groupBy(repeating.map(getEntry), ({ job }) => job);
+  const jobs = groupBy(repeating, (deadline) => getJob(deadline).key);
+  const getDates = memoizeByRef((job: Deadline[]) => ({
+    last: job.sort(byDueDate).at(-1)?.dueDate ?? "",
+    unlinked: job.filter(({ id }) => !previous.has(id)),
+  }));
   const getProjection = getProjector(household.settings)(today);
   return sources.flatMap((source) => {
-    const { repeats, days, hasLapsed, toleranceDays } = getProjection(source);
-    const own = getEntry(source);
-    const later = entriesByJob[own.job]?.filter(({ day }) => day > own.day) ?? [];
-    if (later.length === 0) return repeats;
+    const { repeats, hasLapsed, toleranceDays } = getProjection(source);
+    const job = jobs[getJob(source).key] ?? [];
+    if (job.length < 2 || getDates(job).last <= source.dueDate) return repeats;
     if (hasLapsed) return [];
-    const entered = days.findIndex((expected) =>
-      later.some(({ id, day }) => Math.abs(day - expected) <= toleranceDays && !previous.has(id)),
-    );
+    const { unlinked } = getDates(job);
+    const entered = repeats.findIndex(({ dueDate }) => {
+      const until = indexOfDay(unlinked, shiftDays(dueDate, toleranceDays + 1));
+      const latest = unlinked[until - 1]?.dueDate ?? "";
+      return latest > source.dueDate && daysBetween(latest, dueDate) <= toleranceDays;
+    });
     return entered === -1 ? repeats : repeats.slice(0, entered);
   });
 }

@@ -16,7 +16,11 @@ interface Json {
   bytes: number;
 }
 
-const countBytes = (text: string): number => new TextEncoder().encode(text).length;
+/** Nearly all of it is ASCII, which needs no encoding to be counted. */
+function countBytes(text: string): number {
+  const rest = text.replace(/[ -~]+/g, "");
+  return text.length - rest.length + new TextEncoder().encode(rest).length;
+}
 
 function toJson(value: object): Json {
   const text = JSON.stringify(value);

@@ -8,36 +8,44 @@ import { hasCandidate } from "@/domain/candidates";
 import { getDeadlineName } from "@/domain/household";
 import { selectWithoutNext } from "@/domain/series";
 import { useAppStore, useHousehold } from "@/hooks/use-store";
+import { memoizeByRef } from "@/lib/collections";
 import { goTo } from "@/navigation/routes";
-import type { Household } from "@/schema/current";
+import type { Deadline, Household } from "@/schema/current";
 import type { AppStore } from "@/store/create-store";
+import { selectHousehold } from "@/store/state";
 
 import { chooseNext, declineNext } from "./renewal-actions";
 
-function getNoNextNotices(store: AppStore, household: Household): Notice[] {
-  const deadlines = selectActiveDeadlines(household);
-  return selectCompletedDeadlines(selectWithoutNext(deadlines)).map((deadline) => ({
+function createNotice(store: AppStore, deadline: Deadline): Notice {
+  const getHousehold = (): Household => selectHousehold(store.state.getState());
+  return {
     kind: "no next date",
     id: deadline.id,
     tone: "warning",
     icon: CalendarX,
-    title: `No next date for ${getDeadlineName(household, deadline)}`,
-    // Only the notices that show look for a candidate.
+    // Old history can hold hundreds, so only those that show are worded and look for a candidate.
+    get title() {
+      return `No next date for ${getDeadlineName(getHousehold(), deadline)}`;
+    },
     get actions() {
       return [
         { label: "Prepare next", onPress: () => goTo.nextDeadline(deadline.id) },
-        ...(hasCandidate(household, deadline)
+        ...(hasCandidate(getHousehold(), deadline)
           ? [{ label: "Already entered", onPress: () => chooseNext(store, deadline) }]
           : []),
         { label: "Not needed", onPress: () => declineNext(store, deadline) },
       ];
     },
-  }));
+  };
 }
 
 /** They cover every vehicle in use, whatever the dashboard's filter. */
 export function useDeadlineNotices(): Notice[] {
   const store = useAppStore();
-  const household = useHousehold();
-  return useMemo(() => getNoNextNotices(store, household), [household, store]);
+  const deadlines = selectActiveDeadlines(useHousehold());
+  const getNotice = useMemo(
+    () => memoizeByRef((deadline: Deadline) => createNotice(store, deadline)),
+    [store],
+  );
+  return selectCompletedDeadlines(selectWithoutNext(deadlines)).map(getNotice);
 }
