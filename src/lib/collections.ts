@@ -9,7 +9,9 @@ export function memoizeByRef<Source extends object, Result extends object>(
 ): (source: Source) => Result {
   const results = new WeakMap<Source, Result>();
   return (source) => {
-    const result = results.get(source) ?? derive(source);
+    const known = results.get(source);
+    if (known) return known;
+    const result = derive(source);
     results.set(source, result);
     return result;
   };

@@ -78,7 +78,8 @@ function encodeParts(household: Household): [name: string, Json][] {
 
 export function encodeHousehold(household: Household): string {
   const members = encodeParts(household).map(([name, { text }]) => `"${name}":${text}`);
-  return `{${members.join(",")}}`;
+  // `join` would copy the whole text one more time.
+  return `{${members.reduce((all, member) => `${all},${member}`)}}`;
 }
 
 const MD5_BYTES_OVER_NULL = 30;
