@@ -63,19 +63,11 @@ function withThreshold(schedule: ReminderSchedule, threshold: Threshold): Remind
   return { ...schedule, estimateOffset, oldReadingOffset, offsets: union(offsets, added) };
 }
 
-// An edit replaces only the records that it changes, so the others keep their schedules.
-const getDateScheduler = memoizeByRef(({ remindWhenOverdue }: Settings) =>
-  memoizeByRef((deadline: Deadline) => {
-    const { dueDate, reminderOffsetsDays, snoozedUntil } = deadline;
-    const followUps = remindWhenOverdue ? FIRST_FOLLOW_UPS : null;
-    const plain = createSchedule(deadline, dueDate, reminderOffsetsDays, followUps);
-    return snoozedUntil ? withSnooze(plain, snoozedUntil) : plain;
-  }),
-);
-
 function scheduleOpen(household: Household, deadline: Deadline): ReminderSchedule {
-  const { id, mileageThresholdKm } = deadline;
-  const schedule = getDateScheduler(household.settings)(deadline);
+  const { id, dueDate, reminderOffsetsDays, snoozedUntil, mileageThresholdKm } = deadline;
+  const followUps = household.settings.remindWhenOverdue ? FIRST_FOLLOW_UPS : null;
+  const plain = createSchedule(deadline, dueDate, reminderOffsetsDays, followUps);
+  const schedule = snoozedUntil ? withSnooze(plain, snoozedUntil) : plain;
   const threshold = mileageThresholdKm !== null && selectThresholds(household).get(id);
   return threshold ? withThreshold(schedule, threshold) : schedule;
 }

@@ -37,7 +37,8 @@ interface Links {
 /** A job has a next date only through a link. One counts only while both ends have the same vehicle and type. */
 export const getLinks = memoizeByRef((deadlines: readonly Deadline[]): Links => {
   const claimed = new Map<string, Deadline>();
-  for (const deadline of deadlines) {
+  const following = deadlines.filter(({ previousDeadlineId }) => previousDeadlineId);
+  for (const deadline of following) {
     const previous = indexById(deadlines).get(deadline.previousDeadlineId ?? "");
     if (previous?.vehicleId === deadline.vehicleId && previous.type === deadline.type) {
       claimed.set(previous.id, deadline);
@@ -45,7 +46,7 @@ export const getLinks = memoizeByRef((deadlines: readonly Deadline[]): Links => 
   }
   // Walking back from each end leaves out links that form a circle, which a backup can hold.
   const links: Links = { next: new Map(), previous: new Map(), last: new Map() };
-  for (const last of deadlines) {
+  for (const last of following) {
     if (claimed.has(last.id)) continue;
     for (let later = last; ;) {
       const earlier = indexById(deadlines).get(later.previousDeadlineId ?? "");

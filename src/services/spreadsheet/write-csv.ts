@@ -4,7 +4,7 @@ import { unparse } from "papaparse";
 import { isActive, outlastsSale } from "@/domain/active";
 import { formatDistanceInput } from "@/domain/number-inputs";
 import { getOdometer } from "@/domain/readings";
-import { compareStrings } from "@/lib/collections";
+import { byDueDate } from "@/domain/series";
 import { formatAmountInput } from "@/lib/format";
 import { DEADLINE_TYPE_LABELS } from "@/registry/deadline-types";
 import { FUEL_LABELS, VEHICLE_KIND_LABELS } from "@/registry/vehicle-options";
@@ -71,19 +71,20 @@ function getDeadlineCells(deadline: Deadline, vehicle: Vehicle): Cells<DeadlineF
 /** A row per deadline. Unless `only` some are wanted, a vehicle without any has a row too. */
 export function writeCsv(household: Household, only?: readonly Deadline[]): string {
   const byVehicle = groupBy(only ?? household.deadlines, ({ vehicleId }) => vehicleId);
-  const rows = household.vehicles.flatMap((vehicle): Partial<Cells<ColumnField>>[] => {
+  const toRow = (cells: Partial<Cells<ColumnField>>): unknown[] =>
+    FIELDS.map((field) => cells[field]);
+  const data = household.vehicles.flatMap((vehicle) => {
     const cells = getVehicleCells(household, vehicle);
     const deadlines = byVehicle[vehicle.id];
-    if (!deadlines) return only ? [] : [cells];
+    if (!deadlines) return only ? [] : [toRow(cells)];
     return deadlines
-      .sort((left, right) => compareStrings(left.dueDate, right.dueDate))
-      .map((deadline) => ({ ...getDeadlineCells(deadline, vehicle), ...cells }));
+      .sort(byDueDate)
+      .map((deadline) => toRow(Object.assign(getDeadlineCells(deadline, vehicle), cells)));
   });
   const { currency } = household.settings;
   const fields = FIELDS.map(
     (field) => getFieldHeading(field) + (field === "amount" && currency ? ` (${currency})` : ""),
   );
-  const data = rows.map((row) => FIELDS.map((field) => row[field]));
   // Where decimals have a comma, Excel splits columns at semicolons.
   const delimiter = formatAmountInput(0).includes(",") ? ";" : ",";
   return `${BYTE_ORDER_MARK}${unparse({ fields, data }, { delimiter, quotes: true, escapeFormulae: FORMULA_START })}\r\n`;
