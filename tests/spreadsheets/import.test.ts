@@ -252,6 +252,9 @@ test.each([
   ["Insurance", "2026-01-02", "open"],
   ["MOT", "2026-01-20", "open"],
   ["Road tax", "2026-07-02", "open"],
+  ["Insurance", "2026-07-08", "open"],
+  ["Insurance", "2026-10-02", "open"],
+  ["Inspection", "2026-01-20", "open"],
   ["Insurance", "2026-11-20", "completed"],
   ["Insurance", "2027-01-04", "completed"],
 ])("%s that ran out on 2027-01-02 and was paid on %s is %s", (type, paidOn, status) => {
@@ -261,6 +264,38 @@ test.each([
   );
   expect(plan.records.deadlines).toMatchObject([{ status }]);
   expect(plan.omissions).toHaveLength(status === "open" ? 1 : 0);
+});
+
+test.each([
+  ["still runs", "2027-03-01"],
+  ["has run out", "2027-01-02"],
+])("of a list of payments, only the last period is open when it %s", (_, last) => {
+  const day = last.slice(4);
+  const rows = [2026, 2024, 2025].map(
+    (year) => `AB123CD,Insurance,${year}${day},${year + 1}${day}`,
+  );
+  const { deadlines } = planSheet(
+    ["Plate,Type,Paid on,Expiry", ...rows].join("\n"),
+    withPanda,
+  ).records;
+  expect(deadlines).toMatchObject([
+    { dueDate: last, status: "open", previousDeadlineId: deadlines[2].id },
+    { completedAt: `2024${day}`, previousDeadlineId: null },
+    { completedAt: `2025${day}`, previousDeadlineId: deadlines[1].id },
+  ]);
+});
+
+test.each([
+  "AB123CD,Insurance,,2028-01-02",
+  "AB123CD,Insurance,2026-06-01,2027-06-01",
+  "AB123CD,Road tax,2027-01-02,2028-01-02",
+  "VAN1,Insurance,2027-01-02,2028-01-02",
+])("a policy that has run out stays open beside %s", (other) => {
+  const plan = planSheet(
+    `Plate,Type,Paid on,Expiry\nAB123CD,Insurance,2026-01-02,2027-01-02\n${other}`,
+    { household: householdWith([panda, sampleVehicle({ plate: "VAN1" })]) },
+  );
+  expect(plan.records.deadlines).toMatchObject([{ status: "open" }, { status: "open" }]);
 });
 
 test("the reading of the time before is left out with its day", () => {

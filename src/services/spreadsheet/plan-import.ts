@@ -18,6 +18,7 @@ import {
   type ColumnGroup,
   type ColumnMatches,
 } from "./columns";
+import { reopenUnfinished, type SheetDeadline } from "./completions";
 import { isDate, surveyDates, type DateOrder, type DateSurvey } from "./dates";
 import { createDeadlineReader } from "./read-deadline";
 import { MAX_RECORDS, TOO_MANY_RECORDS, type Table, type TableRow } from "./read-table";
@@ -96,17 +97,21 @@ function readDeadlines(
   const ids = new Set<string>();
   let knownCount = 0;
 
-  function read(
-    { key, values, vehicle }: SheetVehicle,
-    row: TableRow,
-    columns: ColumnGroup,
-  ): Deadline[] {
+  function read({ key, values, vehicle, rows }: SheetVehicle): SheetDeadline[] {
     const owner = vehicle ?? { id: key, distanceUnit: values?.distanceUnit ?? "km" };
-    const deadline = readDeadline(row, columns, owner);
-    if (!deadline) {
-      leaveOutUndated(reader, row, columns);
-      return [];
-    }
+    return rows.flatMap((row) =>
+      groups.flatMap((columns) => {
+        const deadline = readDeadline(row, columns, owner);
+        if (!deadline) leaveOutUndated(reader, row, columns);
+        return deadline ? { deadline, row, columns } : [];
+      }),
+    );
+  }
+
+  function takeIfNew(
+    { values, vehicle }: SheetVehicle,
+    { deadline, row, columns }: SheetDeadline,
+  ): Deadline[] {
     const content = JSON.stringify(deadline);
     if (firstRows.has(content)) {
       reader.leaveOut(row, `It repeats row ${firstRows.get(content)}.`, columns.dueDate);
@@ -139,7 +144,7 @@ function readDeadlines(
 
   const vehicles = found.map((one) => ({
     ...one,
-    deadlines: one.rows.flatMap((row) => groups.flatMap((columns) => read(one, row, columns))),
+    deadlines: reopenUnfinished(reader, read(one)).flatMap((entry) => takeIfNew(one, entry)),
   }));
   return { vehicles, knownCount };
 }

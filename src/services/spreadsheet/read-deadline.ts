@@ -1,20 +1,19 @@
 import type { z } from "zod";
 
-import { daysBetween, type Day } from "@/domain/calendar";
 import type { DistanceUnit } from "@/domain/distance";
 import { createDeadlineSchema, type DeadlineFormValues } from "@/domain/forms";
 import { integerInput, optionalDistanceInput } from "@/domain/number-inputs";
 import { splitUnit } from "@/domain/parse-input";
-import { getRepeatRule, MONTH_END } from "@/domain/repeat";
+import { MONTH_END } from "@/domain/repeat";
 import { findSuggestion, toSuggestedValues } from "@/domain/suggestions";
 import { TYPES_WITH_MILEAGE } from "@/registry/deadline-types";
-import { schemas, type Deadline, type RepeatRule } from "@/schema/current";
+import { schemas, type Deadline } from "@/schema/current";
 
 import { dropRemark, findType, type ColumnGroup, type DeadlineField } from "./columns";
 import type { TableRow } from "./read-table";
 import { dropZeroDecimals, getColumnName, type SheetReader } from "./sheet-reader";
 
-/** Null if the cell of the due date is empty or left out. The id is as the sheet has it. */
+/** Null if the cell of the due date is empty or left out. Id and completion are as the sheet has them. */
 type ReadDeadline = (
   row: TableRow,
   columns: ColumnGroup,
@@ -23,15 +22,6 @@ type ReadDeadline = (
 
 const dayInput = integerInput(1, MONTH_END, `Enter a day from 1 to ${MONTH_END}.`);
 const odometerInput = optionalDistanceInput();
-
-const DAYS_IN_HALF_A_MONTH = 15;
-const STAYS_OPEN =
-  "This looks like the time before, so the deadline stays open. If it is done, mark it completed.";
-
-/** "Paid on" is often when the running period was paid for, which completes nothing. */
-function isOfTimeBefore(day: Day, dueDate: Day, { months }: RepeatRule, today: Day): boolean {
-  return dueDate >= today || daysBetween(day, dueDate) > months * DAYS_IN_HALF_A_MONTH;
-}
 
 export function createDeadlineReader(reader: SheetReader): ReadDeadline {
   const { household, now, locale, matches } = reader;
@@ -122,18 +112,9 @@ export function createDeadlineReader(reader: SheetReader): ReadDeadline {
         .replace(/(:\d\d):00$/, "$1"),
       reminderSound: getWord("reminderSound"),
     });
-    const doneOn = reader.readPastDay(row, columns.completedAt);
-    // Only a row that the app exported, which has an id, surely means that this one was done early.
-    const staysOpen =
-      doneOn &&
-      !getText("id") &&
-      isOfTimeBefore(doneOn, dueDate, getRepeatRule(fields, settings), reader.today);
-    for (const field of ["completedAt", "completedKm"] as const) {
-      if (staysOpen && getText(field)) reader.leaveOut(row, STAYS_OPEN, columns[field]);
-    }
-    const completedAt = staysOpen ? null : doneOn;
+    const completedAt = reader.readPastDay(row, columns.completedAt);
     const odometer = { text: getDistance("completedKm"), unit: vehicle.distanceUnit };
-    const completedKm = staysOpen ? null : readCell("completedKm", odometerInput, odometer);
+    const completedKm = readCell("completedKm", odometerInput, odometer);
     return {
       ...schemas.deadline.defaults,
       ...fields,
