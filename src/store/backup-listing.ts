@@ -115,4 +115,6 @@ export async function updateList(
   const size = selectLastFolderBackup(deps.state.getState())?.size ?? 0;
   if (job.signal.aborted) return;
   setBackupState(deps, { listed, isSpaceShort: (free ?? Infinity) < SHORT_BELOW_BACKUPS * size });
+  // A check may have failed only because the folder went out of reach.
+  if (!isGranted) setBackupState(deps, { damagedFound: [] });
 }

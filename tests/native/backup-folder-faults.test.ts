@@ -118,6 +118,20 @@ describe("of two found backups that hold a deleted van", () => {
     expect(await openBackupList(store)).toEqual(shown);
   });
 
+  if (isAndroid) {
+    test("neither is called unreadable because the card came out while it was checked", async () => {
+      const store = await findBoth();
+      const shown = listedOf(store);
+      phone.duringCopy = jest.fn().mockImplementationOnce(() => {
+        phone.revoked = [BACKUP_FOLDER];
+        throw new Error("EIO");
+      });
+      await expect(store.backups.automatic.remove([shown[2]])).rejects.toThrow("cannot be read");
+      phone.revoked = [];
+      expect(await openBackupList(store)).toEqual(shown);
+    });
+  }
+
   test("the older is not deleted on the word of a newer one that is gone", async () => {
     const store = await findBoth();
     const [older, newer] = zipsInFolder();
