@@ -6,7 +6,7 @@ import { nextId } from "@tests/support/ids";
 import { NOW, TODAY } from "@tests/support/now";
 import { sampleDeadline, sampleVehicle } from "@tests/support/samples";
 
-import { shiftDays } from "./calendar";
+import { shiftDays, shiftMonths } from "./calendar";
 import { completeDeadline, getNextFields } from "./completion";
 import { addDeadline, requireById } from "./edits";
 import { getForecast } from "./forecast";
@@ -165,6 +165,16 @@ describe("a date that the owner entered without linking it is not expected as we
     const [first, extra] = yearly("2025-03-01", "2025-09-10");
     const next = job("2026-03-01", 12, { previousDeadlineId: first.id });
     expect(forecastOf([first, extra, next]).year.amount).toBe(100);
+  });
+
+  test.each([
+    [1, 2_300],
+    [12, 1_200],
+  ])("but an overdue monthly one counts beside one renewed every %i months", (months, total) => {
+    const done = job(shiftMonths("2026-12-25", -months), months);
+    const renewed = job("2026-12-25", months, { previousDeadlineId: done.id, completedAt: null });
+    const overdue = job("2026-12-01", 1, { completedAt: null });
+    expect(forecastOf([done, renewed, overdue]).year.amount).toBe(total);
   });
 
   test.each([

@@ -80,7 +80,8 @@ const getJob = memoizeByRef((deadline: Deadline) => ({ key: getJobKey(deadline) 
 /**
  * A date that the owner has entered under the same title and not linked would count twice. A job's
  * repeats end there, since that deadline brings its own. Once a job has lapsed, any later date is
- * taken for it, as real history has uneven gaps. This decides a total, and never a reminder.
+ * taken for it, as real history has uneven gaps. An open one is not history, so it gives way to no
+ * other job's renewal. This decides a total, and never a reminder.
  */
 function listRepeats(
   household: Household,
@@ -100,8 +101,9 @@ function listRepeats(
     const { repeats, hasLapsed, toleranceDays } = getProjection(source);
     const job = jobs[getJob(source).key] ?? [];
     if (job.length < 2 || getDates(job).last <= source.dueDate) return repeats;
-    if (hasLapsed) return [];
     const { unlinked } = getDates(job);
+    const startsAgain = (unlinked.at(-1)?.dueDate ?? "") > source.dueDate;
+    if (hasLapsed && (startsAgain || source.status !== "open")) return [];
     const entered = repeats.findIndex(({ dueDate }) => {
       const until = indexOfDay(unlinked, shiftDays(dueDate, toleranceDays + 1));
       const latest = unlinked[until - 1]?.dueDate ?? "";
