@@ -158,10 +158,19 @@ describe("old history", () => {
   test("it has one reminder in all, and the phone keeps one note of that", async () => {
     await importHistory(await withDeadlines());
     expect(system.upcoming().map(({ content }) => content.body)).toEqual([
-      expect.stringContaining("and 79 more on several dates"),
+      expect.stringContaining("and 79 more with no next date"),
     ]);
     expect(await daysAskedAfter(TODAY, 21)).toHaveLength(1);
     expect((await launchOnPhone()).state.getState().local.passedReminders).toHaveLength(1);
+  });
+
+  test("a date of years ago is not given as if it were to come", async () => {
+    const days = ["2021-03-01", "2023-06-01"];
+    const store = await withDeadlines(...days.map((dueDate) => ({ dueDate })));
+    for (const [index, day] of days.entries())
+      await store.records.completeDeadline(store.ids[index], day);
+    await settle(store);
+    expect(system.upcoming()[0].content.body).toContain("Panda, and 1 more with no next date.");
   });
 
   test("with Keep reminding me, it is followed up as one job", async () => {

@@ -24,8 +24,10 @@ function describeTiming(offsetDays: number): string {
 function describeOthers(others: readonly ReminderSchedule[]): string {
   const [dueDate, ...otherDates] = new Set(others.map((schedule) => schedule.dueDate));
   if (!dueDate) return "";
+  const more = `, and ${formatCount(others.length)} more`;
+  if (others.every(({ lacksNextDate }) => lacksNextDate)) return `${more} with no next date`;
   const when = otherDates.length === 0 ? `due ${formatDay(dueDate, "d MMM")}` : "on several dates";
-  return `, and ${formatCount(others.length)} more ${when}`;
+  return `${more} ${when}`;
 }
 
 function describeSubject(
