@@ -298,6 +298,22 @@ test.each([
   expect(plan.records.deadlines).toMatchObject([{ status: "open" }, { status: "open" }]);
 });
 
+test.each([
+  ["Service (brake fluid),", "Service (oil),"],
+  ["Insurance (car),", "Insurance (breakdown),"],
+  ["Maintenance,Brake fluid", "Maintenance,Oil"],
+])("%s is not completed by %s done on its due date", (skipped, done) => {
+  const rows = [
+    `AB123CD,${skipped},2025-12-01,2026-12-01`,
+    `AB123CD,${done},2026-12-01,2027-12-01`,
+  ];
+  const plan = planSheet(["Plate,Type,Notes,Done on,Next due", ...rows].join("\n"), withPanda);
+  expect(plan.records.deadlines).toMatchObject([
+    { dueDate: "2026-12-01", status: "open" },
+    { status: "open", previousDeadlineId: null },
+  ]);
+});
+
 test("the reading of the time before is left out with its day", () => {
   const plan = planSheet(
     "Plate,Type,Done on,Odometer when done,Next due\nAB123CD,Service,2026-08-01,45000,2027-08-01",

@@ -2,7 +2,7 @@ import { daysBetween, type Day } from "@/domain/calendar";
 import { getRepeatRule } from "@/domain/repeat";
 import type { Deadline } from "@/schema/current";
 
-import { getJobName, type ColumnGroup } from "./columns";
+import { dropRemark, getJobName, type ColumnGroup } from "./columns";
 import type { TableRow } from "./read-table";
 import type { SheetReader } from "./sheet-reader";
 
@@ -17,7 +17,12 @@ const DAYS_EARLY_PER_MONTH = 7;
 const STAYS_OPEN =
   "This looks like the time before, so the deadline stays open. If it is done, mark it completed.";
 
-const getJob = ({ type, title }: Deadline): string => getJobName(type, title);
+/** The notes, or a remark as in "Service (brake fluid)", can be all that tells two jobs apart. */
+function getJob(reader: SheetReader, { deadline, row, columns }: SheetDeadline): string {
+  const typeText = reader.getText(row, columns.type);
+  const remark = typeText.slice(dropRemark(typeText).length);
+  return [getJobName(deadline.type, deadline.title), remark, deadline.notes].join("\n");
+}
 
 /**
  * "Paid on" is often when the running period was paid for, which completes nothing. So a vehicle's
@@ -25,23 +30,23 @@ const getJob = ({ type, title }: Deadline): string => getJobName(type, title);
  */
 export function reopenUnfinished(reader: SheetReader, found: SheetDeadline[]): SheetDeadline[] {
   const lastDone = new Map<string, Day>();
-  for (const { deadline } of found) {
-    const [job, day] = [getJob(deadline), deadline.completedAt];
+  for (const one of found) {
+    const [job, day] = [getJob(reader, one), one.deadline.completedAt];
     if (day && day >= (lastDone.get(job) ?? day)) lastDone.set(job, day);
   }
 
-  function staysOpen(deadline: Deadline): boolean {
-    const { id, completedAt, dueDate } = deadline;
+  function staysOpen(one: SheetDeadline): boolean {
+    const { id, completedAt, dueDate } = one.deadline;
     // Only a row that the app exported, which has an id, surely means that this one was done early.
     if (!completedAt || id) return false;
-    const { months } = getRepeatRule(deadline, reader.household.settings);
-    const daysEarly = daysBetween(lastDone.get(getJob(deadline)) ?? completedAt, dueDate);
+    const { months } = getRepeatRule(one.deadline, reader.household.settings);
+    const daysEarly = daysBetween(lastDone.get(getJob(reader, one)) ?? completedAt, dueDate);
     return dueDate >= reader.today || daysEarly > months * DAYS_EARLY_PER_MONTH;
   }
 
   return found.map((one) => {
     const { deadline, row, columns } = one;
-    if (!staysOpen(deadline)) return one;
+    if (!staysOpen(one)) return one;
     for (const column of [columns.completedAt, columns.completedKm]) {
       if (reader.getText(row, column)) reader.leaveOut(row, STAYS_OPEN, column);
     }
