@@ -32,8 +32,8 @@ async function main() {
     const settings = { ...family.settings, currency: "EUR" };
     await tour(page, { ...family, settings }, uploads, async (screen) => {
       if (!PICTURES[colorScheme].includes(screen)) return;
-      // Lets a toast go.
-      await page.clock.runFor(4_000);
+      // Lets a toast or an offer to undo go.
+      await page.clock.runFor(11_000);
       await page.screenshot({ path: `docs/images/${screen}.png` });
     });
   }
