@@ -1,6 +1,7 @@
 import { phone } from "@tests/stand-ins/native/phone";
 import { familyHousehold } from "@tests/support/households";
 import {
+  choose,
   currentPath,
   openApp,
   openTab,
@@ -31,6 +32,20 @@ test("a column of dates that starts unmatched says how to take it", async () => 
   expect(visibleText()).toContain(
     "Driver | This column is not matched. | Breakdown cover | If these dates are deadlines",
   );
+});
+
+test.each([
+  ["Overdue", "1 overdue"],
+  ["Completed", "No next date for Insurance · ZZ99"],
+])("a past deadline that was paid before its date arrives as %s", async (answer, shown) => {
+  await openApp();
+  const sheet = Buffer.from(
+    "Reg,Make,Model,Year,Miles,Type,Paid on,Expiry\nZZ99,Ford,Transit,2020,100,Insurance,2026-11-20,2027-01-02",
+  );
+  await pickFiles("Import spreadsheet", { "vans.csv": sheet });
+  if (answer === "Completed") await choose(answer);
+  await press("Import");
+  expect(visibleText()).toContain(shown);
 });
 
 test("both exports reach the share sheet, and the spreadsheet imports as nothing new", async () => {

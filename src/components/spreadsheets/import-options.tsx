@@ -23,6 +23,8 @@ import { getColumnName, quote } from "@/services/spreadsheet/sheet-reader";
 import type { ImportPreview } from "@/store/spreadsheet-actions";
 
 const ORDER_LABELS = { dayFirst: "Day first", monthFirst: "Month first" };
+const STATUSES = ["open", "completed"] as const;
+const STATUS_LABELS = { open: "Overdue", completed: "Completed" };
 
 function describeMatch(match: ColumnMatch | null): string {
   if (!match) return "Leave out";
@@ -82,7 +84,7 @@ function ColumnPicker({
 /** What the app took from the headings or the device, for the owner to change. */
 export function ImportOptions({ preview, onChange }: ImportOptionsProps): ReactElement {
   const { matches, order: chosenOrder } = preview.choices;
-  const { dates, assumedUnit, lacks } = preview.plan;
+  const { dates, assumedUnit, assumedStatus, lacks } = preview.plan;
   const day = dates.example && readDate(dates.example, dates.order);
   const reason = dates.shown ? ", like the sheet’s other dates" : ", in this device’s order";
   return (
@@ -104,6 +106,16 @@ export function ImportOptions({ preview, onChange }: ImportOptionsProps): ReactE
           labels={DISTANCE_UNIT_NAMES}
           value={assumedUnit}
           onChange={(unit) => onChange({ unit })}
+        />
+      )}
+      {assumedStatus && (
+        <ChipGroup
+          label="Past deadlines paid before their date are"
+          hint="Choose Completed if they were dealt with, and are only history."
+          options={STATUSES}
+          labels={STATUS_LABELS}
+          value={assumedStatus}
+          onChange={(status) => onChange({ status })}
         />
       )}
       <Disclosure

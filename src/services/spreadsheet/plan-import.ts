@@ -18,7 +18,7 @@ import {
   type ColumnGroup,
   type ColumnMatches,
 } from "./columns";
-import { reopenUnfinished, type SheetDeadline } from "./completions";
+import { isUnsure, keepOpen, type SheetDeadline } from "./completions";
 import { isDate, surveyDates, type DateOrder, type DateSurvey } from "./dates";
 import { createDeadlineReader } from "./read-deadline";
 import { MAX_RECORDS, TOO_MANY_RECORDS, type Table, type TableRow } from "./read-table";
@@ -36,6 +36,8 @@ export interface ImportChoices {
   matches: ColumnMatches;
   order?: DateOrder;
   unit?: DistanceUnit;
+  /** For past deadlines that were paid or done before their due date. */
+  status?: Deadline["status"];
   answers?: VehicleAnswers;
 }
 
@@ -55,6 +57,8 @@ export interface ImportPlan {
   dates: DateSurvey & { order: DateOrder };
   /** The unit taken for new vehicles' mileage, if the sheet names none. */
   assumedUnit: DistanceUnit | null;
+  /** The status taken for past deadlines that may or may not be done, if there are any. */
+  assumedStatus: Deadline["status"] | null;
 }
 
 const getIdentity = ({ vehicleId, type, title, dueDate }: Deadline): string =>
@@ -88,7 +92,8 @@ function readDeadlines(
   reader: SheetReader,
   found: SheetVehicle[],
   groups: ColumnGroup[],
-): Pick<ImportPlan, "vehicles" | "knownCount"> {
+  status: Deadline["status"] = "open",
+): Pick<ImportPlan, "vehicles" | "knownCount" | "assumedStatus"> {
   const present = reader.household.deadlines;
   const readDeadline = createDeadlineReader(reader);
   const sheetIds = groups.flatMap(({ id }) => reader.rows.map((row) => reader.getText(row, id)));
@@ -96,6 +101,14 @@ function readDeadlines(
   const firstRows = new Map<string, number>();
   const ids = new Set<string>();
   let knownCount = 0;
+  let assumedStatus: ImportPlan["assumedStatus"] = null;
+
+  function settleStatus(one: SheetDeadline): SheetDeadline {
+    if (!isUnsure(one.deadline)) return one;
+    const isPast = one.deadline.dueDate < reader.today;
+    if (isPast) assumedStatus = status;
+    return isPast && status === "completed" ? one : keepOpen(reader, one);
+  }
 
   function read({ key, values, vehicle, rows }: SheetVehicle): SheetDeadline[] {
     const owner = vehicle ?? { id: key, distanceUnit: values?.distanceUnit ?? "km" };
@@ -103,7 +116,7 @@ function readDeadlines(
       groups.flatMap((columns) => {
         const deadline = readDeadline(row, columns, owner);
         if (!deadline) leaveOutUndated(reader, row, columns);
-        return deadline ? { deadline, row, columns } : [];
+        return deadline ? settleStatus({ deadline, row, columns }) : [];
       }),
     );
   }
@@ -144,9 +157,9 @@ function readDeadlines(
 
   const vehicles = found.map((one) => ({
     ...one,
-    deadlines: reopenUnfinished(reader, read(one)).flatMap((entry) => takeIfNew(one, entry)),
+    deadlines: read(one).flatMap((entry) => takeIfNew(one, entry)),
   }));
-  return { vehicles, knownCount };
+  return { vehicles, knownCount, assumedStatus };
 }
 
 function listUnusedColumns(table: Table, matches: ColumnMatches): Omission[] {
@@ -190,9 +203,9 @@ export function planImport(
   const namedUnit = matches[columns.mileageKm ?? -1]?.unit;
   const unit = namedUnit ?? choices.unit ?? context.deviceUnit;
   const found = columns.plate === undefined ? [] : readVehicles(reader, columns, unit, answers);
-  const { vehicles, knownCount } = readDeadlines(reader, found, groups);
+  const read = readDeadlines(reader, found, groups, choices.status);
 
-  const deadlines = vehicles.flatMap((one) => (one.vehicle ? one.deadlines : []));
+  const deadlines = read.vehicles.flatMap((one) => (one.vehicle ? one.deadlines : []));
   const hasLinks = groups.some((group) => "previousDeadlineId" in group);
   const newVehicles = found.flatMap(({ values, vehicle }) => (values && vehicle) ?? []);
   const records = {
@@ -210,8 +223,7 @@ export function planImport(
   const isUnitOpen = "mileageKm" in columns && !namedUnit && !("distanceUnit" in columns);
   return {
     records,
-    vehicles,
-    knownCount,
+    ...read,
     omissions: [...listUnusedColumns(table, matches), ...reader.omissions].sort(
       (left, right) => left.row - right.row,
     ),
