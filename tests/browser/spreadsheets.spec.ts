@@ -81,6 +81,7 @@ test.describe("where decimals have a comma", () => {
       EF456GH;Škoda;Fabia;2021;28.300;Bollo;31/08/2026;1.182,50;30/08/2026
       EF456GH;;;;;RCA;15/09/2026;400;15/09/2026`,
     );
+    await choose(page, "Completed");
     await press(page, "Import");
     await openTab(page, "History");
     await press(page, /^Filter by type/);
