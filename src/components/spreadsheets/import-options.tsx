@@ -110,8 +110,8 @@ export function ImportOptions({ preview, onChange }: ImportOptionsProps): ReactE
       )}
       {assumedStatus && (
         <ChipGroup
-          label="Past deadlines paid before their date are"
-          hint="Choose Completed if they were dealt with, and are only history."
+          label="Past deadlines paid or done before their date are"
+          hint="They may have run out since. Choose Completed only if all were renewed or are no longer due."
           options={STATUSES}
           labels={STATUS_LABELS}
           value={assumedStatus}

@@ -10,7 +10,7 @@ export interface SheetDeadline {
   columns: ColumnGroup;
 }
 
-const STAYS_OPEN = "This may be the time before, so the deadline stays open.";
+const STAYS_OPEN = "This may be from last time, so the deadline stays open.";
 
 /**
  * A "Paid on" before the due date is often when the running period was paid for, which completes

@@ -19,9 +19,9 @@ import {
 
 type Stop = (name: string) => Promise<void>;
 
-const UNTIDY_SHEET = `Reg,Make,Model,Year,Odometer,MOT due,MOT cost,Tax due
-ZZ99 ZZZ,Mercedes-Benz,Sprinter,2020,81400,03/04/2028,54.85,SORN
-ZZ98 ZZZ,Ford,,,,,,01/08/2027`;
+const UNTIDY_SHEET = `Reg,Make,Model,Year,Odometer,MOT due,MOT cost,Tax due,Title,Expiry,Paid on
+ZZ99 ZZZ,Mercedes-Benz,Sprinter,2020,81400,03/04/2028,54.85,SORN,,,
+ZZ98 ZZZ,Ford,,,,,,01/08/2027,Insurance,01/08/2026,01/08/2025`;
 
 /** Walks through every screen and dialog, and stops at each. */
 export async function tour(
@@ -140,6 +140,7 @@ export async function tour(
     mimeType: "text/csv",
     buffer: Buffer.from(UNTIDY_SHEET),
   });
+  await expect(text(page, /^Past deadlines paid or done/)).toBeAttached();
   await at("import", "1 vehicle, 1 deadline");
   await press(page, "Add details of ZZ98ZZZ");
   await at("import-details", "Details of ZZ98ZZZ");
