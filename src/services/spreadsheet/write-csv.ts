@@ -71,21 +71,27 @@ function getDeadlineCells(deadline: Deadline, vehicle: Vehicle): Cells<DeadlineF
 /** A row per deadline. Unless `only` some are wanted, a vehicle without any has a row too. */
 export function writeCsv(household: Household, only?: readonly Deadline[]): string {
   const byVehicle = groupBy(only ?? household.deadlines, ({ vehicleId }) => vehicleId);
-  const toRow = (cells: Partial<Cells<ColumnField>>): unknown[] =>
-    FIELDS.map((field) => cells[field]);
-  const data = household.vehicles.flatMap((vehicle) => {
-    const cells = getVehicleCells(household, vehicle);
-    const deadlines = byVehicle[vehicle.id];
-    if (!deadlines) return only ? [] : [toRow(cells)];
-    return deadlines
-      .sort(byDueDate)
-      .map((deadline) => toRow(Object.assign(getDeadlineCells(deadline, vehicle), cells)));
-  });
-  const { currency } = household.settings;
-  const fields = FIELDS.map(
-    (field) => getFieldHeading(field) + (field === "amount" && currency ? ` (${currency})` : ""),
-  );
   // Where decimals have a comma, Excel splits columns at semicolons.
   const delimiter = formatAmountInput(0).includes(",") ? ";" : ",";
-  return `${BYTE_ORDER_MARK}${unparse({ fields, data }, { delimiter, quotes: true, escapeFormulae: FORMULA_START })}\r\n`;
+  // Papa Parse appends cell by cell. Joining makes one string of that, so the pieces are freed early.
+  const toLines = (rows: unknown[][]): string =>
+    [unparse(rows, { delimiter, quotes: true, escapeFormulae: FORMULA_START }), "\r\n"].join("");
+  const toRow = (cells: Partial<Cells<ColumnField>>): unknown[] =>
+    FIELDS.map((field) => cells[field]);
+
+  const lines = household.vehicles.map((vehicle) => {
+    const cells = getVehicleCells(household, vehicle);
+    const deadlines = byVehicle[vehicle.id];
+    if (!deadlines) return only ? "" : toLines([toRow(cells)]);
+    return toLines(
+      deadlines
+        .sort(byDueDate)
+        .map((deadline) => toRow(Object.assign(getDeadlineCells(deadline, vehicle), cells))),
+    );
+  });
+  const { currency } = household.settings;
+  const headings = FIELDS.map(
+    (field) => getFieldHeading(field) + (field === "amount" && currency ? ` (${currency})` : ""),
+  );
+  return [BYTE_ORDER_MARK, toLines([headings]), ...lines].join("");
 }
